@@ -1,0 +1,12 @@
+"""Interfaces to the outside world. An entry point chooses the implementations."""
+
+from dataclasses import dataclass
+
+from app.adapters.clock import Clock
+from app.adapters.email import EmailSender
+
+
+@dataclass(frozen=True)
+class Adapters:
+    clock: Clock
+    email_sender: EmailSender

@@ -1,0 +1,8 @@
+from fastapi import APIRouter
+
+from app.schemas.events import Topic
+
+
+def create_branch_router(topic: Topic, prefix: str = "") -> APIRouter:
+    """Create a router for staff routes. `topic` tells the app which queries a write outdates."""
+    return APIRouter(prefix=f"/branches/{{branch_id}}{prefix}", tags=[topic])

@@ -1,0 +1,115 @@
+"""Error codes, and the exceptions that carry them to the API's error body."""
+
+from enum import StrEnum, auto
+from http import HTTPStatus
+
+ErrorParam = str | int
+
+
+class ErrorCode(StrEnum):
+    """Stable reasons for a refusal. The app holds a translation for each."""
+
+    # Any route
+    INVALID_INPUT = auto()
+    NOT_FOUND = auto()
+    RATE_LIMITED = auto()
+    REQUEST_TOO_LARGE = auto()
+    IDEMPOTENCY_KEY_REUSED = auto()
+    STALE_VERSION = auto()
+    INVALID_IMAGE = auto()
+    INTERNAL_ERROR = auto()
+
+    # Auth
+    UNAUTHENTICATED = auto()
+    SIGN_IN_CODE_INCORRECT = auto()
+    SIGN_IN_CODE_EXPIRED = auto()
+    EMAIL_NOT_SENT = auto()
+    BRANCH_ACCESS_DENIED = auto()
+    PERMISSION_DENIED = auto()
+    MODULE_DISABLED = auto()
+    ONBOARDING_REQUIRED = auto()
+
+    # Organization
+    SIGNUP_NOT_ALLOWED = auto()
+    ORGANIZATION_CREATOR_REQUIRED = auto()
+    DEFAULT_MERCHANT_REQUIRED = auto()
+    PERMISSION_ESCALATION = auto()
+    EMPLOYEE_ALREADY_AT_BRANCH = auto()
+    HOURS_CLOSE_BEFORE_OPEN = auto()
+    BREAK_END_BEFORE_START = auto()
+    BREAK_OUTSIDE_HOURS = auto()
+    BREAKS_OVERLAP = auto()
+
+    # Catalog
+    SERVICE_ARCHIVED = auto()
+    RESOURCE_ARCHIVED = auto()
+
+    # Customers
+    INVALID_PHONE = auto()
+
+    # Scheduling conflicts
+    OUTSIDE_HOURS = auto()
+    DURING_BREAK = auto()
+    BRANCH_CLOSED = auto()
+    STAFF_NOT_BOOKABLE = auto()
+    STAFF_NOT_WORKING = auto()
+    SERVICE_NOT_OFFERED = auto()
+    BLOCKED_TIME = auto()
+    STAFF_ON_LEAVE = auto()
+    STAFF_OVERLAP = auto()
+    STAFF_BOOKED_ELSEWHERE = auto()
+    RESOURCE_AT_CAPACITY = auto()
+    RESOURCE_REQUIRED = auto()
+
+    # Appointment status
+    APPOINTMENT_STATUS_CHANGED = auto()
+    APPOINTMENT_NOT_STARTED = auto()
+    APPOINTMENT_NOT_MOVABLE = auto()
+
+
+class AppError(Exception):
+    """A refusal. `params` fill the app's translation; `field` names the request field at fault."""
+
+    status_code: HTTPStatus
+
+    def __init__(self, code: ErrorCode, message: str, /, **params: ErrorParam) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.params = params
+
+
+class InvalidInputError(AppError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class UnauthenticatedError(AppError):
+    status_code = HTTPStatus.UNAUTHORIZED
+
+    def __init__(self, message: str) -> None:
+        super().__init__(ErrorCode.UNAUTHENTICATED, message)
+
+
+class ForbiddenError(AppError):
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class NotFoundError(AppError):
+    """Raised alike for a missing record and for one outside the caller's scope."""
+
+    status_code = HTTPStatus.NOT_FOUND
+
+    def __init__(self, entity_name: str, entity_id: object) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"{entity_name} not found: id={entity_id}")
+
+
+class ConflictError(AppError):
+    status_code = HTTPStatus.CONFLICT
+
+
+class RateLimitedError(AppError):
+    status_code = HTTPStatus.TOO_MANY_REQUESTS
+
+
+class UnavailableError(AppError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE

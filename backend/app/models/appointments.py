@@ -1,0 +1,47 @@
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlmodel import Field
+
+from app.models.base import Entity, create_enum_type
+from app.rules.appointment_status import AppointmentSource, AppointmentStatus
+from app.rules.codes import generate_code
+
+
+class Appointment(Entity, table=True):
+    __tablename__ = "appointments"
+    __table_args__ = (
+        Index(None, "branch_id", "start_at"),
+        Index(None, "staff_id", "start_at"),
+        Index(None, "customer_id", "start_at"),
+        CheckConstraint("start_at < end_at", name="start_before_end"),
+        ExcludeConstraint(
+            ("staff_id", "="),
+            (text("tstzrange(start_at, end_at)"), "&&"),
+            where=text("status NOT IN ('cancelled', 'no_show')"),
+            name="ex_appointments_staff_overlap",
+        ),
+    )
+
+    branch_id: UUID = Field(foreign_key="branches.id")
+    customer_id: UUID = Field(foreign_key="customers.id")
+    service_id: UUID = Field(foreign_key="service_items.id", index=True)
+    staff_id: UUID = Field(foreign_key="employees.id")
+    resource_id: UUID | None = Field(default=None, foreign_key="resources.id", index=True)
+    start_at: datetime
+    end_at: datetime
+    status: AppointmentStatus = Field(
+        default=AppointmentStatus.BOOKED, sa_type=create_enum_type(AppointmentStatus)
+    )
+    source: AppointmentSource = Field(
+        default=AppointmentSource.STAFF, sa_type=create_enum_type(AppointmentSource)
+    )
+    check_in_code: str = Field(default_factory=generate_code, unique=True)
+    price: Decimal
+    notes: str = ""
+    version: int = 1
+    created_by_id: UUID | None = Field(default=None, foreign_key="employees.id")
+    created_at: datetime

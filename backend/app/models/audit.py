@@ -1,0 +1,24 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field
+
+from app.models.base import Entity, create_enum_type
+from app.rules.audit import AuditAction
+
+
+class AuditEntry(Entity, table=True):
+    """Append-only: a trigger refuses UPDATE and DELETE."""
+
+    __tablename__ = "audit_entries"
+    __table_args__ = (Index(None, "branch_id", "id"),)
+
+    branch_id: UUID = Field(foreign_key="branches.id")
+    actor_id: UUID = Field(foreign_key="employees.id")
+    action: AuditAction = Field(sa_type=create_enum_type(AuditAction))
+    entity_id: UUID
+    details: dict[str, Any] = Field(sa_type=JSONB)
+    created_at: datetime

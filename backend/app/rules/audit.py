@@ -1,0 +1,20 @@
+from enum import StrEnum, auto
+
+
+class AuditAction(StrEnum):
+    # Organization
+    BRAND_CREATED = auto()
+    BRAND_LOGO_CHANGED = auto()
+    BRANCH_CREATED = auto()
+    HOURS_CHANGED = auto()
+    MODULE_SWITCHED = auto()
+    EMPLOYEE_ADDED = auto()
+    EMPLOYEE_UPDATED = auto()
+
+    # Catalog
+    SERVICE_CREATED = auto()
+    SERVICE_UPDATED = auto()
+    SERVICE_REMOVED = auto()
+    RESOURCE_CREATED = auto()
+    RESOURCE_UPDATED = auto()
+    RESOURCE_REMOVED = auto()

@@ -1,0 +1,138 @@
+"""Permissions, report groups, modules and the roles that a new brand starts with."""
+
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from enum import StrEnum, auto
+
+
+class Permission(StrEnum):
+    APPOINTMENTS_OWN = auto()
+    APPOINTMENTS_ALL = auto()
+    APPOINTMENTS_CHECK_IN = auto()
+    APPOINTMENTS_CANCEL = auto()
+    CUSTOMERS_OWN = auto()
+    CUSTOMERS_ALL = auto()
+    MESSAGES_SEND = auto()
+    ORDERS_CHECKOUT = auto()
+    ORDERS_SELL = auto()
+    ORDERS_DISCOUNT = auto()
+    ORDERS_VOID = auto()
+    ORDERS_REFUND = auto()
+    INVOICES_ISSUE = auto()
+    TICKETS_TRANSFER = auto()
+    BALANCES_ADJUST = auto()
+    PROGRAMS_EDIT = auto()
+    PUNCHES_OWN = auto()
+    PUNCHES_EDIT = auto()
+    REQUESTS_OWN = auto()
+    REQUESTS_APPROVE = auto()
+    PAYSLIPS_OWN = auto()
+    SALARIES_MANAGE = auto()
+    SETTLEMENTS_LOCK = auto()
+    SETTLEMENTS_UNLOCK = auto()
+    SETTINGS_EDIT = auto()
+    EMPLOYEES_EDIT = auto()
+    ROLES_EDIT = auto()
+    DATA_IMPORT = auto()
+    DATA_EXPORT = auto()
+    AUDIT_LOG_VIEW = auto()
+
+
+class ReportGroup(StrEnum):
+    REVENUE = auto()
+    APPOINTMENTS = auto()
+    PERFORMANCE = auto()
+    ATTENDANCE = auto()
+
+
+class Module(StrEnum):
+    APPOINTMENTS = auto()
+    VISITOR_BOOKING = auto()
+    CHECKOUT = auto()
+    INVOICES = auto()
+    PROGRAMS = auto()
+    TICKETS = auto()
+    ATTENDANCE = auto()
+    PAYROLL = auto()
+    CONTRACTS = auto()
+    MESSAGING = auto()
+    REPORTS = auto()
+
+
+class EmployeeStatus(StrEnum):
+    ONBOARDING = auto()
+    ACTIVE = auto()
+    LEFT = auto()
+
+
+IMPLIED_PERMISSIONS = {
+    Permission.APPOINTMENTS_ALL: Permission.APPOINTMENTS_OWN,
+    Permission.CUSTOMERS_ALL: Permission.CUSTOMERS_OWN,
+}
+
+
+def get_effective_permissions(granted_permissions: Iterable[str]) -> frozenset[Permission]:
+    granted = {Permission(permission) for permission in granted_permissions}
+    implied = {IMPLIED_PERMISSIONS[source] for source in granted & IMPLIED_PERMISSIONS.keys()}
+    return frozenset(granted | implied)
+
+
+def get_enabled_modules(module_switches: Mapping[str, bool]) -> frozenset[Module]:
+    """A module without an entry in `module_switches` is enabled."""
+    return frozenset(module for module in Module if module_switches.get(module, True))
+
+
+@dataclass(frozen=True)
+class RoleTemplate:
+    name: str
+    permissions: tuple[Permission, ...]
+    report_groups: tuple[ReportGroup, ...] = ()
+
+
+COACH_ROLE = RoleTemplate(
+    "Coach",
+    (
+        Permission.APPOINTMENTS_OWN,
+        Permission.CUSTOMERS_OWN,
+        Permission.APPOINTMENTS_CHECK_IN,
+        Permission.PUNCHES_OWN,
+        Permission.REQUESTS_OWN,
+        Permission.PAYSLIPS_OWN,
+    ),
+)
+FRONT_DESK_ROLE = RoleTemplate(
+    "Front desk",
+    (
+        *COACH_ROLE.permissions,
+        Permission.APPOINTMENTS_ALL,
+        Permission.APPOINTMENTS_CANCEL,
+        Permission.CUSTOMERS_ALL,
+        Permission.ORDERS_CHECKOUT,
+        Permission.INVOICES_ISSUE,
+        Permission.ORDERS_SELL,
+        Permission.TICKETS_TRANSFER,
+        Permission.MESSAGES_SEND,
+    ),
+)
+MANAGER_ROLE = RoleTemplate(
+    "Manager",
+    (
+        *FRONT_DESK_ROLE.permissions,
+        Permission.ORDERS_DISCOUNT,
+        Permission.ORDERS_VOID,
+        Permission.ORDERS_REFUND,
+        Permission.BALANCES_ADJUST,
+        Permission.PROGRAMS_EDIT,
+        Permission.REQUESTS_APPROVE,
+        Permission.PUNCHES_EDIT,
+    ),
+    (
+        ReportGroup.REVENUE,
+        ReportGroup.APPOINTMENTS,
+        ReportGroup.PERFORMANCE,
+        ReportGroup.ATTENDANCE,
+    ),
+)
+OWNER_ROLE = RoleTemplate("Owner", tuple(Permission), tuple(ReportGroup))
+
+DEFAULT_ROLES = (OWNER_ROLE, MANAGER_ROLE, FRONT_DESK_ROLE, COACH_ROLE)

@@ -1,0 +1,18 @@
+from app.schemas.appointments import AppointmentSummary
+from app.schemas.common import ResponseModel
+
+
+class TodayAppointments(ResponseModel):
+    """`total_count` leaves out cancelled appointments."""
+
+    total_count: int
+    checked_in_count: int
+    completed_count: int
+    no_show_count: int
+    upcoming: list[AppointmentSummary]
+
+
+class HomeResponse(ResponseModel):
+    """A section is null when its module is disabled or the caller lacks its permission."""
+
+    appointments: TodayAppointments | None = None

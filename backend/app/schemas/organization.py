@@ -1,0 +1,106 @@
+from functools import cache
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+import phonenumbers
+from babel.numbers import is_currency
+from pydantic import AfterValidator, Field
+
+from app.rules.hours import DayHours, WeeklyHours
+from app.schemas.appointments import AppointmentSummary
+from app.schemas.catalog import ServiceDetails
+from app.schemas.common import IdempotentRequest, Name, RequestModel, ResponseModel, ShortText
+
+get_timezone_names = cache(available_timezones)
+
+
+def validate_timezone(timezone: str) -> str:
+    if timezone not in get_timezone_names():
+        raise ValueError("timezone is not an IANA time zone name")
+    return timezone
+
+
+def validate_currency(currency: str) -> str:
+    if not is_currency(currency):
+        raise ValueError("currency is not an ISO 4217 code")
+    return currency
+
+
+def validate_phone_region(phone_region: str) -> str:
+    if phone_region not in phonenumbers.SUPPORTED_REGIONS:
+        raise ValueError("phone_region is not an ISO 3166 code")
+    return phone_region
+
+
+class BrandDetails(RequestModel):
+    name: Name
+    primary_color: str = Field(pattern=r"^#[0-9A-Fa-f]{6}$")
+    currency: Annotated[str, Field(min_length=3), AfterValidator(validate_currency)]
+    phone_region: Annotated[str, Field(min_length=2), AfterValidator(validate_phone_region)]
+
+
+class BranchDetails(RequestModel):
+    name: Name
+    address: ShortText
+    timezone: Annotated[str, Field(min_length=1), AfterValidator(validate_timezone)]
+
+
+class BranchSetupRequest(IdempotentRequest):
+    branch: BranchDetails
+    weekly_hours: WeeklyHours
+
+
+class BrandSetupRequest(BranchSetupRequest):
+    brand: BrandDetails
+    service: ServiceDetails
+
+
+class BusinessSetupRequest(BrandSetupRequest):
+    owner_name: Name
+
+
+class SetupResponse(ResponseModel):
+    branch_id: UUID
+
+
+class RegionOption(ResponseModel):
+    code: str
+    name: str
+    currency: str
+    timezones: list[str]
+
+
+class CurrencyOption(ResponseModel):
+    code: str
+    name: str
+
+
+class TimezoneOption(ResponseModel):
+    name: str
+    city: str
+    utc_offset: str
+
+
+class RegionalOptionsResponse(ResponseModel):
+    regions: list[RegionOption]
+    currencies: list[CurrencyOption]
+    timezones: list[TimezoneOption]
+
+
+class BusinessHoursRequest(RequestModel):
+    weekly_hours: WeeklyHours
+
+
+class BusinessHoursResponse(ResponseModel):
+    weekly_hours: list[DayHours]
+
+
+class AffectedAppointmentsResponse(ResponseModel):
+    """Upcoming appointments that were kept, although a change made their time unavailable."""
+
+    affected_appointments: list[AppointmentSummary]
+
+
+class ModuleSwitchRequest(RequestModel):
+    is_enabled: bool

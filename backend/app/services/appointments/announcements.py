@@ -1,0 +1,29 @@
+"""What follows every change to an appointment, in the same transaction."""
+
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.appointments import Appointment
+from app.rules.permissions import Permission
+from app.schemas.events import EventType
+from app.services.context import BranchContext
+from app.services.events import publish_event
+
+
+async def announce_change(
+    session: AsyncSession,
+    context: BranchContext,
+    event_type: EventType,
+    appointment: Appointment,
+    *,
+    previous_staff_id: UUID | None = None,
+) -> None:
+    await publish_event(
+        session,
+        event_type,
+        context.branch_id,
+        appointment.id,
+        permission=Permission.APPOINTMENTS_ALL,
+        employee_ids={appointment.staff_id, previous_staff_id or appointment.staff_id},
+    )

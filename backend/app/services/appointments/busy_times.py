@@ -1,0 +1,137 @@
+"""One query for everything that occupies a branch, its staff or its resources."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    DateTime,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal,
+    null,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.sqltypes import UTCDateTime
+
+from app.models.appointments import Appointment
+from app.models.availability import BlockedTime, BranchClosure
+from app.rules.appointment_status import RELEASED_STATUSES
+from app.rules.availability import BusyKind
+from app.rules.intervals import Interval
+from app.services.context import BranchContext
+from app.services.queries import ResultRow, RowQuery, fetch_rows
+
+Expression = ColumnElement[Any] | Mapped[Any]
+
+BRANCH_ID = bindparam("branch_id", type_=Uuid)
+STAFF_IDS = bindparam("staff_ids", type_=ARRAY(Uuid))
+TIMEZONE = bindparam("timezone", type_=Text)
+RANGE_START = bindparam("range_start", type_=UTCDateTime)
+RANGE_END = bindparam("range_end", type_=UTCDateTime)
+NO_ID = cast(null(), Uuid)
+NO_REASON = literal("")
+
+# No appointment is longer, so the index scan on start_at can begin this far before the range.
+MAX_APPOINTMENT_DURATION = timedelta(hours=25)
+
+
+def _select_busy_times(
+    kind: BusyKind,
+    start_at: Expression,
+    end_at: Expression,
+    *,
+    staff_id: Expression = NO_ID,
+    resource_id: Expression = NO_ID,
+    record_id: Expression = NO_ID,
+    reason: Expression = NO_REASON,
+) -> RowQuery:
+    return select(
+        literal(kind.value).label("kind"),
+        start_at.label("start_at"),
+        end_at.label("end_at"),
+        staff_id.label("staff_id"),
+        resource_id.label("resource_id"),
+        record_id.label("record_id"),
+        reason.label("reason"),
+    ).where(start_at < RANGE_END, end_at > RANGE_START)
+
+
+def _build_local_midnight(local_date: Expression) -> ColumnElement[datetime]:
+    return func.timezone(TIMEZONE, cast(local_date, DateTime), type_=UTCDateTime)
+
+
+OCCUPYING_APPOINTMENT_FILTERS = (
+    col(Appointment.start_at) > RANGE_START - MAX_APPOINTMENT_DURATION,
+    *(col(Appointment.status) != status for status in RELEASED_STATUSES),
+)
+
+BRANCH_APPOINTMENTS = _select_busy_times(
+    BusyKind.APPOINTMENT,
+    col(Appointment.start_at),
+    col(Appointment.end_at),
+    staff_id=col(Appointment.staff_id),
+    resource_id=col(Appointment.resource_id),
+    record_id=col(Appointment.id),
+).where(col(Appointment.branch_id) == BRANCH_ID, *OCCUPYING_APPOINTMENT_FILTERS)
+
+UNAVAILABLE_TIME_SOURCES = (
+    _select_busy_times(
+        BusyKind.OTHER_BRANCH_APPOINTMENT,
+        col(Appointment.start_at),
+        col(Appointment.end_at),
+        staff_id=col(Appointment.staff_id),
+    ).where(
+        col(Appointment.staff_id) == any_(STAFF_IDS),
+        col(Appointment.branch_id) != BRANCH_ID,
+        *OCCUPYING_APPOINTMENT_FILTERS,
+    ),
+    _select_busy_times(
+        BusyKind.BLOCKED_TIME,
+        col(BlockedTime.start_at),
+        col(BlockedTime.end_at),
+        staff_id=col(BlockedTime.staff_id),
+        record_id=col(BlockedTime.id),
+        reason=col(BlockedTime.reason),
+    ).where(col(BlockedTime.branch_id) == BRANCH_ID, col(BlockedTime.staff_id) == any_(STAFF_IDS)),
+    _select_busy_times(
+        BusyKind.BRANCH_CLOSURE,
+        _build_local_midnight(col(BranchClosure.first_date)),
+        _build_local_midnight(col(BranchClosure.last_date) + 1),
+        record_id=col(BranchClosure.id),
+        reason=col(BranchClosure.reason),
+    ).where(col(BranchClosure.branch_id) == BRANCH_ID),
+)
+
+UNAVAILABLE_TIMES_QUERY = union_all(*UNAVAILABLE_TIME_SOURCES)
+BUSY_TIMES_QUERY = union_all(BRANCH_APPOINTMENTS, *UNAVAILABLE_TIME_SOURCES)
+
+
+async def fetch_busy_times(
+    session: AsyncSession,
+    context: BranchContext,
+    query: CompoundSelect[*tuple[Any, ...]],
+    interval: Interval,
+    staff_ids: list[UUID],
+) -> Sequence[ResultRow]:
+    """Run `BUSY_TIMES_QUERY`, or `UNAVAILABLE_TIMES_QUERY` to omit the branch's appointments."""
+    parameters = {
+        "branch_id": context.branch_id,
+        "staff_ids": staff_ids,
+        "timezone": context.timezone.key,
+        "range_start": interval.start,
+        "range_end": interval.end,
+    }
+    return await fetch_rows(session, query, parameters)

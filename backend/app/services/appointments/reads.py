@@ -1,0 +1,100 @@
+"""Reading appointments within the caller's scope."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import NotFoundError
+from app.models.appointments import Appointment
+from app.models.catalog import Resource, ServiceItem
+from app.models.customers import Customer
+from app.models.organization import Employee
+from app.rules.appointment_status import AppointmentStatus
+from app.rules.intervals import Interval
+from app.rules.permissions import Permission
+from app.schemas.appointments import AppointmentDetail, AppointmentSummary
+from app.services.context import BranchAccess
+from app.services.queries import fetch_models, get_response_columns, load_entity
+
+Creator = aliased(Employee)
+Visit = aliased(Appointment)
+
+SUMMARY_QUERY = (
+    select(
+        *get_response_columns(Appointment, AppointmentSummary),
+        col(Customer.name).label("customer_name"),
+        col(ServiceItem.name).label("service_name"),
+        col(Employee.name).label("staff_name"),
+    )
+    .join_from(Appointment, Customer, col(Customer.id) == Appointment.customer_id)
+    .join(ServiceItem, col(ServiceItem.id) == Appointment.service_id)
+    .join(Employee, col(Employee.id) == Appointment.staff_id)
+)
+
+VISIT_COUNT_QUERY = select(func.count()).where(
+    col(Visit.customer_id) == Appointment.customer_id,
+    col(Visit.status) == AppointmentStatus.COMPLETED,
+)
+
+DETAIL_QUERY = (
+    SUMMARY_QUERY.add_columns(
+        col(Appointment.price),
+        col(Appointment.notes),
+        col(Appointment.check_in_code),
+        col(Appointment.created_at),
+        col(Customer.phone).label("customer_phone"),
+        VISIT_COUNT_QUERY.scalar_subquery().label("customer_visit_count"),
+        col(Resource.name).label("resource_name"),
+        col(Creator.name).label("created_by_name"),
+    )
+    .outerjoin(Resource, col(Resource.id) == Appointment.resource_id)
+    .outerjoin(Creator, col(Creator.id) == Appointment.created_by_id)
+)
+
+
+def get_own_staff_id(access: BranchAccess) -> UUID | None:
+    """Return the only staff id whose appointments the caller may see, or None for all."""
+    return None if Permission.APPOINTMENTS_ALL in access.permissions else access.employee_id
+
+
+def build_appointment_scope(access: BranchAccess) -> ColumnElement[bool]:
+    is_at_branch = col(Appointment.branch_id) == access.branch_id
+    if own_staff_id := get_own_staff_id(access):
+        return is_at_branch & (col(Appointment.staff_id) == own_staff_id)
+    return is_at_branch
+
+
+def build_start_filter(interval: Interval) -> ColumnElement[bool]:
+    start_at = col(Appointment.start_at)
+    return (start_at >= interval.start) & (start_at < interval.end)
+
+
+async def list_appointment_summaries(
+    session: AsyncSession, access: BranchAccess, *conditions: ColumnElement[bool]
+) -> list[AppointmentSummary]:
+    statement = SUMMARY_QUERY.where(build_appointment_scope(access), *conditions).order_by(
+        col(Appointment.start_at), col(Appointment.id)
+    )
+    return await fetch_models(session, AppointmentSummary, statement)
+
+
+async def get_appointment(
+    session: AsyncSession, access: BranchAccess, appointment_id: UUID
+) -> AppointmentDetail:
+    statement = DETAIL_QUERY.where(
+        col(Appointment.id) == appointment_id, build_appointment_scope(access)
+    )
+    details = await fetch_models(session, AppointmentDetail, statement)
+    if not details:
+        raise NotFoundError("Appointment", appointment_id)
+    return details[0]
+
+
+async def lock_appointment(
+    session: AsyncSession, access: BranchAccess, appointment_id: UUID
+) -> Appointment:
+    scope = build_appointment_scope(access)
+    return await load_entity(session, Appointment, appointment_id, scope, for_update=True)

@@ -1,0 +1,50 @@
+"""The staff who can be booked at a branch."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.availability import StaffAvailability
+from app.models.organization import Employee
+from app.rules.permissions import EmployeeStatus
+from app.schemas.schedule import StaffMember
+from app.services.organization.employees import build_branch_staff_filter
+from app.services.queries import fetch_models, get_response_columns
+
+BOOKABLE_STAFF_QUERY = (
+    select(
+        *get_response_columns(Employee, StaffMember),
+        col(StaffAvailability.weekly_hours),
+        col(StaffAvailability.service_ids),
+    )
+    .outerjoin_from(
+        Employee,
+        StaffAvailability,
+        (col(StaffAvailability.employee_id) == Employee.id)
+        & (col(StaffAvailability.branch_id) == bindparam("branch_id")),
+    )
+    .where(
+        build_branch_staff_filter(bindparam("branch_id")),
+        col(Employee.status) == EmployeeStatus.ACTIVE,
+        col(Employee.is_bookable),
+    )
+    .order_by(col(Employee.id))
+)
+
+
+async def list_bookable_staff(
+    session: AsyncSession,
+    branch_id: UUID,
+    staff_ids: list[UUID] | None = None,
+    *,
+    for_update: bool = False,
+) -> list[StaffMember]:
+    """Return the bookable staff among `staff_ids`, or all of them for None."""
+    statement = BOOKABLE_STAFF_QUERY
+    if staff_ids is not None:
+        statement = statement.where(col(Employee.id).in_(staff_ids))
+    if for_update:
+        statement = statement.with_for_update(of=Employee, key_share=True)
+    return await fetch_models(session, StaffMember, statement, {"branch_id": branch_id})

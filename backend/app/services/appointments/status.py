@@ -1,0 +1,37 @@
+"""Cancelling, completing, restoring and marking an appointment as a no-show."""
+
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.rules.appointment_status import (
+    RELEASED_STATUSES,
+    AppointmentStatus,
+    validate_status_change,
+)
+from app.rules.permissions import Permission
+from app.schemas.appointments import AppointmentDetail
+from app.schemas.events import EventType
+from app.services.appointments.announcements import announce_change
+from app.services.appointments.booking import build_rebooking
+from app.services.appointments.reads import get_appointment, lock_appointment
+from app.services.appointments.reservation import reserve_booking
+from app.services.catalog.service_items import load_service
+from app.services.context import BranchAccess
+
+
+async def change_status(
+    session: AsyncSession, access: BranchAccess, appointment_id: UUID, new_status: AppointmentStatus
+) -> AppointmentDetail:
+    appointment = await lock_appointment(session, access, appointment_id)
+    validate_status_change(appointment.status, new_status, appointment.start_at, access.now)
+    if appointment.status == AppointmentStatus.CANCELLED:
+        access.require_permission(Permission.APPOINTMENTS_CANCEL)
+    if appointment.status in RELEASED_STATUSES:
+        service = await load_service(session, access, appointment.service_id)
+        await reserve_booking(session, access, build_rebooking(appointment, service, appointment))
+
+    appointment.status = new_status
+    appointment.version += 1
+    await announce_change(session, access, EventType.APPOINTMENT_STATUS_CHANGED, appointment)
+    return await get_appointment(session, access, appointment.id)

@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from pydantic_core import to_jsonable_python
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.audit import AuditEntry
+from app.rules.audit import AuditAction
+from app.services.context import BranchAccess
+
+
+def record_audit_entry(
+    session: AsyncSession,
+    access: BranchAccess,
+    action: AuditAction,
+    entity_id: UUID,
+    /,
+    **details: object,
+) -> None:
+    """Entries can never be edited, so `details` name a customer by id only."""
+    session.add(
+        AuditEntry(
+            branch_id=access.branch_id,
+            actor_id=access.employee_id,
+            action=action,
+            entity_id=entity_id,
+            details=to_jsonable_python(details),
+            created_at=access.now,
+        )
+    )

@@ -1,0 +1,61 @@
+"""Session rows and the bearer tokens that name them."""
+
+from datetime import datetime, timedelta
+from functools import cache
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.config import Settings
+from app.errors import UnauthenticatedError
+from app.models.auth import User, UserSession
+from app.services.context import UserAccess
+
+SESSION_LIFETIME = timedelta(days=180)
+TOKEN_ALGORITHM = "HS256"
+
+
+def create_session(session: AsyncSession, settings: Settings, user_id: UUID, now: datetime) -> str:
+    """Store a session for `user_id` and return its token."""
+    user_session = UserSession(user_id=user_id, created_at=now, expires_at=now + SESSION_LIFETIME)
+    session.add(user_session)
+    claims = {"sid": str(user_session.id)}
+    return jwt.encode(claims, _load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
+
+
+def decode_session_id(token: str, settings: Settings) -> UUID:
+    try:
+        claims = jwt.decode(
+            token,
+            _load_signing_key(settings.secret_key),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["sid"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError(f"bearer token is invalid: {error}") from error
+    return UUID(claims["sid"])
+
+
+async def load_user_access(session: AsyncSession, session_id: UUID, now: datetime) -> UserAccess:
+    statement = (
+        select(User.id, User.email)
+        .join(UserSession)
+        .where(UserSession.id == session_id, UserSession.expires_at > now)
+    )
+    row = (await session.exec(statement)).first()
+    if row is None:
+        raise UnauthenticatedError(f"session_id={session_id} is revoked or expired")
+    user_id, email = row
+    return UserAccess(session_id=session_id, user_id=user_id, email=email, now=now)
+
+
+async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.exec(delete(UserSession).where(col(UserSession.id) == session_id))
+
+
+@cache
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)

@@ -1,0 +1,70 @@
+from typing import Any
+from uuid import UUID
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ConflictError, ErrorCode
+from app.models.catalog import ServiceItem
+from app.rules.audit import AuditAction
+from app.rules.money import round_money
+from app.schemas.catalog import RemovalResponse, ServiceRequest, ServiceResponse
+from app.services.catalog.categories import load_category
+from app.services.catalog.changes import delete_or_archive, record_catalog_change
+from app.services.context import BranchAccess, BranchContext
+from app.services.queries import load_entity
+
+
+async def load_service(
+    session: AsyncSession, context: BranchContext, service_id: UUID
+) -> ServiceItem:
+    scope = col(ServiceItem.branch_id) == context.branch_id
+    return await load_entity(session, ServiceItem, service_id, scope)
+
+
+async def load_active_service(
+    session: AsyncSession, context: BranchContext, service_id: UUID
+) -> ServiceItem:
+    service = await load_service(session, context, service_id)
+    if service.is_archived:
+        raise ConflictError(
+            ErrorCode.SERVICE_ARCHIVED, f"service_id={service_id} is archived", name=service.name
+        )
+    return service
+
+
+async def create_service(
+    session: AsyncSession, access: BranchAccess, request: ServiceRequest
+) -> ServiceResponse:
+    values = await _build_service_values(session, access, request)
+    service = ServiceItem(branch_id=access.branch_id, **values)
+    session.add(service)
+    await record_catalog_change(session, access, AuditAction.SERVICE_CREATED, service)
+    return ServiceResponse.model_validate(service)
+
+
+async def update_service(
+    session: AsyncSession, access: BranchAccess, service_id: UUID, request: ServiceRequest
+) -> ServiceResponse:
+    """Saving an archived service restores it. Existing appointments keep their time and price."""
+    service = await load_service(session, access, service_id)
+    service.sqlmodel_update(await _build_service_values(session, access, request))
+    service.is_archived = False
+    await record_catalog_change(session, access, AuditAction.SERVICE_UPDATED, service)
+    return ServiceResponse.model_validate(service)
+
+
+async def remove_service(
+    session: AsyncSession, access: BranchAccess, service_id: UUID
+) -> RemovalResponse:
+    service = await load_service(session, access, service_id)
+    await record_catalog_change(session, access, AuditAction.SERVICE_REMOVED, service)
+    return await delete_or_archive(session, service)
+
+
+async def _build_service_values(
+    session: AsyncSession, access: BranchAccess, request: ServiceRequest
+) -> dict[str, Any]:
+    if request.category_id is not None:
+        await load_category(session, access, request.category_id)
+    return {**request.model_dump(), "price": round_money(request.price, access.currency)}

@@ -1,0 +1,58 @@
+"""Storage of uploaded images."""
+
+import asyncio
+from dataclasses import dataclass
+from io import BytesIO
+from typing import BinaryIO
+from uuid import UUID
+
+from PIL import Image, ImageOps
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ErrorCode, InvalidInputError
+from app.models.files import StoredFile
+from app.services.queries import load_entity
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PIXEL_COUNT = 64_000_000
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+
+
+@dataclass(frozen=True)
+class FileContent:
+    content: bytes
+    content_type: str
+
+
+async def store_image(
+    session: AsyncSession, upload: BinaryIO, *, max_side_length: int, is_public: bool
+) -> UUID:
+    content = await asyncio.to_thread(_reencode_image, upload, max_side_length)
+    stored_file = StoredFile(content=content, content_type="image/webp", is_public=is_public)
+    session.add(stored_file)
+    await session.flush()
+    return stored_file.id
+
+
+async def get_public_file(session: AsyncSession, file_id: UUID) -> FileContent:
+    is_public = col(StoredFile.is_public).is_(True)
+    stored_file = await load_entity(session, StoredFile, file_id, is_public)
+    return FileContent(stored_file.content, stored_file.content_type)
+
+
+def _reencode_image(upload: BinaryIO, max_side_length: int) -> bytes:
+    """Return the image upright, scaled down and without its metadata."""
+    try:
+        with Image.open(upload, formats=ACCEPTED_FORMATS) as source:
+            if source.width * source.height > MAX_PIXEL_COUNT:
+                raise ValueError(f"size={source.size} exceeds {MAX_PIXEL_COUNT} pixels")
+            source.thumbnail((max_side_length, max_side_length))
+            image = ImageOps.exif_transpose(source).convert("RGBA")
+    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+        raise InvalidInputError(
+            ErrorCode.INVALID_IMAGE, f"file is not a usable image: {error}", field="file"
+        ) from error
+    output = BytesIO()
+    image.save(output, "WEBP", quality=85)
+    return output.getvalue()

@@ -1,0 +1,39 @@
+"""The sections of the Home screen, gathered in one request."""
+
+from collections import Counter
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.rules.appointment_status import AppointmentStatus
+from app.rules.local_time import get_day_interval
+from app.rules.permissions import Module, Permission
+from app.schemas.home import HomeResponse, TodayAppointments
+from app.services.appointments.reads import build_start_filter, list_appointment_summaries
+from app.services.context import BranchAccess
+
+UPCOMING_APPOINTMENT_COUNT = 6
+
+
+async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
+    home = HomeResponse()
+    if access.can_use(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS):
+        home.appointments = await _summarize_today(session, access)
+    return home
+
+
+async def _summarize_today(session: AsyncSession, access: BranchAccess) -> TodayAppointments:
+    today = get_day_interval(access.today, access.timezone)
+    appointments = await list_appointment_summaries(session, access, build_start_filter(today))
+    status_counts = Counter(appointment.status for appointment in appointments)
+    upcoming = [
+        appointment
+        for appointment in appointments
+        if appointment.status == AppointmentStatus.BOOKED and appointment.end_at > access.now
+    ]
+    return TodayAppointments(
+        total_count=len(appointments) - status_counts[AppointmentStatus.CANCELLED],
+        checked_in_count=status_counts[AppointmentStatus.CHECKED_IN],
+        completed_count=status_counts[AppointmentStatus.COMPLETED],
+        no_show_count=status_counts[AppointmentStatus.NO_SHOW],
+        upcoming=upcoming[:UPCOMING_APPOINTMENT_COUNT],
+    )

@@ -1,0 +1,48 @@
+"""Changes to a branch's settings."""
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.organization import Branch
+from app.rules.audit import AuditAction
+from app.rules.hours import DayHours
+from app.rules.permissions import Module
+from app.schemas.events import EventType
+from app.schemas.organization import AffectedAppointmentsResponse
+from app.services.appointments.affected import list_affected_appointments
+from app.services.audit import record_audit_entry
+from app.services.context import BranchAccess
+from app.services.events import publish_event
+from app.services.organization.business_hours import store_weekly_hours
+
+
+async def lock_branch_for_editing(session: AsyncSession, access: BranchAccess) -> Branch:
+    access.protect_head_office_data()
+    return await session.get_one(Branch, access.branch_id, with_for_update={"key_share": True})
+
+
+async def update_business_hours(
+    session: AsyncSession, access: BranchAccess, weekly_hours: list[DayHours]
+) -> AffectedAppointmentsResponse:
+    branch = await lock_branch_for_editing(session, access)
+    await store_weekly_hours(session, branch.id, weekly_hours)
+    record_audit_entry(
+        session, access, AuditAction.HOURS_CHANGED, branch.id, weekly_hours=weekly_hours
+    )
+    await publish_event(session, EventType.AVAILABILITY_CHANGED, branch.id)
+    return await list_affected_appointments(session, access)
+
+
+async def switch_module(
+    session: AsyncSession, access: BranchAccess, module: Module, *, is_enabled: bool
+) -> None:
+    branch = await lock_branch_for_editing(session, access)
+    branch.modules = {**branch.modules, module: is_enabled}
+    record_audit_entry(
+        session,
+        access,
+        AuditAction.MODULE_SWITCHED,
+        branch.id,
+        module=module,
+        is_enabled=is_enabled,
+    )
+    await publish_event(session, EventType.ACCESS_CHANGED, branch.id)

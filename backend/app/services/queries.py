@@ -1,0 +1,79 @@
+"""Query helpers shared by all services."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any, TypeVar
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, Executable, Row, Select
+from sqlalchemy.orm import class_mapper
+from sqlmodel import SQLModel, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import NotFoundError
+from app.models.base import Entity
+
+EntityT = TypeVar("EntityT", bound=Entity)
+ModelT = TypeVar("ModelT", bound=BaseModel)
+
+ResultRow = Row[*tuple[Any, ...]]
+RowQuery = Select[*tuple[Any, ...]]
+
+
+def get_response_columns(
+    table_model: type[SQLModel], response_model: type[BaseModel]
+) -> list[ColumnElement[Any]]:
+    """Return the columns of `table_model` that `response_model` has a field for."""
+    columns = class_mapper(table_model).columns
+    return [column for column in columns if column.name in response_model.model_fields]
+
+
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> Sequence[ResultRow]:
+    """Run `statement` on the session's connection, which skips the cost of building entities."""
+    await session.flush()
+    connection = await session.connection()
+    return (await connection.execute(statement, parameters)).all()
+
+
+def build_models(model: type[ModelT], rows: Sequence[ResultRow]) -> list[ModelT]:
+    if not rows:
+        return []
+    column_names = rows[0]._fields
+    return [model.model_validate(dict(zip(column_names, row, strict=True))) for row in rows]
+
+
+async def fetch_models(
+    session: AsyncSession,
+    model: type[ModelT],
+    statement: Executable,
+    parameters: Mapping[str, Any] | None = None,
+) -> list[ModelT]:
+    """Run `statement` and fill one `model` from each row, by column name."""
+    return build_models(model, await fetch_rows(session, statement, parameters))
+
+
+async def load_entity(
+    session: AsyncSession,
+    model: type[EntityT],
+    entity_id: UUID,
+    scope: ColumnElement[bool],
+    *,
+    for_update: bool = False,
+) -> EntityT:
+    """Load a row by id. `scope` confines the id to what the caller may reach."""
+    statement = select(model).where(model.id == entity_id, scope)
+    if for_update:
+        # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
+        statement = statement.with_for_update(key_share=True).execution_options(
+            populate_existing=True
+        )
+    entity = (await session.exec(statement)).first()
+    if entity is None:
+        raise NotFoundError(model.__name__, entity_id)
+    return entity
+
+
+async def has_matching_row(session: AsyncSession, *conditions: ColumnElement[bool]) -> bool:
+    return bool(await fetch_rows(session, select(1).where(*conditions).limit(1)))

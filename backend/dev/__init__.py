@@ -1,0 +1,1 @@
+"""Development tooling. The server runs in production with this package deleted."""

@@ -1,0 +1,13 @@
+from dataclasses import dataclass, field
+
+from app.adapters import Adapters
+from dev.clock import DevClock
+from dev.email import RecordingEmailSender
+
+
+@dataclass(frozen=True)
+class DevAdapters(Adapters):
+    """The stand-ins for development, tests and benchmarks."""
+
+    clock: DevClock = field(default_factory=DevClock)
+    email_sender: RecordingEmailSender = field(default_factory=RecordingEmailSender)

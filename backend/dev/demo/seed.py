@@ -1,0 +1,34 @@
+"""Demo data around a given date: a fitness brand with three branches and a salon with one."""
+
+from datetime import datetime
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.base import generate_id
+from app.models.organization import Organization
+from app.services.auth.users import get_or_create_user_id
+from dev.demo.appointments import seed_appointments
+from dev.demo.branches import seed_branches
+from dev.demo.business import DemoBusiness
+from dev.demo.catalog import seed_catalog
+from dev.demo.customers import seed_customers
+from dev.demo.staff import OWNER, seed_staff
+
+
+async def seed_demo_business(session: AsyncSession, email_domain: str, now: datetime) -> None:
+    owner_user_id = await get_or_create_user_id(session, OWNER.get_email(email_domain), now)
+    organization = Organization(creator_user_id=owner_user_id, created_at=now)
+    session.add(organization)
+    await session.flush()
+
+    demo = DemoBusiness(organization, email_domain, now)
+    owner_id = generate_id()
+    await seed_branches(session, demo, owner_id)
+    await seed_staff(session, demo, owner_id)
+    for seed_area in (
+        seed_catalog,
+        seed_customers,
+        seed_appointments,
+    ):
+        await seed_area(session, demo)
+        await session.flush()

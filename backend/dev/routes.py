@@ -1,0 +1,41 @@
+"""Routes for the one-tap test logins and for end-to-end tests."""
+
+import secrets
+
+from fastapi import APIRouter
+
+from app.api.dependencies import AppRuntime, DatabaseSession, RequestTime
+from app.schemas.auth import SessionResponse, SignInCodeRequest
+from app.services.auth.sessions import create_session
+from app.services.auth.users import get_or_create_user_id
+from dev.adapters import DevAdapters
+from dev.demo.seed import seed_demo_business
+from dev.demo.staff import DEFAULT_EMAIL_DOMAIN, DemoLogin, list_demo_logins
+
+
+def create_dev_router(adapters: DevAdapters) -> APIRouter:
+    router = APIRouter(prefix="/dev")
+
+    @router.get("/logins")
+    async def list_logins() -> list[DemoLogin]:
+        return list_demo_logins(DEFAULT_EMAIL_DOMAIN)
+
+    @router.post("/sessions")
+    async def sign_in_without_code(
+        body: SignInCodeRequest, session: DatabaseSession, runtime: AppRuntime, now: RequestTime
+    ) -> SessionResponse:
+        user_id = await get_or_create_user_id(session, body.email, now)
+        return SessionResponse(token=create_session(session, runtime.settings, user_id, now))
+
+    @router.get("/sign-in-code")
+    async def get_sign_in_code(email: str) -> str | None:
+        return adapters.email_sender.find_sign_in_code(email)
+
+    @router.post("/demo-businesses")
+    async def create_demo_business(session: DatabaseSession, now: RequestTime) -> list[DemoLogin]:
+        """Seed a private copy of the demo data around the request's time."""
+        email_domain = f"{secrets.token_hex(3)}.{DEFAULT_EMAIL_DOMAIN}"
+        await seed_demo_business(session, email_domain, now)
+        return list_demo_logins(email_domain)
+
+    return router

@@ -1,0 +1,13 @@
+"""Record ids that the cases of several areas use."""
+
+from tests.api.access.table import Level, RecordId
+from tests.support.appointments import create_appointment
+from tests.support.catalog import create_resource, create_service
+from tests.support.customers import create_customer
+from tests.support.organization import create_employee
+
+APPOINTMENT_ID = RecordId("appointment", Level.BRANCH, create_appointment)
+CUSTOMER_ID = RecordId("customer", Level.BRAND, create_customer)
+EMPLOYEE_ID = RecordId("employee", Level.BRANCH, create_employee)
+RESOURCE_ID = RecordId("resource", Level.BRANCH, create_resource)
+SERVICE_ID = RecordId("service", Level.BRANCH, create_service)
