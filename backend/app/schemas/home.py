@@ -1,5 +1,5 @@
 from app.schemas.appointments import AppointmentSummary
-from app.schemas.common import ResponseModel
+from app.schemas.common import LocalDate, ResponseModel
 
 
 class TodayAppointments(ResponseModel):
@@ -15,4 +15,5 @@ class TodayAppointments(ResponseModel):
 class HomeResponse(ResponseModel):
     """A section is null when its module is disabled or the caller lacks its permission."""
 
+    date: LocalDate
     appointments: TodayAppointments | None = None

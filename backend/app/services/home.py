@@ -15,7 +15,7 @@ UPCOMING_APPOINTMENT_COUNT = 6
 
 
 async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
-    home = HomeResponse()
+    home = HomeResponse(date=access.today)
     if access.can_use(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS):
         home.appointments = await _summarize_today(session, access)
     return home

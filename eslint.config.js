@@ -1,0 +1,86 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// A layer imports only from the layers after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['contexts'],
+  ['api'],
+  ['utils', 'theme', 'i18n', 'adapters'],
+];
+
+const getSourcePath = (directory) => `./frontend/src/${directory}`;
+
+const layerZones = LAYERS.flatMap((layer, index) =>
+  LAYERS.slice(0, index)
+    .flat()
+    .map((higherDirectory) => ({
+      target: layer.map(getSourcePath),
+      from: getSourcePath(higherDirectory),
+      // The generated API types are the vocabulary of every layer.
+      except: ['./generated'],
+    })),
+);
+
+module.exports = defineConfig([
+  globalIgnores([
+    'backend/.venv',
+    '**/dist',
+    '**/.expo',
+    'e2e/output',
+    'frontend/src/api/generated',
+  ]),
+  expoConfig,
+  {
+    settings: { react: { version: '19.2' } },
+    rules: {
+      // TypeScript checks these, and much faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin'], ['external']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  // Playwright requires a fixture's first parameter to be a destructuring pattern.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
+  {
+    files: ['frontend/src/**', 'frontend/index.ts'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: './frontend', from: './frontend/dev' },
+            {
+              target: LAYERS.flat()
+                .filter((directory) => directory !== 'adapters')
+                .map(getSourcePath),
+              from: getSourcePath('adapters'),
+              except: ['./types.ts'],
+              message: 'Only entry points import adapter implementations.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value="web"]', message: 'Browser concerns belong in frontend/dev.' },
+      ],
+    },
+  },
+]);

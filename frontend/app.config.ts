@@ -1,0 +1,39 @@
+import type { ExpoConfig } from 'expo/config';
+
+const serverUrl = process.env.PUBLIC_URL?.replace(/\/$/, '');
+const applicationId = process.env.APPLICATION_ID ?? 'app.foyer.mobile';
+
+const config: ExpoConfig = {
+  name: 'Foyer',
+  slug: 'foyer',
+  scheme: 'foyer',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: applicationId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0E7466' },
+  },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Foyer uses the photo that you choose as a logo or on an ID card.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: '#0E7466' },
+    ],
+  ],
+  extra: { serverUrl },
+};
+
+export default config;

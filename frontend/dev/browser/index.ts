@@ -1,0 +1,12 @@
+import { clock } from './clock';
+import { networkMonitor } from './networkMonitor';
+import { tokenStore } from './tokenStore';
+import { libraryImagePicker } from '../../src/adapters/imagePicker';
+import type { Adapters } from '../../src/adapters/types';
+
+export const browserAdapters: Adapters = {
+  clock,
+  imagePicker: libraryImagePicker,
+  networkMonitor,
+  tokenStore,
+};

@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { NetworkMonitor } from './types';
+
+/** "Online" means that our own server answers. */
+export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityMethod: 'GET',
+    useNativeReachability: false,
+  });
+  return {
+    subscribe: (listener) =>
+      // Both fields are null until they are known, which must not count as offline.
+      NetInfo.addEventListener((state) =>
+        listener(state.isConnected !== false && state.isInternetReachable !== false),
+      ),
+  };
+}

@@ -1,0 +1,34 @@
+import type { PickedFile } from '../adapters/types';
+import { client } from './generated/client.gen';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export function configureApiClient(apiUrl: string): void {
+  client.setConfig({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+}
+
+export function setBearerToken(token: string | null): void {
+  client.setConfig({ auth: token ?? undefined });
+}
+
+export function getPublicFileUrl(fileId: string): string {
+  return `${client.getConfig().baseURL}/public/files/${fileId}`;
+}
+
+/** Returns the request options of a route that takes one `file` part. */
+export function buildUploadOptions(file: PickedFile) {
+  const filePart = file.formPart as Blob;
+  return {
+    body: { file: filePart },
+    // The generated serializer would turn React Native's file descriptor into JSON.
+    bodySerializer: () => {
+      const formData = new FormData();
+      formData.append('file', filePart);
+      return formData;
+    },
+    // Without it, axios on Android labels the form as URL-encoded and the upload fails.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+  };
+}

@@ -1,0 +1,59 @@
+/** Keeps loaded data across restarts, for use offline. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { partialMatchKey, type Query } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import type { Topic } from './generated';
+
+export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+// Android reads at most 2 MB from one entry, and a character takes up to 3 bytes.
+const MAX_STORED_CHARACTERS = 600_000;
+
+const OFFLINE_TOPICS: Topic[] = ['account', 'appointments', 'catalog', 'customers', 'home'];
+
+function hasTopic({ queryKey }: Pick<Query, 'queryKey'>, topic: Topic): boolean {
+  return partialMatchKey(queryKey, [{ tags: [topic] }]);
+}
+
+/** Serializes the account, without which no screen opens, and the newest queries that fit. */
+export function serializeCache(client: PersistedClient): string {
+  const byPriority = [...client.clientState.queries].sort(
+    (first, second) =>
+      Number(hasTopic(second, 'account')) - Number(hasTopic(first, 'account')) ||
+      second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let characterCount = 0;
+  for (const query of byPriority) {
+    // A stored axios error would hold the request's Authorization header.
+    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+    const storedQuery = { ...query, state };
+    characterCount += JSON.stringify(storedQuery).length;
+    if (characterCount > MAX_STORED_CHARACTERS) {
+      break;
+    }
+    queries.push(storedQuery);
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'foyer.cache',
+    serialize: serializeCache,
+  }),
+  maxAge: CACHE_LIFETIME_MS,
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: {
+    // The default would drop a query as soon as one refetch fails.
+    shouldDehydrateQuery: (query) =>
+      query.state.data !== undefined && OFFLINE_TOPICS.some((topic) => hasTopic(query, topic)),
+  },
+};

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { AppointmentStatus, AppointmentSummary } from '../../api/generated';
+import { useBranch } from '../../contexts/BranchContext';
+import type { Tone } from '../../theme';
+import { getFirstName } from '../../utils/names';
+import { joinDetails } from '../../utils/text';
+import { formatDate, formatMinute, getLocalTime } from '../../utils/time';
+import { AppText, ListRow, Stack, StatusPill } from '../ui';
+
+const statusTones: Record<AppointmentStatus, Tone> = {
+  booked: 'primary',
+  checked_in: 'success',
+  completed: 'neutral',
+  cancelled: 'neutral',
+  no_show: 'error',
+};
+
+export function AppointmentStatusPill({ status }: { status: AppointmentStatus }) {
+  const { t } = useTranslation();
+  return <StatusPill tone={statusTones[status]} label={t(`appointments.status.${status}`)} />;
+}
+
+interface AppointmentRowProps {
+  appointment: AppointmentSummary;
+  /** For a list that spans several days. */
+  hasDate?: boolean;
+}
+
+export function AppointmentRow({ appointment, hasDate }: AppointmentRowProps) {
+  const navigation = useNavigation();
+  const { date, minute } = getLocalTime(appointment.start_at, useBranch().timezone);
+  return (
+    <ListRow
+      leading={
+        <Stack>
+          <AppText weight="semiBold">{formatMinute(minute)}</AppText>
+          {hasDate && (
+            <AppText variant="small" color="onSurfaceVariant">
+              {formatDate(date, 'dayMonth')}
+            </AppText>
+          )}
+        </Stack>
+      }
+      title={appointment.customer_name}
+      subtitle={joinDetails(appointment.service_name, getFirstName(appointment.staff_name))}
+      trailing={<AppointmentStatusPill status={appointment.status} />}
+      hasChevron={false}
+      onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+    />
+  );
+}

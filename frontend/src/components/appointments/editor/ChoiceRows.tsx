@@ -1,0 +1,125 @@
+/** The rows of the appointment editor: who, what, with whom and where. */
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { RowIcon, SelectRow } from './SelectRow';
+import { listBookableStaffOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import { useBranch } from '../../../contexts/BranchContext';
+import type { AppointmentForm } from '../../../hooks/appointments/useAppointmentForm';
+import { type Catalog, useCatalog } from '../../../hooks/catalog/useCatalog';
+import { formatMoney } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
+import { formatDuration } from '../../../utils/time';
+import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
+import { Avatar, EmptyState, ListRow, QueryView } from '../../ui';
+
+type RowProps = Pick<AppointmentForm, 'control'>;
+
+export function CustomerRow({ control }: RowProps) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'customer' });
+  const [isOpen, setIsOpen] = useState(false);
+  const customer = field.value;
+  return (
+    <>
+      <ListRow
+        leading={customer ? <Avatar name={customer.name} /> : <RowIcon name="person-outline" />}
+        title={customer?.name ?? t('appointments.editor.chooseCustomer')}
+        titleColor={customer ? 'onSurface' : 'primary'}
+        errorMessage={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <CustomerPickerSheet onSelect={field.onChange} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+export function ServiceRow({ control }: RowProps) {
+  const { t } = useTranslation();
+  const { currency } = useBranch();
+  const { field, fieldState } = useController({ control, name: 'service_id' });
+  const query = useCatalog();
+  const services =
+    query.data?.services.filter(({ id, is_archived }) => !is_archived || id === field.value) ?? [];
+
+  return (
+    <SelectRow
+      icon="pricetag-outline"
+      title={t('appointments.editor.chooseService')}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onSelect={field.onChange}
+      options={services.map(({ id, name, duration_minutes, price }) => ({
+        value: id,
+        label: name,
+        description: joinDetails(formatDuration(duration_minutes), formatMoney(price, currency)),
+      }))}
+      emptyState={
+        <QueryView query={query}>
+          {() => (
+            <EmptyState
+              illustration="pricetag"
+              title={t('catalog.services.emptyTitle')}
+              message={t('catalog.services.emptyMessage')}
+            />
+          )}
+        </QueryView>
+      }
+    />
+  );
+}
+
+export function StaffRow({ control }: RowProps) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'staff_id' });
+  const serviceId = useWatch({ control, name: 'service_id' });
+  const { data: staff = [] } = useQuery(listBookableStaffOptions({ path: useBranch().path }));
+  const staffOptions = staff
+    .filter(
+      ({ id, service_ids }) =>
+        id === field.value || !serviceId || !service_ids || service_ids.includes(serviceId),
+    )
+    .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} /> }));
+  const anyStaffOption = {
+    value: null,
+    label: t('appointments.editor.anyStaff'),
+    leading: <RowIcon name="people-outline" />,
+  };
+
+  return (
+    <SelectRow
+      icon="people-outline"
+      title={t('appointments.editor.chooseStaff')}
+      options={[anyStaffOption, ...staffOptions]}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onSelect={field.onChange}
+    />
+  );
+}
+
+export function ResourceRow({ control, catalog }: RowProps & { catalog: Catalog }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'resource_id' });
+  const serviceId = useWatch({ control, name: 'service_id' });
+  const isRequired = catalog.services.find(({ id }) => id === serviceId)?.is_resource_required;
+  const options = [
+    {
+      value: null,
+      label: t(isRequired ? 'appointments.editor.anyResource' : 'appointments.editor.noResource'),
+    },
+    ...catalog.activeResources.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  return (
+    <SelectRow
+      icon="cube-outline"
+      title={t('appointments.editor.chooseResource')}
+      options={options}
+      value={field.value}
+      onSelect={field.onChange}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { memo, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+
+import { spacing, useColors } from '../../../theme';
+import {
+  getHourMinutes,
+  getMinuteOffset,
+  getRangeHeight,
+  type GridGeometry,
+} from '../../../utils/appointments/gridGeometry';
+import type { GridBlock } from '../../../utils/appointments/gridLayout';
+import { formatBreak } from '../../../utils/organization/weeklyHours';
+import { joinDetails } from '../../../utils/text';
+import { AppText } from '../../ui';
+
+/** The open hours, the unavailable blocks, and the hour and column lines. */
+export const GridBackground = memo(function GridBackground({
+  blocks,
+  geometry,
+}: {
+  blocks: GridBlock[];
+  geometry: GridGeometry;
+}) {
+  const colors = useColors();
+  const lineColor = { backgroundColor: colors.outlineVariant };
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.primaryTint }]}>
+      {getHourMinutes(geometry).map((minute) => (
+        <View
+          key={minute}
+          style={[styles.hourLine, lineColor, { top: getMinuteOffset(geometry, minute) }]}
+        />
+      ))}
+      {Array.from({ length: geometry.columnCount }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.columnLine, lineColor, { left: index * geometry.columnWidth }]}
+        />
+      ))}
+      {blocks.map((block, index) => (
+        <UnavailableBlock key={index} block={block} geometry={geometry} />
+      ))}
+    </View>
+  );
+});
+
+function UnavailableBlock({ block, geometry }: { block: GridBlock; geometry: GridGeometry }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const patternId = useId();
+  const { kind, columnIndex, startMinute, endMinute, reason } = block;
+  const frame = {
+    top: getMinuteOffset(geometry, startMinute),
+    height: getRangeHeight(block),
+    left: (columnIndex ?? 0) * geometry.columnWidth,
+    width: (columnIndex === undefined ? geometry.columnCount : 1) * geometry.columnWidth,
+  };
+
+  return (
+    <View style={[styles.block, frame, { backgroundColor: colors.surfaceVariant }]}>
+      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <Pattern id={patternId} width={16} height={16} patternUnits="userSpaceOnUse">
+            <Path
+              d="M-4 4 4-4M0 16 16 0M12 20 20 12"
+              stroke={colors.outlineVariant}
+              strokeWidth={5}
+              strokeOpacity={0.6}
+            />
+          </Pattern>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+      </Svg>
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.blockLabel}>
+        {kind === 'break'
+          ? formatBreak({ start_minute: startMinute, end_minute: endMinute })
+          : joinDetails(t(`appointments.blocks.${kind}`), reason)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hourLine: { position: 'absolute', left: 0, right: 0, height: 1 },
+  columnLine: { position: 'absolute', top: 0, bottom: 0, width: 1 },
+  block: { position: 'absolute', overflow: 'hidden' },
+  blockLabel: { margin: spacing.sm + 2 },
+});

@@ -1,0 +1,17 @@
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { Screen, type ScreenProps } from '../ui';
+import { SubmitButton, type SubmitProps } from './SubmitButton';
+
+export function FormScreen({
+  submission,
+  submitLabel,
+  ...screenProps
+}: SubmitProps & Pick<ScreenProps, 'header' | 'children'>) {
+  useDiscardGuard(submission.hasUnsavedChanges);
+  return (
+    <Screen
+      {...screenProps}
+      footer={<SubmitButton submission={submission} submitLabel={submitLabel} />}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import type { FormSubmission } from '../../hooks/useAppForm';
+import { Banner, Button } from '../ui';
+
+export interface SubmitProps {
+  submission: FormSubmission;
+  /** Names the result of submitting. */
+  submitLabel: string;
+}
+
+/** A form's primary action, below the reason why its last attempt failed. */
+export function SubmitButton({ submission, submitLabel }: SubmitProps) {
+  const { t } = useTranslation();
+  const { errorMessage, hasLostConnection, isSubmitting, submit } = submission;
+  return (
+    <>
+      {errorMessage ? (
+        <Banner
+          tone="error"
+          icon={hasLostConnection ? 'cloud-offline-outline' : undefined}
+          title={errorMessage}
+        />
+      ) : null}
+      <Button
+        label={hasLostConnection ? t('common.actions.tryAgain') : submitLabel}
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { spacing, typography, useColors } from '../../theme';
+import { AppText } from '../ui';
+import { type FieldBinding, FieldFrame, getFieldBoxStyle } from './FieldFrame';
+
+const keyboardPresets = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  decimal: { inputMode: 'decimal' },
+  multiline: { multiline: true, returnKeyType: 'default' },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps<Values extends FieldValues>
+  extends FieldBinding<Values, string>, TextInputProps {
+  label: string;
+  kind?: keyof typeof keyboardPresets;
+  hint?: string;
+  suffix?: string;
+  /** Converts typed text to the stored value. */
+  parseText?(text: string): string;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  kind = 'text',
+  hint,
+  suffix,
+  parseText,
+  ...inputProps
+}: TextFieldProps<Values>) {
+  const colors = useColors();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleChange(text: string): void {
+    // A keyboard's suggestion appends a space, which no email address holds.
+    const cleanText = kind === 'email' ? text.trim() : text;
+    onChange(parseText ? parseText(cleanText) : cleanText);
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+      <View style={getFieldBoxStyle(colors, fieldState.invalid, isFocused)}>
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={handleChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          placeholderTextColor={colors.onSurfaceVariant}
+          selectionColor={colors.primary}
+          returnKeyType="done"
+          autoComplete="off"
+          style={[
+            styles.input,
+            kind === 'multiline' && styles.multiline,
+            { color: colors.onSurface },
+          ]}
+          {...keyboardPresets[kind]}
+          {...inputProps}
+        />
+        {suffix ? <AppText color="onSurfaceVariant">{suffix}</AppText> : null}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...typography.input, flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: 0 },
+  multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBranch } from '../../contexts/BranchContext';
+import { AppointmentEditorSheet } from '../appointments/editor/AppointmentEditorSheet';
+import { ActionTiles } from '../ui';
+
+/** A tile for each enabled module that the user may use. */
+export function HomeTiles() {
+  const { t } = useTranslation();
+  const { canUse } = useBranch();
+  const [isBooking, setIsBooking] = useState(false);
+
+  return (
+    <>
+      <ActionTiles
+        actions={[
+          canUse('appointments_own', 'appointments') && {
+            label: t('home.book'),
+            icon: 'add-circle-outline',
+            onPress: () => setIsBooking(true),
+          },
+        ]}
+      />
+      {isBooking && <AppointmentEditorSheet mode="new" onClose={() => setIsBooking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { AppointmentSummary, TodayAppointments } from '../../api/generated';
+import { useBranch } from '../../contexts/BranchContext';
+import { useNow } from '../../hooks/useNow';
+import { getFirstName } from '../../utils/names';
+import { formatDate, formatDuration, formatTime, getMinutesBetween } from '../../utils/time';
+import { AppText, HeroCard, HeroPerson, HeroStats } from '../ui';
+
+export function TodayCard({
+  date,
+  appointments,
+}: {
+  date: string;
+  appointments: TodayAppointments;
+}) {
+  const { t } = useTranslation();
+  const [nextAppointment] = appointments.upcoming;
+  const footer = nextAppointment ? (
+    <NextAppointment appointment={nextAppointment} />
+  ) : (
+    <AppText color="onHeroVariant">{t('home.noneLeft')}</AppText>
+  );
+
+  return (
+    <HeroCard label={formatDate(date, 'long')} footer={footer}>
+      <HeroStats
+        stats={[
+          { label: t('home.counts.total'), value: appointments.total_count },
+          { label: t('home.counts.checkedIn'), value: appointments.checked_in_count },
+          { label: t('home.counts.completed'), value: appointments.completed_count },
+          { label: t('home.counts.noShow'), value: appointments.no_show_count },
+        ]}
+      />
+    </HeroCard>
+  );
+}
+
+function NextAppointment({ appointment }: { appointment: AppointmentSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timezone } = useBranch();
+  const minutesUntilStart = getMinutesBetween(useNow(), appointment.start_at);
+  const timingKey = minutesUntilStart > 0 ? 'home.nextIn' : 'home.nextLate';
+  const description = t(minutesUntilStart === 0 ? 'home.nextNow' : timingKey, {
+    time: formatTime(appointment.start_at, timezone),
+    staff: getFirstName(appointment.staff_name),
+    duration: formatDuration(Math.abs(minutesUntilStart)),
+  });
+
+  return (
+    <HeroPerson
+      name={appointment.customer_name}
+      description={description}
+      onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+    />
+  );
+}

@@ -1,0 +1,137 @@
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { RegionalOptionsResponse } from '../../api/generated';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import type { SetupKind, SetupValues } from '../../hooks/organization/useSetupForm';
+import { joinDetails } from '../../utils/text';
+import { DurationField } from '../catalog/DurationField';
+import { MoneyField, SelectField, TextField } from '../form';
+import { BrandLogo, Grid, ListRow, RowGroup } from '../ui';
+import { BrandColorField } from './BrandColorField';
+import { WeeklyHoursField } from './WeeklyHoursField';
+
+interface SetupStepProps {
+  kind: SetupKind;
+  form: UseFormReturn<SetupValues, unknown, SetupValues>;
+  options: RegionalOptionsResponse;
+}
+
+export function BrandStep({ kind, form: { control, setValue }, options }: SetupStepProps) {
+  const { t } = useTranslation();
+  const { imagePicker } = useAdapters();
+  const [brand, logo] = useWatch({ control, name: ['brand', 'logo'] });
+
+  async function pickLogo(): Promise<void> {
+    setValue('logo', (await imagePicker.pickImage()) ?? logo);
+  }
+
+  function suggestRegionalValues(regionCode: string): void {
+    const region = options.regions.find(({ code }) => code === regionCode);
+    const [timezone = '', ...otherTimezones] = region?.timezones ?? [];
+    setValue('brand.currency', region?.currency ?? '');
+    setValue('branch.timezone', otherTimezones.length === 0 ? timezone : '');
+  }
+
+  return (
+    <>
+      {kind === 'business' && (
+        <TextField
+          control={control}
+          name="owner_name"
+          kind="name"
+          autoComplete="name"
+          label={t('organization.setup.ownerName')}
+        />
+      )}
+      <TextField
+        control={control}
+        name="brand.name"
+        kind="name"
+        label={t('organization.setup.brandName')}
+      />
+      <RowGroup>
+        <ListRow
+          leading={<BrandLogo brand={{ ...brand, logo_file_id: null }} previewUri={logo?.uri} />}
+          title={t(logo ? 'organization.setup.changeLogo' : 'organization.setup.addLogo')}
+          subtitle={t('organization.setup.logoHint')}
+          onPress={pickLogo}
+        />
+      </RowGroup>
+      <BrandColorField control={control} name="brand.primary_color" />
+      <Grid columnCount={2}>
+        <SelectField
+          control={control}
+          name="brand.phone_region"
+          label={t('organization.setup.country')}
+          options={options.regions.map(({ code, name }) => ({ value: code, label: name }))}
+          onSelect={suggestRegionalValues}
+        />
+        <SelectField
+          control={control}
+          name="brand.currency"
+          label={t('organization.setup.currency')}
+          options={options.currencies.map(({ code, name }) => ({
+            value: code,
+            label: code,
+            description: name,
+          }))}
+        />
+      </Grid>
+    </>
+  );
+}
+
+export function BranchStep({ form: { control }, options }: SetupStepProps) {
+  const { t } = useTranslation();
+  const timezoneOptions = options.timezones.map(({ name, city, utc_offset }) => {
+    const region = options.regions.find(({ timezones }) => timezones.includes(name));
+    return { value: name, label: city, description: joinDetails(region?.name, utc_offset) };
+  });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="branch.name"
+        kind="name"
+        label={t('organization.setup.branchName')}
+      />
+      <TextField
+        control={control}
+        name="branch.address"
+        kind="name"
+        autoComplete="street-address"
+        label={t('organization.setup.address')}
+        placeholder={t('common.optional')}
+      />
+      <SelectField
+        control={control}
+        name="branch.timezone"
+        label={t('organization.setup.timezone')}
+        options={timezoneOptions}
+      />
+    </>
+  );
+}
+
+export function HoursStep({ form }: SetupStepProps) {
+  return <WeeklyHoursField control={form.control} name="weekly_hours" />;
+}
+
+export function ServiceStep({ form: { control, getValues } }: SetupStepProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField control={control} name="service.name" label={t('catalog.services.name')} />
+      <MoneyField
+        control={control}
+        name="service.price"
+        label={t('catalog.services.price')}
+        currency={getValues('brand.currency')}
+      />
+      <RowGroup>
+        <DurationField control={control} name="service.duration_minutes" />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import { fontFamilies, radius } from '../../theme';
+import { getInitials } from '../../utils/names';
+
+const BACKGROUND_COLORS = ['#C3CBB4', '#E3C58A', '#E2D5B8', '#BFC6CF', '#E2B7A3', '#CDBFD6'];
+const TEXT_COLOR = '#2A2419';
+
+function getBackgroundColor(name: string): string | undefined {
+  const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return BACKGROUND_COLORS[checksum % BACKGROUND_COLORS.length];
+}
+
+export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.circle,
+        { width: size, height: size, backgroundColor: getBackgroundColor(name) },
+      ]}
+    >
+      <Text
+        allowFontScaling={false}
+        style={[styles.initials, { fontSize: Math.max(12, size * 0.36) }]}
+      >
+        {getInitials(name, size < 32 ? 1 : 2)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  initials: { fontFamily: fontFamilies.semiBold, color: TEXT_COLOR },
+});

@@ -1,0 +1,99 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Row, Stack } from './Stack';
+import { Touchable } from './Touchable';
+import { radius, spacing, useColors } from '../../theme';
+
+interface HeroCardProps extends PropsWithChildren {
+  label: string;
+  badge?: ReactNode;
+  /** Shown below a dividing line. */
+  footer?: ReactNode;
+}
+
+/** The one dark block of a screen. Text inside it takes `onHero` or `onHeroVariant`. */
+export function HeroCard({ label, badge, footer, children }: HeroCardProps) {
+  const colors = useColors();
+  return (
+    <LinearGradient
+      colors={[colors.heroStart, colors.heroEnd]}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={styles.card}
+    >
+      <Row gap="sm" justify="space-between">
+        <AppText variant="label" color="onHeroVariant" style={styles.label}>
+          {label}
+        </AppText>
+        {badge}
+      </Row>
+      {children}
+      {footer && <View style={[styles.footer, { borderColor: colors.heroOutline }]}>{footer}</View>}
+    </LinearGradient>
+  );
+}
+
+export function HeroStats({ stats }: { stats: { label: string; value: string | number }[] }) {
+  return (
+    <Row gap="sm" align="flex-start">
+      {stats.map(({ label, value }) => (
+        <Stack
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={styles.stat}
+        >
+          <AppText variant="title" color="onHero">
+            {value}
+          </AppText>
+          <AppText variant="small" color="onHeroVariant">
+            {label}
+          </AppText>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+interface HeroPersonProps extends PropsWithChildren {
+  name: string;
+  description: string;
+  onPress?(): void;
+}
+
+/** A person in a `HeroCard`. `children` are actions at the end of the row. */
+export function HeroPerson({ name, description, onPress, children }: HeroPersonProps) {
+  const identity = (
+    <Row gap="md">
+      <Avatar name={name} />
+      <Stack isFlexible>
+        <AppText weight="medium" color="onHero" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="small" color="onHeroVariant">
+          {description}
+        </AppText>
+      </Stack>
+    </Row>
+  );
+  return (
+    <Row gap="sm">
+      <Stack isFlexible>
+        {onPress ? <Touchable onPress={onPress}>{identity}</Touchable> : identity}
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.page, gap: spacing.sm, borderRadius: radius.hero },
+  label: { flexShrink: 1 },
+  footer: { marginTop: spacing.xs, paddingTop: spacing.lg, borderTopWidth: 1 },
+  stat: { flexGrow: 1, flexShrink: 1 },
+});

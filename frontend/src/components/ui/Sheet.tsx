@@ -1,0 +1,168 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { ANIMATION_DURATION_MS, radius, spacing, useColors } from '../../theme';
+
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+const BACKDROP_OPACITY = 0.45;
+/** The drag handle, and a strip of the screen behind the sheet. */
+const TOP_CLEARANCE = 48;
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+  /** Stays below the title while the content scrolls. The sheet then keeps its full height. */
+  searchField?: ReactNode;
+  /** Stays above the keyboard while the content scrolls. */
+  footer?: ReactNode;
+  hasUnsavedChanges?: boolean;
+}
+
+/** A bottom sheet that is open for as long as it is rendered. */
+export function Sheet({
+  title,
+  onClose,
+  searchField,
+  footer,
+  hasUnsavedChanges = false,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE;
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const { dismissToast } = useFeedback();
+  const sheetRef = useRef<BottomSheet>(null);
+  const confirmDiscard = useDiscardGuard(hasUnsavedChanges);
+  // -1 while closed and 0 while open.
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: (animatedIndex.get() + 1) * BACKDROP_OPACITY,
+  }));
+
+  async function requestClose(): Promise<void> {
+    if (await confirmDiscard()) {
+      sheetRef.current?.forceClose();
+    }
+  }
+
+  // BottomSheet can miss a height change that arrives during its resize animation.
+  const [contentHeight, setContentHeight] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => sheetRef.current?.snapToIndex(0), 2 * ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [contentHeight]);
+
+  useHardwareBack(requestClose);
+  // Either would cover the sheet. This runs before the portal mounts the content, so a field in
+  // the sheet can still take the focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    dismissToast();
+  }, [dismissToast]);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={requestClose}
+          style={StyleSheet.absoluteFill}
+        >
+          <Animated.View style={[styles.backdrop, backdropStyle]} />
+        </Pressable>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={ANIMATION_CONFIG}
+          enablePanDownToClose={!hasUnsavedChanges}
+          enableContentPanningGesture={false}
+          onClose={onClose}
+          backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
+          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+        >
+          <BottomSheetView>
+            <View
+              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+              style={{
+                maxHeight,
+                height: searchField ? maxHeight : undefined,
+                paddingBottom: Math.max(insets.bottom, keyboardHeight),
+              }}
+            >
+              <Row style={styles.header}>
+                <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  color="onSurfaceVariant"
+                  label={t('common.actions.close')}
+                  onPress={requestClose}
+                />
+              </Row>
+              {searchField && <View style={styles.pinned}>{searchField}</View>}
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer && (
+                <Stack gap="sm" style={styles.pinned}>
+                  {footer}
+                </Stack>
+              )}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
+  background: { borderRadius: radius.sheet },
+  handle: { width: 36, opacity: 0.5 },
+  header: { paddingLeft: spacing.page, paddingRight: spacing.sm, paddingBottom: spacing.xs },
+  title: { flex: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  pinned: { paddingHorizontal: spacing.page, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

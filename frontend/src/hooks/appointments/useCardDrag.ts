@@ -1,0 +1,120 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { type GridViewport, useEdgeScroll } from './useGridScroll';
+import {
+  containsPoint,
+  getCardRectangle,
+  type GridGeometry,
+  type GridPosition,
+  GUTTER_WIDTH,
+  snapToGrid,
+} from '../../utils/appointments/gridGeometry';
+import type { GridCard } from '../../utils/appointments/gridLayout';
+import { isOpenStatus } from '../../utils/appointments/status';
+
+export const LIFT_DELAY_MS = 300;
+/** A card that is lifted and released within this distance stays where it was. */
+const MIN_DRAG_DISTANCE = 6;
+
+export interface DragPosition extends GridPosition {
+  /** The unsnapped left edge of the lifted card. */
+  left: number;
+}
+
+/**
+ * Lifts the card under a long press and tracks it on the UI thread.
+ * One gesture serves the whole grid, so attach it to the viewport.
+ */
+export function useCardDrag(
+  cards: GridCard[],
+  geometry: GridGeometry,
+  viewport: GridViewport,
+  onDrop: (card: GridCard, position: GridPosition) => void,
+) {
+  const [liftedId, setLiftedId] = useState<string>();
+  const scrollX = viewport.horizontal.offset;
+  const scrollY = viewport.vertical.offset;
+  // Relative to the viewport.
+  const pointer = useSharedValue({ x: 0, y: 0, hasMoved: false });
+  // Where the pointer holds the card, relative to the card.
+  const grip = useSharedValue<{ appointmentId: string; x: number; y: number } | null>(null);
+
+  const movableAreas = cards
+    .filter(({ appointment }) => isOpenStatus(appointment.status))
+    .map((card) => ({ ...getCardRectangle(geometry, card), appointmentId: card.appointment.id }));
+
+  function getDragPosition(): DragPosition | null {
+    'worklet';
+    const currentGrip = grip.get();
+    const x = pointer.get().x + scrollX.get();
+    const y = pointer.get().y + scrollY.get();
+    return (
+      currentGrip && { ...snapToGrid(geometry, x, y - currentGrip.y), left: x - currentGrip.x }
+    );
+  }
+
+  const findCard = (appointmentId?: string) =>
+    cards.find(({ appointment }) => appointment.id === appointmentId);
+
+  function liftCard(appointmentId: string): void {
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    setLiftedId(appointmentId);
+  }
+
+  function releaseCard(appointmentId: string, position: GridPosition | null): void {
+    const card = findCard(appointmentId);
+    setLiftedId(undefined);
+    if (
+      card &&
+      position &&
+      (position.minute !== card.startMinute || position.columnIndex !== card.columnIndex)
+    ) {
+      onDrop(card, position);
+    }
+  }
+
+  const gesture = Gesture.Pan()
+    .activateAfterLongPress(LIFT_DELAY_MS)
+    .onStart((event) => {
+      const x = event.x - GUTTER_WIDTH + scrollX.get();
+      const y = event.y + scrollY.get();
+      const area = movableAreas.find((rectangle) => containsPoint(rectangle, x, y));
+      if (area) {
+        pointer.set({ x: event.x - GUTTER_WIDTH, y: event.y, hasMoved: false });
+        grip.set({
+          appointmentId: area.appointmentId,
+          x: x % geometry.columnWidth,
+          y: y - area.top,
+        });
+        scheduleOnRN(liftCard, area.appointmentId);
+      }
+    })
+    .onUpdate(({ x, y, translationX, translationY }) => {
+      const hasMoved =
+        pointer.get().hasMoved || Math.hypot(translationX, translationY) > MIN_DRAG_DISTANCE;
+      pointer.set({ x: x - GUTTER_WIDTH, y, hasMoved });
+    })
+    .onEnd((_event, isCompleted) => {
+      const appointmentId = grip.get()?.appointmentId;
+      if (appointmentId) {
+        scheduleOnRN(
+          releaseCard,
+          appointmentId,
+          isCompleted && pointer.get().hasMoved ? getDragPosition() : null,
+        );
+        grip.set(null);
+      }
+    });
+
+  useEdgeScroll(viewport, pointer, liftedId !== undefined);
+
+  return {
+    gesture,
+    liftedCard: findCard(liftedId),
+    dragPosition: useDerivedValue(getDragPosition),
+  };
+}

@@ -1,0 +1,65 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAccount } from '../contexts/AccountContext';
+import { useSession } from '../contexts/SessionContext';
+import { appointmentRoutes } from './routes/appointments';
+import { catalogRoutes } from './routes/catalog';
+import { organizationRoutes } from './routes/organization';
+import { renderSheetHost } from './screenLayouts';
+import { Tabs } from './Tabs';
+import { BranchPickerScreen } from '../screens/auth/BranchPickerScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { BusinessSetupScreen } from '../screens/organization/SetupScreens';
+
+function useIsSignedOut(): boolean {
+  return useSession().token === null;
+}
+
+function useHasBranch(): boolean {
+  return useAccount().currentMembership !== undefined;
+}
+
+function useNeedsBranch(): boolean {
+  const isSignedOut = useIsSignedOut();
+  return !useHasBranch() && !isSignedOut;
+}
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: renderSheetHost,
+  groups: {
+    SignedOut: {
+      if: useIsSignedOut,
+      screens: {
+        SignIn: { screen: SignInScreen, linking: 'sign-in' },
+        VerifyCode: VerifyCodeScreen,
+      },
+    },
+    WithoutBranch: {
+      if: useNeedsBranch,
+      screens: {
+        ChooseBranch: { screen: BranchPickerScreen, linking: 'branches' },
+        BusinessSetup: BusinessSetupScreen,
+      },
+    },
+    AtBranch: {
+      if: useHasBranch,
+      screens: {
+        Tabs,
+        SwitchBranch: { screen: BranchPickerScreen, linking: 'switch-branch' },
+        ...appointmentRoutes,
+        ...catalogRoutes,
+        ...organizationRoutes,
+      },
+    },
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merging needs an interface.
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

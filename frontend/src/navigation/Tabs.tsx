@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { AccessGuard } from './AccessGuard';
+import { TabBar } from './TabBar';
+import { getTabDefinition, type TabName } from './tabDefinitions';
+import { ScheduleScreen } from '../screens/appointments/ScheduleScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MoreScreen } from '../screens/organization/MoreScreen';
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screenLayout: ({ route, children }) => (
+    <AccessGuard requirement={getTabDefinition(route.name)}>{children}</AccessGuard>
+  ),
+  screens: {
+    Home: { screen: HomeScreen, linking: 'home' },
+    Schedule: { screen: ScheduleScreen, linking: 'schedule' },
+    More: { screen: MoreScreen, linking: 'more' },
+  } satisfies Record<TabName, unknown>,
+});

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import type { Adapters } from './adapters/types';
+import { configureApiClient } from './api/client';
+import { App } from './App';
+
+/** Starts the app. An entry point calls this once, after importing the Intl polyfills. */
+export function registerApp(apiUrl: string, adapters: Adapters): void {
+  void preventAutoHideAsync();
+  configureApiClient(apiUrl);
+  registerRootComponent(() => <App adapters={adapters} />);
+}

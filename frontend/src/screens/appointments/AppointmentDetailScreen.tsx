@@ -1,0 +1,119 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAppointmentOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { AppointmentFacts } from '../../components/appointments/AppointmentFacts';
+import { AppointmentHero } from '../../components/appointments/AppointmentHero';
+import {
+  AppointmentEditorSheet,
+  type EditorMode,
+} from '../../components/appointments/editor/AppointmentEditorSheet';
+import {
+  ActionTiles,
+  BlockSkeleton,
+  Button,
+  getCurrentData,
+  PendingScreen,
+  Screen,
+  ScreenHeader,
+  TextButton,
+} from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
+import { useStatusActions } from '../../hooks/appointments/useStatusActions';
+import { useNow } from '../../hooks/useNow';
+import { isOpenStatus } from '../../utils/appointments/status';
+
+export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointmentId: string }>) {
+  const { appointmentId } = route.params;
+  const { t } = useTranslation();
+  const { path, hasPermission } = useBranch();
+  const now = useNow();
+  const query = useQuery(
+    getAppointmentOptions({ path: { ...path, appointment_id: appointmentId } }),
+  );
+  const actions = useStatusActions(appointmentId);
+  const [editorMode, setEditorMode] = useState<EditorMode>();
+  const title = t('appointments.detail.title');
+
+  const appointment = getCurrentData(query);
+  if (!appointment) {
+    return (
+      <PendingScreen
+        title={title}
+        query={query}
+        skeleton={<BlockSkeleton heights={[204, 140, 66]} />}
+      />
+    );
+  }
+
+  const { status } = appointment;
+  const isOpen = isOpenStatus(status);
+  const isOverdue = status === 'booked' && now >= new Date(appointment.start_at);
+  const canCancel = hasPermission('appointments_cancel');
+
+  function renderPrimaryAction() {
+    if (status === 'checked_in' || isOverdue) {
+      return (
+        <Button
+          label={t('appointments.detail.complete')}
+          isLoading={actions.isPending}
+          onPress={actions.completeAppointment}
+        />
+      );
+    }
+    if (status === 'no_show' || (status === 'cancelled' && canCancel)) {
+      return (
+        <Button
+          label={t('appointments.detail.restore')}
+          isLoading={actions.isPending}
+          onPress={actions.restoreAppointment}
+        />
+      );
+    }
+    return null;
+  }
+
+  const editButton = (
+    <TextButton label={t('common.actions.edit')} onPress={() => setEditorMode('edit')} />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} action={editButton} />}
+      footer={renderPrimaryAction()}
+      query={query}
+    >
+      <AppointmentHero appointment={appointment} />
+      <AppointmentFacts appointment={appointment} />
+      <ActionTiles
+        actions={[
+          isOpen && {
+            label: t('appointments.detail.move'),
+            icon: 'swap-horizontal-outline',
+            onPress: () => setEditorMode('move'),
+          },
+          isOverdue && {
+            label: t('appointments.detail.noShow'),
+            icon: 'person-remove-outline',
+            onPress: actions.markNoShow,
+          },
+          isOpen &&
+            canCancel && {
+              label: t('appointments.detail.cancel'),
+              icon: 'close-circle-outline',
+              onPress: actions.cancelAppointment,
+            },
+        ]}
+      />
+      {editorMode && (
+        <AppointmentEditorSheet
+          mode={editorMode}
+          appointment={appointment}
+          onClose={() => setEditorMode(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

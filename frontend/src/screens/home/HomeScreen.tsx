@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { HomeResponse } from '../../api/generated';
+import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { BranchHeader } from '../../components/app/BranchHeader';
+import { AppointmentRow } from '../../components/appointments/AppointmentRow';
+import { HomeTiles } from '../../components/home/HomeTiles';
+import { TodayCard } from '../../components/home/TodayCard';
+import { BlockSkeleton, QueryView, RowGroup, Screen, Section } from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
+
+/** "Next" and "today" change with the time alone, without any event. */
+const REFETCH_INTERVAL_MS = 60_000;
+
+export function HomeScreen() {
+  const query = useQuery({
+    ...getHomeOptions({ path: useBranch().path }),
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+  return (
+    <Screen header={<BranchHeader />} query={query}>
+      <QueryView query={query} skeleton={<BlockSkeleton heights={[186, 66, 180]} />}>
+        {(home) => <HomeSections home={home} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function HomeSections({ home }: { home: HomeResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const laterAppointments = home.appointments?.upcoming.slice(1) ?? [];
+
+  return (
+    <>
+      {home.appointments && <TodayCard date={home.date} appointments={home.appointments} />}
+      <HomeTiles />
+      {laterAppointments.length > 0 && (
+        <Section
+          title={t('home.upNext')}
+          action={{
+            label: t('common.tabs.schedule'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Schedule' }),
+          }}
+        >
+          <RowGroup>
+            {laterAppointments.map((appointment) => (
+              <AppointmentRow key={appointment.id} appointment={appointment} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

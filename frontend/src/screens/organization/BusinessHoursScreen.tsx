@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { BusinessHoursResponse } from '../../api/generated';
+import {
+  getBusinessHoursOptions,
+  updateBusinessHoursMutation,
+} from '../../api/generated/@tanstack/react-query.gen';
+import { zBusinessHoursRequest } from '../../api/generated/zod.gen';
+import { AffectedAppointmentsSheet } from '../../components/appointments/AffectedAppointmentsSheet';
+import { FormScreen } from '../../components/form';
+import { HeadOfficeNotice } from '../../components/organization/HeadOfficeNotice';
+import { WeeklyHoursField } from '../../components/organization/WeeklyHoursField';
+import { PendingScreen, ScreenHeader } from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useAppForm } from '../../hooks/useAppForm';
+
+export function BusinessHoursScreen() {
+  const { t } = useTranslation();
+  const query = useQuery(getBusinessHoursOptions({ path: useBranch().path }));
+  return query.data ? (
+    <BusinessHoursForm hours={query.data} />
+  ) : (
+    <PendingScreen title={t('organization.hours.title')} query={query} />
+  );
+}
+
+function BusinessHoursForm({ hours }: { hours: BusinessHoursResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { path } = useBranch();
+  const { showToast } = useFeedback();
+  const update = useMutation(updateBusinessHoursMutation());
+  const { control, submission } = useAppForm({
+    schema: zBusinessHoursRequest,
+    defaultValues: hours,
+    async onSubmit(body) {
+      const result = await update.mutateAsync({ path, body });
+      if (result.affected_appointments.length === 0) {
+        showToast({ title: t('organization.hours.saved') });
+        navigation.goBack();
+      }
+    },
+  });
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title={t('organization.hours.title')} />}
+      submission={submission}
+      submitLabel={t('organization.hours.save')}
+    >
+      <HeadOfficeNotice />
+      <WeeklyHoursField control={control} name="weekly_hours" />
+      <AffectedAppointmentsSheet result={update.data} onClose={navigation.goBack} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SETTINGS_PERMISSIONS } from './SettingsScreen';
+import { BranchHeader } from '../../components/app/BranchHeader';
+import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
+import { AppText, ListRow, RowGroup, Screen } from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { branch, hasPermission } = useBranch();
+
+  return (
+    <Screen header={<BranchHeader />}>
+      <AppText role="heading" variant="title">
+        {t('common.tabs.more')}
+      </AppText>
+      <RowGroup>
+        {SETTINGS_PERMISSIONS.some(hasPermission) && (
+          <ListRow
+            icon="settings-outline"
+            title={t('organization.settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
+        <ListRow
+          icon="swap-horizontal-outline"
+          title={t('auth.branches.switch')}
+          detail={branch.name}
+          onPress={() => navigation.navigate('SwitchBranch')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <SignedInUserRow />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Permission } from '../../api/generated';
+import { getBusinessHoursOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { BusinessSettings } from '../../components/organization/BusinessSettings';
+import { ModuleSwitches } from '../../components/organization/ModuleSwitches';
+import { ListRow, RowGroup, Screen, ScreenHeader, Section } from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { summarizeWeeklyHours } from '../../utils/organization/weeklyHours';
+
+/** Each of these opens a section of the screen. */
+export const SETTINGS_PERMISSIONS: Permission[] = ['settings_edit', 'employees_edit'];
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasPermission, is_default_merchant } = useBranch();
+
+  return (
+    <Screen header={<ScreenHeader title={t('organization.settings.title')} />}>
+      {hasPermission('settings_edit') && <BranchSettings />}
+      {hasPermission('employees_edit') && (
+        <Section title={t('organization.settings.team')}>
+          <RowGroup>
+            <ListRow
+              icon="people-outline"
+              title={t('organization.employees.title')}
+              onPress={() => navigation.navigate('Employees')}
+            />
+          </RowGroup>
+        </Section>
+      )}
+      {is_default_merchant && <BusinessSettings />}
+      {hasPermission('settings_edit') && <ModuleSwitches />}
+    </Screen>
+  );
+}
+
+function BranchSettings() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { path, branch } = useBranch();
+  const catalog = useCatalog().data;
+  const hours = useQuery(getBusinessHoursOptions({ path })).data;
+
+  return (
+    <Section title={branch.name}>
+      <RowGroup>
+        <ListRow
+          icon="pricetags-outline"
+          title={t('catalog.services.title')}
+          detail={catalog?.activeServices.length.toString()}
+          onPress={() => navigation.navigate('Services')}
+        />
+        <ListRow
+          icon="cube-outline"
+          title={t('catalog.resources.title')}
+          detail={catalog?.activeResources.length.toString()}
+          onPress={() => navigation.navigate('Resources')}
+        />
+        <ListRow
+          icon="time-outline"
+          title={t('organization.hours.title')}
+          detail={hours && summarizeWeeklyHours(hours.weekly_hours)}
+          onPress={() => navigation.navigate('BusinessHours')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+
+import { type AppColors, createColors } from './colors';
+import { fontFamilies } from './typography';
+
+export * from './colors';
+export * from './metrics';
+export * from './typography';
+
+const paperFonts = configureFonts({
+  config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
+});
+
+export function createTheme(brandColor: string, isDark: boolean) {
+  const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...paperTheme,
+    fonts: paperFonts,
+    colors: {
+      ...paperTheme.colors,
+      backdrop: 'rgba(0, 0, 0, 0.45)',
+      ...createColors(brandColor, isDark),
+    },
+  };
+}
+
+export type AppTheme = ReturnType<typeof createTheme>;
+
+export function useColors(): AppColors {
+  return useTheme<AppTheme>().colors;
+}

@@ -1,0 +1,78 @@
+/** Conversions between the time grid's pixels and its columns and minutes. */
+import type { GridCard, MinuteRange } from './gridLayout';
+
+export const GUTTER_WIDTH = 48;
+export const MIN_COLUMN_WIDTH = 108;
+export const PIXELS_PER_MINUTE = 1.2;
+export const SNAP_MINUTES = 15;
+
+export interface GridGeometry extends MinuteRange {
+  columnCount: number;
+  columnWidth: number;
+}
+
+export interface GridPosition {
+  columnIndex: number;
+  minute: number;
+}
+
+export interface Rectangle {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+// Functions marked 'worklet' also run on the UI thread, during a drag.
+
+export function getMinuteOffset(geometry: MinuteRange, minute: number): number {
+  'worklet';
+  return (minute - geometry.startMinute) * PIXELS_PER_MINUTE;
+}
+
+export function getRangeHeight(range: MinuteRange): number {
+  'worklet';
+  return (range.endMinute - range.startMinute) * PIXELS_PER_MINUTE;
+}
+
+/** Returns the column under `x`, and the 15-minute step nearest to `y`, both within the grid. */
+export function snapToGrid(geometry: GridGeometry, x: number, y: number): GridPosition {
+  'worklet';
+  const firstStep = Math.ceil(geometry.startMinute / SNAP_MINUTES);
+  const lastStep = Math.floor(geometry.endMinute / SNAP_MINUTES) - 1;
+  const step = Math.round((geometry.startMinute + y / PIXELS_PER_MINUTE) / SNAP_MINUTES);
+  return {
+    columnIndex: Math.max(
+      0,
+      Math.min(geometry.columnCount - 1, Math.floor(x / geometry.columnWidth)),
+    ),
+    minute: Math.max(firstStep, Math.min(lastStep, step)) * SNAP_MINUTES,
+  };
+}
+
+export function getCardRectangle(geometry: GridGeometry, card: GridCard): Rectangle {
+  const width = geometry.columnWidth / card.laneCount;
+  return {
+    left: card.columnIndex * geometry.columnWidth + card.laneIndex * width,
+    top: getMinuteOffset(geometry, card.startMinute),
+    width,
+    height: Math.max(getRangeHeight(card), SNAP_MINUTES * PIXELS_PER_MINUTE),
+  };
+}
+
+export function containsPoint(
+  { left, top, width, height }: Rectangle,
+  x: number,
+  y: number,
+): boolean {
+  'worklet';
+  return x >= left && x < left + width && y >= top && y < top + height;
+}
+
+export function getHourMinutes({ startMinute, endMinute }: MinuteRange): number[] {
+  const firstHour = Math.ceil(startMinute / 60);
+  return Array.from(
+    { length: Math.ceil(endMinute / 60) - firstHour },
+    (_, index) => (firstHour + index) * 60,
+  );
+}

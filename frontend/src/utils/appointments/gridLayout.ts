@@ -1,0 +1,200 @@
+/** Turns a day's schedule into the columns, cards and blocks of the time grid. */
+import type {
+  AppointmentSummary,
+  BusyKind,
+  DayHours,
+  DayScheduleResponse,
+  ResourceResponse,
+} from '../../api/generated';
+import { i18n } from '../../i18n';
+import { getLocalTime, MINUTES_PER_DAY } from '../time';
+
+/** Shown before opening and after closing. */
+const MARGIN_MINUTES = 30;
+const CLOSED_DAY_RANGE = { startMinute: 9 * 60, endMinute: 18 * 60 };
+
+export type ColumnMode = 'staff' | 'resource';
+
+export interface MinuteRange {
+  startMinute: number;
+  endMinute: number;
+}
+
+export interface GridColumn {
+  /** Null for the column of appointments without a resource. */
+  id: string | null;
+  name: string;
+}
+
+export interface GridCard extends MinuteRange {
+  appointment: AppointmentSummary;
+  columnIndex: number;
+  /** Cards that overlap share their column's width. */
+  laneIndex: number;
+  laneCount: number;
+}
+
+export interface GridBlock extends MinuteRange {
+  kind: BusyKind | 'closed' | 'break';
+  /** Undefined for a block across all columns. */
+  columnIndex?: number;
+  reason?: string;
+}
+
+export interface GridLayout extends MinuteRange {
+  mode: ColumnMode;
+  columns: GridColumn[];
+  cards: GridCard[];
+  blocks: GridBlock[];
+}
+
+interface GridInput {
+  schedule: DayScheduleResponse;
+  resources: ResourceResponse[];
+  mode: ColumnMode;
+  date: string;
+  timezone: string;
+}
+
+export function buildGridLayout(input: GridInput): GridLayout {
+  const { schedule, mode } = input;
+  const appointments = schedule.appointments.filter(({ status }) => status !== 'cancelled');
+  const columns =
+    mode === 'staff'
+      ? buildStaffColumns(schedule, appointments)
+      : buildResourceColumns(input.resources, appointments);
+  const cards = columns.flatMap((column, columnIndex) =>
+    assignLanes(
+      appointments
+        .filter((appointment) => appointment[`${mode}_id`] === column.id)
+        .map((appointment) => ({
+          appointment,
+          columnIndex,
+          ...getMinuteRange(appointment, input),
+        })),
+    ),
+  );
+  const range = getVisibleRange(schedule.hours, cards);
+  const blocks = [...buildPeriodBlocks(input, columns), ...buildHoursBlocks(schedule.hours)]
+    .filter((block) => hasOverlap(block, range))
+    .map((block) => ({
+      ...block,
+      startMinute: Math.max(block.startMinute, range.startMinute),
+      endMinute: Math.min(block.endMinute, range.endMinute),
+    }));
+  return { ...range, mode, columns, cards, blocks };
+}
+
+/** Returns the topmost block that `range` would overlap in a column. */
+export function findBlock(
+  layout: GridLayout,
+  columnIndex: number,
+  range: MinuteRange,
+): GridBlock | undefined {
+  return layout.blocks.findLast(
+    (block) => (block.columnIndex ?? columnIndex) === columnIndex && hasOverlap(block, range),
+  );
+}
+
+function hasOverlap(first: MinuteRange, second: MinuteRange): boolean {
+  return first.startMinute < second.endMinute && second.startMinute < first.endMinute;
+}
+
+/** Staff who no longer take bookings keep a column while they have appointments that day. */
+function buildStaffColumns(
+  schedule: DayScheduleResponse,
+  appointments: AppointmentSummary[],
+): GridColumn[] {
+  const names = new Map(schedule.staff.map(({ id, name }) => [id, name]));
+  for (const { staff_id, staff_name } of appointments) {
+    names.set(staff_id, names.get(staff_id) ?? staff_name);
+  }
+  return Array.from(names, ([id, name]) => ({ id, name }));
+}
+
+function buildResourceColumns(
+  resources: ResourceResponse[],
+  appointments: AppointmentSummary[],
+): GridColumn[] {
+  const usedIds = new Set(appointments.map((appointment) => appointment.resource_id));
+  return [
+    ...resources.filter((resource) => !resource.is_archived || usedIds.has(resource.id)),
+    { id: null, name: i18n.t('appointments.editor.noResource') },
+  ];
+}
+
+function getMinuteRange(
+  period: { start_at: string; end_at: string },
+  { date, timezone }: GridInput,
+): MinuteRange {
+  const start = getLocalTime(period.start_at, timezone);
+  const end = getLocalTime(period.end_at, timezone);
+  return {
+    startMinute: start.date < date ? 0 : start.minute,
+    endMinute: end.date > date ? MINUTES_PER_DAY : end.minute,
+  };
+}
+
+/** Gives each card, in start order, the first free lane of its cluster of overlapping cards. */
+function assignLanes(cards: Omit<GridCard, 'laneIndex' | 'laneCount'>[]): GridCard[] {
+  let laneEnds: number[] = [];
+  const placements = cards.map((card) => {
+    if (laneEnds.every((endMinute) => endMinute <= card.startMinute)) {
+      laneEnds = [];
+    }
+    const freeLaneIndex = laneEnds.findIndex((endMinute) => endMinute <= card.startMinute);
+    const laneIndex = freeLaneIndex === -1 ? laneEnds.length : freeLaneIndex;
+    laneEnds[laneIndex] = card.endMinute;
+    return { card, laneIndex, clusterLanes: laneEnds };
+  });
+  return placements.map(({ card, laneIndex, clusterLanes }) => ({
+    ...card,
+    laneIndex,
+    laneCount: clusterLanes.length,
+  }));
+}
+
+function getVisibleRange(hours: DayHours | null, cards: MinuteRange[]): MinuteRange {
+  const dayRange = hours
+    ? { startMinute: hours.open_minute, endMinute: hours.close_minute }
+    : CLOSED_DAY_RANGE;
+  const ranges = [dayRange, ...cards];
+  return {
+    startMinute: Math.max(
+      0,
+      Math.min(...ranges.map((range) => range.startMinute)) - MARGIN_MINUTES,
+    ),
+    endMinute: Math.min(
+      MINUTES_PER_DAY,
+      Math.max(...ranges.map((range) => range.endMinute)) + MARGIN_MINUTES,
+    ),
+  };
+}
+
+function buildHoursBlocks(hours: DayHours | null): GridBlock[] {
+  if (!hours) {
+    return [{ kind: 'branch_closure', startMinute: 0, endMinute: MINUTES_PER_DAY }];
+  }
+  return [
+    { kind: 'closed', startMinute: 0, endMinute: hours.open_minute },
+    { kind: 'closed', startMinute: hours.close_minute, endMinute: MINUTES_PER_DAY },
+    ...hours.breaks.map(({ start_minute, end_minute }): GridBlock => ({
+      kind: 'break',
+      startMinute: start_minute,
+      endMinute: end_minute,
+    })),
+  ];
+}
+
+function buildPeriodBlocks(input: GridInput, columns: GridColumn[]): GridBlock[] {
+  return input.schedule.unavailable_periods
+    .map((period) => ({
+      kind: period.kind,
+      reason: period.reason,
+      columnIndex: period.staff_id
+        ? columns.findIndex(({ id }) => id === period.staff_id)
+        : undefined,
+      ...getMinuteRange(period, input),
+    }))
+    .filter(({ columnIndex }) => columnIndex !== -1);
+}

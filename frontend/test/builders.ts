@@ -1,0 +1,52 @@
+import { type AppointmentSummary, type Membership, Module, Permission } from '../src/api/generated';
+
+export function buildMembership(overrides: Partial<Membership> = {}): Membership {
+  return {
+    brand: {
+      id: 'brand',
+      name: 'Northside',
+      logo_file_id: null,
+      primary_color: '#0E7466',
+      currency: 'TWD',
+      phone_region: 'TW',
+    },
+    branch: {
+      id: 'branch',
+      name: 'Riverside',
+      address: '',
+      timezone: 'Asia/Taipei',
+      is_head_office: false,
+    },
+    employee: { id: 'mia', name: 'Mia Wong', status: 'active', home_branch_id: 'branch' },
+    role_names: ['Owner'],
+    permissions: Object.values(Permission),
+    report_groups: [],
+    modules: Object.values(Module),
+    is_default_merchant: false,
+    is_organization_creator: false,
+    ...overrides,
+  };
+}
+
+export function buildAppointment(
+  startTime: string,
+  endTime: string,
+  overrides: Partial<AppointmentSummary> = {},
+): AppointmentSummary {
+  return {
+    id: `${startTime}-${endTime}`,
+    customer_id: 'hana',
+    customer_name: 'Hana Sato',
+    service_id: 'training',
+    service_name: 'Personal training',
+    staff_id: 'mia',
+    staff_name: 'Mia Wong',
+    resource_id: null,
+    start_at: `2027-03-02T${startTime}:00+08:00`,
+    end_at: `2027-03-02T${endTime}:00+08:00`,
+    status: 'booked',
+    source: 'staff',
+    version: 1,
+    ...overrides,
+  };
+}
