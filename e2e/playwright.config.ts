@@ -1,0 +1,47 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { APP_PORT, SERVER_PORT, SERVER_URL } from './support/environment';
+
+const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost/foyer_dev');
+databaseUrl.pathname += '_e2e';
+
+export default defineConfig({
+  outputDir: 'output/results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  projects: ['acceptance', 'flows', 'screenshots'].map((name) => ({ name, testDir: name })),
+  use: {
+    baseURL: `http://localhost:${APP_PORT}`,
+    viewport: { width: 390, height: 844 },
+    // Far from the branches' zone, so that any use of the phone's own zone fails a test.
+    timezoneId: 'America/Los_Angeles',
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // Phones do not hint fonts.
+      args: ['--font-render-hinting=none'],
+    },
+  },
+  webServer: [
+    {
+      command: `.venv/bin/python -m dev.database --reset && .venv/bin/python -m uvicorn dev.main:app --port ${SERVER_PORT} --timeout-keep-alive 120 --log-level warning`,
+      cwd: '../backend',
+      env: { DATABASE_URL: databaseUrl.href, PUBLIC_URL: SERVER_URL },
+      url: `${SERVER_URL}/health`,
+      timeout: 180_000,
+    },
+    {
+      command: `npx sirv frontend/dev/dist --single --quiet --port ${APP_PORT}`,
+      cwd: '..',
+      env: { PORT: String(APP_PORT) },
+      port: APP_PORT,
+    },
+  ],
+});

@@ -1,0 +1,86 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { TestClock } from './api';
+import type { Actor } from './business';
+
+/** The app in one browser page. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    private readonly clock: TestClock,
+  ) {}
+
+  /** Opens the app at `path`, signed in as `actor` at their branch, or signed out without one. */
+  async openApp(actor?: Actor, path = '/'): Promise<void> {
+    // Any small file of the app's origin gives access to its storage.
+    await this.page.goto('/metadata.json');
+    const entries = actor ? { 'dev.token': actor.api.token, 'foyer.branchId': actor.branchId } : {};
+    await this.page.evaluate((newEntries) => {
+      localStorage.clear();
+      Object.assign(localStorage, newEntries);
+    }, entries);
+    await this.setTime(this.clock.now);
+    await this.page.goto(path);
+  }
+
+  async setTime(instant: string): Promise<void> {
+    this.clock.now = instant;
+    await this.page.setExtraHTTPHeaders({ 'X-Dev-Time': instant });
+    await this.page.evaluate((time) => localStorage.setItem('dev.time', time), instant);
+  }
+
+  /** The last match is the one in the topmost sheet or dialog. */
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name }).last();
+  }
+
+  /** Screens lower in the stack stay mounted, so only visible text counts. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  }
+
+  async tapButton(name: string | RegExp): Promise<void> {
+    await this.getButton(name).click();
+  }
+
+  async tapTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name, exact: true }).last().click();
+  }
+
+  async selectOption(name: string | RegExp): Promise<void> {
+    await this.page.getByRole('radio', { name }).last().click();
+  }
+
+  async toggleSwitch(name: string): Promise<void> {
+    await this.page.getByRole('switch', { name, exact: true }).click();
+  }
+
+  async fillField(label: string, text: string): Promise<void> {
+    await this.page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
+  }
+
+  async fillSearch(text: string): Promise<void> {
+    await this.page.getByRole('searchbox').last().fill(text);
+  }
+
+  /** Picks a time, such as "13:30", in the open time picker. */
+  async pickTime(time: string): Promise<void> {
+    const [hour, minute] = time.split(':');
+    await this.selectOption(`Hour ${hour}`);
+    await this.selectOption(`Minute ${minute}`);
+    await this.tapButton(`Use ${time}`);
+  }
+
+  /** Holds a card until it lifts, and moves it by multiples of its own size without releasing it. */
+  async dragCard(card: Locator, { right = 0, down = 0 }): Promise<void> {
+    await card.hover();
+    const { x, y, width, height } = (await card.boundingBox())!;
+    await this.page.mouse.down();
+    await expect(this.page.getByRole('tooltip')).toBeVisible();
+    await this.page.mouse.move(x + width * (right + 0.5), y + height * (down + 0.5), { steps: 8 });
+  }
+
+  async releaseCard(): Promise<void> {
+    await this.page.mouse.up();
+  }
+}
