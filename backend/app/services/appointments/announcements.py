@@ -1,5 +1,6 @@
 """What follows every change to an appointment, in the same transaction."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -26,4 +27,22 @@ async def announce_change(
         appointment.id,
         permission=Permission.APPOINTMENTS_ALL,
         employee_ids={appointment.staff_id, previous_staff_id or appointment.staff_id},
+    )
+
+
+async def announce_changes(
+    session: AsyncSession,
+    context: BranchContext,
+    event_type: EventType,
+    appointments: Sequence[Appointment],
+) -> None:
+    """Announce a batch, in a number of statements that does not depend on its size."""
+    if not appointments:
+        return
+    await publish_event(
+        session,
+        event_type,
+        context.branch_id,
+        permission=Permission.APPOINTMENTS_ALL,
+        employee_ids={appointment.staff_id for appointment in appointments},
     )
