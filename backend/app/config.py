@@ -13,6 +13,10 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: HttpUrl
     signup_allowlist: Annotated[frozenset[str], NoDecode] = frozenset()
+    # These identify the phone app that may open this server's booking links.
+    application_id: str = "app.foyer.mobile"
+    apple_team_id: str | None = None
+    android_certificate_sha256: str | None = None
 
     @field_validator("signup_allowlist", mode="before")
     @classmethod

@@ -66,6 +66,22 @@ class ErrorCode(StrEnum):
     APPOINTMENT_NOT_STARTED = auto()
     APPOINTMENT_NOT_MOVABLE = auto()
 
+    # Check-in
+    CODE_NOT_RECOGNIZED = auto()
+    CHECK_IN_OTHER_BRANCH = auto()
+    CHECK_IN_CANCELLED = auto()
+    CHECK_IN_NO_SHOW = auto()
+    ALREADY_CHECKED_IN = auto()
+    CHECK_IN_TOO_EARLY = auto()
+    CHECK_IN_TOO_LATE = auto()
+
+    # Visitors
+    BOOKING_CODE_NOT_RECOGNIZED = auto()
+    BOOKING_LINK_NOT_RECOGNIZED = auto()
+    SLOT_UNAVAILABLE = auto()
+    VISITOR_LIMIT_REACHED = auto()
+    BOOKING_NOT_CANCELLABLE = auto()
+
 
 class AppError(Exception):
     """A refusal. `params` fill the app's translation; `field` names the request field at fault."""
@@ -101,6 +117,12 @@ class NotFoundError(AppError):
 
     def __init__(self, entity_name: str, entity_id: object) -> None:
         super().__init__(ErrorCode.NOT_FOUND, f"{entity_name} not found: id={entity_id}")
+
+
+class UnrecognizedCodeError(AppError):
+    """A scanned, typed or linked code names nothing within the caller's scope."""
+
+    status_code = HTTPStatus.NOT_FOUND
 
 
 class ConflictError(AppError):

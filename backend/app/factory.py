@@ -10,6 +10,7 @@ from app.config import Settings
 from app.database import create_engine, create_session_factory
 from app.schemas.common import ErrorResponse
 from app.services.runtime import Runtime
+from app.web.site import add_visitor_site
 
 MAX_BODY_BYTES = 1024 * 1024
 
@@ -35,4 +36,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     add_error_handlers(app)
     for router in find_routers():
         app.include_router(router)
+    add_visitor_site(app)
     return app

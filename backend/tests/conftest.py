@@ -15,6 +15,7 @@ from tests.support.catalog import create_service
 from tests.support.customers import create_customer
 from tests.support.organization import create_employee, create_organization
 from tests.support.server import DEFAULT_DATE, Server, get_instant
+from tests.support.visitors import Visitor
 
 settings.register_profile("seeded", derandomize=True, deadline=None)
 settings.load_profile("seeded")
@@ -71,6 +72,12 @@ async def service(branch):
 @pytest.fixture
 async def customer(branch):
     return await create_customer(branch)
+
+
+@pytest.fixture
+def visitor(server, branch, service, coach):
+    """A visitor at a branch where `coach` offers `service`."""
+    return Visitor(server.create_client(), branch.row.booking_code, service)
 
 
 @pytest.fixture

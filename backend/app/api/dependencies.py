@@ -18,7 +18,7 @@ from app.rules.permissions import EmployeeStatus, Module, Permission
 from app.services.auth.access import load_branch_access
 from app.services.auth.sessions import decode_session_id, load_user_access
 from app.services.context import BranchAccess, UserAccess
-from app.services.rate_limits import RateLimiter
+from app.services.rate_limits import RateLimit, RateLimiter
 from app.services.runtime import Runtime
 
 
@@ -58,6 +58,16 @@ async def get_client_address(connection: HTTPConnection) -> str:
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
+def limit_per_address(limit: RateLimit) -> params.Depends:
+    """For a route's `dependencies`, which run before those of its parameters."""
+
+    async def count_request(rate_limiter: RequestRateLimiter, address: ClientAddress) -> None:
+        await rate_limiter.count_request(limit, address)
+
+    return params.Depends(count_request)
+
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))

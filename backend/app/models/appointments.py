@@ -17,6 +17,9 @@ class Appointment(Entity, table=True):
         Index(None, "branch_id", "start_at"),
         Index(None, "staff_id", "start_at"),
         Index(None, "customer_id", "start_at"),
+        Index(
+            None, "visitor_token", unique=True, postgresql_where=text("visitor_token IS NOT NULL")
+        ),
         CheckConstraint("start_at < end_at", name="start_before_end"),
         ExcludeConstraint(
             ("staff_id", "="),
@@ -40,6 +43,11 @@ class Appointment(Entity, table=True):
         default=AppointmentSource.STAFF, sa_type=create_enum_type(AppointmentSource)
     )
     check_in_code: str = Field(default_factory=generate_code, unique=True)
+    checked_in_at: datetime | None = None
+    # The name that a visitor typed, which need not be the matched customer's.
+    visitor_name: str | None = None
+    # The secret in a visitor's private link.
+    visitor_token: str | None = None
     price: Decimal
     notes: str = ""
     version: int = 1

@@ -8,6 +8,8 @@ class AuditAction(StrEnum):
     BRANCH_CREATED = auto()
     HOURS_CHANGED = auto()
     MODULE_SWITCHED = auto()
+    BOOKING_CODE_REGENERATED = auto()
+    BOOKING_SETTINGS_CHANGED = auto()
     EMPLOYEE_ADDED = auto()
     EMPLOYEE_UPDATED = auto()
 

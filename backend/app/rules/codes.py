@@ -1,6 +1,7 @@
 """Random codes that a person can read aloud and type."""
 
 import secrets
+import unicodedata
 
 # No 0, O, 1, I or L, which are easily confused.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -9,3 +10,14 @@ CODE_LENGTH = 10
 
 def generate_code() -> str:
     return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+
+
+def normalize_code(text: str) -> str:
+    """Return typed `text` as a code is stored: upper case, half width and without spaces."""
+    return "".join(unicodedata.normalize("NFKC", text).upper().split())
+
+
+def format_code(code: str) -> str:
+    """Split `code` into two groups, for reading aloud."""
+    group_length = CODE_LENGTH // 2
+    return f"{code[:group_length]} {code[group_length:]}"

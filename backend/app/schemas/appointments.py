@@ -1,12 +1,16 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import ValidationInfo, field_validator
+
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus
+from app.rules.customer_details import normalize_search_text
 from app.schemas.common import (
     IdempotentRequest,
     Instant,
     LongText,
     Money,
+    Name,
     RequestModel,
     ResponseModel,
 )
@@ -38,7 +42,13 @@ class AppointmentMoveRequest(AppointmentPosition):
     version: int
 
 
+class CheckInRequest(RequestModel):
+    code: Name
+
+
 class AppointmentSummary(ResponseModel):
+    """`visitor_name` is null unless a visitor typed a name other than the customer's."""
+
     id: UUID
     customer_id: UUID
     customer_name: str
@@ -52,6 +62,15 @@ class AppointmentSummary(ResponseModel):
     status: AppointmentStatus
     source: AppointmentSource
     version: int
+    visitor_name: str | None
+
+    @field_validator("visitor_name")
+    @classmethod
+    def omit_matching_name(cls, visitor_name: str | None, info: ValidationInfo) -> str | None:
+        if visitor_name is None:
+            return None
+        customer_name = normalize_search_text(info.data["customer_name"])
+        return None if normalize_search_text(visitor_name) == customer_name else visitor_name
 
 
 class AppointmentDetail(AppointmentSummary):
@@ -61,5 +80,6 @@ class AppointmentDetail(AppointmentSummary):
     price: Money
     notes: str
     check_in_code: str
+    checked_in_at: datetime | None
     created_by_name: str | None
     created_at: datetime

@@ -13,6 +13,7 @@ from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
 from dev.demo.customers import seed_customers
 from dev.demo.staff import OWNER, seed_staff
+from dev.demo.visitors import seed_visitor_bookings
 
 
 async def seed_demo_business(session: AsyncSession, email_domain: str, now: datetime) -> None:
@@ -29,6 +30,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
         seed_catalog,
         seed_customers,
         seed_appointments,
+        seed_visitor_bookings,
     ):
         await seed_area(session, demo)
         await session.flush()

@@ -44,6 +44,7 @@ DETAIL_QUERY = (
         col(Appointment.price),
         col(Appointment.notes),
         col(Appointment.check_in_code),
+        col(Appointment.checked_in_at),
         col(Appointment.created_at),
         col(Customer.phone).label("customer_phone"),
         VISIT_COUNT_QUERY.scalar_subquery().label("customer_visit_count"),

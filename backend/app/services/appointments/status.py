@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.models.appointments import Appointment
 from app.rules.appointment_status import (
     RELEASED_STATUSES,
     AppointmentStatus,
@@ -17,7 +18,7 @@ from app.services.appointments.booking import build_rebooking
 from app.services.appointments.reads import get_appointment, lock_appointment
 from app.services.appointments.reservation import reserve_booking
 from app.services.catalog.service_items import load_service
-from app.services.context import BranchAccess
+from app.services.context import BranchAccess, BranchContext
 
 
 async def change_status(
@@ -31,7 +32,22 @@ async def change_status(
         service = await load_service(session, access, appointment.service_id)
         await reserve_booking(session, access, build_rebooking(appointment, service, appointment))
 
+    await store_status(session, access, appointment, new_status)
+    return await get_appointment(session, access, appointment.id)
+
+
+async def store_status(
+    session: AsyncSession,
+    context: BranchContext,
+    appointment: Appointment,
+    new_status: AppointmentStatus,
+    event_type: EventType = EventType.APPOINTMENT_STATUS_CHANGED,
+) -> None:
+    """Write and announce `new_status`. The caller locks `appointment` and validates first."""
+    if new_status == AppointmentStatus.CHECKED_IN:
+        appointment.checked_in_at = context.now
+    elif new_status == AppointmentStatus.BOOKED:
+        appointment.checked_in_at = None
     appointment.status = new_status
     appointment.version += 1
-    await announce_change(session, access, EventType.APPOINTMENT_STATUS_CHANGED, appointment)
-    return await get_appointment(session, access, appointment.id)
+    await announce_change(session, context, event_type, appointment)

@@ -32,6 +32,7 @@ class RecordId:
     level: Level
     create: Callable
     attribute: str = "id"
+    not_found_code: str = "not_found"
 
 
 @dataclass(frozen=True)

@@ -150,4 +150,4 @@ async def test_id_from_elsewhere_is_not_found(case, record_id, level, branch):
 
     response = await send_case(case, branch, branch.owner.token, {record_id: foreign_branch})
 
-    assert get_error_code(response) == "not_found"
+    assert get_error_code(response) == record_id.not_found_code

@@ -1,26 +1,34 @@
 import appointments from './appointments.json';
 import auth from './auth.json';
 import catalog from './catalog.json';
+import checkIn from './checkIn.json';
 import common from './common.json';
 import customers from './customers.json';
+import documents from './documents.json';
 import home from './home.json';
 import organization from './organization.json';
+import visitors from './visitors.json';
 
 export const en = {
   appointments,
   auth,
   catalog,
+  checkIn,
   common,
   customers,
+  documents,
   home,
   organization,
+  visitors,
   // One entry for each of the server's error codes.
   errors: {
     ...appointments.errors,
     ...auth.errors,
     ...catalog.errors,
+    ...checkIn.errors,
     ...common.errors,
     ...customers.errors,
     ...organization.errors,
+    ...visitors.errors,
   },
 };

@@ -1,0 +1,74 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+
+from app.api.dependencies import AppRuntime, DatabaseSession
+from app.api.visitor_dependencies import (
+    BOOKING_LIMIT,
+    REQUEST_LIMIT,
+    BookingCodeAccess,
+    PrivateLinkAccess,
+)
+from app.schemas.visitors import (
+    VisitorBooking,
+    VisitorBookingRequest,
+    VisitorCatalog,
+    VisitorSlots,
+    VisitorSlotsQuery,
+)
+from app.services.visitors import booking, catalog, private_link, slots
+
+router = APIRouter(prefix="/public", dependencies=[REQUEST_LIMIT])
+
+
+@router.get("/branches/{booking_code}")
+async def get_visitor_catalog(
+    session: DatabaseSession, access: BookingCodeAccess
+) -> VisitorCatalog:
+    return await catalog.get_visitor_catalog(session, access)
+
+
+@router.get("/branches/{booking_code}/open-slots")
+async def list_visitor_slots(
+    query: Annotated[VisitorSlotsQuery, Query()],
+    session: DatabaseSession,
+    access: BookingCodeAccess,
+) -> VisitorSlots:
+    return await slots.list_visitor_slots(session, access, query)
+
+
+@router.post("/branches/{booking_code}/bookings", dependencies=[BOOKING_LIMIT])
+async def create_visitor_booking(
+    body: VisitorBookingRequest,
+    session: DatabaseSession,
+    runtime: AppRuntime,
+    access: BookingCodeAccess,
+) -> VisitorBooking:
+    token = await booking.create_visitor_booking(session, access, body)
+    return await private_link.get_visitor_booking(session, runtime.settings, access, token)
+
+
+@router.get("/bookings/{token}")
+async def get_visitor_booking(
+    token: str, session: DatabaseSession, runtime: AppRuntime, access: PrivateLinkAccess
+) -> VisitorBooking:
+    return await private_link.get_visitor_booking(session, runtime.settings, access, token)
+
+
+@router.post("/bookings/{token}/cancel")
+async def cancel_visitor_booking(
+    token: str, session: DatabaseSession, runtime: AppRuntime, access: PrivateLinkAccess
+) -> VisitorBooking:
+    await private_link.cancel_visitor_booking(session, access, token)
+    return await private_link.get_visitor_booking(session, runtime.settings, access, token)
+
+
+@router.get("/bookings/{token}/booking.ics", response_class=Response)
+async def get_calendar_file(
+    token: str, session: DatabaseSession, runtime: AppRuntime, access: PrivateLinkAccess
+) -> Response:
+    visitor_booking = await private_link.get_visitor_booking(
+        session, runtime.settings, access, token
+    )
+    content = private_link.build_calendar_file(visitor_booking, access.now)
+    return Response(content, media_type="text/calendar", headers={"Cache-Control": "no-store"})

@@ -1,0 +1,115 @@
+"""Visitor booking. The `Visitor…` responses need no login, so each lists its own fields."""
+
+from datetime import date, datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from app.rules.appointment_status import AppointmentStatus
+from app.schemas.common import (
+    IdempotentRequest,
+    Instant,
+    LocalDate,
+    Money,
+    Name,
+    RequestModel,
+    ResponseModel,
+)
+
+
+class BookingSettingsRequest(RequestModel):
+    slot_interval_minutes: int = Field(ge=5, le=120, multiple_of=5)
+    booking_window_days: int = Field(ge=1, le=365)
+
+
+class BookingSettingsResponse(ResponseModel):
+    booking_code: str
+    booking_url: str
+    slot_interval_minutes: int
+    booking_window_days: int
+
+
+class VisitorBrand(ResponseModel):
+    name: str
+    logo_file_id: UUID | None
+    primary_color: str
+    currency: str
+
+
+class VisitorBranch(ResponseModel):
+    name: str
+    address: str
+    timezone: str
+
+
+class VisitorStaffMember(ResponseModel):
+    id: UUID
+    name: str
+
+
+class VisitorService(ResponseModel):
+    id: UUID
+    name: str
+    duration_minutes: int
+    price: Money
+    staff_ids: list[UUID]
+
+
+class VisitorCategory(ResponseModel):
+    """`name` is null for the services without a category."""
+
+    name: str | None
+    services: list[VisitorService]
+
+
+class VisitorCatalog(ResponseModel):
+    """What a branch offers to visitors, from `first_date` to `last_date` inclusive."""
+
+    brand: VisitorBrand
+    branch: VisitorBranch
+    first_date: date
+    last_date: date
+    categories: list[VisitorCategory]
+    staff: list[VisitorStaffMember]
+
+
+class VisitorSlotsQuery(RequestModel):
+    service_id: UUID
+    date: LocalDate
+    staff_id: UUID | None = None
+
+
+class VisitorSlots(ResponseModel):
+    """`next_open_date` is only searched for when `start_times` is empty."""
+
+    start_times: list[datetime]
+    next_open_date: date | None = None
+
+
+class VisitorBookingRequest(IdempotentRequest):
+    """Without `staff_id`, the free staff member with the fewest bookings that day is assigned."""
+
+    service_id: UUID
+    staff_id: UUID | None
+    start_at: Instant
+    name: Name
+    phone: Name
+
+
+class VisitorBooking(ResponseModel):
+    """`url` is the private link, and `token` the secret in it."""
+
+    token: str
+    url: str
+    brand: VisitorBrand
+    branch: VisitorBranch
+    visitor_name: str
+    service_name: str
+    staff_name: str
+    start_at: datetime
+    end_at: datetime
+    price: Money
+    status: AppointmentStatus
+    check_in_code: str
+    has_ended: bool
+    can_cancel: bool

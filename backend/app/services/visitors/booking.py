@@ -1,0 +1,90 @@
+"""Creating an appointment for a visitor, from the app and from the web page alike."""
+
+import secrets
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ConflictError, ErrorCode
+from app.models.appointments import Appointment
+from app.models.customers import Customer
+from app.rules.appointment_status import AppointmentSource, AppointmentStatus
+from app.rules.visitors import MAX_FUTURE_BOOKING_COUNT
+from app.schemas.events import EventType
+from app.schemas.visitors import VisitorBookingRequest
+from app.services.appointments.announcements import announce_change
+from app.services.appointments.reservation import build_appointment
+from app.services.catalog.service_items import load_active_service
+from app.services.customers.profiles import build_customer
+from app.services.idempotency import claim_request
+from app.services.queries import fetch_rows
+from app.services.visitors.access import VisitorAccess
+from app.services.visitors.slots import reserve_slot
+
+TOKEN_BYTE_COUNT = 16
+
+
+async def create_visitor_booking(
+    session: AsyncSession, access: VisitorAccess, request: VisitorBookingRequest
+) -> str:
+    """Return the token of the booking's private link."""
+    claim = await claim_request(session, access.branch_id, request, access.now)
+    if claim.is_repeat:
+        return str((await session.get_one(Appointment, claim.result_id)).visitor_token)
+
+    service = await load_active_service(session, access, request.service_id)
+    customer_id = await _match_or_create_customer(session, access, request.name, request.phone)
+    await _require_count_below_limit(session, access, customer_id)
+    booking = await reserve_slot(session, access, service, request.staff_id, request.start_at)
+
+    appointment = build_appointment(access, booking, service, customer_id)
+    appointment.id = claim.result_id
+    appointment.source = AppointmentSource.VISITOR
+    appointment.visitor_name = request.name
+    appointment.visitor_token = secrets.token_hex(TOKEN_BYTE_COUNT)
+    session.add(appointment)
+    await announce_change(session, access, EventType.APPOINTMENT_CREATED, appointment)
+    return appointment.visitor_token
+
+
+async def _match_or_create_customer(
+    session: AsyncSession, access: VisitorAccess, name: str, phone: str
+) -> UUID:
+    """A typed number proves nothing, so a matched customer is never changed."""
+    new_customer = build_customer(access, name, phone)
+    # The customer row may not exist yet, so the number itself is locked. Simultaneous bookings
+    # would otherwise create the customer twice, or pass the booking limit together.
+    lock_key = func.hashtextextended(f"{access.brand_id} {new_customer.phone}", 0)
+    await fetch_rows(session, select(func.pg_advisory_xact_lock(lock_key)))
+
+    has_same_name = col(Customer.search_name) == new_customer.search_name
+    statement = (
+        select(Customer.id)
+        .where(Customer.brand_id == access.brand_id, Customer.phone == new_customer.phone)
+        .order_by(has_same_name.desc(), col(Customer.created_at), col(Customer.id))
+    )
+    if matched_id := (await session.exec(statement)).first():
+        return matched_id
+    session.add(new_customer)
+    await session.flush()
+    return new_customer.id
+
+
+async def _require_count_below_limit(
+    session: AsyncSession, access: VisitorAccess, customer_id: UUID
+) -> None:
+    statement = select(func.count()).where(
+        Appointment.customer_id == customer_id,
+        Appointment.branch_id == access.branch_id,
+        Appointment.source == AppointmentSource.VISITOR,
+        Appointment.status == AppointmentStatus.BOOKED,
+        Appointment.start_at > access.now,
+    )
+    if (await session.exec(statement)).one() >= MAX_FUTURE_BOOKING_COUNT:
+        raise ConflictError(
+            ErrorCode.VISITOR_LIMIT_REACHED,
+            f"phone already holds limit={MAX_FUTURE_BOOKING_COUNT} future bookings at this branch",
+            limit=MAX_FUTURE_BOOKING_COUNT,
+        )

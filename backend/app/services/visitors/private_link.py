@@ -1,0 +1,87 @@
+"""What the holder of a booking's private link can see and do."""
+
+from datetime import UTC, datetime
+
+from icalendar import Calendar, Event
+from sqlalchemy import bindparam
+from sqlalchemy import select as select_columns
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.config import Settings
+from app.errors import ConflictError, ErrorCode
+from app.models.appointments import Appointment
+from app.models.catalog import ServiceItem
+from app.models.organization import Employee
+from app.rules.appointment_status import AppointmentStatus
+from app.rules.visitors import can_visitor_cancel
+from app.schemas.visitors import VisitorBooking
+from app.services.appointments.status import store_status
+from app.services.queries import fetch_rows, get_response_columns
+from app.services.visitors.access import VisitorAccess
+from app.services.visitors.links import build_private_url
+
+# The customer is not joined: a visitor sees only the name that they typed.
+BOOKING_QUERY = (
+    select_columns(
+        *get_response_columns(Appointment, VisitorBooking),
+        col(ServiceItem.name).label("service_name"),
+        col(Employee.name).label("staff_name"),
+    )
+    .join_from(Appointment, ServiceItem)
+    .join(Employee, col(Employee.id) == Appointment.staff_id)
+    .where(col(Appointment.visitor_token) == bindparam("token"))
+)
+
+
+async def get_visitor_booking(
+    session: AsyncSession, settings: Settings, access: VisitorAccess, token: str
+) -> VisitorBooking:
+    [row] = await fetch_rows(session, BOOKING_QUERY, {"token": token})
+    return VisitorBooking(
+        **row._asdict(),
+        token=token,
+        url=build_private_url(settings, token),
+        brand=access.brand,
+        branch=access.branch,
+        has_ended=row.end_at <= access.now,
+        can_cancel=can_visitor_cancel(row.status, row.start_at, access.now),
+    )
+
+
+async def cancel_visitor_booking(session: AsyncSession, access: VisitorAccess, token: str) -> None:
+    """Cancelling twice succeeds, so that a retry after a lost response does too."""
+    statement = select(Appointment).where(Appointment.visitor_token == token)
+    appointment = (await session.exec(statement.with_for_update(key_share=True))).one()
+    if appointment.status == AppointmentStatus.CANCELLED:
+        return
+    if not can_visitor_cancel(appointment.status, appointment.start_at, access.now):
+        raise ConflictError(
+            ErrorCode.BOOKING_NOT_CANCELLABLE,
+            f"cannot cancel with status={appointment.status} and start_at={appointment.start_at}",
+        )
+    await store_status(session, access, appointment, AppointmentStatus.CANCELLED)
+
+
+def build_calendar_file(booking: VisitorBooking, now: datetime) -> bytes:
+    """Return `booking` as an iCalendar file."""
+    location_parts = [booking.brand.name, booking.branch.name, booking.branch.address]
+    event = Event()
+    event.add("uid", f"{booking.check_in_code}@foyer")
+    event.add("dtstamp", now)
+    event.add("dtstart", booking.start_at.astimezone(UTC))
+    event.add("dtend", booking.end_at.astimezone(UTC))
+    event.add("summary", f"{booking.service_name} · {booking.brand.name}")
+    event.add("location", ", ".join(filter(None, location_parts)))
+    # Google Calendar ignores the URL property.
+    event.add("description", booking.url)
+    event.add("url", booking.url)
+    event.add(
+        "status", "CANCELLED" if booking.status == AppointmentStatus.CANCELLED else "CONFIRMED"
+    )
+
+    calendar = Calendar()
+    calendar.add("version", "2.0")
+    calendar.add("prodid", "-//Foyer//Visitor booking//EN")
+    calendar.add_component(event)
+    return bytes(calendar.to_ical())

@@ -1,0 +1,96 @@
+"""The open slots that a visitor is offered, and the reservation of one."""
+
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ConflictError, ErrorCode
+from app.models.catalog import ServiceItem
+from app.rules.availability import Booking, BranchCalendar
+from app.rules.intervals import Interval
+from app.rules.local_time import get_date_range_interval, get_day_interval, get_local_date
+from app.rules.slots import OpenSlot, find_open_slots
+from app.rules.visitors import choose_least_booked
+from app.schemas.visitors import VisitorSlots, VisitorSlotsQuery
+from app.services.appointments.calendar import list_candidate_resources, load_calendar
+from app.services.appointments.staff import list_bookable_staff
+from app.services.catalog.service_items import load_active_service
+from app.services.visitors.access import VisitorAccess
+
+# How far past a full day the next open day is searched for.
+LOOKAHEAD_DAY_COUNT = 7
+
+
+async def list_visitor_slots(
+    session: AsyncSession, access: VisitorAccess, query: VisitorSlotsQuery
+) -> VisitorSlots:
+    service = await load_active_service(session, access, query.service_id)
+    day = get_day_interval(query.date, access.timezone)
+    calendar = await _load_calendar(session, access, service, query.staff_id, day)
+    if slots := _find_slots(access, calendar, service, query.date):
+        return VisitorSlots(start_times=[slot.start_at for slot in slots])
+
+    later_dates = [query.date + timedelta(days=index + 1) for index in range(LOOKAHEAD_DAY_COUNT)]
+    later_days = get_date_range_interval(later_dates[0], later_dates[-1], access.timezone)
+    calendar = await _load_calendar(session, access, service, query.staff_id, later_days)
+    open_dates = (
+        later_date
+        for later_date in later_dates
+        if _find_slots(access, calendar, service, later_date)
+    )
+    return VisitorSlots(start_times=[], next_open_date=next(open_dates, None))
+
+
+async def reserve_slot(
+    session: AsyncSession,
+    access: VisitorAccess,
+    service: ServiceItem,
+    staff_id: UUID | None,
+    start_at: datetime,
+) -> Booking:
+    """Return a booking for the offered slot at `start_at`, with staff and resources locked.
+
+    Every refusal has the same code, because a conflict's reason would reveal the staff's schedule.
+    """
+    local_date = get_local_date(start_at, access.timezone)
+    day = get_day_interval(local_date, access.timezone)
+    calendar = await _load_calendar(session, access, service, staff_id, day, for_update=True)
+    for slot in _find_slots(access, calendar, service, local_date):
+        if slot.start_at == start_at:
+            return choose_least_booked(calendar, slot.bookings)
+    raise ConflictError(
+        ErrorCode.SLOT_UNAVAILABLE,
+        f"start_at={start_at.isoformat()} is not an open slot of service_id={service.id}",
+    )
+
+
+async def _load_calendar(
+    session: AsyncSession,
+    access: VisitorAccess,
+    service: ServiceItem,
+    staff_id: UUID | None,
+    interval: Interval,
+    *,
+    for_update: bool = False,
+) -> BranchCalendar:
+    staff_ids = [staff_id] if staff_id else None
+    staff = await list_bookable_staff(session, access.branch_id, staff_ids, for_update=for_update)
+    resources = await list_candidate_resources(
+        session,
+        access,
+        None,
+        is_resource_required=service.is_resource_required,
+        for_update=for_update,
+    )
+    return await load_calendar(session, access, interval, staff, resources)
+
+
+def _find_slots(
+    access: VisitorAccess, calendar: BranchCalendar, service: ServiceItem, local_date: date
+) -> list[OpenSlot]:
+    if not access.today <= local_date <= access.last_bookable_date:
+        return []
+    slot_interval = timedelta(minutes=access.slot_interval_minutes)
+    slots = find_open_slots(calendar, service, local_date, slot_interval)
+    return [slot for slot in slots if slot.start_at > access.now]

@@ -1,0 +1,63 @@
+"""The page behind a branch's QR code."""
+
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Form, Query, Response
+from fastapi.responses import RedirectResponse
+from pydantic import ValidationError
+
+from app.api.dependencies import DatabaseSession
+from app.api.visitor_dependencies import BOOKING_LIMIT, REQUEST_LIMIT, BookingCodeAccess
+from app.errors import AppError
+from app.schemas.visitors import VisitorBookingRequest
+from app.services.visitors.booking import create_visitor_booking
+from app.services.visitors.links import build_private_path
+from app.web.messages import describe_error, get_message
+from app.web.steps import ContactForm, FormState, Selection, render_step
+
+router = APIRouter(dependencies=[REQUEST_LIMIT])
+
+SelectionQuery = Annotated[Selection, Query()]
+
+
+@router.get("/{booking_code}")
+async def show_step(
+    selection: SelectionQuery, session: DatabaseSession, access: BookingCodeAccess
+) -> Response:
+    return await render_step(session, access, selection, FormState())
+
+
+@router.post("/{booking_code}", dependencies=[BOOKING_LIMIT])
+async def submit_booking(
+    selection: SelectionQuery,
+    contact: Annotated[ContactForm, Form()],
+    session: DatabaseSession,
+    access: BookingCodeAccess,
+) -> Response:
+    try:
+        request = VisitorBookingRequest(**selection.model_dump(), **contact.model_dump())
+        # A refusal is answered with the form, so the transaction commits. The savepoint discards
+        # what the refused attempt wrote.
+        async with session.begin_nested():
+            token = await create_visitor_booking(session, access, request)
+    except (ValidationError, AppError) as error:
+        return await render_step(session, access, selection, _build_refused_form(contact, error))
+    return RedirectResponse(build_private_path(token), HTTPStatus.SEE_OTHER)
+
+
+def _build_refused_form(contact: ContactForm, error: ValidationError | AppError) -> FormState:
+    """Keep what was typed, under a new idempotency key."""
+    values = ContactForm(name=contact.name, phone=contact.phone)
+    if isinstance(error, AppError):
+        field = str(error.params.get("field", "form"))
+        return FormState(
+            values, {field: describe_error(error.code, **error.params)}, error.status_code
+        )
+    errors = {
+        str(issue["loc"][0]): get_message(
+            "details.invalid" if issue["input"] else "details.required"
+        )
+        for issue in error.errors()
+    }
+    return FormState(values, errors, HTTPStatus.UNPROCESSABLE_ENTITY)

@@ -1,0 +1,52 @@
+"""The visitor's web pages: an application of their own, so that a refusal is answered in HTML."""
+
+from http import HTTPStatus
+from pathlib import Path
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import HTMLResponse
+from fastapi.staticfiles import StaticFiles
+from starlette.exceptions import HTTPException
+
+from app.errors import AppError, ErrorCode, ErrorParam
+from app.services.visitors.links import SITE_PATH
+from app.web import app_links, booking_pages, private_pages
+from app.web.messages import describe_error
+from app.web.rendering import render_page
+
+STATIC_DIRECTORY = Path(__file__).parent / "static"
+
+
+def add_visitor_site(app: FastAPI) -> None:
+    site = FastAPI(openapi_url=None)
+    site.state = app.state
+    site.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
+    site.include_router(booking_pages.router)
+    site.include_router(private_pages.router)
+    _add_error_pages(site)
+
+    app.mount(SITE_PATH, site)
+    app.include_router(app_links.router)
+
+
+def _render_error_page(status_code: int, code: ErrorCode, /, **params: ErrorParam) -> HTMLResponse:
+    return render_page("error.html", status_code, message=describe_error(code, **params))
+
+
+def _add_error_pages(site: FastAPI) -> None:
+    @site.exception_handler(AppError)
+    async def handle_app_error(_request: Request, error: AppError) -> HTMLResponse:
+        return _render_error_page(error.status_code, error.code, **error.params)
+
+    @site.exception_handler(RequestValidationError)
+    async def handle_validation_error(_request: Request, _error: Exception) -> HTMLResponse:
+        return _render_error_page(HTTPStatus.NOT_FOUND, ErrorCode.NOT_FOUND)
+
+    @site.exception_handler(HTTPException)
+    async def handle_framework_error(_request: Request, error: HTTPException) -> HTMLResponse:
+        return _render_error_page(error.status_code, ErrorCode.NOT_FOUND)
+
+    @site.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> HTMLResponse:
+        return _render_error_page(HTTPStatus.INTERNAL_SERVER_ERROR, ErrorCode.INTERNAL_ERROR)

@@ -1,0 +1,45 @@
+{% extends "base.html" %}
+{% set state = "ended" if booking.status == "booked" and booking.has_ended else booking.status %}
+
+{% block title %}{{ t("booking.title." ~ state) }}{% endblock %}
+
+{% block content %}
+<div class="hero {{ state }}">
+  <h2>{{ booking.start_at | local_date(access.timezone) | date("long") }}</h2>
+  <p class="display">{{ booking.start_at | local_time(access.timezone) }}–{{ booking.end_at | local_time(access.timezone) }}</p>
+  <p>{{ booking.service_name }} · {{ booking.price | money(access.currency) }}</p>
+</div>
+
+{% if state == "booked" %}
+<figure class="card code">
+  <img src="{{ booking.check_in_code | qr_data_uri }}" width="200" height="200" alt="{{ t('booking.code') }}">
+  <figcaption><strong>{{ booking.check_in_code | code }}</strong><small>{{ t("booking.code_hint") }}</small></figcaption>
+</figure>
+{% endif %}
+
+<dl class="card rows">
+  <div class="row"><dt>{{ t("booking.name") }}</dt><dd>{{ booking.visitor_name }}</dd></div>
+  <div class="row"><dt>{{ t("booking.staff") }}</dt><dd>{{ booking.staff_name }}</dd></div>
+  <div class="row"><dt>{{ t("booking.address") }}</dt><dd>{{ booking.branch.address or booking.branch.name }}</dd></div>
+</dl>
+
+{% if state == "booked" %}
+<a class="button" href="/public/bookings/{{ booking.token }}/booking.ics">{{ t("booking.add_to_calendar") }}</a>
+{% if booking.can_cancel %}
+<details class="cancellation">
+  <summary class="button">{{ t("booking.cancel") }}</summary>
+  <form class="card stack" method="post" action="{{ booking.token | private_path }}/cancel">
+    <p>{{ t("booking.cancel_message") }}</p>
+    <button class="button destructive">{{ t("booking.cancel_confirm") }}</button>
+  </form>
+</details>
+{% endif %}
+<h2>{{ t("booking.link_title") }}</h2>
+<p class="card stack">
+  <a class="action" href="{{ booking.url }}">{{ booking.url }}</a>
+  <small>{{ t("booking.link_hint") }}</small>
+</p>
+{% elif state != "checked_in" %}
+<p class="muted">{{ t("booking.book_again") }}</p>
+{% endif %}
+{% endblock %}

@@ -1,0 +1,40 @@
+{% extends "base.html" %}
+{% from "parts.html" import describe_service, describe_staff %}
+{% set step = 3 %}
+
+{% macro render_field(name, input_type, autocomplete, hint="") %}
+<div class="field">
+  <label for="{{ name }}">{{ t("details." ~ name) }}</label>
+  <input id="{{ name }}" name="{{ name }}" type="{{ input_type }}" autocomplete="{{ autocomplete }}"
+         value="{{ form.values[name] }}" maxlength="100" required
+         aria-invalid="{{ (name in form.errors) | lower }}" aria-describedby="{{ name }}-note">
+  {% if name in form.errors %}
+  <small id="{{ name }}-note" class="error" role="alert">{{ form.errors[name] }}</small>
+  {% else %}
+  <small id="{{ name }}-note">{{ hint }}</small>
+  {% endif %}
+</div>
+{% endmacro %}
+
+{% block title %}{{ t("details.title") }}{% endblock %}
+
+{% block content %}
+{% set start_date = selection.start_at | local_date(access.timezone) %}
+{% set start_time = selection.start_at | local_time(access.timezone) %}
+<div class="card rows">
+  <div class="row">{{ describe_service(service, access.currency) }}</div>
+  <a class="row" href="{{ selection.build_link(date=start_date, start_at=None) }}">
+    <span class="grow">
+      {{ start_date | date("long") }}, {{ start_time }}
+      <small>{{ describe_staff(staff, selection.staff_id) }}</small>
+    </span>
+    <span class="action">{{ t("change") }}</span>
+  </a>
+</div>
+<form class="stack" method="post" action="{{ selection.build_link() }}">
+  <input type="hidden" name="idempotency_key" value="{{ form.values.idempotency_key }}">
+  {{ render_field("name", "text", "name") }}
+  {{ render_field("phone", "tel", "tel", t("details.phone_hint", brand=access.brand.name)) }}
+  <button class="button">{{ t("details.submit", date=start_date | date("short"), time=start_time) }}</button>
+</form>
+{% endblock %}
