@@ -33,7 +33,7 @@ export default defineConfig({
     {
       command: `.venv/bin/python -m dev.database --reset && .venv/bin/python -m uvicorn dev.main:app --port ${SERVER_PORT} --timeout-keep-alive 120 --log-level warning`,
       cwd: '../backend',
-      env: { DATABASE_URL: databaseUrl.href, PUBLIC_URL: SERVER_URL },
+      env: { DATABASE_URL: databaseUrl.href, PUBLIC_URL: SERVER_URL, DEV_SKIP_CLOCK_JOBS: '1' },
       url: `${SERVER_URL}/health`,
       timeout: 180_000,
     },

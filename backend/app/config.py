@@ -12,6 +12,7 @@ class Settings(BaseSettings):
     database_url: str
     secret_key: SecretStr = Field(min_length=32)
     public_url: HttpUrl
+    push_gateway_url: HttpUrl | None = None
     signup_allowlist: Annotated[frozenset[str], NoDecode] = frozenset()
     # These identify the phone app that may open this server's booking links.
     application_id: str = "app.foyer.mobile"

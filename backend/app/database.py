@@ -13,10 +13,10 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_engine(database_url: str) -> AsyncEngine:
+def create_engine(database_url: str, pool_size: int = POOL_SIZE) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
-        pool_size=POOL_SIZE,
+        pool_size=pool_size,
         max_overflow=0,
         # Bound parameters hold customer details, which must not reach an exception log.
         hide_parameters=True,

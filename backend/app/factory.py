@@ -1,5 +1,7 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 
 from fastapi import FastAPI
 
@@ -7,32 +9,52 @@ from app.adapters import Adapters
 from app.api.error_handlers import add_error_handlers
 from app.api.router import find_routers
 from app.config import Settings
-from app.database import create_engine, create_session_factory
+from app.jobs.scheduler import CLOCK_JOBS, JobIntervals, JobScheduler
 from app.schemas.common import ErrorResponse
-from app.services.runtime import Runtime
+from app.services.channels import Channel, PayloadHandler, listen_to_channels
+from app.services.realtime.hub import EventHub
+from app.services.runtime import Runtime, create_runtime
 from app.web.site import add_visitor_site
 
 MAX_BODY_BYTES = 1024 * 1024
 
 
-def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
-    engine = create_engine(settings.database_url)
-    runtime = Runtime(settings, adapters, engine, create_session_factory(engine))
+@asynccontextmanager
+async def run_background_tasks(
+    app: FastAPI, clock_jobs: JobIntervals
+) -> AsyncIterator[dict[str, EventHub]]:
+    """Run the worker's jobs and its one LISTEN connection for as long as it serves requests."""
+    runtime: Runtime = app.state.runtime
+    event_hub = EventHub(runtime)
+    scheduler = JobScheduler(runtime.settings, runtime.adapters)
+    handlers: dict[Channel, PayloadHandler] = {
+        Channel.EVENTS: event_hub.dispatch_event,
+        Channel.REVOKED_SESSIONS: event_hub.recheck_session,
+        Channel.OUTBOX: scheduler.wake_outbox,
+    }
+    scheduler.start(clock_jobs)
+    listener_task = asyncio.create_task(
+        listen_to_channels(runtime.settings.database_url, handlers, event_hub.announce_ready)
+    )
+    yield {"event_hub": event_hub}
+    listener_task.cancel()
+    await asyncio.wait([listener_task])
+    await scheduler.stop()
+    await runtime.engine.dispose()
 
-    @asynccontextmanager
-    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
-        await engine.dispose()
 
+def create_app(
+    settings: Settings, adapters: Adapters, clock_jobs: JobIntervals = CLOCK_JOBS
+) -> FastAPI:
     app = FastAPI(
         title="Foyer",
-        lifespan=lifespan,
+        lifespan=partial(run_background_tasks, clock_jobs=clock_jobs),
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Refusal"}},
         max_body_size=MAX_BODY_BYTES,
         openapi_url=None,
     )
-    app.state.runtime = runtime
+    app.state.runtime = create_runtime(settings, adapters)
     add_error_handlers(app)
     for router in find_routers():
         app.include_router(router)

@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 from app.adapters import Adapters
 from dev.clock import DevClock
 from dev.email import RecordingEmailSender
+from dev.push import RecordingPushSender
 
 
 @dataclass(frozen=True)
@@ -11,3 +12,4 @@ class DevAdapters(Adapters):
 
     clock: DevClock = field(default_factory=DevClock)
     email_sender: RecordingEmailSender = field(default_factory=RecordingEmailSender)
+    push_sender: RecordingPushSender = field(default_factory=RecordingPushSender)

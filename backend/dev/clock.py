@@ -3,10 +3,12 @@
 from contextvars import ContextVar
 from datetime import UTC, datetime
 
-from starlette.datastructures import Headers
+from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 TIME_HEADER = "X-Dev-Time"
+# A browser cannot add a header to a WebSocket handshake, but it sends cookies.
+TIME_COOKIE = "dev_time"
 
 request_time: ContextVar[datetime | None] = ContextVar("request_time", default=None)
 
@@ -26,9 +28,19 @@ class TimeHeaderMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        header = Headers(scope=scope).get(TIME_HEADER) if "headers" in scope else None
-        token = request_time.set(datetime.fromisoformat(header) if header else None)
+        token = request_time.set(_read_requested_time(scope))
         try:
             await self._app(scope, receive, send)
         finally:
             request_time.reset(token)
+
+
+def _read_requested_time(scope: Scope) -> datetime | None:
+    match scope["type"]:
+        case "http":
+            time_text = HTTPConnection(scope).headers.get(TIME_HEADER)
+        case "websocket":
+            time_text = HTTPConnection(scope).cookies.get(TIME_COOKIE)
+        case _:
+            return None
+    return datetime.fromisoformat(time_text) if time_text else None

@@ -5,26 +5,33 @@ import json
 import sys
 from pathlib import Path
 
+from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from app.factory import create_app
-from app.schemas.events import RealtimeEvent
+from app.schemas.events import ControlMessage, RealtimeEvent, SocketCredentials
+from app.schemas.notifications import NotificationReference
 from dev.adapters import DevAdapters
 from dev.settings import create_dev_settings, get_database_url
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
-# OpenAPI cannot describe a WebSocket, but the app still takes these types from the file.
-WEBSOCKET_MODELS = [RealtimeEvent]
+# OpenAPI cannot describe a WebSocket or a push, but the app takes their types from the file too.
+MESSAGE_MODELS: list[type[BaseModel]] = [
+    ControlMessage,
+    NotificationReference,
+    RealtimeEvent,
+    SocketCredentials,
+]
 
 
 def render_openapi() -> str:
     document = create_app(create_dev_settings(get_database_url()), DevAdapters()).openapi()
-    _, websocket_schema = models_json_schema(
-        [(model, "serialization") for model in WEBSOCKET_MODELS],
+    _, message_schema = models_json_schema(
+        [(model, "serialization") for model in MESSAGE_MODELS],
         ref_template="#/components/schemas/{model}",
     )
-    schemas = websocket_schema["$defs"] | document["components"]["schemas"]
+    schemas = message_schema["$defs"] | document["components"]["schemas"]
     document["components"]["schemas"] = dict(sorted(schemas.items()))
     return json.dumps(document, indent=2) + "\n"
 

@@ -11,6 +11,7 @@ from app.services.auth.users import get_or_create_user_id
 from dev.adapters import DevAdapters
 from dev.demo.seed import seed_demo_business
 from dev.demo.staff import DEFAULT_EMAIL_DOMAIN, DemoLogin, list_demo_logins
+from dev.push import SentPush
 
 
 def create_dev_router(adapters: DevAdapters) -> APIRouter:
@@ -30,6 +31,10 @@ def create_dev_router(adapters: DevAdapters) -> APIRouter:
     @router.get("/sign-in-code")
     async def get_sign_in_code(email: str) -> str | None:
         return adapters.email_sender.find_sign_in_code(email)
+
+    @router.get("/pushes")
+    async def list_sent_pushes(device_token: str) -> list[SentPush]:
+        return adapters.push_sender.list_pushes(device_token)
 
     @router.post("/demo-businesses")
     async def create_demo_business(session: DatabaseSession, now: RequestTime) -> list[DemoLogin]:

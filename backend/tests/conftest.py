@@ -30,7 +30,7 @@ def database_url(worker_id):
 
 @pytest.fixture(scope="session")
 async def app(database_url):
-    app = create_app(create_dev_settings(database_url), DevAdapters())
+    app = create_app(create_dev_settings(database_url), DevAdapters(), clock_jobs={})
     yield app
     await app.state.runtime.engine.dispose()
 

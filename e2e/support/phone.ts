@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { TestClock } from './api';
 import type { Actor } from './business';
+import { SERVER_URL } from './environment';
 
 /** The app in one browser page. */
 export class Phone {
@@ -26,6 +27,7 @@ export class Phone {
   async setTime(instant: string): Promise<void> {
     this.clock.now = instant;
     await this.page.setExtraHTTPHeaders({ 'X-Dev-Time': instant });
+    await this.page.context().addCookies([{ name: 'dev_time', value: instant, url: SERVER_URL }]);
     await this.page.evaluate((time) => localStorage.setItem('dev.time', time), instant);
   }
 

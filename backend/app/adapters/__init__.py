@@ -4,9 +4,11 @@ from dataclasses import dataclass
 
 from app.adapters.clock import Clock
 from app.adapters.email import EmailSender
+from app.adapters.push import PushSender
 
 
 @dataclass(frozen=True)
 class Adapters:
     clock: Clock
     email_sender: EmailSender
+    push_sender: PushSender

@@ -3,7 +3,8 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from app.schemas.common import ResponseModel
+from app.rules.permissions import Module
+from app.schemas.common import RequestModel, ResponseModel
 
 
 class Topic(StrEnum):
@@ -16,6 +17,7 @@ class Topic(StrEnum):
     APPOINTMENTS = auto()
     CUSTOMERS = auto()
     HOME = auto()
+    NOTIFICATIONS = auto()
 
 
 class EventType(StrEnum):
@@ -26,6 +28,8 @@ class EventType(StrEnum):
     APPOINTMENT_MOVED = "appointment.moved"
     APPOINTMENT_UPDATED = "appointment.updated"
     APPOINTMENT_STATUS_CHANGED = "appointment.status_changed"
+    NOTIFICATION_CREATED = "notification.created"
+    NOTIFICATION_READ = "notification.read"
 
 
 EVENT_TOPICS = {
@@ -36,6 +40,13 @@ EVENT_TOPICS = {
     EventType.APPOINTMENT_MOVED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_UPDATED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_STATUS_CHANGED: Topic.APPOINTMENTS,
+    EventType.NOTIFICATION_CREATED: Topic.NOTIFICATIONS,
+    EventType.NOTIFICATION_READ: Topic.NOTIFICATIONS,
+}
+
+# Nobody receives a topic's events while its module is disabled.
+TOPIC_MODULES = {
+    Topic.APPOINTMENTS: Module.APPOINTMENTS,
 }
 
 
@@ -44,3 +55,20 @@ class RealtimeEvent(ResponseModel):
     topic: Topic
     branch_id: UUID
     entity_id: UUID | None
+
+
+class ControlType(StrEnum):
+    """`ready` means that events flow from now on, and that earlier ones may have been missed."""
+
+    READY = auto()
+    HEARTBEAT = auto()
+
+
+class ControlMessage(ResponseModel):
+    type: ControlType
+
+
+class SocketCredentials(RequestModel):
+    """The app's first message. In the URL, the token would reach access logs."""
+
+    token: str

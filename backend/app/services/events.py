@@ -1,18 +1,18 @@
-"""Publishing of change events through PostgreSQL's NOTIFY."""
+"""Publishing of change events, and who may receive them."""
 
 from collections.abc import Iterable
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import bindparam, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.rules.permissions import Permission
-from app.schemas.events import EVENT_TOPICS, EventType, RealtimeEvent
-from app.services.queries import fetch_rows
+from app.rules.permissions import IMPLIED_PERMISSIONS, EmployeeStatus, Permission
+from app.schemas.events import EVENT_TOPICS, TOPIC_MODULES, EventType, RealtimeEvent, Topic
+from app.services.channels import Channel, notify_channel
+from app.services.context import BranchAccess
 
-EVENT_CHANNEL = "foyer_events"
-NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
+# Keeps an envelope below NOTIFY's limit of 8,000 bytes.
+MAX_EMPLOYEES_PER_ENVELOPE = 150
 
 
 class EventEnvelope(BaseModel):
@@ -21,6 +21,19 @@ class EventEnvelope(BaseModel):
     event: RealtimeEvent
     permission: Permission | None
     employee_ids: set[UUID]
+
+    def is_visible_to(self, access: BranchAccess) -> bool:
+        topic = self.event.topic
+        if access.employee_status != EmployeeStatus.ACTIVE and topic != Topic.ACCOUNT:
+            return False
+        if topic in TOPIC_MODULES and TOPIC_MODULES[topic] not in access.modules:
+            return False
+        if self.permission is None:
+            return not self.employee_ids or access.employee_id in self.employee_ids
+        if access.employee_id in self.employee_ids:
+            own_scope_permission = IMPLIED_PERMISSIONS.get(self.permission)
+            return own_scope_permission is None or own_scope_permission in access.permissions
+        return self.permission in access.permissions
 
 
 async def publish_event(
@@ -40,5 +53,8 @@ async def publish_event(
     event = RealtimeEvent(
         type=event_type, topic=EVENT_TOPICS[event_type], branch_id=branch_id, entity_id=entity_id
     )
-    envelope = EventEnvelope(event=event, permission=permission, employee_ids=set(employee_ids))
-    await fetch_rows(session, NOTIFY_STATEMENT, {"payload": envelope.model_dump_json()})
+    all_ids = list(employee_ids)
+    for offset in range(0, max(len(all_ids), 1), MAX_EMPLOYEES_PER_ENVELOPE):
+        chunk_ids = set(all_ids[offset : offset + MAX_EMPLOYEES_PER_ENVELOPE])
+        envelope = EventEnvelope(event=event, permission=permission, employee_ids=chunk_ids)
+        await notify_channel(session, Channel.EVENTS, envelope.model_dump_json())

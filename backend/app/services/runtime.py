@@ -4,14 +4,19 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from app.adapters import Adapters
 from app.config import Settings
-from app.database import SessionFactory
+from app.database import POOL_SIZE, SessionFactory, create_engine, create_session_factory
 
 
 @dataclass(frozen=True)
 class Runtime:
-    """What one worker process shares between its requests and jobs."""
+    """What the requests of one worker process share. Its jobs share another."""
 
     settings: Settings
     adapters: Adapters
     engine: AsyncEngine
     session_factory: SessionFactory
+
+
+def create_runtime(settings: Settings, adapters: Adapters, pool_size: int = POOL_SIZE) -> Runtime:
+    engine = create_engine(settings.database_url, pool_size)
+    return Runtime(settings, adapters, engine, create_session_factory(engine))

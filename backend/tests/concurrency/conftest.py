@@ -10,7 +10,7 @@ from tests.support.server import ApiClient
 @pytest.fixture(scope="module")
 def worker_urls(database_url):
     """The addresses of two server processes on the test database."""
-    environment = {"DATABASE_URL": database_url}
+    environment = {"DATABASE_URL": database_url, "DEV_SKIP_CLOCK_JOBS": "1"}
     with ExitStack() as stack:
         yield [stack.enter_context(run_server("dev.main:app", environment)).url for _ in range(2)]
 

@@ -11,6 +11,7 @@ const dependentTopics: Record<Topic, Topic[]> = {
   customers: ['appointments', 'home'],
   employees: ['account', 'appointments', 'home'],
   home: [],
+  notifications: [],
 };
 
 export function invalidateTopic(queryClient: QueryClient, topic: Topic): void {

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.appointments import Appointment
 from app.rules.permissions import Permission
 from app.schemas.events import EventType
+from app.services.appointments.staff_notifications import notify_reassignment, notify_staff
 from app.services.context import BranchContext
 from app.services.events import publish_event
 
@@ -28,6 +29,10 @@ async def announce_change(
         permission=Permission.APPOINTMENTS_ALL,
         employee_ids={appointment.staff_id, previous_staff_id or appointment.staff_id},
     )
+    if previous_staff_id is not None and previous_staff_id != appointment.staff_id:
+        await notify_reassignment(session, context, appointment, previous_staff_id)
+    else:
+        await notify_staff(session, context, event_type, [appointment])
 
 
 async def announce_changes(
@@ -46,3 +51,4 @@ async def announce_changes(
         permission=Permission.APPOINTMENTS_ALL,
         employee_ids={appointment.staff_id for appointment in appointments},
     )
+    await notify_staff(session, context, event_type, appointments)

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import ColumnElement, bindparam, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,7 +19,7 @@ from app.rules.permissions import (
     get_enabled_modules,
 )
 from app.services.auth.sessions import load_user_access
-from app.services.context import BranchAccess
+from app.services.context import BranchAccess, UserAccess
 from app.services.queries import ResultRow, RowQuery, fetch_rows
 
 IS_DEFAULT_MERCHANT = col(Brand.default_merchant_id) == Employee.id
@@ -87,7 +87,25 @@ async def load_access_by_branch(
     session: AsyncSession, employee_id: UUID, now: datetime
 ) -> dict[UUID, BranchAccess]:
     """Return an employee's access at each of their branches, by branch id."""
-    grants = await fetch_rows(session, GRANTS_QUERY.where(col(Employee.id) == employee_id))
+    return await _load_matching_access(session, col(Employee.id) == employee_id, now)
+
+
+async def load_user_access_by_branch(
+    session: AsyncSession, user: UserAccess
+) -> dict[UUID, BranchAccess]:
+    """Return a user's access at their branches in every organization, by branch id."""
+    return await _load_matching_access(session, col(Employee.user_id) == user.user_id, user.now)
+
+
+async def list_branch_user_ids(session: AsyncSession, branch_id: UUID) -> set[UUID]:
+    grants = await fetch_rows(session, GRANTS_QUERY.where(col(Branch.id) == branch_id))
+    return {grant.user_id for grant in grants}
+
+
+async def _load_matching_access(
+    session: AsyncSession, condition: ColumnElement[bool], now: datetime
+) -> dict[UUID, BranchAccess]:
+    grants = await fetch_rows(session, GRANTS_QUERY.where(condition))
     return {
         branch_id: build_branch_access(branch_grants, now)
         for branch_id, branch_grants in group_grants_by_branch(list(grants)).items()

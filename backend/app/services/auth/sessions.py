@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.config import Settings
 from app.errors import UnauthenticatedError
 from app.models.auth import User, UserSession
+from app.services.channels import Channel, notify_channel
 from app.services.context import UserAccess
 
 SESSION_LIFETIME = timedelta(days=180)
@@ -53,7 +54,9 @@ async def load_user_access(session: AsyncSession, session_id: UUID, now: datetim
 
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
+    """Also closes the session's sockets. Its push token is deleted by the foreign key."""
     await session.exec(delete(UserSession).where(col(UserSession.id) == session_id))
+    await notify_channel(session, Channel.REVOKED_SESSIONS, str(session_id))
 
 
 @cache

@@ -1,0 +1,12 @@
+from app.models.outbox import OutboxKind
+from app.services.notifications.push import deliver_push
+from app.services.outbox import DeliveryHandler, deliver_due_entries
+from app.services.runtime import Runtime
+
+DELIVERY_HANDLERS: dict[OutboxKind, DeliveryHandler] = {
+    OutboxKind.PUSH: deliver_push,
+}
+
+
+async def drain_outbox(runtime: Runtime) -> None:
+    await deliver_due_entries(runtime, DELIVERY_HANDLERS)

@@ -1,0 +1,50 @@
+"""The text of push notifications. The app translates the inbox itself."""
+
+from datetime import date
+from typing import NamedTuple
+
+from babel.dates import format_date
+
+from app.rules.notifications import NotificationKind, NotificationParams
+
+
+class PushText(NamedTuple):
+    title: str
+    body: str
+
+
+LOCALE = "en"
+DATE_PATTERN = "EEE d MMM"
+APPOINTMENT_BODY = "{customer_name} · {service_name} · {date}, {time}"
+
+PUSH_TEMPLATES = {
+    NotificationKind.APPOINTMENT_BOOKED: PushText("New booking", APPOINTMENT_BODY),
+    NotificationKind.APPOINTMENT_BOOKED_BY_VISITOR: PushText(
+        "New online booking", APPOINTMENT_BODY
+    ),
+    NotificationKind.APPOINTMENT_BATCH_BOOKED: PushText(
+        "{appointment_count} new bookings", "The first is on {date}, {time}"
+    ),
+    NotificationKind.APPOINTMENT_MOVED: PushText(
+        "Booking moved", "{customer_name} · {service_name} · now {date}, {time}"
+    ),
+    NotificationKind.APPOINTMENT_REASSIGNED: PushText("Moved to a colleague", APPOINTMENT_BODY),
+    NotificationKind.APPOINTMENT_CANCELLED: PushText("Booking cancelled", APPOINTMENT_BODY),
+    NotificationKind.APPOINTMENT_RESTORED: PushText("Booking restored", APPOINTMENT_BODY),
+    NotificationKind.APPOINTMENT_CHECKED_IN: PushText("Customer checked in", APPOINTMENT_BODY),
+    NotificationKind.DAY_SUMMARY: PushText(
+        "Summary for {date}",
+        "{completed_count} done · {open_count} still open · {no_show_count} no-show · "
+        "{cancelled_count} cancelled",
+    ),
+}
+
+
+def render_push_text(
+    kind: NotificationKind, params: NotificationParams, branch_name: str
+) -> PushText:
+    values = dict(params)
+    if iso_date := params.get("date"):
+        values["date"] = format_date(date.fromisoformat(str(iso_date)), DATE_PATTERN, LOCALE)
+    title, body = (template.format_map(values) for template in PUSH_TEMPLATES[kind])
+    return PushText(f"{title} · {branch_name}", body)

@@ -1,0 +1,133 @@
+"""Tells staff what someone else did to their appointments."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.appointments import Appointment
+from app.rules.appointment_status import AppointmentStatus
+from app.rules.local_time import format_local_time, get_local_date
+from app.rules.notifications import LinkTarget, NotificationKind, NotificationParams
+from app.schemas.appointments import AppointmentSummary
+from app.schemas.events import EventType
+from app.schemas.notifications import NotificationLink
+from app.services.appointments.reads import SUMMARY_QUERY
+from app.services.context import BranchContext
+from app.services.notifications.sending import NotificationDraft, send_notifications
+from app.services.queries import fetch_models
+
+SUMMARIES_BY_ID_QUERY = SUMMARY_QUERY.where(col(Appointment.id).in_(bindparam("ids"))).order_by(
+    col(Appointment.start_at)
+)
+
+STATUS_CHANGE_KINDS = {
+    AppointmentStatus.BOOKED: NotificationKind.APPOINTMENT_RESTORED,
+    AppointmentStatus.CHECKED_IN: NotificationKind.APPOINTMENT_CHECKED_IN,
+    AppointmentStatus.CANCELLED: NotificationKind.APPOINTMENT_CANCELLED,
+}
+
+
+async def notify_staff(
+    session: AsyncSession,
+    context: BranchContext,
+    event_type: EventType,
+    appointments: Sequence[Appointment],
+) -> None:
+    """Several new bookings of one staff member make one notification."""
+    kinds_by_id = {
+        appointment.id: kind
+        for appointment in appointments
+        if appointment.staff_id != context.actor_id
+        and (kind := _choose_kind(context, event_type, appointment.status))
+    }
+    if not kinds_by_id:
+        return
+
+    groups: dict[tuple[UUID, NotificationKind], list[AppointmentSummary]] = {}
+    for summary in await _load_summaries(session, list(kinds_by_id)):
+        groups.setdefault((summary.staff_id, kinds_by_id[summary.id]), []).append(summary)
+    drafts = []
+    for (_, kind), summaries in groups.items():
+        if kind == NotificationKind.APPOINTMENT_BOOKED and len(summaries) > 1:
+            drafts.append(_build_batch_draft(context, summaries))
+        else:
+            drafts += [_build_draft(context, kind, summary) for summary in summaries]
+    await send_notifications(session, context, drafts)
+
+
+async def notify_reassignment(
+    session: AsyncSession, context: BranchContext, appointment: Appointment, previous_staff_id: UUID
+) -> None:
+    [summary] = await _load_summaries(session, [appointment.id])
+    booking_draft = _build_draft(context, NotificationKind.APPOINTMENT_BOOKED, summary)
+    reassignment_draft = replace(
+        booking_draft,
+        kind=NotificationKind.APPOINTMENT_REASSIGNED,
+        # The appointment itself may now be outside the previous staff member's scope.
+        link=_build_schedule_link(context, summary),
+        employee_ids=[previous_staff_id],
+    )
+    await send_notifications(session, context, [booking_draft, reassignment_draft])
+
+
+def _choose_kind(
+    context: BranchContext, event_type: EventType, status: AppointmentStatus
+) -> NotificationKind | None:
+    match event_type:
+        case EventType.APPOINTMENT_CREATED if status == AppointmentStatus.CHECKED_IN:
+            return NotificationKind.APPOINTMENT_CHECKED_IN
+        case EventType.APPOINTMENT_CREATED if context.actor_id is None:
+            return NotificationKind.APPOINTMENT_BOOKED_BY_VISITOR
+        case EventType.APPOINTMENT_CREATED:
+            return NotificationKind.APPOINTMENT_BOOKED
+        case EventType.APPOINTMENT_MOVED:
+            return NotificationKind.APPOINTMENT_MOVED
+        case EventType.APPOINTMENT_STATUS_CHANGED:
+            return STATUS_CHANGE_KINDS.get(status)
+        case _:
+            return None
+
+
+async def _load_summaries(session: AsyncSession, ids: list[UUID]) -> list[AppointmentSummary]:
+    return await fetch_models(session, AppointmentSummary, SUMMARIES_BY_ID_QUERY, {"ids": ids})
+
+
+def _build_draft(
+    context: BranchContext, kind: NotificationKind, summary: AppointmentSummary
+) -> NotificationDraft:
+    names = {"customer_name": summary.customer_name, "service_name": summary.service_name}
+    return NotificationDraft(
+        kind=kind,
+        params={**names, **_describe_start(context, summary)},
+        link=NotificationLink(target=LinkTarget.APPOINTMENT, record_id=summary.id),
+        employee_ids=[summary.staff_id],
+        customer_id=summary.customer_id,
+    )
+
+
+def _build_batch_draft(
+    context: BranchContext, summaries: list[AppointmentSummary]
+) -> NotificationDraft:
+    earliest = summaries[0]
+    return NotificationDraft(
+        kind=NotificationKind.APPOINTMENT_BATCH_BOOKED,
+        params={"appointment_count": len(summaries), **_describe_start(context, earliest)},
+        link=_build_schedule_link(context, earliest),
+        employee_ids=[earliest.staff_id],
+    )
+
+
+def _build_schedule_link(context: BranchContext, summary: AppointmentSummary) -> NotificationLink:
+    local_date = get_local_date(summary.start_at, context.timezone)
+    return NotificationLink(target=LinkTarget.SCHEDULE, date=local_date)
+
+
+def _describe_start(context: BranchContext, summary: AppointmentSummary) -> NotificationParams:
+    return {
+        "date": get_local_date(summary.start_at, context.timezone).isoformat(),
+        "time": format_local_time(summary.start_at, context.timezone),
+    }
