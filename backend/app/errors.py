@@ -47,6 +47,10 @@ class ErrorCode(StrEnum):
     # Customers
     INVALID_PHONE = auto()
 
+    # Availability
+    PERIOD_END_BEFORE_START = auto()
+    NO_STAFF_FREE_NOW = auto()
+
     # Scheduling conflicts
     OUTSIDE_HOURS = auto()
     DURING_BREAK = auto()

@@ -45,6 +45,7 @@ test('a drop on a resource column assigns that resource', async ({ phone, busine
   await phone.openApp(business.owner, '/schedule');
   await phone.tapButton('View options');
   await phone.selectOption('Rooms and equipment');
+  await phone.tapButton('Done');
 
   await phone.dragCard(phone.getButton('Hana Sato'), { right: -1 });
   await phone.releaseCard();

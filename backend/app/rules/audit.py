@@ -13,6 +13,12 @@ class AuditAction(StrEnum):
     EMPLOYEE_ADDED = auto()
     EMPLOYEE_UPDATED = auto()
 
+    # Availability
+    STAFF_AVAILABILITY_CHANGED = auto()
+    CLOSURE_CREATED = auto()
+    CLOSURE_UPDATED = auto()
+    CLOSURE_REMOVED = auto()
+
     # Catalog
     SERVICE_CREATED = auto()
     SERVICE_UPDATED = auto()

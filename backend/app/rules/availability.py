@@ -6,18 +6,23 @@ from enum import StrEnum, auto
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from app.rules.hours import DayHours, get_open_intervals
+from app.rules.hours import DayHours, OpenDay, find_open_day, get_open_intervals
 from app.rules.intervals import Interval, subtract_intervals
 from app.rules.local_time import get_day_interval
 
 
 class BusyKind(StrEnum):
+    """Where periods overlap, a conflict names the kind that is listed first."""
+
     BRANCH_CLOSURE = auto()
     NOT_WORKING = auto()
     BLOCKED_TIME = auto()
     LEAVE = auto()
     APPOINTMENT = auto()
     OTHER_BRANCH_APPOINTMENT = auto()
+
+
+BUSY_KIND_RANKS = {kind: rank for rank, kind in enumerate(BusyKind)}
 
 
 @dataclass(frozen=True, slots=True)
@@ -34,6 +39,24 @@ class StaffCalendar:
     weekly_hours: list[DayHours] | None = None
     service_ids: list[UUID] | None = None
     busy_periods: list[BusyPeriod] = field(default_factory=list)
+    _period_cache: dict[date, list[BusyPeriod]] = field(default_factory=dict, init=False)
+
+    def list_day_periods(self, local_date: date, timezone: ZoneInfo) -> list[BusyPeriod]:
+        """Return the busy and non-working periods of `local_date`, in `BusyKind` order."""
+        if local_date not in self._period_cache:
+            day = get_day_interval(local_date, timezone)
+            periods = [period for period in self.busy_periods if period.interval.overlaps(day)]
+            periods += [
+                BusyPeriod(BusyKind.NOT_WORKING, interval)
+                for interval in get_non_working_intervals(self.weekly_hours, local_date, timezone)
+            ]
+            periods.sort(key=lambda period: BUSY_KIND_RANKS[period.kind])
+            self._period_cache[local_date] = periods
+        return self._period_cache[local_date]
+
+    def add_period(self, period: BusyPeriod) -> None:
+        self.busy_periods.append(period)
+        self._period_cache.clear()
 
 
 @dataclass
@@ -57,17 +80,28 @@ class Booking:
 
 @dataclass
 class BranchCalendar:
-    """A branch's hours, bookable staff and resources, with their busy times in some date range."""
+    """A branch's hours, bookable staff and resources, with their busy times in some date range.
+
+    A date is computed once and cached. After the first conflict check, change the calendar through
+    `add_booking` only.
+    """
 
     timezone: ZoneInfo
     weekly_hours: list[DayHours]
     staff: dict[UUID, StaffCalendar]
     resources: dict[UUID, ResourceCalendar] = field(default_factory=dict)
     closures: list[Interval] = field(default_factory=list)
+    _day_cache: dict[date, OpenDay | None] = field(default_factory=dict, init=False)
+
+    def find_open_day(self, local_date: date) -> OpenDay | None:
+        if local_date not in self._day_cache:
+            self._day_cache[local_date] = find_open_day(
+                self.weekly_hours, local_date, self.timezone
+            )
+        return self._day_cache[local_date]
 
     def add_booking(self, booking: Booking) -> None:
-        period = BusyPeriod(BusyKind.APPOINTMENT, booking.interval)
-        self.staff[booking.staff_id].busy_periods.append(period)
+        self.staff[booking.staff_id].add_period(BusyPeriod(BusyKind.APPOINTMENT, booking.interval))
         if booking.resource_id is not None:
             self.resources[booking.resource_id].used_intervals.append(booking.interval)
 

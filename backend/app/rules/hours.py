@@ -1,5 +1,6 @@
 """Weekly hours, of a branch or of an employee."""
 
+from dataclasses import dataclass
 from datetime import date
 from typing import Annotated
 from zoneinfo import ZoneInfo
@@ -79,31 +80,36 @@ def find_day_hours(weekly_hours: list[DayHours], local_date: date) -> DayHours |
     return next((day for day in weekly_hours if day.weekday == weekday), None)
 
 
-def get_opening_interval(day: DayHours, local_date: date, timezone: ZoneInfo) -> Interval:
-    return Interval(
-        get_instant(local_date, day.open_minute, timezone),
-        get_instant(local_date, day.close_minute, timezone),
-    )
+@dataclass(frozen=True, slots=True)
+class OpenDay:
+    """The hours of one date, as instants."""
+
+    opening_interval: Interval
+    break_intervals: list[Interval]
 
 
-def get_break_intervals(day: DayHours, local_date: date, timezone: ZoneInfo) -> list[Interval]:
-    return [
-        Interval(
-            get_instant(local_date, break_time.start_minute, timezone),
-            get_instant(local_date, break_time.end_minute, timezone),
+def find_open_day(
+    weekly_hours: list[DayHours], local_date: date, timezone: ZoneInfo
+) -> OpenDay | None:
+    day = find_day_hours(weekly_hours, local_date)
+    if day is None:
+        return None
+
+    def build_interval(start_minute: int, end_minute: int) -> Interval:
+        return Interval(
+            get_instant(local_date, start_minute, timezone),
+            get_instant(local_date, end_minute, timezone),
         )
-        for break_time in day.breaks
-    ]
+
+    return OpenDay(
+        build_interval(day.open_minute, day.close_minute),
+        [build_interval(item.start_minute, item.end_minute) for item in day.breaks],
+    )
 
 
 def get_open_intervals(
     weekly_hours: list[DayHours], local_date: date, timezone: ZoneInfo
 ) -> list[Interval]:
     """Return the hours of `local_date` less its breaks."""
-    day = find_day_hours(weekly_hours, local_date)
-    if day is None:
-        return []
-    return subtract_intervals(
-        get_opening_interval(day, local_date, timezone),
-        get_break_intervals(day, local_date, timezone),
-    )
+    day = find_open_day(weekly_hours, local_date, timezone)
+    return subtract_intervals(day.opening_interval, day.break_intervals) if day else []

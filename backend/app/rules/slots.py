@@ -6,7 +6,7 @@ from typing import Protocol
 from uuid import UUID
 
 from app.rules.availability import Booking, BranchCalendar
-from app.rules.conflicts import assign_resource, find_conflict
+from app.rules.conflicts import find_conflict, find_free_resource_id
 from app.rules.hours import get_open_intervals
 from app.rules.intervals import Interval
 
@@ -23,11 +23,15 @@ class OpenSlot:
     bookings: list[Booking]
 
 
+def get_service_interval(service: BookableService, start_at: datetime) -> Interval:
+    return Interval(start_at, start_at + timedelta(minutes=service.duration_minutes))
+
+
 def build_booking(
     service: BookableService, staff_id: UUID, start_at: datetime, resource_id: UUID | None = None
 ) -> Booking:
     return Booking(
-        interval=Interval(start_at, start_at + timedelta(minutes=service.duration_minutes)),
+        interval=get_service_interval(service, start_at),
         service_id=service.id,
         staff_id=staff_id,
         resource_id=resource_id,
@@ -42,8 +46,11 @@ def find_free_bookings(
     resource_id: UUID | None = None,
 ) -> list[Booking]:
     """Return one conflict-free booking for each staff member who is free at `start_at`."""
+    interval = get_service_interval(service, start_at)
+    if resource_id is None and service.is_resource_required:
+        resource_id = find_free_resource_id(calendar, interval)
     candidates = (
-        assign_resource(calendar, build_booking(service, staff_id, start_at, resource_id))
+        Booking(interval, service.id, staff_id, resource_id, service.is_resource_required)
         for staff_id in calendar.staff
     )
     return [booking for booking in candidates if find_conflict(calendar, booking) is None]

@@ -1,10 +1,16 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
+from pydantic import Field
+
+from app.errors import ErrorCode, ErrorParam
+from app.rules.appointment_status import AppointmentStatus
 from app.rules.availability import BusyKind
+from app.rules.conflicts import Conflict
 from app.rules.hours import DayHours
 from app.schemas.appointments import AppointmentSummary
-from app.schemas.common import LocalDate, RequestModel, ResponseModel
+from app.schemas.common import LocalDate, PageQuery, RequestModel, ResponseModel
 
 
 class StaffMember(ResponseModel):
@@ -32,6 +38,47 @@ class DayScheduleResponse(ResponseModel):
     staff: list[StaffMember]
     appointments: list[AppointmentSummary]
     unavailable_periods: list[UnavailablePeriod]
+
+
+class ScheduleFilter(RequestModel):
+    """An empty list does not filter."""
+
+    staff_ids: list[UUID] = Field(default=[], max_length=100)
+    statuses: list[AppointmentStatus] = Field(default=[], max_length=len(AppointmentStatus))
+
+
+class AppointmentListQuery(ScheduleFilter, PageQuery):
+    """Both dates are included. Without `last_date` the list has no end."""
+
+    first_date: LocalDate
+    last_date: LocalDate | None = None
+
+
+class MonthScheduleQuery(ScheduleFilter):
+    """`date` is any date of the month."""
+
+    date: LocalDate
+
+
+class MonthDay(ResponseModel):
+    """`appointment_count` includes cancelled appointments only if the filter names that status."""
+
+    date: date
+    appointment_count: int
+    is_closed: bool
+
+
+class ConflictResponse(ResponseModel):
+    """Why a time cannot be booked, with the code and params that a refusal would have."""
+
+    code: ErrorCode
+    params: dict[str, ErrorParam]
+
+
+def describe_conflict(conflict: Conflict | None, timezone: ZoneInfo) -> ConflictResponse | None:
+    if conflict is None:
+        return None
+    return ConflictResponse(code=conflict.code, params=conflict.get_params(timezone))
 
 
 class OpenSlotsQuery(RequestModel):

@@ -1,13 +1,13 @@
 """Query helpers shared by all services."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, Executable, Row, Select
 from sqlalchemy.orm import class_mapper
-from sqlmodel import SQLModel, select
+from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
@@ -73,6 +73,21 @@ async def load_entity(
     if entity is None:
         raise NotFoundError(model.__name__, entity_id)
     return entity
+
+
+async def load_entities(
+    session: AsyncSession,
+    model: type[EntityT],
+    entity_ids: Collection[UUID],
+    scope: ColumnElement[bool],
+) -> dict[UUID, EntityT]:
+    """Load rows by id in one statement. Every id must be within `scope`."""
+    statement = select(model).where(col(model.id).in_(entity_ids), scope)
+    entities = {entity.id: entity for entity in await session.exec(statement)}
+    for entity_id in entity_ids:
+        if entity_id not in entities:
+            raise NotFoundError(model.__name__, entity_id)
+    return entities
 
 
 async def has_matching_row(session: AsyncSession, *conditions: ColumnElement[bool]) -> bool:

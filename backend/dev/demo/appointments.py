@@ -1,10 +1,11 @@
+from dataclasses import replace
 from datetime import date, timedelta
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus
-from app.rules.availability import BranchCalendar, ResourceCalendar, StaffCalendar
+from app.rules.availability import BranchCalendar, ResourceCalendar
 from app.rules.conflicts import assign_resource, find_conflict
 from app.rules.intervals import Interval
 from app.rules.local_time import get_instant
@@ -74,9 +75,8 @@ def _build_empty_calendar(demo_branch: DemoBranch) -> BranchCalendar:
         timezone=DEMO_TIMEZONE,
         weekly_hours=demo_branch.weekly_hours,
         staff={
-            employee.id: StaffCalendar(employee.name)
-            for employee in demo_branch.home_staff
-            if employee.is_bookable
+            staff_id: replace(staff, busy_periods=list(staff.busy_periods))
+            for staff_id, staff in demo_branch.staff_calendars.items()
         },
         resources={
             resource.id: ResourceCalendar(resource.name, resource.capacity)

@@ -3,12 +3,14 @@
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from random import Random
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from app.models.appointments import Appointment
 from app.models.catalog import Resource, ServiceItem
 from app.models.customers import Customer
 from app.models.organization import Branch, Brand, Employee, Organization
+from app.rules.availability import StaffCalendar
 from app.rules.hours import DayHours
 from app.rules.local_time import get_local_date
 
@@ -23,6 +25,7 @@ class DemoBranch:
     services: list[ServiceItem] = field(default_factory=list)
     resources: list[Resource] = field(default_factory=list)
     home_staff: list[Employee] = field(default_factory=list)
+    staff_calendars: dict[UUID, StaffCalendar] = field(default_factory=dict)
     customers: list[Customer] = field(default_factory=list)
     appointments: list[Appointment] = field(default_factory=list)
 

@@ -8,6 +8,7 @@ from app.models.base import generate_id
 from app.models.organization import Organization
 from app.services.auth.users import get_or_create_user_id
 from dev.demo.appointments import seed_appointments
+from dev.demo.availability import seed_availability
 from dev.demo.branches import seed_branches
 from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
@@ -28,6 +29,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
     await seed_staff(session, demo, owner_id)
     for seed_area in (
         seed_catalog,
+        seed_availability,
         seed_customers,
         seed_appointments,
         seed_visitor_bookings,

@@ -61,6 +61,13 @@ def test_leave_is_a_conflict():
     assert find_conflict_code(build_calendar(busy_periods=[leave]), "10:00") == "staff_on_leave"
 
 
+def test_blocked_time_is_reported_before_an_appointment():
+    interval = Interval(get_instant("10:00"), get_instant("11:00"))
+    periods = [BusyPeriod(kind, interval) for kind in (BusyKind.APPOINTMENT, BusyKind.BLOCKED_TIME)]
+
+    assert find_conflict_code(build_calendar(busy_periods=periods), "10:00") == "blocked_time"
+
+
 def test_slots_follow_the_wall_clock_when_daylight_saving_starts():
     calendar = build_calendar("America/New_York")
 

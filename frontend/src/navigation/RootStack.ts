@@ -6,6 +6,7 @@ import { useSession } from '../contexts/SessionContext';
 import { appointmentRoutes } from './routes/appointments';
 import { catalogRoutes } from './routes/catalog';
 import { organizationRoutes } from './routes/organization';
+import { scheduleRoutes } from './routes/schedule';
 import { renderSheetHost } from './screenLayouts';
 import { Tabs } from './Tabs';
 import { BranchPickerScreen } from '../screens/auth/BranchPickerScreen';
@@ -52,6 +53,7 @@ export const RootStack = createNativeStackNavigator({
         ...appointmentRoutes,
         ...catalogRoutes,
         ...organizationRoutes,
+        ...scheduleRoutes,
       },
     },
   },

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,13 +24,8 @@ async def list_affected_appointments(
 ) -> AffectedAppointmentsResponse:
     """Check the upcoming appointments of `staff_ids`, or of all bookable staff for None."""
     staff = await list_bookable_staff(session, access.branch_id, staff_ids)
-    upcoming = await list_appointment_summaries(
-        session,
-        access,
-        col(Appointment.start_at) >= access.now,
-        col(Appointment.status) == AppointmentStatus.BOOKED,
-        col(Appointment.staff_id).in_([member.id for member in staff]),
-    )
+    is_with_staff = col(Appointment.staff_id).in_([member.id for member in staff])
+    upcoming = await _list_upcoming_appointments(session, access, is_with_staff)
     last_end_at = max((appointment.end_at for appointment in upcoming), default=access.now)
     calendar = await load_calendar(session, access, Interval(access.now, last_end_at), staff, [])
     # Stored appointments cannot overlap each other, and each would conflict with itself.
@@ -43,6 +39,35 @@ async def list_affected_appointments(
             for appointment in upcoming
             if find_conflict(calendar, _build_staff_booking(appointment))
         ]
+    )
+
+
+async def list_appointments_during(
+    session: AsyncSession,
+    access: BranchAccess,
+    interval: Interval,
+    *conditions: ColumnElement[bool],
+) -> AffectedAppointmentsResponse:
+    """Return the upcoming appointments that overlap `interval`, which has become unavailable."""
+    appointments = await _list_upcoming_appointments(
+        session,
+        access,
+        col(Appointment.start_at) < interval.end,
+        col(Appointment.end_at) > interval.start,
+        *conditions,
+    )
+    return AffectedAppointmentsResponse(affected_appointments=appointments)
+
+
+async def _list_upcoming_appointments(
+    session: AsyncSession, access: BranchAccess, *conditions: ColumnElement[bool]
+) -> list[AppointmentSummary]:
+    return await list_appointment_summaries(
+        session,
+        access,
+        col(Appointment.start_at) >= access.now,
+        col(Appointment.status) == AppointmentStatus.BOOKED,
+        *conditions,
     )
 
 

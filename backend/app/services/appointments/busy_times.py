@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    CompoundSelect,
     DateTime,
+    Executable,
     Text,
     Uuid,
     any_,
@@ -20,7 +20,7 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, TSTZMULTIRANGE, Range
 from sqlalchemy.orm import Mapped
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -119,10 +119,18 @@ UNAVAILABLE_TIMES_QUERY = union_all(*UNAVAILABLE_TIME_SOURCES)
 BUSY_TIMES_QUERY = union_all(BRANCH_APPOINTMENTS, *UNAVAILABLE_TIME_SOURCES)
 
 
+def build_overlap_query(intervals: list[Interval]) -> RowQuery:
+    """Narrow `BUSY_TIMES_QUERY` to the rows that overlap one of `intervals`."""
+    busy_times = BUSY_TIMES_QUERY.subquery()
+    busy_range = func.tstzrange(busy_times.c.start_at, busy_times.c.end_at)
+    ranges = [Range(interval.start, interval.end) for interval in set(intervals)]
+    return select(busy_times).where(busy_range.bool_op("&&")(literal(ranges, TSTZMULTIRANGE)))
+
+
 async def fetch_busy_times(
     session: AsyncSession,
     context: BranchContext,
-    query: CompoundSelect[*tuple[Any, ...]],
+    query: Executable,
     interval: Interval,
     staff_ids: list[UUID],
 ) -> Sequence[ResultRow]:

@@ -1,8 +1,9 @@
 """Loads the `BranchCalendar` that the conflict and slot rules read."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,14 +19,31 @@ from app.rules.availability import (
 from app.rules.intervals import Interval
 from app.schemas.catalog import ResourceResponse
 from app.schemas.schedule import StaffMember
-from app.services.appointments.busy_times import BUSY_TIMES_QUERY, fetch_busy_times
+from app.services.appointments.busy_times import (
+    BUSY_TIMES_QUERY,
+    build_overlap_query,
+    fetch_busy_times,
+)
 from app.services.context import BranchContext
 from app.services.organization.business_hours import load_weekly_hours
-from app.services.queries import fetch_models, get_response_columns
+from app.services.queries import ResultRow, fetch_models, get_response_columns
 
 RESOURCES_QUERY = select(*get_response_columns(Resource, ResourceResponse)).order_by(
     col(Resource.id)
 )
+
+
+async def list_resources(
+    session: AsyncSession,
+    context: BranchContext,
+    condition: ColumnElement[bool],
+    *,
+    for_update: bool,
+) -> list[ResourceResponse]:
+    statement = RESOURCES_QUERY.where(col(Resource.branch_id) == context.branch_id, condition)
+    if for_update:
+        statement = statement.with_for_update(key_share=True)
+    return await fetch_models(session, ResourceResponse, statement)
 
 
 async def list_candidate_resources(
@@ -40,10 +58,7 @@ async def list_candidate_resources(
     if resource_id is None and not is_resource_required:
         return []
     is_candidate = col(Resource.id) == resource_id if resource_id else ~col(Resource.is_archived)
-    statement = RESOURCES_QUERY.where(col(Resource.branch_id) == context.branch_id, is_candidate)
-    if for_update:
-        statement = statement.with_for_update(key_share=True)
-    resources = await fetch_models(session, ResourceResponse, statement)
+    resources = await list_resources(session, context, is_candidate, for_update=for_update)
     if resource_id is not None and not resources:
         raise NotFoundError("Resource", resource_id)
     return resources
@@ -63,6 +78,37 @@ async def load_calendar(
     Before a write, load `staff` and then `resources` with `for_update=True`: the locks keep the
     calendar true until the transaction ends.
     """
+    staff_ids = [member.id for member in staff]
+    busy_rows = await fetch_busy_times(session, context, BUSY_TIMES_QUERY, interval, staff_ids)
+    if ignored_appointment_id is not None:
+        busy_rows = [row for row in busy_rows if row.record_id != ignored_appointment_id]
+    return await _build_calendar(session, context, staff, resources, busy_rows)
+
+
+async def load_sparse_calendar(
+    session: AsyncSession,
+    context: BranchContext,
+    intervals: list[Interval],
+    staff: list[StaffMember],
+    resources: list[ResourceResponse],
+) -> BranchCalendar:
+    """Like `load_calendar`, for `intervals` that lie weeks apart. It omits the time between."""
+    span = Interval(
+        min(interval.start for interval in intervals), max(interval.end for interval in intervals)
+    )
+    staff_ids = [member.id for member in staff]
+    query = build_overlap_query(intervals)
+    busy_rows = await fetch_busy_times(session, context, query, span, staff_ids)
+    return await _build_calendar(session, context, staff, resources, busy_rows)
+
+
+async def _build_calendar(
+    session: AsyncSession,
+    context: BranchContext,
+    staff: list[StaffMember],
+    resources: list[ResourceResponse],
+    busy_rows: Sequence[ResultRow],
+) -> BranchCalendar:
     calendar = BranchCalendar(
         timezone=context.timezone,
         weekly_hours=await load_weekly_hours(session, context.branch_id),
@@ -75,15 +121,12 @@ async def load_calendar(
             for resource in resources
         },
     )
-    staff_ids = list(calendar.staff)
-    for row in await fetch_busy_times(session, context, BUSY_TIMES_QUERY, interval, staff_ids):
-        if row.kind == BusyKind.APPOINTMENT and row.record_id == ignored_appointment_id:
-            continue
+    for row in busy_rows:
         period = BusyPeriod(BusyKind(row.kind), Interval(row.start_at, row.end_at))
         if period.kind == BusyKind.BRANCH_CLOSURE:
             calendar.closures.append(period.interval)
-        if row.staff_id in calendar.staff:
-            calendar.staff[row.staff_id].busy_periods.append(period)
-        if row.resource_id in calendar.resources:
-            calendar.resources[row.resource_id].used_intervals.append(period.interval)
+        if staff_calendar := calendar.staff.get(row.staff_id):
+            staff_calendar.add_period(period)
+        if resource_calendar := calendar.resources.get(row.resource_id):
+            resource_calendar.used_intervals.append(period.interval)
     return calendar

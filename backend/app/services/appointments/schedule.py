@@ -33,10 +33,12 @@ from app.services.organization.business_hours import load_weekly_hours
 from app.services.queries import build_models
 
 
-async def list_visible_staff(session: AsyncSession, access: BranchAccess) -> list[StaffMember]:
+async def list_visible_staff(
+    session: AsyncSession, access: BranchAccess, *, for_update: bool = False
+) -> list[StaffMember]:
     own_staff_id = get_own_staff_id(access)
     staff_ids = [own_staff_id] if own_staff_id else None
-    return await list_bookable_staff(session, access.branch_id, staff_ids)
+    return await list_bookable_staff(session, access.branch_id, staff_ids, for_update=for_update)
 
 
 async def get_day_schedule(

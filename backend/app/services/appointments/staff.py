@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.errors import NotFoundError
 from app.models.availability import StaffAvailability
 from app.models.organization import Employee
 from app.rules.permissions import EmployeeStatus
@@ -13,7 +14,7 @@ from app.schemas.schedule import StaffMember
 from app.services.organization.employees import build_branch_staff_filter
 from app.services.queries import fetch_models, get_response_columns
 
-BOOKABLE_STAFF_QUERY = (
+STAFF_QUERY = (
     select(
         *get_response_columns(Employee, StaffMember),
         col(StaffAvailability.weekly_hours),
@@ -25,13 +26,12 @@ BOOKABLE_STAFF_QUERY = (
         (col(StaffAvailability.employee_id) == Employee.id)
         & (col(StaffAvailability.branch_id) == bindparam("branch_id")),
     )
-    .where(
-        build_branch_staff_filter(bindparam("branch_id")),
-        col(Employee.status) == EmployeeStatus.ACTIVE,
-        col(Employee.is_bookable),
-    )
-    .order_by(col(Employee.id))
+    .where(build_branch_staff_filter(bindparam("branch_id")))
 )
+
+BOOKABLE_STAFF_QUERY = STAFF_QUERY.where(
+    col(Employee.status) == EmployeeStatus.ACTIVE, col(Employee.is_bookable)
+).order_by(col(Employee.id))
 
 
 async def list_bookable_staff(
@@ -48,3 +48,12 @@ async def list_bookable_staff(
     if for_update:
         statement = statement.with_for_update(of=Employee, key_share=True)
     return await fetch_models(session, StaffMember, statement, {"branch_id": branch_id})
+
+
+async def get_staff_member(session: AsyncSession, branch_id: UUID, staff_id: UUID) -> StaffMember:
+    """Return an employee of the branch with their hours and services, bookable or not."""
+    statement = STAFF_QUERY.where(col(Employee.id) == staff_id)
+    members = await fetch_models(session, StaffMember, statement, {"branch_id": branch_id})
+    if not members:
+        raise NotFoundError("Employee", staff_id)
+    return members[0]

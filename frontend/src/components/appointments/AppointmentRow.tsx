@@ -7,7 +7,7 @@ import type { Tone } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatMinute, getLocalTime } from '../../utils/time';
-import { AppText, ListRow, Stack, StatusPill } from '../ui';
+import { AppText, ChoiceRow, ListRow, Stack, StatusPill } from '../ui';
 
 const statusTones: Record<AppointmentStatus, Tone> = {
   booked: 'primary',
@@ -28,26 +28,56 @@ interface AppointmentRowProps {
   hasDate?: boolean;
 }
 
+function useRowContent({ appointment, hasDate }: AppointmentRowProps) {
+  const { date, minute } = getLocalTime(appointment.start_at, useBranch().timezone);
+  const { customer_name, visitor_name } = appointment;
+  return {
+    leading: (
+      <Stack>
+        <AppText weight="semiBold">{formatMinute(minute)}</AppText>
+        {hasDate && (
+          <AppText variant="small" color="onSurfaceVariant">
+            {formatDate(date, 'dayMonth')}
+          </AppText>
+        )}
+      </Stack>
+    ),
+    title: visitor_name ? `${customer_name} (${visitor_name})` : customer_name,
+    subtitle: joinDetails(appointment.service_name, getFirstName(appointment.staff_name)),
+  };
+}
+
 export function AppointmentRow({ appointment, hasDate }: AppointmentRowProps) {
   const navigation = useNavigation();
-  const { date, minute } = getLocalTime(appointment.start_at, useBranch().timezone);
+  const content = useRowContent({ appointment, hasDate });
   return (
     <ListRow
-      leading={
-        <Stack>
-          <AppText weight="semiBold">{formatMinute(minute)}</AppText>
-          {hasDate && (
-            <AppText variant="small" color="onSurfaceVariant">
-              {formatDate(date, 'dayMonth')}
-            </AppText>
-          )}
-        </Stack>
-      }
-      title={appointment.customer_name}
-      subtitle={joinDetails(appointment.service_name, getFirstName(appointment.staff_name))}
+      {...content}
+      titleColor={appointment.status === 'cancelled' ? 'onSurfaceVariant' : 'onSurface'}
       trailing={<AppointmentStatusPill status={appointment.status} />}
       hasChevron={false}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
     />
   );
+}
+
+interface SelectableAppointmentRowProps {
+  appointment: AppointmentSummary;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+/** A checkbox replaces the status pill, so any status but "booked" joins the subtitle. */
+export function SelectableAppointmentRow({
+  appointment,
+  ...choiceProps
+}: SelectableAppointmentRowProps) {
+  const { t } = useTranslation();
+  const content = useRowContent({ appointment });
+  const { status } = appointment;
+  const subtitle = joinDetails(
+    content.subtitle,
+    status !== 'booked' && t(`appointments.status.${status}`),
+  );
+  return <ChoiceRow {...content} {...choiceProps} role="checkbox" subtitle={subtitle} />;
 }

@@ -1,5 +1,6 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
+import { toggleItem } from '../../utils/lists';
 import { ChoiceRow, RowGroup, type SelectOption } from '../ui';
 import { type FieldBinding, FieldFrame } from './FieldFrame';
 
@@ -19,11 +20,6 @@ export function ChecklistField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const selectedValues: string[] = field.value;
 
-  function toggleValue(value: string): void {
-    const otherValues = selectedValues.filter((selectedValue) => selectedValue !== value);
-    field.onChange(selectedValues.includes(value) ? otherValues : [...otherValues, value]);
-  }
-
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <RowGroup>
@@ -35,7 +31,7 @@ export function ChecklistField<Values extends FieldValues>({
             subtitle={option.description}
             leading={option.leading}
             isSelected={selectedValues.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => field.onChange(toggleItem(selectedValues, option.value))}
           />
         ))}
       </RowGroup>

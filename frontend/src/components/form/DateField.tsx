@@ -1,40 +1,83 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { useToday } from '../../hooks/useNow';
+import { changeFirstDate, type DateRange } from '../../utils/dateRange';
 import { formatDate } from '../../utils/time';
-import { DatePickerSheet } from '../ui';
+import { DatePickerSheet, type DateSelectionProps, Grid } from '../ui';
 import type { FieldBinding } from './FieldFrame';
 import { PickerField } from './PickerField';
 
-interface DateFieldProps<Values extends FieldValues> extends FieldBinding<Values, string> {
+interface DateInputProps extends Omit<DateSelectionProps, 'today'> {
   label: string;
-  isDateDisabled?(date: string): boolean;
+  errorMessage?: string;
+}
+
+function DateInput({ label, errorMessage, ...selection }: DateInputProps) {
+  const today = useToday();
+  return (
+    <PickerField
+      label={label}
+      valueText={formatDate(selection.date, 'dayMonthYear')}
+      errorMessage={errorMessage}
+      renderPicker={(closePicker) => (
+        <DatePickerSheet {...selection} title={label} today={today} onClose={closePicker} />
+      )}
+    />
+  );
 }
 
 /** Holds a `YYYY-MM-DD` date. */
 export function DateField<Values extends FieldValues>({
   control,
   name,
-  label,
-  isDateDisabled,
-}: DateFieldProps<Values>) {
+  ...inputProps
+}: FieldBinding<Values, string> & Pick<DateInputProps, 'label' | 'isDateDisabled'>) {
   const { field, fieldState } = useController({ control, name });
-  const today = useToday();
   return (
-    <PickerField
-      label={label}
-      valueText={formatDate(field.value, 'dayMonthYear')}
+    <DateInput
+      {...inputProps}
+      date={field.value}
       errorMessage={fieldState.error?.message}
-      renderPicker={(closePicker) => (
-        <DatePickerSheet
-          title={label}
-          date={field.value}
-          today={today}
-          isDateDisabled={isDateDisabled}
-          onChange={field.onChange}
-          onClose={closePicker}
-        />
-      )}
+      onChange={field.onChange}
     />
+  );
+}
+
+interface DateRangeFieldProps<Values extends FieldValues> extends FieldBinding<Values, DateRange> {
+  firstLabel: string;
+  /** Without it the range is a single day. */
+  lastLabel?: string;
+  minDate?: string;
+}
+
+/** Holds a `DateRange`, whose dates cannot be put out of order. */
+export function DateRangeField<Values extends FieldValues>({
+  control,
+  name,
+  firstLabel,
+  lastLabel,
+  minDate,
+}: DateRangeFieldProps<Values>) {
+  const { field } = useController({ control, name });
+  const range: DateRange = lastLabel
+    ? field.value
+    : { ...field.value, last_date: field.value.first_date };
+  return (
+    <Grid columnCount={lastLabel ? 2 : 1}>
+      <DateInput
+        label={firstLabel}
+        date={range.first_date}
+        isDateDisabled={(date) => minDate !== undefined && date < minDate}
+        onChange={(date) => field.onChange(changeFirstDate(range, date))}
+      />
+      {lastLabel ? (
+        <DateInput
+          label={lastLabel}
+          date={range.last_date}
+          isDateDisabled={(date) => date < range.first_date}
+          onChange={(date) => field.onChange({ ...range, last_date: date })}
+        />
+      ) : null}
+    </Grid>
   );
 }

@@ -1,4 +1,5 @@
 export * from './ChecklistField';
+export * from './ChipField';
 export * from './DateField';
 export * from './FieldFrame';
 export * from './FormScreen';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBranch } from '../../contexts/BranchContext';
 import { AppointmentEditorSheet } from '../appointments/editor/AppointmentEditorSheet';
+import { WalkInSheet } from '../appointments/walkIn/WalkInSheet';
 import { ActionTiles } from '../ui';
 
 /** A tile for each enabled module that the user may use. */
@@ -10,11 +11,17 @@ export function HomeTiles() {
   const { t } = useTranslation();
   const { canUse } = useBranch();
   const [isBooking, setIsBooking] = useState(false);
+  const [isWalkInOpen, setIsWalkInOpen] = useState(false);
 
   return (
     <>
       <ActionTiles
         actions={[
+          canUse('appointments_own', 'appointments') && {
+            label: t('schedule.walkIn.title'),
+            icon: 'walk-outline',
+            onPress: () => setIsWalkInOpen(true),
+          },
           canUse('appointments_own', 'appointments') && {
             label: t('home.book'),
             icon: 'add-circle-outline',
@@ -22,6 +29,7 @@ export function HomeTiles() {
           },
         ]}
       />
+      {isWalkInOpen && <WalkInSheet onClose={() => setIsWalkInOpen(false)} />}
       {isBooking && <AppointmentEditorSheet mode="new" onClose={() => setIsBooking(false)} />}
     </>
   );

@@ -5,7 +5,12 @@ import { z } from 'zod';
 import type { DayHours } from '../../api/generated';
 import { zDayHours } from '../../api/generated/zod.gen';
 import { useAppForm } from '../../hooks/useAppForm';
-import { buildDefaultDayHours, formatWeekday } from '../../utils/organization/weeklyHours';
+import {
+  buildDefaultDayHours,
+  formatWeekday,
+  HOURS_TEXT_KEYS,
+  type HoursOwner,
+} from '../../utils/organization/weeklyHours';
 import { FormSheet, SwitchField, TimeField } from '../form';
 import { Grid, IconButton, Row, RowGroup, Stack, TextButton } from '../ui';
 
@@ -16,6 +21,7 @@ const dayHoursSchema = zDayHours.extend({ isOpen: z.boolean(), appliesToAllDays:
 export type DayHoursValues = z.infer<typeof dayHoursSchema>;
 
 interface DayHoursSheetProps {
+  owner: HoursOwner;
   weekday: number;
   /** Undefined for a closed day. */
   day: DayHours | undefined;
@@ -23,7 +29,7 @@ interface DayHoursSheetProps {
   onClose(): void;
 }
 
-export function DayHoursSheet({ weekday, day, onSave, onClose }: DayHoursSheetProps) {
+export function DayHoursSheet({ owner, weekday, day, onSave, onClose }: DayHoursSheetProps) {
   const { t } = useTranslation();
   const { control, submission } = useAppForm({
     schema: dayHoursSchema,
@@ -45,7 +51,11 @@ export function DayHoursSheet({ weekday, day, onSave, onClose }: DayHoursSheetPr
       onClose={onClose}
     >
       <RowGroup>
-        <SwitchField control={control} name="isOpen" title={t('organization.hours.isOpen')} />
+        <SwitchField
+          control={control}
+          name="isOpen"
+          title={t(`${HOURS_TEXT_KEYS[owner]}.isOpen`)}
+        />
       </RowGroup>
       {isOpen && (
         <>
@@ -94,7 +104,7 @@ export function DayHoursSheet({ weekday, day, onSave, onClose }: DayHoursSheetPr
             <SwitchField
               control={control}
               name="appliesToAllDays"
-              title={t('organization.hours.applyToAll')}
+              title={t(`${HOURS_TEXT_KEYS[owner]}.applyToAll`)}
             />
           </RowGroup>
         </>

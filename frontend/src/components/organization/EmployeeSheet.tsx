@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useAppForm } from '../../hooks/useAppForm';
 import { ChecklistField, FormSheet, SwitchField, TextField } from '../form';
-import { type QueryState, QueryView, RowGroup, ValueRow } from '../ui';
+import { ListRow, type QueryState, QueryView, RowGroup, ValueRow } from '../ui';
 
 interface EmployeeSheetProps {
   /** Undefined to add an employee. */
@@ -22,7 +23,8 @@ interface EmployeeSheetProps {
 
 export function EmployeeSheet({ employee, rolesQuery, onClose }: EmployeeSheetProps) {
   const { t } = useTranslation();
-  const { path, branch } = useBranch();
+  const navigation = useNavigation();
+  const { path, branch, hasModule } = useBranch();
   const { showToast } = useFeedback();
   const creation = useMutation(addEmployeeMutation());
   const update = useMutation(updateEmployeeMutation());
@@ -80,6 +82,13 @@ export function EmployeeSheet({ employee, rolesQuery, onClose }: EmployeeSheetPr
           title={t('organization.employees.bookable')}
           subtitle={t('organization.employees.bookableHint')}
         />
+        {employee?.is_bookable && hasModule('appointments') && (
+          <ListRow
+            title={t('availability.staff.title')}
+            subtitle={t('availability.staff.hint')}
+            onPress={() => navigation.navigate('StaffAvailability', { employeeId: employee.id })}
+          />
+        )}
       </RowGroup>
     </FormSheet>
   );

@@ -6,6 +6,7 @@ import {
   formatBreak,
   formatDayHours,
   formatWeekday,
+  type HoursOwner,
   WEEKDAYS,
 } from '../../utils/organization/weeklyHours';
 import type { FieldBinding } from '../form';
@@ -19,7 +20,8 @@ function getDayErrorMessage(errors: FieldErrors<DayHours> | undefined): string |
 export function WeeklyHoursField<Values extends FieldValues>({
   control,
   name,
-}: FieldBinding<Values, DayHours[]>) {
+  owner = 'branch',
+}: FieldBinding<Values, DayHours[]> & { owner?: HoursOwner }) {
   const { field, fieldState } = useController({ control, name });
   const [editedWeekday, setEditedWeekday] = useState<number>();
   const weeklyHours: DayHours[] = field.value;
@@ -46,7 +48,7 @@ export function WeeklyHoursField<Values extends FieldValues>({
               title={formatWeekday(weekday)}
               subtitle={weeklyHours[index]?.breaks.map(formatBreak).join('\n')}
               errorMessage={getDayErrorMessage(dayErrors?.[index])}
-              detail={formatDayHours(weeklyHours[index])}
+              detail={formatDayHours(weeklyHours[index], owner)}
               onPress={() => setEditedWeekday(weekday)}
             />
           );
@@ -54,6 +56,7 @@ export function WeeklyHoursField<Values extends FieldValues>({
       </RowGroup>
       {editedWeekday !== undefined && (
         <DayHoursSheet
+          owner={owner}
           weekday={editedWeekday}
           day={weeklyHours.find(({ weekday }) => weekday === editedWeekday)}
           onSave={saveDay}

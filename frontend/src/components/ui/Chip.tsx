@@ -41,6 +41,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   chip: {
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -1,12 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
+import { SwipeArea } from './SwipeArea';
 import { Touchable } from './Touchable';
 import { type ColorName, radius, spacing, useColors } from '../../theme';
 import { formatDate, getWeekDates, shiftDate } from '../../utils/time';
-
-const SWIPE_DISTANCE = 30;
 
 export interface DateSelectionProps {
   date: string;
@@ -15,11 +13,18 @@ export interface DateSelectionProps {
   isDateDisabled?(date: string): boolean;
 }
 
-export function getDayTextColor(day: string, { date, today }: DateSelectionProps): ColorName {
+export function getDayTextColor(
+  day: string,
+  { date, today }: DateSelectionProps,
+  isMuted = false,
+): ColorName {
   if (day === date) {
     return 'inverseOnSurface';
   }
-  return day === today ? 'primary' : 'onSurface';
+  if (day === today) {
+    return 'primary';
+  }
+  return isMuted ? 'onSurfaceVariant' : 'onSurface';
 }
 
 /** The week of `date`. A horizontal swipe moves by one week. */
@@ -37,37 +42,27 @@ export function DayStrip(selection: DateSelectionProps) {
     }
   }
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => changeWeek(translationX < 0 ? 1 : -1));
-
   return (
-    <GestureDetector gesture={swipe}>
-      <View role="radiogroup" collapsable={false} style={styles.strip}>
-        {getWeekDates(date).map((day) => (
-          <Touchable
-            key={day}
-            role="radio"
-            aria-label={formatDate(day, 'long')}
-            aria-checked={day === date}
-            disabled={isDateDisabled?.(day)}
-            onPress={() => onChange(day)}
-            style={[styles.day, day === date && { backgroundColor: colors.inverseSurface }]}
-          >
-            <AppText
-              variant="caption"
-              color={day === date ? 'inverseOnSurface' : 'onSurfaceVariant'}
-            >
-              {formatDate(day, 'weekday')}
-            </AppText>
-            <AppText variant="button" color={getDayTextColor(day, selection)}>
-              {formatDate(day, 'day')}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-    </GestureDetector>
+    <SwipeArea role="radiogroup" onSwipe={changeWeek} style={styles.strip}>
+      {getWeekDates(date).map((day) => (
+        <Touchable
+          key={day}
+          role="radio"
+          aria-label={formatDate(day, 'long')}
+          aria-checked={day === date}
+          disabled={isDateDisabled?.(day)}
+          onPress={() => onChange(day)}
+          style={[styles.day, day === date && { backgroundColor: colors.inverseSurface }]}
+        >
+          <AppText variant="caption" color={day === date ? 'inverseOnSurface' : 'onSurfaceVariant'}>
+            {formatDate(day, 'weekday')}
+          </AppText>
+          <AppText variant="button" color={getDayTextColor(day, selection)}>
+            {formatDate(day, 'day')}
+          </AppText>
+        </Touchable>
+      ))}
+    </SwipeArea>
   );
 }
 

@@ -7,6 +7,7 @@ import { type DateSelectionProps, getDayTextColor } from './DayStrip';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
+import { joinDetails } from '../../utils/text';
 import { formatDate, getMonth, getWeekDates, shiftDate } from '../../utils/time';
 
 const MAX_WEEKS_PER_MONTH = 6;
@@ -16,6 +17,10 @@ interface MonthGridProps extends DateSelectionProps {
   month: string;
   /** Draws below the number of a day. */
   renderMarker?(date: string): ReactNode;
+  /** Says in words what the marker shows, for screen readers. */
+  describeDate?(date: string): string;
+  /** A muted date can still be selected. */
+  isDateMuted?(date: string): boolean;
 }
 
 function getMonthWeeks(month: string): string[][] {
@@ -24,7 +29,13 @@ function getMonthWeeks(month: string): string[][] {
   ).filter((week) => week.some((day) => getMonth(day) === month));
 }
 
-export function MonthGrid({ month, renderMarker, ...selection }: MonthGridProps) {
+export function MonthGrid({
+  month,
+  renderMarker,
+  describeDate,
+  isDateMuted,
+  ...selection
+}: MonthGridProps) {
   const colors = useColors();
 
   function renderDay(day: string): ReactNode {
@@ -32,19 +43,21 @@ export function MonthGrid({ month, renderMarker, ...selection }: MonthGridProps)
       return <View key={day} style={styles.day} />;
     }
     const isSelected = day === selection.date;
+    const isMuted = isDateMuted?.(day);
+    const plainWeight = isMuted ? 'regular' : 'medium';
     return (
       <Touchable
         key={day}
         role="radio"
-        aria-label={formatDate(day, 'long')}
+        aria-label={joinDetails(formatDate(day, 'long'), describeDate?.(day))}
         aria-checked={isSelected}
         disabled={selection.isDateDisabled?.(day)}
         onPress={() => selection.onChange(day)}
         style={[styles.day, isSelected && { backgroundColor: colors.inverseSurface }]}
       >
         <AppText
-          weight={day === selection.today ? 'bold' : 'medium'}
-          color={getDayTextColor(day, selection)}
+          weight={day === selection.today ? 'bold' : plainWeight}
+          color={getDayTextColor(day, selection, isMuted)}
         >
           {formatDate(day, 'day')}
         </AppText>

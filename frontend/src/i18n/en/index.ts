@@ -1,5 +1,6 @@
 import appointments from './appointments.json';
 import auth from './auth.json';
+import availability from './availability.json';
 import catalog from './catalog.json';
 import checkIn from './checkIn.json';
 import common from './common.json';
@@ -7,11 +8,13 @@ import customers from './customers.json';
 import documents from './documents.json';
 import home from './home.json';
 import organization from './organization.json';
+import schedule from './schedule.json';
 import visitors from './visitors.json';
 
 export const en = {
   appointments,
   auth,
+  availability,
   catalog,
   checkIn,
   common,
@@ -19,16 +22,19 @@ export const en = {
   documents,
   home,
   organization,
+  schedule,
   visitors,
   // One entry for each of the server's error codes.
   errors: {
     ...appointments.errors,
     ...auth.errors,
+    ...availability.errors,
     ...catalog.errors,
     ...checkIn.errors,
     ...common.errors,
     ...customers.errors,
     ...organization.errors,
+    ...schedule.errors,
     ...visitors.errors,
   },
 };

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +28,7 @@ import { isOpenStatus } from '../../utils/appointments/status';
 export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointmentId: string }>) {
   const { appointmentId } = route.params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { path, hasPermission } = useBranch();
   const now = useNow();
   const query = useQuery(
@@ -93,6 +94,12 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
             label: t('appointments.detail.move'),
             icon: 'swap-horizontal-outline',
             onPress: () => setEditorMode('move'),
+          },
+          {
+            label: t('schedule.copy.action'),
+            icon: 'copy-outline',
+            onPress: () =>
+              navigation.navigate('CopyAppointments', { appointmentIds: [appointmentId] }),
           },
           isOverdue && {
             label: t('appointments.detail.noShow'),

@@ -1,94 +1,89 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { BranchHeader } from '../../components/app/BranchHeader';
-import { DayView } from '../../components/appointments/DayView';
 import { AppointmentEditorSheet } from '../../components/appointments/editor/AppointmentEditorSheet';
+import { CalendarView } from '../../components/appointments/schedule/CalendarView';
+import { DayView } from '../../components/appointments/schedule/DayView';
+import { FilterSummary } from '../../components/appointments/schedule/FilterSummary';
+import { ListView } from '../../components/appointments/schedule/ListView';
+import { ScheduleOptionsSheet } from '../../components/appointments/schedule/ScheduleOptionsSheet';
 import {
-  BlockSkeleton,
-  DayStrip,
-  IconButton,
-  MonthButton,
-  QueryView,
-  Row,
-  Screen,
-  SelectSheet,
-} from '../../components/ui';
+  ScheduleToolbar,
+  type ScheduleView,
+} from '../../components/appointments/schedule/ScheduleToolbar';
+import { SelectionBar } from '../../components/appointments/schedule/SelectionBar';
+import { Screen } from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
 import type { AppointmentDraft } from '../../hooks/appointments/useAppointmentForm';
-import { useDaySchedule } from '../../hooks/appointments/useDaySchedule';
+import { useCopySelection } from '../../hooks/appointments/useCopySelection';
 import { useToday } from '../../hooks/useNow';
-import { spacing } from '../../theme';
 import type { ColumnMode } from '../../utils/appointments/gridLayout';
+import { EMPTY_FILTER, isFilterActive } from '../../utils/appointments/scheduleFilter';
 
+/** The key drops the filter and the selection, whose ids mean nothing at another branch. */
 export function ScheduleScreen() {
+  return <BranchSchedule key={useBranch().branch.id} />;
+}
+
+function BranchSchedule() {
   const { t } = useTranslation();
   const today = useToday();
   // Until a date is picked the screen follows today, also past midnight.
   const [pickedDate, setPickedDate] = useState<string>();
   const date = pickedDate ?? today;
+  const [view, setView] = useState<ScheduleView>('day');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
   const [columnMode, setColumnMode] = useState<ColumnMode>('staff');
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [draft, setDraft] = useState<AppointmentDraft>();
-  const { query, moveAppointment } = useDaySchedule(date);
-  const dateSelection = { date, today, onChange: setPickedDate };
+  const selection = useCopySelection();
 
-  const skeleton = (
-    <View style={styles.skeleton}>
-      <BlockSkeleton heights={[28, 72, 108, 72, 72]} />
-    </View>
-  );
+  function changeView(newView: ScheduleView): void {
+    setView(newView);
+    if (newView === 'day') {
+      selection.stop();
+    }
+  }
+
+  const startBooking = () => setDraft({ date });
+  const dateSelection = { date, today, onChange: setPickedDate };
+  const listProps = { dateSelection, filter, selection, onBook: startBooking };
+  const fab = { label: t('appointments.editor.newTitle'), onPress: startBooking };
 
   return (
     <Screen
       header={<BranchHeader />}
-      fab={{ label: t('appointments.editor.newTitle'), onPress: () => setDraft({ date }) }}
-      query={query}
+      fab={selection.isActive ? undefined : fab}
+      footer={selection.isActive && <SelectionBar selection={selection} />}
       isScrollable={false}
     >
-      <View style={styles.controls}>
-        <Row justify="space-between">
-          <MonthButton {...dateSelection} />
-          <IconButton
-            icon="options-outline"
-            label={t('appointments.schedule.options')}
-            onPress={() => setAreOptionsOpen(true)}
-          />
-        </Row>
-        <DayStrip {...dateSelection} />
-      </View>
-      <QueryView query={query} skeleton={skeleton}>
-        {(schedule) => (
-          <DayView
-            key={columnMode}
-            date={date}
-            schedule={schedule}
-            mode={columnMode}
-            onBook={setDraft}
-            onMove={moveAppointment}
-          />
-        )}
-      </QueryView>
+      <ScheduleToolbar
+        view={view}
+        dateSelection={dateSelection}
+        onChangeView={changeView}
+        onOpenOptions={() => setAreOptionsOpen(true)}
+      />
+      {isFilterActive(filter) && (
+        <FilterSummary filter={filter} onClear={() => setFilter(EMPTY_FILTER)} />
+      )}
+      {view === 'list' && <ListView {...listProps} />}
+      {view === 'calendar' && <CalendarView {...listProps} />}
+      {view === 'day' && (
+        <DayView date={date} filter={filter} mode={columnMode} onBook={setDraft} />
+      )}
       {draft && (
         <AppointmentEditorSheet mode="new" draft={draft} onClose={() => setDraft(undefined)} />
       )}
       {areOptionsOpen && (
-        <SelectSheet<ColumnMode>
-          title={t('appointments.schedule.columns')}
-          options={[
-            { value: 'staff', label: t('appointments.schedule.byStaff') },
-            { value: 'resource', label: t('appointments.schedule.byResource') },
-          ]}
-          value={columnMode}
-          onSelect={setColumnMode}
+        <ScheduleOptionsSheet
+          filter={filter}
+          columnMode={view === 'day' ? columnMode : undefined}
+          onChangeFilter={setFilter}
+          onChangeColumnMode={setColumnMode}
           onClose={() => setAreOptionsOpen(false)}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.page },
-  skeleton: { padding: spacing.page },
-});

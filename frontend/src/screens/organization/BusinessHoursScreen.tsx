@@ -14,7 +14,7 @@ import { HeadOfficeNotice } from '../../components/organization/HeadOfficeNotice
 import { WeeklyHoursField } from '../../components/organization/WeeklyHoursField';
 import { PendingScreen, ScreenHeader } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
-import { useFeedback } from '../../contexts/FeedbackContext';
+import { useAvailabilityFeedback } from '../../hooks/appointments/useAvailabilityFeedback';
 import { useAppForm } from '../../hooks/useAppForm';
 
 export function BusinessHoursScreen() {
@@ -31,17 +31,13 @@ function BusinessHoursForm({ hours }: { hours: BusinessHoursResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { path } = useBranch();
-  const { showToast } = useFeedback();
+  const { affected, reportSaved } = useAvailabilityFeedback(navigation.goBack);
   const update = useMutation(updateBusinessHoursMutation());
   const { control, submission } = useAppForm({
     schema: zBusinessHoursRequest,
     defaultValues: hours,
     async onSubmit(body) {
-      const result = await update.mutateAsync({ path, body });
-      if (result.affected_appointments.length === 0) {
-        showToast({ title: t('organization.hours.saved') });
-        navigation.goBack();
-      }
+      reportSaved(await update.mutateAsync({ path, body }), t('organization.hours.saved'));
     },
   });
 
@@ -53,7 +49,7 @@ function BusinessHoursForm({ hours }: { hours: BusinessHoursResponse }) {
     >
       <HeadOfficeNotice />
       <WeeklyHoursField control={control} name="weekly_hours" />
-      <AffectedAppointmentsSheet result={update.data} onClose={navigation.goBack} />
+      <AffectedAppointmentsSheet result={affected} onClose={navigation.goBack} />
     </FormScreen>
   );
 }

@@ -67,6 +67,11 @@ function BranchSettings() {
           detail={hours && summarizeWeeklyHours(hours.weekly_hours)}
           onPress={() => navigation.navigate('BusinessHours')}
         />
+        <ListRow
+          icon="calendar-clear-outline"
+          title={t('availability.closures.title')}
+          onPress={() => navigation.navigate('Closures')}
+        />
       </RowGroup>
     </Section>
   );

@@ -1,5 +1,7 @@
 /** Conversions between the time grid's pixels and its columns and minutes. */
-import type { GridCard, MinuteRange } from './gridLayout';
+import type { GridBlock } from './gridBlocks';
+import type { GridCard } from './gridLayout';
+import type { MinuteRange } from './minuteRange';
 
 export const GUTTER_WIDTH = 48;
 export const MIN_COLUMN_WIDTH = 108;
@@ -57,6 +59,16 @@ export function getCardRectangle(geometry: GridGeometry, card: GridCard): Rectan
     top: getMinuteOffset(geometry, card.startMinute),
     width,
     height: Math.max(getRangeHeight(card), SNAP_MINUTES * PIXELS_PER_MINUTE),
+  };
+}
+
+export function getBlockRectangle(geometry: GridGeometry, block: GridBlock): Rectangle {
+  const { columnIndex } = block;
+  return {
+    left: (columnIndex ?? 0) * geometry.columnWidth,
+    top: getMinuteOffset(geometry, block.startMinute),
+    width: (columnIndex === undefined ? geometry.columnCount : 1) * geometry.columnWidth,
+    height: getRangeHeight(block),
   };
 }
 

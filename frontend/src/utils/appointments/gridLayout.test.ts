@@ -1,6 +1,11 @@
 import { buildGridLayout, findBlock } from './gridLayout';
 import { buildAppointment } from '../../../test/builders';
 
+function buildPeriod(kind, startTime, endTime) {
+  const { staff_id, start_at, end_at } = buildAppointment(startTime, endTime);
+  return { kind, staff_id, start_at, end_at };
+}
+
 function buildLayout(scheduleOverrides, mode = 'staff') {
   const schedule = {
     hours: {
@@ -39,10 +44,26 @@ test('overlapping cards share a column and a later card has it alone', () => {
   ]);
 });
 
-test('a cancelled appointment has no card', () => {
-  const appointments = [buildAppointment('09:00', '10:00', { status: 'cancelled' })];
+test('the grid extends to blocked time after closing', () => {
+  const unavailable_periods = [buildPeriod('blocked_time', '20:00', '21:00')];
 
-  expect(buildLayout({ appointments }).cards).toEqual([]);
+  expect(buildLayout({ unavailable_periods }).endMinute).toBe(1290);
+});
+
+test('blocked time lies above a break', () => {
+  const layout = buildLayout({
+    unavailable_periods: [buildPeriod('blocked_time', '12:00', '13:00')],
+  });
+
+  expect(findBlock(layout, 0, { startMinute: 720, endMinute: 735 }).kind).toBe('blocked_time');
+});
+
+test('a closure replaces the blocks of the weekly hours', () => {
+  const closure = { ...buildPeriod('branch_closure', '00:00', '24:00'), staff_id: null };
+
+  const { blocks } = buildLayout({ unavailable_periods: [closure] });
+
+  expect(blocks.map((block) => block.kind)).toEqual(['branch_closure']);
 });
 
 test('the grid extends to an appointment that ends at midnight', () => {

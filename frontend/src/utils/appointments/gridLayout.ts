@@ -1,24 +1,20 @@
 /** Turns a day's schedule into the columns, cards and blocks of the time grid. */
+import { type GridBlock, stackBlocks } from './gridBlocks';
+import { clipRanges, getMinuteRange, hasOverlap, type MinuteRange } from './minuteRange';
 import type {
   AppointmentSummary,
-  BusyKind,
   DayHours,
   DayScheduleResponse,
   ResourceResponse,
 } from '../../api/generated';
 import { i18n } from '../../i18n';
-import { getLocalTime, MINUTES_PER_DAY } from '../time';
+import { MINUTES_PER_DAY } from '../time';
 
 /** Shown before opening and after closing. */
 const MARGIN_MINUTES = 30;
 const CLOSED_DAY_RANGE = { startMinute: 9 * 60, endMinute: 18 * 60 };
 
 export type ColumnMode = 'staff' | 'resource';
-
-export interface MinuteRange {
-  startMinute: number;
-  endMinute: number;
-}
 
 export interface GridColumn {
   /** Null for the column of appointments without a resource. */
@@ -32,13 +28,6 @@ export interface GridCard extends MinuteRange {
   /** Cards that overlap share their column's width. */
   laneIndex: number;
   laneCount: number;
-}
-
-export interface GridBlock extends MinuteRange {
-  kind: BusyKind | 'closed' | 'break';
-  /** Undefined for a block across all columns. */
-  columnIndex?: number;
-  reason?: string;
 }
 
 export interface GridLayout extends MinuteRange {
@@ -58,10 +47,10 @@ interface GridInput {
 
 export function buildGridLayout(input: GridInput): GridLayout {
   const { schedule, mode } = input;
-  const appointments = schedule.appointments.filter(({ status }) => status !== 'cancelled');
+  const { appointments } = schedule;
   const columns =
     mode === 'staff'
-      ? buildStaffColumns(schedule, appointments)
+      ? buildStaffColumns(schedule)
       : buildResourceColumns(input.resources, appointments);
   const cards = columns.flatMap((column, columnIndex) =>
     assignLanes(
@@ -74,14 +63,13 @@ export function buildGridLayout(input: GridInput): GridLayout {
         })),
     ),
   );
-  const range = getVisibleRange(schedule.hours, cards);
-  const blocks = [...buildPeriodBlocks(input, columns), ...buildHoursBlocks(schedule.hours)]
-    .filter((block) => hasOverlap(block, range))
-    .map((block) => ({
-      ...block,
-      startMinute: Math.max(block.startMinute, range.startMinute),
-      endMinute: Math.min(block.endMinute, range.endMinute),
-    }));
+  const periodBlocks = buildPeriodBlocks(input, columns);
+  const timedBlocks = periodBlocks.filter(
+    ({ kind, startMinute, endMinute }) =>
+      kind === 'blocked_time' && endMinute - startMinute < MINUTES_PER_DAY,
+  );
+  const range = getVisibleRange(schedule.hours, [...cards, ...timedBlocks]);
+  const blocks = clipRanges(stackBlocks(periodBlocks, schedule.hours), range);
   return { ...range, mode, columns, cards, blocks };
 }
 
@@ -96,16 +84,9 @@ export function findBlock(
   );
 }
 
-function hasOverlap(first: MinuteRange, second: MinuteRange): boolean {
-  return first.startMinute < second.endMinute && second.startMinute < first.endMinute;
-}
-
 /** Staff who no longer take bookings keep a column while they have appointments that day. */
-function buildStaffColumns(
-  schedule: DayScheduleResponse,
-  appointments: AppointmentSummary[],
-): GridColumn[] {
-  const names = new Map(schedule.staff.map(({ id, name }) => [id, name]));
+function buildStaffColumns({ staff, appointments }: DayScheduleResponse): GridColumn[] {
+  const names = new Map(staff.map(({ id, name }) => [id, name]));
   for (const { staff_id, staff_name } of appointments) {
     names.set(staff_id, names.get(staff_id) ?? staff_name);
   }
@@ -121,18 +102,6 @@ function buildResourceColumns(
     ...resources.filter((resource) => !resource.is_archived || usedIds.has(resource.id)),
     { id: null, name: i18n.t('appointments.editor.noResource') },
   ];
-}
-
-function getMinuteRange(
-  period: { start_at: string; end_at: string },
-  { date, timezone }: GridInput,
-): MinuteRange {
-  const start = getLocalTime(period.start_at, timezone);
-  const end = getLocalTime(period.end_at, timezone);
-  return {
-    startMinute: start.date < date ? 0 : start.minute,
-    endMinute: end.date > date ? MINUTES_PER_DAY : end.minute,
-  };
 }
 
 /** Gives each card, in start order, the first free lane of its cluster of overlapping cards. */
@@ -154,11 +123,11 @@ function assignLanes(cards: Omit<GridCard, 'laneIndex' | 'laneCount'>[]): GridCa
   }));
 }
 
-function getVisibleRange(hours: DayHours | null, cards: MinuteRange[]): MinuteRange {
+function getVisibleRange(hours: DayHours | null, contentRanges: MinuteRange[]): MinuteRange {
   const dayRange = hours
     ? { startMinute: hours.open_minute, endMinute: hours.close_minute }
     : CLOSED_DAY_RANGE;
-  const ranges = [dayRange, ...cards];
+  const ranges = [dayRange, ...contentRanges];
   return {
     startMinute: Math.max(
       0,
@@ -171,26 +140,11 @@ function getVisibleRange(hours: DayHours | null, cards: MinuteRange[]): MinuteRa
   };
 }
 
-function buildHoursBlocks(hours: DayHours | null): GridBlock[] {
-  if (!hours) {
-    return [{ kind: 'branch_closure', startMinute: 0, endMinute: MINUTES_PER_DAY }];
-  }
-  return [
-    { kind: 'closed', startMinute: 0, endMinute: hours.open_minute },
-    { kind: 'closed', startMinute: hours.close_minute, endMinute: MINUTES_PER_DAY },
-    ...hours.breaks.map(({ start_minute, end_minute }): GridBlock => ({
-      kind: 'break',
-      startMinute: start_minute,
-      endMinute: end_minute,
-    })),
-  ];
-}
-
 function buildPeriodBlocks(input: GridInput, columns: GridColumn[]): GridBlock[] {
   return input.schedule.unavailable_periods
     .map((period) => ({
       kind: period.kind,
-      reason: period.reason,
+      period,
       columnIndex: period.staff_id
         ? columns.findIndex(({ id }) => id === period.staff_id)
         : undefined,

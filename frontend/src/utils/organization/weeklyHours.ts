@@ -5,6 +5,14 @@ import { formatDate, formatMinuteRange, shiftDate } from '../time';
 /** Monday first. Weekday 0 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
+/** The translation group that words the weekly hours of each kind of owner. */
+export const HOURS_TEXT_KEYS = {
+  branch: 'organization.hours',
+  staff: 'availability.staffHours',
+} as const;
+
+export type HoursOwner = keyof typeof HOURS_TEXT_KEYS;
+
 const ANY_SUNDAY = '2023-01-01';
 
 export function formatWeekday(weekday: number): string {
@@ -15,10 +23,10 @@ export function buildDefaultDayHours(weekday: number): DayHours {
   return { weekday, open_minute: 9 * 60, close_minute: 18 * 60, breaks: [] };
 }
 
-export function formatDayHours(day: DayHours | undefined): string {
+export function formatDayHours(day: DayHours | undefined, owner: HoursOwner = 'branch'): string {
   return day
     ? formatMinuteRange(day.open_minute, day.close_minute)
-    : i18n.t('organization.hours.closed');
+    : i18n.t(`${HOURS_TEXT_KEYS[owner]}.closed`);
 }
 
 export function formatBreak({ start_minute, end_minute }: DayHours['breaks'][number]): string {
@@ -26,6 +34,6 @@ export function formatBreak({ start_minute, end_minute }: DayHours['breaks'][num
 }
 
 export function summarizeWeeklyHours(weeklyHours: DayHours[]): string {
-  const hasDifferentHours = new Set(weeklyHours.map(formatDayHours)).size > 1;
+  const hasDifferentHours = new Set(weeklyHours.map((day) => formatDayHours(day))).size > 1;
   return hasDifferentHours ? i18n.t('organization.hours.varies') : formatDayHours(weeklyHours[0]);
 }

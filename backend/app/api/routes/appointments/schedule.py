@@ -4,10 +4,19 @@ from fastapi import Query
 
 from app.api.dependencies import DatabaseSession, ScheduleAccess
 from app.api.routing import create_branch_router
-from app.schemas.common import LocalDate
+from app.schemas.appointments import AppointmentSummary
+from app.schemas.common import LocalDate, Page
 from app.schemas.events import Topic
-from app.schemas.schedule import DayScheduleResponse, OpenSlotResponse, OpenSlotsQuery, StaffMember
-from app.services.appointments import schedule
+from app.schemas.schedule import (
+    AppointmentListQuery,
+    DayScheduleResponse,
+    MonthDay,
+    MonthScheduleQuery,
+    OpenSlotResponse,
+    OpenSlotsQuery,
+    StaffMember,
+)
+from app.services.appointments import listing, schedule
 
 router = create_branch_router(Topic.APPOINTMENTS)
 
@@ -17,6 +26,22 @@ async def get_day_schedule(
     date: LocalDate, session: DatabaseSession, access: ScheduleAccess
 ) -> DayScheduleResponse:
     return await schedule.get_day_schedule(session, access, date)
+
+
+@router.get("/schedule/month")
+async def get_month_schedule(
+    query: Annotated[MonthScheduleQuery, Query()], session: DatabaseSession, access: ScheduleAccess
+) -> list[MonthDay]:
+    return await listing.get_month_schedule(session, access, query)
+
+
+@router.get("/appointments")
+async def list_appointments(
+    query: Annotated[AppointmentListQuery, Query()],
+    session: DatabaseSession,
+    access: ScheduleAccess,
+) -> Page[AppointmentSummary]:
+    return await listing.list_appointments(session, access, query)
 
 
 @router.get("/open-slots")

@@ -13,7 +13,8 @@ import { useToday } from '../../../hooks/useNow';
 import { isOpenStatus } from '../../../utils/appointments/status';
 import { formatDate, formatMinute } from '../../../utils/time';
 import { FormSheet, TextField } from '../../form';
-import { DayStrip, MonthButton, RowGroup, Stack, TextButton } from '../../ui';
+import { DayStrip, MonthButton, Row, RowGroup, Stack, TextButton } from '../../ui';
+import { BlockedTimeSheet } from '../availability/BlockedTimeSheet';
 
 /** `move` shows only the staff member, the resource and the time. */
 export type EditorMode = 'new' | 'edit' | 'move';
@@ -27,7 +28,11 @@ export function AppointmentEditorSheet({
   const catalog = useCatalog().data;
   const { form, control, submission } = useAppointmentForm(formOptions);
   const { field: dateField } = useController({ control, name: 'date' });
-  const minute = useWatch({ control, name: 'minute' });
+  const [minute, staff_id, customer] = useWatch({
+    control,
+    name: ['minute', 'staff_id', 'customer'],
+  });
+  const [isBlockingTime, setIsBlockingTime] = useState(false);
   const [isAddingNote, setIsAddingNote] = useState(false);
   const isSchedulable = !appointment || isOpenStatus(appointment.status);
   const dateSelection = { date: dateField.value, today: useToday(), onChange: dateField.onChange };
@@ -62,6 +67,11 @@ export function AppointmentEditorSheet({
       />
     );
 
+  if (isBlockingTime) {
+    return (
+      <BlockedTimeSheet target={{ staff_id, date: dateField.value, minute }} onClose={onClose} />
+    );
+  }
   return (
     <FormSheet
       title={t(`appointments.editor.${mode}Title`)}
@@ -80,7 +90,16 @@ export function AppointmentEditorSheet({
             )}
           </RowGroup>
           <Stack>
-            <MonthButton {...dateSelection} />
+            <Row justify="space-between">
+              <MonthButton {...dateSelection} />
+              {customer === null && (
+                <TextButton
+                  label={t('availability.blockedTime.insteadOfBooking')}
+                  isSmall
+                  onPress={() => setIsBlockingTime(true)}
+                />
+              )}
+            </Row>
             <DayStrip {...dateSelection} />
           </Stack>
           <OpenTimes form={form} appointmentId={appointment?.id} />

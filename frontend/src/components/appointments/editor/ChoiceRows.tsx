@@ -1,19 +1,19 @@
 /** The rows of the appointment editor: who, what, with whom and where. */
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RowIcon, SelectRow } from './SelectRow';
-import { listBookableStaffOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import type { ServiceResponse } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
 import type { AppointmentForm } from '../../../hooks/appointments/useAppointmentForm';
+import { useBookableStaff } from '../../../hooks/appointments/useBookableStaff';
 import { type Catalog, useCatalog } from '../../../hooks/catalog/useCatalog';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { formatDuration } from '../../../utils/time';
 import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
-import { Avatar, EmptyState, ListRow, QueryView } from '../../ui';
+import { Avatar, EmptyState, ListRow, QueryView, type SelectOption } from '../../ui';
 
 type RowProps = Pick<AppointmentForm, 'control'>;
 
@@ -36,6 +36,28 @@ export function CustomerRow({ control }: RowProps) {
   );
 }
 
+export function buildServiceOption(
+  { id, name, duration_minutes, price }: ServiceResponse,
+  currency: string,
+): SelectOption<string> {
+  return {
+    value: id,
+    label: name,
+    description: joinDetails(formatDuration(duration_minutes), formatMoney(price, currency)),
+  };
+}
+
+export function NoServices() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration="pricetag"
+      title={t('catalog.services.emptyTitle')}
+      message={t('catalog.services.emptyMessage')}
+    />
+  );
+}
+
 export function ServiceRow({ control }: RowProps) {
   const { t } = useTranslation();
   const { currency } = useBranch();
@@ -51,22 +73,8 @@ export function ServiceRow({ control }: RowProps) {
       value={field.value}
       errorMessage={fieldState.error?.message}
       onSelect={field.onChange}
-      options={services.map(({ id, name, duration_minutes, price }) => ({
-        value: id,
-        label: name,
-        description: joinDetails(formatDuration(duration_minutes), formatMoney(price, currency)),
-      }))}
-      emptyState={
-        <QueryView query={query}>
-          {() => (
-            <EmptyState
-              illustration="pricetag"
-              title={t('catalog.services.emptyTitle')}
-              message={t('catalog.services.emptyMessage')}
-            />
-          )}
-        </QueryView>
-      }
+      options={services.map((service) => buildServiceOption(service, currency))}
+      emptyState={<QueryView query={query}>{() => <NoServices />}</QueryView>}
     />
   );
 }
@@ -75,8 +83,7 @@ export function StaffRow({ control }: RowProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'staff_id' });
   const serviceId = useWatch({ control, name: 'service_id' });
-  const { data: staff = [] } = useQuery(listBookableStaffOptions({ path: useBranch().path }));
-  const staffOptions = staff
+  const staffOptions = useBookableStaff()
     .filter(
       ({ id, service_ids }) =>
         id === field.value || !serviceId || !service_ids || service_ids.includes(serviceId),

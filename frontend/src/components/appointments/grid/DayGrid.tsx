@@ -4,10 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { AppointmentCard } from './AppointmentCard';
-import { ColumnHeaders } from './ColumnHeaders';
+import { BlockButtons } from './BlockButtons';
+import { ColumnHeaders, type StaffColumn } from './ColumnHeaders';
 import { GridBackground } from './GridBackground';
 import { LiftedCard } from './LiftedCard';
 import { NowLine, TimeGutter } from './TimeGutter';
+import type { UnavailablePeriod } from '../../../api/generated';
 import { LIFT_DELAY_MS, useCardDrag } from '../../../hooks/appointments/useCardDrag';
 import { useScrollAxis } from '../../../hooks/appointments/useGridScroll';
 import {
@@ -28,15 +30,24 @@ import { FAB_SIZE } from '../../ui';
 const INITIAL_PAST_MINUTES = 150;
 const MAX_TAP_DISTANCE = 10;
 
-interface DayGridProps {
+export interface DayGridProps {
   layout: GridLayout;
   /** The current time, if the grid shows today. */
   nowMinute?: number;
   onPressEmptyTime(position: GridPosition): void;
+  onPressStaff(staff: StaffColumn): void;
+  onPressPeriod(period: UnavailablePeriod): void;
   onDrop(card: GridCard, position: GridPosition): void;
 }
 
-export function DayGrid({ layout, nowMinute, onPressEmptyTime, onDrop }: DayGridProps) {
+export function DayGrid({
+  layout,
+  nowMinute,
+  onPressEmptyTime,
+  onPressStaff,
+  onPressPeriod,
+  onDrop,
+}: DayGridProps) {
   const { startMinute, endMinute, cards, blocks } = layout;
   const columnCount = layout.columns.length;
   const width = useWindowDimensions().width - GUTTER_WIDTH;
@@ -85,6 +96,7 @@ export function DayGrid({ layout, nowMinute, onPressEmptyTime, onDrop }: DayGrid
         layout={layout}
         columnWidth={geometry.columnWidth}
         scrollX={horizontal.offset}
+        onPressStaff={onPressStaff}
       />
       <GestureDetector gesture={gesture} touchAction="manipulation">
         <View
@@ -115,6 +127,7 @@ export function DayGrid({ layout, nowMinute, onPressEmptyTime, onDrop }: DayGrid
                     <GridBackground blocks={blocks} geometry={geometry} />
                   </View>
                 </GestureDetector>
+                <BlockButtons blocks={blocks} geometry={geometry} onPressPeriod={onPressPeriod} />
                 {isNowVisible && <NowLine range={geometry} nowMinute={nowMinute} />}
                 {cards.map((card) => (
                   <AppointmentCard

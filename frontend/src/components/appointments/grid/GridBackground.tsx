@@ -1,18 +1,16 @@
 import { memo, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
+import { CARD_RADIUS } from './CardFace';
 import { spacing, useColors } from '../../../theme';
+import { describeBlock, type GridBlock } from '../../../utils/appointments/gridBlocks';
 import {
+  getBlockRectangle,
   getHourMinutes,
   getMinuteOffset,
-  getRangeHeight,
   type GridGeometry,
 } from '../../../utils/appointments/gridGeometry';
-import type { GridBlock } from '../../../utils/appointments/gridLayout';
-import { formatBreak } from '../../../utils/organization/weeklyHours';
-import { joinDetails } from '../../../utils/text';
 import { AppText } from '../../ui';
 
 /** The open hours, the unavailable blocks, and the hour and column lines. */
@@ -47,19 +45,19 @@ export const GridBackground = memo(function GridBackground({
 });
 
 function UnavailableBlock({ block, geometry }: { block: GridBlock; geometry: GridGeometry }) {
-  const { t } = useTranslation();
   const colors = useColors();
   const patternId = useId();
-  const { kind, columnIndex, startMinute, endMinute, reason } = block;
-  const frame = {
-    top: getMinuteOffset(geometry, startMinute),
-    height: getRangeHeight(block),
-    left: (columnIndex ?? 0) * geometry.columnWidth,
-    width: (columnIndex === undefined ? geometry.columnCount : 1) * geometry.columnWidth,
-  };
+  const rectangle = getBlockRectangle(geometry, block);
 
   return (
-    <View style={[styles.block, frame, { backgroundColor: colors.surfaceVariant }]}>
+    <View
+      style={[
+        styles.block,
+        block.kind === 'blocked_time' && styles.blockedTime,
+        rectangle,
+        { backgroundColor: colors.surfaceVariant, borderColor: colors.outline },
+      ]}
+    >
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <Pattern id={patternId} width={16} height={16} patternUnits="userSpaceOnUse">
@@ -74,9 +72,7 @@ function UnavailableBlock({ block, geometry }: { block: GridBlock; geometry: Gri
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
       <AppText variant="caption" color="onSurfaceVariant" style={styles.blockLabel}>
-        {kind === 'break'
-          ? formatBreak({ start_minute: startMinute, end_minute: endMinute })
-          : joinDetails(t(`appointments.blocks.${kind}`), reason)}
+        {describeBlock(block)}
       </AppText>
     </View>
   );
@@ -86,5 +82,6 @@ const styles = StyleSheet.create({
   hourLine: { position: 'absolute', left: 0, right: 0, height: 1 },
   columnLine: { position: 'absolute', top: 0, bottom: 0, width: 1 },
   block: { position: 'absolute', overflow: 'hidden' },
+  blockedTime: { borderWidth: 1, borderRadius: CARD_RADIUS },
   blockLabel: { margin: spacing.sm + 2 },
 });

@@ -6,7 +6,7 @@ import {
   getMinuteOffset,
   GUTTER_WIDTH,
 } from '../../../utils/appointments/gridGeometry';
-import type { MinuteRange } from '../../../utils/appointments/gridLayout';
+import type { MinuteRange } from '../../../utils/appointments/minuteRange';
 import { formatMinute } from '../../../utils/time';
 import { AppText } from '../../ui';
 

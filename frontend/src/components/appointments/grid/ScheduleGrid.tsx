@@ -1,40 +1,57 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppointmentSummary, DayScheduleResponse } from '../../api/generated';
-import { useBranch } from '../../contexts/BranchContext';
-import type { AppointmentDraft } from '../../hooks/appointments/useAppointmentForm';
-import type { AppointmentPosition } from '../../hooks/appointments/useDaySchedule';
-import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useNow } from '../../hooks/useNow';
-import { type GridPosition, SNAP_MINUTES } from '../../utils/appointments/gridGeometry';
+import { DayGrid, type DayGridProps } from './DayGrid';
+import type { AppointmentSummary, DayScheduleResponse } from '../../../api/generated';
+import { useBranch } from '../../../contexts/BranchContext';
+import type { AppointmentDraft } from '../../../hooks/appointments/useAppointmentForm';
+import type { AppointmentPosition } from '../../../hooks/appointments/useDaySchedule';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useNow } from '../../../hooks/useNow';
+import { type GridPosition, SNAP_MINUTES } from '../../../utils/appointments/gridGeometry';
 import {
   buildGridLayout,
   type ColumnMode,
   findBlock,
   type GridCard,
-} from '../../utils/appointments/gridLayout';
-import { getInstant, getLocalTime } from '../../utils/time';
-import { EmptyState } from '../ui';
-import { DayGrid } from './grid/DayGrid';
+} from '../../../utils/appointments/gridLayout';
+import { filterSchedule, type ScheduleFilter } from '../../../utils/appointments/scheduleFilter';
+import { getInstant, getLocalTime } from '../../../utils/time';
+import { EmptyState } from '../../ui';
 
-interface DayViewProps {
+interface ScheduleGridProps extends Pick<DayGridProps, 'onPressStaff' | 'onPressPeriod'> {
   date: string;
   schedule: DayScheduleResponse;
+  filter: ScheduleFilter;
   mode: ColumnMode;
   onBook(draft: AppointmentDraft): void;
   onMove(appointment: AppointmentSummary, position: AppointmentPosition): void;
 }
 
 /** Shows a day on the grid, and translates grid positions to staff, resources and times. */
-export function DayView({ date, schedule, mode, onBook, onMove }: DayViewProps) {
+export function ScheduleGrid({
+  date,
+  schedule,
+  filter,
+  mode,
+  onBook,
+  onMove,
+  ...gridProps
+}: ScheduleGridProps) {
   const { t } = useTranslation();
   const { timezone } = useBranch();
   const resources = useCatalog().data?.resources;
   const now = getLocalTime(useNow(), timezone);
   const layout = useMemo(
-    () => buildGridLayout({ schedule, resources: resources ?? [], mode, date, timezone }),
-    [date, mode, resources, schedule, timezone],
+    () =>
+      buildGridLayout({
+        schedule: filterSchedule(schedule, filter),
+        resources: resources ?? [],
+        mode,
+        date,
+        timezone,
+      }),
+    [date, filter, mode, resources, schedule, timezone],
   );
 
   function getColumnValues(columnIndex: number) {
@@ -69,6 +86,7 @@ export function DayView({ date, schedule, mode, onBook, onMove }: DayViewProps) 
   }
   return (
     <DayGrid
+      {...gridProps}
       layout={layout}
       nowMinute={now.date === date ? now.minute : undefined}
       onPressEmptyTime={bookEmptyTime}

@@ -1,0 +1,168 @@
+"""Copying appointments to a date or weekly. A copy that conflicts is skipped."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ErrorCode
+from app.models.appointments import Appointment
+from app.models.catalog import Resource, ServiceItem
+from app.rules.availability import Booking, BranchCalendar
+from app.rules.conflicts import Conflict, assign_resource, find_conflict
+from app.rules.copies import list_copy_start_times
+from app.rules.slots import build_booking
+from app.schemas.copies import (
+    CopyOptions,
+    CopyPreviewResponse,
+    CopyRequest,
+    CopyResponse,
+    CopyTarget,
+    PlannedCopy,
+)
+from app.schemas.events import EventType
+from app.schemas.schedule import describe_conflict
+from app.services.appointments.announcements import announce_changes
+from app.services.appointments.calendar import list_resources, load_sparse_calendar
+from app.services.appointments.reads import build_appointment_scope, list_appointment_summaries
+from app.services.appointments.reservation import build_appointment
+from app.services.appointments.staff import list_bookable_staff
+from app.services.context import BranchAccess
+from app.services.idempotency import claim_request
+from app.services.queries import load_entities
+
+
+@dataclass
+class CopyCandidate:
+    source: Appointment
+    service: ServiceItem
+    booking: Booking
+    conflict: Conflict | None = None
+
+
+async def preview_copies(
+    session: AsyncSession, access: BranchAccess, options: CopyOptions
+) -> CopyPreviewResponse:
+    candidates = await _list_candidates(session, access, options)
+    calendar = await _load_target_calendar(session, access, candidates, for_update=False)
+    _mark_conflicts(calendar, candidates)
+    is_source = col(Appointment.id).in_(options.appointment_ids)
+    return CopyPreviewResponse(
+        sources=await list_appointment_summaries(session, access, is_source),
+        copies=[
+            PlannedCopy(
+                source_id=candidate.source.id,
+                start_at=candidate.booking.interval.start,
+                conflict=describe_conflict(candidate.conflict, access.timezone),
+            )
+            for candidate in candidates
+        ],
+    )
+
+
+async def copy_appointments(
+    session: AsyncSession, access: BranchAccess, request: CopyRequest
+) -> CopyResponse:
+    claim = await claim_request(session, access.branch_id, request, access.now)
+    # The ids count up from `result_id`, so a repeat can tell which copies the first request stored.
+    candidates_by_id = {
+        UUID(int=claim.result_id.int + index): candidate
+        for index, candidate in enumerate(await _list_candidates(session, access, request))
+    }
+    if claim.is_repeat:
+        is_copy = col(Appointment.id).in_(list(candidates_by_id))
+        created_ids = set(await session.exec(select(Appointment.id).where(is_copy)))
+    else:
+        created_ids = await _create_copies(session, access, candidates_by_id)
+    return CopyResponse(
+        created_count=len(created_ids),
+        skipped_copies=[
+            CopyTarget(source_id=candidate.source.id, start_at=candidate.booking.interval.start)
+            for copy_id, candidate in candidates_by_id.items()
+            if copy_id not in created_ids
+        ],
+    )
+
+
+async def _list_candidates(
+    session: AsyncSession, access: BranchAccess, options: CopyOptions
+) -> list[CopyCandidate]:
+    scope = build_appointment_scope(access)
+    sources = (await load_entities(session, Appointment, options.appointment_ids, scope)).values()
+    service_ids = {source.service_id for source in sources}
+    is_branch_service = col(ServiceItem.branch_id) == access.branch_id
+    services = await load_entities(session, ServiceItem, service_ids, is_branch_service)
+
+    candidates = []
+    for source in sorted(sources, key=lambda source: (source.start_at, source.id)):
+        service = services[source.service_id]
+        start_times = list_copy_start_times(
+            source.start_at,
+            access.timezone,
+            target_date=options.target_date,
+            week_count=options.week_count,
+        )
+        for start_at in start_times:
+            booking = build_booking(service, source.staff_id, start_at, source.resource_id)
+            candidates.append(CopyCandidate(source, service, booking))
+    return candidates
+
+
+async def _load_target_calendar(
+    session: AsyncSession,
+    access: BranchAccess,
+    candidates: list[CopyCandidate],
+    *,
+    for_update: bool,
+) -> BranchCalendar:
+    bookings = [candidate.booking for candidate in candidates]
+    staff_ids = list({booking.staff_id for booking in bookings})
+    staff = await list_bookable_staff(session, access.branch_id, staff_ids, for_update=for_update)
+
+    resource_ids = {booking.resource_id for booking in bookings if booking.resource_id}
+    is_needed: ColumnElement[bool] = col(Resource.id).in_(resource_ids)
+    if any(booking.is_resource_required and not booking.resource_id for booking in bookings):
+        is_needed |= ~col(Resource.is_archived)
+    resources = await list_resources(session, access, is_needed, for_update=for_update)
+
+    intervals = [booking.interval for booking in bookings]
+    return await load_sparse_calendar(session, access, intervals, staff, resources)
+
+
+def _mark_conflicts(calendar: BranchCalendar, candidates: list[CopyCandidate]) -> None:
+    """Set each candidate's `conflict`. One without a conflict occupies its time for the rest."""
+    for candidate in candidates:
+        if candidate.service.is_archived:
+            candidate.conflict = Conflict(ErrorCode.SERVICE_ARCHIVED, candidate.service.name)
+            continue
+        candidate.booking = assign_resource(calendar, candidate.booking)
+        candidate.conflict = find_conflict(calendar, candidate.booking)
+        if candidate.conflict is None:
+            calendar.add_booking(candidate.booking)
+
+
+async def _create_copies(
+    session: AsyncSession, access: BranchAccess, candidates_by_id: dict[UUID, CopyCandidate]
+) -> set[UUID]:
+    """Store the candidates that have no conflict, and return their ids."""
+    candidates = list(candidates_by_id.values())
+    calendar = await _load_target_calendar(session, access, candidates, for_update=True)
+    _mark_conflicts(calendar, candidates)
+    copies = [
+        _build_copy(access, copy_id, candidate)
+        for copy_id, candidate in candidates_by_id.items()
+        if candidate.conflict is None
+    ]
+    session.add_all(copies)
+    await announce_changes(session, access, EventType.APPOINTMENT_CREATED, copies)
+    return {copy.id for copy in copies}
+
+
+def _build_copy(access: BranchAccess, copy_id: UUID, candidate: CopyCandidate) -> Appointment:
+    source = candidate.source
+    copy = build_appointment(access, candidate.booking, candidate.service, source.customer_id)
+    copy.id = copy_id
+    copy.notes = source.notes
+    return copy

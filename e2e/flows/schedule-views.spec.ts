@@ -1,0 +1,48 @@
+import { addEmployee, bookAppointment } from '../support/business';
+import { expect, test } from '../support/fixtures';
+
+test('the staff and status filters hold across the three views', async ({
+  phone,
+  page,
+  business,
+}) => {
+  const staff = await addEmployee(business.owner, 'Mia Wong', 'Coach');
+  const cancelledAppointments = [
+    await bookAppointment(business, '09:00', { staff }),
+    await bookAppointment(business, '10:00', { customerName: 'Leo Martin' }),
+  ];
+  for (const { id } of cancelledAppointments) {
+    await business.owner.api.post(`/appointments/${id}/cancel`);
+  }
+  await bookAppointment(business, '11:00', { customerName: 'Noor Aziz', staff });
+  await phone.openApp(business.owner, '/schedule');
+
+  await phone.tapButton('View options');
+  await page.getByRole('checkbox', { name: 'Cancelled' }).click();
+  await page.getByRole('checkbox', { name: 'Mia Wong' }).click();
+  await phone.tapButton('Done');
+
+  for (const view of ['List', 'Calendar', 'Day']) {
+    await phone.tapTab(view);
+    await expect(page.getByRole('button', { name: 'Personal training' })).toHaveText([/Hana Sato/]);
+  }
+});
+
+test('a copy to a date appears on that day of the calendar', async ({ phone, business }) => {
+  await bookAppointment(business, '10:00');
+  await phone.openApp(business.owner, '/schedule');
+  await phone.tapTab('Calendar');
+  await phone.tapButton('Hana Sato');
+
+  await phone.tapButton(/^Copy$/);
+  await phone.tapTab('To a date');
+  await phone.tapButton(/^Copy to/);
+  await phone.selectOption('Friday 12 March');
+  await phone.tapButton('Create 1 copy');
+  await expect(phone.getText('1 copy created')).toBeVisible();
+  await phone.tapButton('Back');
+
+  await phone.selectOption('Friday 12 March · 1 appointment');
+  await expect(phone.getText('Fri 12 Mar · 1 appointment')).toBeVisible();
+  await expect(phone.getButton('10:00 Hana Sato')).toBeVisible();
+});

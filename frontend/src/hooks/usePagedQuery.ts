@@ -1,0 +1,23 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
+
+import { cursorPaging } from '../api/paging';
+
+/** Runs a generated `...InfiniteOptions` result by cursor. That result alone leaves `data` untyped. */
+export function usePagedQuery<Page extends { next_cursor: string | null }, Key extends QueryKey>({
+  queryKey,
+  queryFn,
+}: Pick<
+  UseInfiniteQueryOptions<Page, Error, InfiniteData<Page>, Key, string>,
+  'queryKey' | 'queryFn'
+>) {
+  return useInfiniteQuery<Page, Error, InfiniteData<Page>, Key, string>({
+    queryKey,
+    queryFn,
+    ...cursorPaging,
+  });
+}

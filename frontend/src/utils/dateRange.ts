@@ -1,0 +1,18 @@
+import { formatDate } from './time';
+
+/** Both dates are included. */
+export interface DateRange {
+  first_date: string;
+  last_date: string;
+}
+
+/** A single day moves as a whole. A longer range keeps its end, unless `date` is after it. */
+export function changeFirstDate({ first_date, last_date }: DateRange, date: string): DateRange {
+  const keepsLastDate = first_date < last_date && date <= last_date;
+  return { first_date: date, last_date: keepsLastDate ? last_date : date };
+}
+
+export function formatDateRange({ first_date, last_date }: DateRange): string {
+  const dates = first_date === last_date ? [first_date] : [first_date, last_date];
+  return dates.map((date) => formatDate(date, 'short')).join(' – ');
+}
