@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const serverUrl = process.env.PUBLIC_URL?.replace(/\/$/, '');
 const applicationId = process.env.APPLICATION_ID ?? 'app.foyer.mobile';
+// Booking links on this host open in the app. The server confirms that under /.well-known.
+const linkHosts = serverUrl ? [new URL(serverUrl).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Foyer',
@@ -12,12 +14,30 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: applicationId,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: applicationId,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/book/' }],
+    })),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0E7466' },
   },
   plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Foyer uses the camera to scan booking and check-in codes.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     'expo-font',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],

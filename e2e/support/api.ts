@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { SERVER_URL } from './environment';
 
@@ -9,6 +9,11 @@ export interface TestClock {
 
 export function generateEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** For `X-Forwarded-For`, so that tests share no rate limit counter. */
+export function generateClientAddress(): string {
+  return `2001:db8::${randomBytes(2).toString('hex')}:${randomBytes(2).toString('hex')}`;
 }
 
 /** Calls the server directly, to arrange data and to check what was stored. */
@@ -40,6 +45,7 @@ export class ApiClient {
         Authorization: `Bearer ${this.token}`,
         'Content-Type': 'application/json',
         'X-Dev-Time': this.clock.now,
+        'X-Forwarded-For': generateClientAddress(),
       },
       body: body && JSON.stringify({ idempotency_key: randomUUID(), ...body }),
     });

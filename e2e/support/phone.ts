@@ -1,11 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { TestClock } from './api';
+import { generateClientAddress, type TestClock } from './api';
 import type { Actor } from './business';
 import { SERVER_URL } from './environment';
 
 /** The app in one browser page. */
 export class Phone {
+  private readonly clientAddress = generateClientAddress();
+
   constructor(
     readonly page: Page,
     private readonly clock: TestClock,
@@ -24,9 +26,15 @@ export class Phone {
     await this.page.goto(path);
   }
 
+  /** Opens one of the server's own pages, as a visitor without the app does. */
+  async openWebPage(url: string): Promise<void> {
+    await this.applyRequestHeaders();
+    await this.page.goto(url);
+  }
+
   async setTime(instant: string): Promise<void> {
     this.clock.now = instant;
-    await this.page.setExtraHTTPHeaders({ 'X-Dev-Time': instant });
+    await this.applyRequestHeaders();
     await this.page.context().addCookies([{ name: 'dev_time', value: instant, url: SERVER_URL }]);
     await this.page.evaluate((time) => localStorage.setItem('dev.time', time), instant);
   }
@@ -84,5 +92,35 @@ export class Phone {
 
   async releaseCard(): Promise<void> {
     await this.page.mouse.up();
+  }
+
+  /** Shows the open scanner a QR code that holds `text`. */
+  async scanCode(text: string): Promise<void> {
+    await this.fillField('Simulated camera', text);
+    await this.page.keyboard.press('Enter');
+  }
+
+  /** Call before the scanner opens. A "blocked" camera cannot be asked for again. */
+  async refuseCamera(permission: 'denied' | 'blocked'): Promise<void> {
+    await this.page.evaluate(
+      (value) => localStorage.setItem('dev.cameraPermission', value),
+      permission,
+    );
+  }
+
+  /** Taps a button that prints or shares, and returns the tab that shows the document or text. */
+  async openOutput(buttonName: string | RegExp): Promise<Page> {
+    const [output] = await Promise.all([
+      this.page.waitForEvent('popup'),
+      this.tapButton(buttonName),
+    ]);
+    return output;
+  }
+
+  private async applyRequestHeaders(): Promise<void> {
+    await this.page.setExtraHTTPHeaders({
+      'X-Dev-Time': this.clock.now,
+      'X-Forwarded-For': this.clientAddress,
+    });
   }
 }

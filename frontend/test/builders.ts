@@ -47,6 +47,7 @@ export function buildAppointment(
     status: 'booked',
     source: 'staff',
     version: 1,
+    visitor_name: null,
     ...overrides,
   };
 }

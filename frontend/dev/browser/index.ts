@@ -1,5 +1,8 @@
 import { clock } from './clock';
 import { networkMonitor } from './networkMonitor';
+import { printer } from './printer';
+import { scanner } from './scanner';
+import { sharing } from './sharing';
 import { tokenStore } from './tokenStore';
 import { libraryImagePicker } from '../../src/adapters/imagePicker';
 import type { Adapters } from '../../src/adapters/types';
@@ -8,5 +11,8 @@ export const browserAdapters: Adapters = {
   clock,
   imagePicker: libraryImagePicker,
   networkMonitor,
+  printer,
+  scanner,
+  sharing,
   tokenStore,
 };

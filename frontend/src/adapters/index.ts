@@ -1,5 +1,8 @@
 import { libraryImagePicker } from './imagePicker';
 import { createNetworkMonitor } from './networkMonitor';
+import { systemPrinter } from './printer';
+import { cameraScanner } from './scanner';
+import { systemSharing } from './sharing';
 import { secureTokenStore } from './tokenStore';
 import type { Adapters } from './types';
 
@@ -8,6 +11,9 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     clock: { getNow: () => new Date() },
     imagePicker: libraryImagePicker,
     networkMonitor: createNetworkMonitor(apiUrl),
+    printer: systemPrinter,
+    scanner: cameraScanner,
+    sharing: systemSharing,
     tokenStore: secureTokenStore,
   };
 }

@@ -27,10 +27,55 @@ export interface ImagePicker {
   pickImage(): Promise<PickedFile | null>;
 }
 
+/** A "denied" camera can be asked for again; a "blocked" one only in the phone's Settings. */
+export type CameraPermission = 'granted' | 'denied' | 'blocked';
+
+export interface ScannerPreviewProps {
+  isTorchOn: boolean;
+  /** Called repeatedly for as long as a QR code is in view. */
+  onScan(text: string): void;
+  onError(): void;
+}
+
+export interface Scanner {
+  getPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<CameraPermission>;
+  openSettings(): Promise<void>;
+  /** Fills its parent, and holds the camera while it is mounted. */
+  Preview: ComponentType<ScannerPreviewProps>;
+}
+
+export interface PrintableDocument {
+  title: string;
+  /** A whole page, with its images inlined. */
+  html: string;
+}
+
+/** Pages are A4. Both methods also resolve when the user cancels. */
+export interface Printer {
+  printDocument(printable: PrintableDocument): Promise<void>;
+  sharePdf(printable: PrintableDocument): Promise<void>;
+}
+
+export interface SharedFile {
+  name: string;
+  extension: string;
+  mimeType: string;
+  content: string | Uint8Array<ArrayBuffer>;
+}
+
+export interface Sharing {
+  shareText(message: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+}
+
 export interface Adapters {
   clock: Clock;
   imagePicker: ImagePicker;
   networkMonitor: NetworkMonitor;
+  printer: Printer;
+  scanner: Scanner;
+  sharing: Sharing;
   tokenStore: TokenStore;
   /** Rendered below the sign-in form. */
   SignInAccessory?: ComponentType;

@@ -12,8 +12,16 @@ export function setBearerToken(token: string | null): void {
   client.setConfig({ auth: token ?? undefined });
 }
 
+export function getServerUrl(): string {
+  return client.getConfig().baseURL ?? '';
+}
+
+export function getCalendarFileUrl(bookingToken: string): string {
+  return `${getServerUrl()}/public/bookings/${bookingToken}/booking.ics`;
+}
+
 export function getPublicFileUrl(fileId: string): string {
-  return `${client.getConfig().baseURL}/public/files/${fileId}`;
+  return `${getServerUrl()}/public/files/${fileId}`;
 }
 
 /** Returns the request options of a route that takes one `file` part. */

@@ -7,12 +7,14 @@ import { appointmentRoutes } from './routes/appointments';
 import { catalogRoutes } from './routes/catalog';
 import { organizationRoutes } from './routes/organization';
 import { scheduleRoutes } from './routes/schedule';
+import { receptionRoutes, visitorRoutes } from './routes/visitors';
 import { renderSheetHost } from './screenLayouts';
 import { Tabs } from './Tabs';
 import { BranchPickerScreen } from '../screens/auth/BranchPickerScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { BusinessSetupScreen } from '../screens/organization/SetupScreens';
+import { VisitorScanScreen } from '../screens/visitors/VisitorScanScreen';
 
 function useIsSignedOut(): boolean {
   return useSession().token === null;
@@ -36,6 +38,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         SignIn: { screen: SignInScreen, linking: 'sign-in' },
         VerifyCode: VerifyCodeScreen,
+        VisitorScan: VisitorScanScreen,
       },
     },
     WithoutBranch: {
@@ -54,8 +57,11 @@ export const RootStack = createNativeStackNavigator({
         ...catalogRoutes,
         ...organizationRoutes,
         ...scheduleRoutes,
+        ...receptionRoutes,
       },
     },
+    // Last, because the first available screen is the initial one.
+    Public: { screens: visitorRoutes },
   },
 });
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useBranch } from '../../contexts/BranchContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { ScanButton } from '../scanner/ScanButton';
 import { AppText, BrandLogo, HEADER_HEIGHT, Icon, Row, Stack, Touchable } from '../ui';
 
 /** The header of every tab. */
@@ -32,6 +33,7 @@ export function BranchHeader() {
           </Row>
         </Stack>
       </Touchable>
+      <ScanButton />
     </Row>
   );
 }

@@ -1,18 +1,26 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppointmentDetail } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
-import { formatDate, getLocalTime } from '../../utils/time';
-import { AppText, Card, RowGroup, ValueRow } from '../ui';
+import { formatCode } from '../../utils/codes';
+import { formatDate, formatTime, getLocalTime } from '../../utils/time';
+import { AppText, Card, ListRow, RowGroup, ValueRow } from '../ui';
+import { CheckInCodeSheet } from './CheckInCodeSheet';
 
 export function AppointmentFacts({ appointment }: { appointment: AppointmentDetail }) {
   const { t } = useTranslation();
-  const createdDate = getLocalTime(appointment.created_at, useBranch().timezone).date;
+  const { timezone } = useBranch();
+  const [isCodeOpen, setIsCodeOpen] = useState(false);
+  const createdDate = getLocalTime(appointment.created_at, timezone).date;
   const creator = appointment.created_by_name ?? t('appointments.detail.bookedOnline');
 
   return (
     <>
       <RowGroup>
+        {appointment.visitor_name && (
+          <ValueRow label={t('checkIn.bookedAs')} value={appointment.visitor_name} />
+        )}
         <ValueRow label={t('appointments.detail.staff')} value={appointment.staff_name} />
         {appointment.resource_name && (
           <ValueRow label={t('appointments.detail.resource')} value={appointment.resource_name} />
@@ -21,7 +29,24 @@ export function AppointmentFacts({ appointment }: { appointment: AppointmentDeta
           label={t('appointments.detail.bookedBy')}
           value={`${creator}, ${formatDate(createdDate, 'dayMonth')}`}
         />
+        {appointment.checked_in_at && (
+          <ValueRow
+            label={t('checkIn.arrived')}
+            value={formatTime(appointment.checked_in_at, timezone)}
+          />
+        )}
+        {appointment.status === 'booked' && (
+          <ListRow
+            icon="qr-code-outline"
+            title={t('checkIn.code.title')}
+            detail={formatCode(appointment.check_in_code)}
+            onPress={() => setIsCodeOpen(true)}
+          />
+        )}
       </RowGroup>
+      {isCodeOpen && (
+        <CheckInCodeSheet appointment={appointment} onClose={() => setIsCodeOpen(false)} />
+      )}
       {appointment.notes !== '' && (
         <Card>
           <AppText variant="label" color="onSurfaceVariant">

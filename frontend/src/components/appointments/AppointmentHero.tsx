@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { AppointmentDetail } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
-import { formatMoney } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
-import { formatDate, formatMinute, formatTime, getLocalTime } from '../../utils/time';
-import { AppText, HeroCard, HeroPerson, IconButton, Stack } from '../ui';
-import { AppointmentStatusPill } from './AppointmentRow';
+import { HeroPerson, IconButton } from '../ui';
+import { TimeHero } from './TimeHero';
 
 export function AppointmentHero({ appointment }: { appointment: AppointmentDetail }) {
   const { t } = useTranslation();
   const { timezone, currency } = useBranch();
-  const start = getLocalTime(appointment.start_at, timezone);
   const { customer_name: name, customer_phone: phone } = appointment;
 
   const customer = (
@@ -32,19 +28,6 @@ export function AppointmentHero({ appointment }: { appointment: AppointmentDetai
   );
 
   return (
-    <HeroCard
-      label={formatDate(start.date, 'long')}
-      badge={<AppointmentStatusPill status={appointment.status} />}
-      footer={customer}
-    >
-      <Stack>
-        <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.15}>
-          {formatMinute(start.minute)}–{formatTime(appointment.end_at, timezone)}
-        </AppText>
-        <AppText color="onHeroVariant">
-          {joinDetails(appointment.service_name, formatMoney(appointment.price, currency))}
-        </AppText>
-      </Stack>
-    </HeroCard>
+    <TimeHero appointment={appointment} timezone={timezone} currency={currency} footer={customer} />
   );
 }

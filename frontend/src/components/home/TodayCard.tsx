@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { AppointmentSummary, TodayAppointments } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
 import { useNow } from '../../hooks/useNow';
+import { formatAttendeeName, getCheckInOpeningTime } from '../../utils/appointments/checkIn';
 import { getFirstName } from '../../utils/names';
 import { formatDate, formatDuration, formatTime, getMinutesBetween } from '../../utils/time';
+import { CheckInButton } from '../appointments/CheckInButton';
 import { AppText, HeroCard, HeroPerson, HeroStats } from '../ui';
 
 export function TodayCard({
@@ -18,7 +20,7 @@ export function TodayCard({
   const { t } = useTranslation();
   const [nextAppointment] = appointments.upcoming;
   const footer = nextAppointment ? (
-    <NextAppointment appointment={nextAppointment} />
+    <NextAppointment key={nextAppointment.id} appointment={nextAppointment} />
   ) : (
     <AppText color="onHeroVariant">{t('home.noneLeft')}</AppText>
   );
@@ -40,8 +42,11 @@ export function TodayCard({
 function NextAppointment({ appointment }: { appointment: AppointmentSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timezone } = useBranch();
-  const minutesUntilStart = getMinutesBetween(useNow(), appointment.start_at);
+  const { timezone, hasPermission } = useBranch();
+  const now = useNow();
+  const canCheckIn =
+    hasPermission('appointments_check_in') && now >= getCheckInOpeningTime(appointment);
+  const minutesUntilStart = getMinutesBetween(now, appointment.start_at);
   const timingKey = minutesUntilStart > 0 ? 'home.nextIn' : 'home.nextLate';
   const description = t(minutesUntilStart === 0 ? 'home.nextNow' : timingKey, {
     time: formatTime(appointment.start_at, timezone),
@@ -51,9 +56,11 @@ function NextAppointment({ appointment }: { appointment: AppointmentSummary }) {
 
   return (
     <HeroPerson
-      name={appointment.customer_name}
+      name={formatAttendeeName(appointment)}
       description={description}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
-    />
+    >
+      {canCheckIn && <CheckInButton appointment={appointment} variant="onHero" isCompact />}
+    </HeroPerson>
   );
 }

@@ -21,6 +21,7 @@ export * from './MonthGrid';
 export * from './PagedList';
 export * from './PendingScreen';
 export * from './ProgressBar';
+export * from './QrCode';
 export * from './QueryView';
 export * from './RowList';
 export * from './Screen';

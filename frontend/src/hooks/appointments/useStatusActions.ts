@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { AppointmentDetail } from '../../api/generated';
 import {
   cancelAppointmentMutation,
+  checkInAppointmentMutation,
   completeAppointmentMutation,
   getAppointmentQueryKey,
   markNoShowMutation,
   restoreAppointmentMutation,
+  undoCheckInMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
@@ -17,15 +19,38 @@ export function useStatusActions(appointmentId: string) {
   const queryClient = useQueryClient();
   const { confirmAction, showError, showToast } = useFeedback();
   const request = { path: { ...useBranch().path, appointment_id: appointmentId } };
-  const callbacks = {
-    onSuccess: (saved: AppointmentDetail) =>
-      queryClient.setQueryData(getAppointmentQueryKey(request), saved),
-    onError: showError,
-  };
+  const storeAppointment = (saved: AppointmentDetail) =>
+    queryClient.setQueryData(getAppointmentQueryKey(request), saved);
+  const callbacks = { onSuccess: storeAppointment, onError: showError };
   const cancellation = useMutation({ ...cancelAppointmentMutation(), ...callbacks });
   const noShow = useMutation({ ...markNoShowMutation(), ...callbacks });
   const completion = useMutation({ ...completeAppointmentMutation(), ...callbacks });
   const restoration = useMutation({ ...restoreAppointmentMutation(), ...callbacks });
+  // The next two show their toasts here, not in `mutate`, whose callbacks are dropped when the
+  // new status unmounts the button.
+  const checkInUndo = useMutation({
+    ...undoCheckInMutation(),
+    onSuccess(saved) {
+      storeAppointment(saved);
+      showToast({ title: t('checkIn.undone') });
+    },
+    onError: showError,
+  });
+  const checkIn = useMutation({
+    ...checkInAppointmentMutation(),
+    onSuccess(saved) {
+      storeAppointment(saved);
+      offerUndo(
+        t('checkIn.done', { name: saved.visitor_name ?? saved.customer_name }),
+        undoCheckIn,
+      );
+    },
+    onError: showError,
+  });
+
+  function undoCheckIn(): void {
+    checkInUndo.mutate(request);
+  }
 
   function restoreAppointment(): void {
     restoration.mutate(request, {
@@ -33,8 +58,8 @@ export function useStatusActions(appointmentId: string) {
     });
   }
 
-  function offerUndo(title: string): void {
-    showToast({ title, action: { label: t('common.actions.undo'), onPress: restoreAppointment } });
+  function offerUndo(title: string, onUndo: () => void): void {
+    showToast({ title, action: { label: t('common.actions.undo'), onPress: onUndo } });
   }
 
   async function completeAppointment(): Promise<void> {
@@ -49,13 +74,19 @@ export function useStatusActions(appointmentId: string) {
   }
 
   return {
-    isPending: [cancellation, noShow, completion, restoration].some(({ isPending }) => isPending),
+    isPending: [cancellation, noShow, completion, restoration, checkIn, checkInUndo].some(
+      ({ isPending }) => isPending,
+    ),
     cancelAppointment: () =>
       cancellation.mutate(request, {
-        onSuccess: () => offerUndo(t('appointments.detail.cancelled')),
+        onSuccess: () => offerUndo(t('appointments.detail.cancelled'), restoreAppointment),
       }),
     markNoShow: () =>
-      noShow.mutate(request, { onSuccess: () => offerUndo(t('appointments.detail.markedNoShow')) }),
+      noShow.mutate(request, {
+        onSuccess: () => offerUndo(t('appointments.detail.markedNoShow'), restoreAppointment),
+      }),
+    checkInAppointment: () => checkIn.mutate(request),
+    undoCheckIn,
     completeAppointment,
     restoreAppointment,
   };

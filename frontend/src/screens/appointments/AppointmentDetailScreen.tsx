@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getAppointmentOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { AppointmentFacts } from '../../components/appointments/AppointmentFacts';
 import { AppointmentHero } from '../../components/appointments/AppointmentHero';
+import { CheckInButton } from '../../components/appointments/CheckInButton';
 import {
   AppointmentEditorSheet,
   type EditorMode,
@@ -14,8 +15,10 @@ import {
   ActionTiles,
   BlockSkeleton,
   Button,
+  type ButtonProps,
   getCurrentData,
   PendingScreen,
+  Row,
   Screen,
   ScreenHeader,
   TextButton,
@@ -53,11 +56,14 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
   const isOpen = isOpenStatus(status);
   const isOverdue = status === 'booked' && now >= new Date(appointment.start_at);
   const canCancel = hasPermission('appointments_cancel');
+  const canCheckIn = hasPermission('appointments_check_in');
+  const isAwaitingCheckIn = canCheckIn && status === 'booked' && now < new Date(appointment.end_at);
 
-  function renderPrimaryAction() {
+  function renderOutcomeAction(buttonProps?: Pick<ButtonProps, 'variant' | 'isFlexible'>) {
     if (status === 'checked_in' || isOverdue) {
       return (
         <Button
+          {...buttonProps}
           label={t('appointments.detail.complete')}
           isLoading={actions.isPending}
           onPress={actions.completeAppointment}
@@ -76,6 +82,14 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
     return null;
   }
 
+  const footer = isAwaitingCheckIn ? (
+    <Row gap="sm">
+      {renderOutcomeAction({ variant: 'secondary', isFlexible: true })}
+      <CheckInButton appointment={appointment} isFlexible />
+    </Row>
+  ) : (
+    renderOutcomeAction()
+  );
   const editButton = (
     <TextButton label={t('common.actions.edit')} onPress={() => setEditorMode('edit')} />
   );
@@ -83,7 +97,7 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
   return (
     <Screen
       header={<ScreenHeader title={title} action={editButton} />}
-      footer={renderPrimaryAction()}
+      footer={footer}
       query={query}
     >
       <AppointmentHero appointment={appointment} />
@@ -101,6 +115,12 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
             onPress: () =>
               navigation.navigate('CopyAppointments', { appointmentIds: [appointmentId] }),
           },
+          status === 'checked_in' &&
+            canCheckIn && {
+              label: t('checkIn.undo'),
+              icon: 'arrow-undo-outline',
+              onPress: actions.undoCheckIn,
+            },
           isOverdue && {
             label: t('appointments.detail.noShow'),
             icon: 'person-remove-outline',

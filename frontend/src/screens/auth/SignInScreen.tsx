@@ -7,6 +7,7 @@ import { zSignInCodeRequest } from '../../api/generated/zod.gen';
 import { FoyerMark } from '../../components/app/FoyerMark';
 import { SubmitButton, TextField } from '../../components/form';
 import { AppText, Row, Screen, Stack } from '../../components/ui';
+import { VisitorEntry } from '../../components/visitors/VisitorEntry';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useAppForm } from '../../hooks/useAppForm';
 import { spacing } from '../../theme';
@@ -45,6 +46,7 @@ export function SignInScreen() {
         returnKeyType="send"
         onSubmitEditing={submission.submit}
       />
+      <VisitorEntry />
       {SignInAccessory && <SignInAccessory />}
     </Screen>
   );

@@ -5,12 +5,13 @@ import { SETTINGS_PERMISSIONS } from './SettingsScreen';
 import { BranchHeader } from '../../components/app/BranchHeader';
 import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
 import { AppText, ListRow, RowGroup, Screen } from '../../components/ui';
+import { BookingCodeRow } from '../../components/visitors/BookingCodeRow';
 import { useBranch } from '../../contexts/BranchContext';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { branch, hasPermission } = useBranch();
+  const { branch, hasModule, hasPermission } = useBranch();
 
   return (
     <Screen header={<BranchHeader />}>
@@ -18,6 +19,7 @@ export function MoreScreen() {
         {t('common.tabs.more')}
       </AppText>
       <RowGroup>
+        {hasModule('visitor_booking') && <BookingCodeRow />}
         {SETTINGS_PERMISSIONS.some(hasPermission) && (
           <ListRow
             icon="settings-outline"

@@ -7,6 +7,7 @@ import { getBusinessHoursOptions } from '../../api/generated/@tanstack/react-que
 import { BusinessSettings } from '../../components/organization/BusinessSettings';
 import { ModuleSwitches } from '../../components/organization/ModuleSwitches';
 import { ListRow, RowGroup, Screen, ScreenHeader, Section } from '../../components/ui';
+import { BookingCodeRow } from '../../components/visitors/BookingCodeRow';
 import { useBranch } from '../../contexts/BranchContext';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { summarizeWeeklyHours } from '../../utils/organization/weeklyHours';
@@ -42,7 +43,7 @@ export function SettingsScreen() {
 function BranchSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { path, branch } = useBranch();
+  const { path, branch, hasModule } = useBranch();
   const catalog = useCatalog().data;
   const hours = useQuery(getBusinessHoursOptions({ path })).data;
 
@@ -72,6 +73,7 @@ function BranchSettings() {
           title={t('availability.closures.title')}
           onPress={() => navigation.navigate('Closures')}
         />
+        {hasModule('visitor_booking') && <BookingCodeRow />}
       </RowGroup>
     </Section>
   );

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { AppointmentStatusPill } from './AppointmentRow';
+import type { AppointmentDetail } from '../../api/generated';
+import { formatMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import { formatDate, formatMinute, formatTime, getLocalTime } from '../../utils/time';
+import { AppText, HeroCard, Stack } from '../ui';
+
+interface TimeHeroProps {
+  appointment: Pick<AppointmentDetail, 'start_at' | 'end_at' | 'status' | 'service_name' | 'price'>;
+  timezone: string;
+  currency: string;
+  footer?: ReactNode;
+}
+
+/** An appointment's date, time, status and service, for staff and for visitors. */
+export function TimeHero({ appointment, timezone, currency, footer }: TimeHeroProps) {
+  const start = getLocalTime(appointment.start_at, timezone);
+  return (
+    <HeroCard
+      label={formatDate(start.date, 'long')}
+      badge={<AppointmentStatusPill status={appointment.status} />}
+      footer={footer}
+    >
+      <Stack>
+        <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.15}>
+          {formatMinute(start.minute)}–{formatTime(appointment.end_at, timezone)}
+        </AppText>
+        <AppText color="onHeroVariant">
+          {joinDetails(appointment.service_name, formatMoney(appointment.price, currency))}
+        </AppText>
+      </Stack>
+    </HeroCard>
+  );
+}

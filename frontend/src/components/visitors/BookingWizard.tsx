@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DetailsStep } from './DetailsStep';
+import { ServiceStep } from './ServiceStep';
+import { TimeStep } from './TimeStep';
+import { VisitorHeader } from './VisitorHeader';
+import type { VisitorCatalog, VisitorService } from '../../api/generated';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useExitVisitorScreen } from '../../hooks/visitors/useExitVisitorScreen';
+import { useVisitorForm } from '../../hooks/visitors/useVisitorForm';
+import { formatDateTime } from '../../utils/time';
+import { SubmitButton } from '../form';
+import { AppText, Button, Screen } from '../ui';
+
+const STEPS = ['service', 'time', 'details'] as const;
+type Step = (typeof STEPS)[number];
+
+export function BookingWizard({
+  bookingCode,
+  catalog,
+}: {
+  bookingCode: string;
+  catalog: VisitorCatalog;
+}) {
+  const { t } = useTranslation();
+  const exitScreen = useExitVisitorScreen();
+  const { form, control, submission } = useVisitorForm(bookingCode);
+  const [staffId, startAt] = useWatch({ control, name: ['staff_id', 'start_at'] });
+  const [step, setStep] = useState<Step>('service');
+  const [service, setService] = useState<VisitorService>();
+  const [date, setDate] = useState(catalog.first_date);
+  const stepIndex = STEPS.indexOf(step);
+  const staffName = catalog.staff.find(({ id }) => id === staffId)?.name ?? t('visitors.anyStaff');
+
+  function goBack(): void {
+    const previousStep = STEPS[stepIndex - 1];
+    if (!previousStep) {
+      return exitScreen();
+    }
+    // The time is chosen afresh, because it may have been the reason for a refusal.
+    form.setValue('start_at', '');
+    form.clearErrors();
+    setStep(previousStep);
+  }
+
+  useHardwareBack(goBack);
+  useDiscardGuard(submission.hasUnsavedChanges);
+
+  function selectService(newService: VisitorService): void {
+    setService(newService);
+    form.setValue('service_id', newService.id);
+    if (staffId && !newService.staff_ids.includes(staffId)) {
+      form.setValue('staff_id', null);
+    }
+    setStep('time');
+  }
+
+  function renderFooter() {
+    if (!startAt) {
+      return null;
+    }
+    const when = formatDateTime(startAt, catalog.branch.timezone);
+    return step === 'details' ? (
+      <SubmitButton submission={submission} submitLabel={t('visitors.details.submit', { when })} />
+    ) : (
+      <Button label={t('visitors.time.continue', { when })} onPress={() => setStep('details')} />
+    );
+  }
+
+  const header = (
+    <VisitorHeader
+      brand={catalog.brand}
+      branch={catalog.branch}
+      step={{ number: stepIndex + 1, total: STEPS.length }}
+      onBack={goBack}
+    />
+  );
+
+  return (
+    // The key starts each step scrolled to its top.
+    <Screen key={step} header={header} footer={renderFooter()}>
+      <AppText role="heading" variant="title">
+        {t(`visitors.${step}.title`)}
+      </AppText>
+      {step === 'service' && <ServiceStep catalog={catalog} onSelect={selectService} />}
+      {step === 'time' && service && (
+        <TimeStep
+          bookingCode={bookingCode}
+          catalog={catalog}
+          service={service}
+          staffName={staffName}
+          form={form}
+          date={date}
+          onSelectDate={setDate}
+          onChangeService={goBack}
+        />
+      )}
+      {step === 'details' && service && startAt !== '' && (
+        <DetailsStep
+          catalog={catalog}
+          service={service}
+          staffName={staffName}
+          startAt={startAt}
+          form={form}
+          onChangeTime={goBack}
+        />
+      )}
+    </Screen>
+  );
+}

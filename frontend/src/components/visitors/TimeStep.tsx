@@ -1,0 +1,119 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChangeableRow, describeService } from './SelectionRows';
+import { SlotPicker } from './SlotPicker';
+import type { VisitorCatalog, VisitorService } from '../../api/generated';
+import { listVisitorSlotsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import type { VisitorForm } from '../../hooks/visitors/useVisitorForm';
+import {
+  Avatar,
+  BlockSkeleton,
+  type DateSelectionProps,
+  DayStrip,
+  MonthButton,
+  QueryView,
+  RowGroup,
+  type SelectOption,
+  SelectSheet,
+  Stack,
+} from '../ui';
+
+interface TimeStepProps {
+  bookingCode: string;
+  catalog: VisitorCatalog;
+  service: VisitorService;
+  staffName: string;
+  form: VisitorForm;
+  date: string;
+  onSelectDate(date: string): void;
+  onChangeService(): void;
+}
+
+export function TimeStep({
+  bookingCode,
+  catalog,
+  service,
+  staffName,
+  form: { control, setValue },
+  date,
+  onSelectDate,
+  onChangeService,
+}: TimeStepProps) {
+  const { t } = useTranslation();
+  const [staffId, startAt] = useWatch({ control, name: ['staff_id', 'start_at'] });
+  const [isChoosingStaff, setIsChoosingStaff] = useState(false);
+  const query = useQuery({
+    ...listVisitorSlotsOptions({
+      path: { booking_code: bookingCode },
+      query: { service_id: service.id, staff_id: staffId, date },
+    }),
+    // A visitor receives no events, so cached slots could not be told from current ones.
+    staleTime: 0,
+  });
+
+  function selectDate(newDate: string): void {
+    onSelectDate(newDate);
+    setValue('start_at', '');
+  }
+
+  function selectStaff(newStaffId: string | null): void {
+    setValue('staff_id', newStaffId);
+    setValue('start_at', '');
+  }
+
+  const dateSelection: DateSelectionProps = {
+    date,
+    today: catalog.first_date,
+    onChange: selectDate,
+    isDateDisabled: (day) => day < catalog.first_date || day > catalog.last_date,
+  };
+  const staffOptions: SelectOption<string | null>[] = [
+    { value: null, label: t('visitors.anyStaff') },
+    ...catalog.staff
+      .filter(({ id }) => service.staff_ids.includes(id))
+      .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} /> })),
+  ];
+
+  return (
+    <>
+      <RowGroup>
+        <ChangeableRow
+          {...describeService(service, catalog.brand.currency)}
+          onPress={onChangeService}
+        />
+        <ChangeableRow
+          title={staffName}
+          actionLabel={staffId ? undefined : t('common.actions.choose')}
+          onPress={() => setIsChoosingStaff(true)}
+        />
+      </RowGroup>
+      <Stack>
+        <MonthButton {...dateSelection} />
+        <DayStrip {...dateSelection} />
+      </Stack>
+      <QueryView query={query} skeleton={<BlockSkeleton heights={[44, 44, 44]} />}>
+        {(slots) => (
+          <SlotPicker
+            slots={slots}
+            timezone={catalog.branch.timezone}
+            selectedStartAt={startAt}
+            onSelectTime={(newStartAt) => setValue('start_at', newStartAt)}
+            onSelectDate={selectDate}
+          />
+        )}
+      </QueryView>
+      {isChoosingStaff && (
+        <SelectSheet
+          title={t('visitors.time.chooseStaff')}
+          options={staffOptions}
+          value={staffId}
+          onSelect={selectStaff}
+          onClose={() => setIsChoosingStaff(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { CheckInRefusal, CheckInSuccess } from '../../components/scanner/CheckInResult';
+import { ScannerView } from '../../components/scanner/ScannerView';
+import { Banner } from '../../components/ui';
+import { useCheckInScan } from '../../hooks/scanner/useCheckInScan';
+
+export function CheckInScanScreen() {
+  const { t } = useTranslation();
+  const { handleScan, retryScan, isChecking, appointment, failure } = useCheckInScan();
+
+  return (
+    <ScannerView
+      title={t('checkIn.scanner.title')}
+      hint={t('checkIn.scanner.hint')}
+      codeLabel={t('checkIn.code.title')}
+      submitLabel={t('checkIn.action')}
+      onScan={handleScan}
+    >
+      {isChecking && (
+        <Banner tone="neutral" icon="hourglass-outline" title={t('checkIn.scanner.checking')} />
+      )}
+      {appointment && <CheckInSuccess appointment={appointment} />}
+      {failure && <CheckInRefusal failure={failure} onRetry={retryScan} />}
+    </ScannerView>
+  );
+}

@@ -1,0 +1,73 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { isConnectionError } from '../../api/errors';
+import type { VisitorBooking } from '../../api/generated';
+import { getVisitorBookingOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { BrandTheme } from '../../components/app/BrandTheme';
+import { TimeHero } from '../../components/appointments/TimeHero';
+import { AppText, QrCodeCard, RowGroup, Screen, ValueRow } from '../../components/ui';
+import { BookingActions } from '../../components/visitors/BookingActions';
+import { VisitorHeader } from '../../components/visitors/VisitorHeader';
+import { VisitorPendingScreen } from '../../components/visitors/VisitorPendingScreen';
+import { useExitVisitorScreen } from '../../hooks/visitors/useExitVisitorScreen';
+import { useSaveBooking, useSavedBookings } from '../../hooks/visitors/useSavedBookings';
+
+/** The confirmation of a new booking, and the screen behind its private link. */
+export function VisitorConfirmationScreen({ route }: StaticScreenProps<{ token: string }>) {
+  const { token } = route.params;
+  const exitScreen = useExitVisitorScreen();
+  const query = useQuery(getVisitorBookingOptions({ path: { token } }));
+  const savedBooking = useSavedBookings().find((candidate) => candidate.token === token);
+  useSaveBooking(query.data);
+
+  const wasRefused = query.isError && !isConnectionError(query.error);
+  const booking = query.data ?? (wasRefused ? undefined : savedBooking);
+  if (!booking) {
+    return <VisitorPendingScreen query={query} />;
+  }
+  return (
+    <BrandTheme brandColor={booking.brand.primary_color}>
+      <Screen
+        header={<VisitorHeader brand={booking.brand} branch={booking.branch} onBack={exitScreen} />}
+        query={query}
+      >
+        <BookingSummary booking={booking} />
+      </Screen>
+    </BrandTheme>
+  );
+}
+
+function BookingSummary({ booking }: { booking: VisitorBooking }) {
+  const { t } = useTranslation();
+  const { brand, branch, status, check_in_code: code } = booking;
+  const state = status === 'booked' && booking.has_ended ? 'ended' : status;
+
+  return (
+    <>
+      <AppText role="heading" variant="title">
+        {t(`visitors.booking.title.${state}`)}
+      </AppText>
+      <TimeHero appointment={booking} timezone={branch.timezone} currency={brand.currency} />
+      {state === 'booked' && (
+        <QrCodeCard
+          text={code}
+          code={code}
+          size={144}
+          label={t('checkIn.code.title')}
+          hint={t('checkIn.code.hint')}
+        />
+      )}
+      <RowGroup>
+        <ValueRow label={t('visitors.details.name')} value={booking.visitor_name} />
+        <ValueRow label={t('visitors.booking.staff')} value={booking.staff_name} />
+        <ValueRow label={t('visitors.booking.address')} value={branch.address || branch.name} />
+      </RowGroup>
+      {state === 'booked' && <BookingActions booking={booking} />}
+      {state !== 'booked' && state !== 'checked_in' && (
+        <AppText color="onSurfaceVariant">{t('visitors.booking.bookAgain')}</AppText>
+      )}
+    </>
+  );
+}
