@@ -1,12 +1,13 @@
-import { expect, test } from '../support/screenshots';
+import { join } from 'node:path';
 
-const A4_VIEWPORT = { width: 794, height: 1123 };
+import { expect, test } from '../support/screenshots';
 
 test('scanner', async ({ phone, demo, captureScreen }) => {
   const manager = await demo.signInAs('Manager');
   const [{ id }] = (await manager.api.get('/home')).appointments.upcoming;
   const appointment = await manager.api.get(`/appointments/${id}`);
   await phone.openApp(manager);
+  await captureScreen('check-in-home');
   await phone.refuseCamera('blocked');
   await phone.tapButton('Scan');
   await captureScreen('scan-blocked');
@@ -20,17 +21,21 @@ test('scanner', async ({ phone, demo, captureScreen }) => {
   await phone.tapButton('Undo check-in');
   await phone.tapButton('Check-in code');
   await captureScreen('check-in-code');
+  await phone.setTime(appointment.start_at);
+  await phone.page.reload();
+  await expect(phone.getButton('Mark as completed')).toBeVisible();
+  await captureScreen('check-in-detail');
 });
 
-test('booking code and poster', async ({ phone, page, demo, captureScreen }) => {
+test('booking code and poster', async ({ phone, demo, captureScreen }) => {
   await phone.openApp(await demo.signInAs('Owner'), '/booking-code');
   await captureScreen('booking-code');
   const poster = await phone.openOutput('Print poster');
   await expect(poster.getByRole('heading')).toBeVisible();
-  await page.goto('about:blank');
-  await page.setViewportSize(A4_VIEWPORT);
-  await page.setContent(await poster.content());
-  await captureScreen('booking-poster', { isLoading: true });
+  await poster.pdf({
+    path: join(__dirname, '../output/screenshots/booking-poster.pdf'),
+    preferCSSPageSize: true,
+  });
 });
 
 for (const [colorScheme, width] of [
@@ -61,16 +66,19 @@ for (const [colorScheme, width] of [
     });
 
     test('visitor booking on the web page', async ({ phone, page, demo, captureScreen }) => {
-      // The pages have no skeleton to wait for.
-      const capturePage = (name: string) =>
-        captureScreen(`web-${name}-${colorScheme}`, { isLoading: true });
+      async function capturePage(name: string, expectedText: string | RegExp) {
+        await expect(phone.getText(expectedText)).toBeInViewport();
+        // Some pages have no button, which `captureScreen` would otherwise wait for.
+        await captureScreen(`web-${name}-${colorScheme}`, { isLoading: true });
+      }
+
       const manager = await demo.signInAs('Manager', 'Garden Street');
       const { booking_url } = await manager.api.get('/booking-settings');
       await phone.openWebPage(booking_url);
-      await capturePage('service');
+      await capturePage('service', 'Choose a service');
       await page.getByRole('link', { name: 'Cut and blow-dry' }).click();
       await page.getByRole('link', { name: 'Next week' }).click();
-      await capturePage('time');
+      await capturePage('time', '21');
       await page
         .getByRole('link', { name: /^\d\d:\d\d$/ })
         .first()
@@ -78,12 +86,12 @@ for (const [colorScheme, width] of [
       await phone.fillField('Name', 'Maximiliane Featherstonehaugh-Cholmondeley');
       await phone.fillField('Phone', '0988');
       await phone.tapButton('Book');
-      await capturePage('details');
+      await capturePage('details', /phone number/);
       await phone.fillField('Phone', '0988 654 321');
       await phone.tapButton('Book');
-      await capturePage('booked');
+      await capturePage('booked', 'You’re booked');
       await phone.openWebPage(`${booking_url}X`);
-      await capturePage('error');
+      await capturePage('error', /isn’t in use/);
     });
   });
 }

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 
 from app.api.dependencies import DatabaseSession
 from app.api.visitor_dependencies import BOOKING_LIMIT, REQUEST_LIMIT, BookingCodeAccess
-from app.errors import AppError
+from app.errors import AppError, ErrorCode
 from app.schemas.visitors import VisitorBookingRequest
 from app.services.visitors.booking import create_visitor_booking
 from app.services.visitors.links import build_private_path
@@ -51,9 +51,9 @@ def _build_refused_form(contact: ContactForm, error: ValidationError | AppError)
     values = ContactForm(name=contact.name, phone=contact.phone)
     if isinstance(error, AppError):
         field = str(error.params.get("field", "form"))
-        return FormState(
-            values, {field: describe_error(error.code, **error.params)}, error.status_code
-        )
+        message = describe_error(error.code, **error.params)
+        is_slot_unavailable = error.code == ErrorCode.SLOT_UNAVAILABLE
+        return FormState(values, {field: message}, error.status_code, is_slot_unavailable)
     errors = {
         str(issue["loc"][0]): get_message(
             "details.invalid" if issue["input"] else "details.required"

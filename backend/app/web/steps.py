@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
+from functools import partial
 from http import HTTPStatus
 from urllib.parse import urlencode
 from uuid import UUID, uuid4
@@ -11,6 +12,7 @@ from fastapi.responses import HTMLResponse
 from pydantic import Field
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.rules.local_time import get_local_date
 from app.schemas.common import Instant, LocalDate, RequestModel
 from app.schemas.visitors import VisitorCatalog, VisitorService, VisitorSlotsQuery
 from app.services.visitors.access import VisitorAccess
@@ -49,6 +51,7 @@ class FormState:
     values: ContactForm = field(default_factory=ContactForm)
     errors: dict[str, str] = field(default_factory=dict)
     status_code: int = HTTPStatus.OK
+    is_slot_unavailable: bool = False
 
 
 async def render_step(
@@ -67,16 +70,24 @@ async def render_step(
     if selection.staff_id not in staff:
         selection = selection.model_copy(update={"staff_id": None})
     values |= {"selection": selection, "service": service, "staff": staff}
+    build_query = partial(VisitorSlotsQuery, service_id=service.id, staff_id=selection.staff_id)
+
     if selection.start_at is not None:
-        return render_page("details.html", form.status_code, **values)
+        other_start_times = []
+        if form.is_slot_unavailable:
+            # Offered within the form, because going back a step would lose what was typed.
+            start_date = get_local_date(selection.start_at, access.timezone)
+            other_start_times = (
+                await list_visitor_slots(session, access, build_query(date=start_date))
+            ).start_times
+        return render_page(
+            "details.html", form.status_code, **values, other_start_times=other_start_times
+        )
 
     selected_date = min(
         max(selection.date or access.today, access.today), access.last_bookable_date
     )
-    query = VisitorSlotsQuery(
-        service_id=service.id, staff_id=selection.staff_id, date=selected_date
-    )
-    slots = await list_visitor_slots(session, access, query)
+    slots = await list_visitor_slots(session, access, build_query(date=selected_date))
     return render_page(
         "time.html",
         form.status_code,

@@ -1,3 +1,5 @@
+import re
+from html import unescape
 from uuid import uuid4
 
 import pytest
@@ -53,6 +55,20 @@ async def test_refused_form_gives_the_reason_and_keeps_the_name(
 
     assert expected_message in response.text
     assert 'value="Ivy Lin"' in response.text
+
+
+async def test_form_for_a_taken_time_can_be_sent_for_the_next_open_one(visitor):
+    await visitor.book_slot("09:00")
+    refusal = await submit_form(visitor, "09:00")
+    first_action = unescape(re.search(r'formaction="(.*?)"', refusal.text)[1])
+
+    response = await visitor.client.post(
+        refusal.url.join(first_action),
+        data={"name": "Ivy Lin", "phone": "0900123456"},
+        follow_redirects=True,
+    )
+
+    assert "10:00–11:00" in response.text
 
 
 async def test_refused_form_stores_no_customer(visitor, branch):

@@ -361,7 +361,10 @@ main,
   padding-bottom: 16px;
 }
 
-.chips a {
+.chips > * {
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
   display: grid;
   place-items: center;
   min-height: 44px;

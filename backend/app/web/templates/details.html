@@ -36,5 +36,13 @@
   {{ render_field("name", "text", "name") }}
   {{ render_field("phone", "tel", "tel", t("details.phone_hint", brand=access.brand.name)) }}
   <button class="button">{{ t("details.submit", date=start_date | date("short"), time=start_time) }}</button>
+  {% if other_start_times %}
+  <h2>{{ t("details.other_times") }}</h2>
+  <div class="chips">
+    {% for start_at in other_start_times %}
+    <button formaction="{{ selection.build_link(start_at=start_at) }}">{{ start_at | local_time(access.timezone) }}</button>
+    {% endfor %}
+  </div>
+  {% endif %}
 </form>
 {% endblock %}
