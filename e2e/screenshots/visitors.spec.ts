@@ -78,7 +78,7 @@ for (const [colorScheme, width] of [
       await capturePage('service', 'Choose a service');
       await page.getByRole('link', { name: 'Cut and blow-dry' }).click();
       await page.getByRole('link', { name: 'Next week' }).click();
-      await capturePage('time', '21');
+      await capturePage('time', 'Thu21');
       await page
         .getByRole('link', { name: /^\d\d:\d\d$/ })
         .first()
