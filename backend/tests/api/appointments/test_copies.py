@@ -7,6 +7,7 @@ from app.rules.appointment_status import AppointmentSource, AppointmentStatus
 from tests.support.appointments import create_appointment, get_appointment
 from tests.support.availability import create_closure
 from tests.support.catalog import create_resource, create_service
+from tests.support.notifications import list_notifications
 from tests.support.organization import create_branch, create_organization
 from tests.support.server import get_body, get_error_code
 
@@ -182,6 +183,14 @@ async def test_repeated_request_returns_the_first_result(branch, client):
 
     assert second_result == first_result
     assert len(await list_from_next_week(client)) == 2
+
+
+async def test_12_copies_notify_their_coach_once(server, branch, client, coach):
+    source = await create_appointment(branch, staff=coach)
+
+    get_body(await copy_appointments(client, [source], week_count=12))
+
+    assert len(await list_notifications(server, coach)) == 1
 
 
 async def test_repeated_id_is_copied_once(branch, client):

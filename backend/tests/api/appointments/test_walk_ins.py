@@ -36,7 +36,10 @@ async def test_walk_in_starts_in_the_current_minute(create_walk_in):
 
 
 async def test_walk_in_is_checked_in(create_walk_in):
-    assert get_body(await create_walk_in())["status"] == "checked_in"
+    appointment = get_body(await create_walk_in())
+
+    assert appointment["status"] == "checked_in"
+    assert appointment["checked_in_at"] == "2027-03-02T02:07:42Z"
 
 
 async def test_name_alone_creates_a_customer(client, create_walk_in):
