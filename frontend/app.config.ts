@@ -27,6 +27,7 @@ const config: ExpoConfig = {
       category: ['BROWSABLE', 'DEFAULT'],
       data: [{ scheme: 'https', host, pathPrefix: '/book/' }],
     })),
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0E7466' },
   },
   plugins: [
@@ -40,6 +41,10 @@ const config: ExpoConfig = {
     ],
     'expo-font',
     'expo-localization',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#0E7466', defaultChannel: 'alerts' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

@@ -74,7 +74,7 @@ test('starting without a connection keeps the user signed in', async ({
   await page.route(`${SERVER_URL}/**`, (route) => route.abort());
   await page.reload();
 
-  await expect(phone.getText(/No connection. Showing what was loaded/)).toBeVisible();
+  await expect(phone.getText(/No connection. Last updated/)).toBeVisible();
   await expect(phone.getButton('Switch branch, now at Central')).toBeVisible();
 });
 

@@ -16,6 +16,7 @@ import { FeedbackProvider } from './components/app/FeedbackProvider';
 import { AccountProvider, useAccount } from './contexts/AccountContext';
 import { AdaptersContext } from './contexts/AdaptersContext';
 import { SessionProvider } from './contexts/SessionContext';
+import { useRealtimeUpdates } from './hooks/useRealtimeUpdates';
 import { AppNavigation } from './navigation/AppNavigation';
 import { fontAssets } from './theme';
 
@@ -53,6 +54,7 @@ export function App({ adapters }: { adapters: Adapters }) {
 }
 
 function ThemedApp() {
+  useRealtimeUpdates();
   return (
     <BrandTheme brandColor={useAccount().currentMembership?.brand.primary_color}>
       <FeedbackProvider>

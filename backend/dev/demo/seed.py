@@ -13,6 +13,7 @@ from dev.demo.branches import seed_branches
 from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
 from dev.demo.customers import seed_customers
+from dev.demo.notifications import seed_notifications
 from dev.demo.staff import OWNER, seed_staff
 from dev.demo.visitors import seed_visitor_bookings
 
@@ -33,6 +34,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
         seed_customers,
         seed_appointments,
         seed_visitor_bookings,
+        seed_notifications,
     ):
         await seed_area(session, demo)
         await session.flush()

@@ -1,6 +1,7 @@
 import { clock } from './clock';
 import { networkMonitor } from './networkMonitor';
 import { printer } from './printer';
+import { pushNotifications } from './pushNotifications';
 import { scanner } from './scanner';
 import { sharing } from './sharing';
 import { tokenStore } from './tokenStore';
@@ -15,4 +16,5 @@ export const browserAdapters: Adapters = {
   scanner,
   sharing,
   tokenStore,
+  pushNotifications,
 };

@@ -1,6 +1,7 @@
 import { libraryImagePicker } from './imagePicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { systemPrinter } from './printer';
+import { createPushNotifications } from './pushNotifications';
 import { cameraScanner } from './scanner';
 import { systemSharing } from './sharing';
 import { secureTokenStore } from './tokenStore';
@@ -15,5 +16,6 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     scanner: cameraScanner,
     sharing: systemSharing,
     tokenStore: secureTokenStore,
+    pushNotifications: createPushNotifications(),
   };
 }

@@ -1,6 +1,8 @@
 /** Interfaces to the device. An entry point chooses the implementations. */
 import type { ComponentType } from 'react';
 
+import type { DeviceTokenRequest } from '../api/generated';
+
 export interface Clock {
   getNow(): Date;
 }
@@ -14,6 +16,21 @@ export interface TokenStore {
 export interface NetworkMonitor {
   /** Returns a function that ends the subscription. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+/** `blocked` can be lifted only in the phone's settings. `unavailable` means a build without push. */
+export type PushPermission = 'granted' | 'requestable' | 'blocked' | 'unavailable';
+
+export interface PushNotifications {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+  /** Requires the `granted` permission. */
+  getDeviceToken(): Promise<DeviceTokenRequest>;
+  /** Invalidates the device token and dismisses delivered pushes. It never rejects. */
+  unregisterDevice(): Promise<void>;
+  /** Reports the data of each tapped push, also of the one that launched the app. */
+  subscribeToTaps(listener: (data: unknown) => void): () => void;
 }
 
 export interface PickedFile {
@@ -77,6 +94,7 @@ export interface Adapters {
   scanner: Scanner;
   sharing: Sharing;
   tokenStore: TokenStore;
+  pushNotifications: PushNotifications;
   /** Rendered below the sign-in form. */
   SignInAccessory?: ComponentType;
 }

@@ -1,7 +1,7 @@
 /** Keeps loaded data across restarts, for use offline. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { partialMatchKey, type Query } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -9,17 +9,21 @@ import type {
 import Constants from 'expo-constants';
 
 import type { Topic } from './generated';
+import { getBranchId, hasTopic } from './queryKeys';
 
 export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 // Android reads at most 2 MB from one entry, and a character takes up to 3 bytes.
 const MAX_STORED_CHARACTERS = 600_000;
 
-const OFFLINE_TOPICS: Topic[] = ['account', 'appointments', 'catalog', 'customers', 'home'];
-
-function hasTopic({ queryKey }: Pick<Query, 'queryKey'>, topic: Topic): boolean {
-  return partialMatchKey(queryKey, [{ tags: [topic] }]);
-}
+const OFFLINE_TOPICS: Topic[] = [
+  'account',
+  'appointments',
+  'catalog',
+  'customers',
+  'home',
+  'notifications',
+];
 
 /** Serializes the account, without which no screen opens, and the newest queries that fit. */
 export function serializeCache(client: PersistedClient): string {
@@ -57,3 +61,12 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
       query.state.data !== undefined && OFFLINE_TOPICS.some((topic) => hasTopic(query, topic)),
   },
 };
+
+/** Drops what was loaded from `branchIds`, in memory and, through the persister, in storage. */
+export function removeBranchData(queryClient: QueryClient, branchIds: string[]): void {
+  queryClient.removeQueries({
+    predicate: (query) => branchIds.some((branchId) => branchId === getBranchId(query)),
+  });
+  // The inbox mixes all branches.
+  void queryClient.resetQueries({ predicate: (query) => hasTopic(query, 'notifications') });
+}

@@ -1,5 +1,5 @@
-import { useIsRestoring, useQuery } from '@tanstack/react-query';
-import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
+import { useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type PropsWithChildren, useEffect, useMemo, useRef, useState } from 'react';
 
 import { BranchContext, buildCurrentBranch } from './BranchContext';
 import { loadBranchId, storeBranchId } from './branchStorage';
@@ -7,6 +7,7 @@ import { createRequiredContext } from './createRequiredContext';
 import { useSession } from './SessionContext';
 import type { AccountResponse, Membership } from '../api/generated';
 import { getAccountOptions } from '../api/generated/@tanstack/react-query.gen';
+import { removeBranchData } from '../api/persistence';
 
 interface Account {
   account: AccountResponse | undefined;
@@ -17,6 +18,20 @@ interface Account {
 
 const [AccountContext, useAccount] = createRequiredContext<Account>('AccountContext');
 export { useAccount };
+
+function useLostBranchCleanup(account: AccountResponse | undefined): void {
+  const queryClient = useQueryClient();
+  const previousBranchIds = useRef<string[]>([]);
+
+  useEffect(() => {
+    const branchIds = account?.memberships.map(({ branch }) => branch.id) ?? [];
+    const lostBranchIds = previousBranchIds.current.filter((id) => !branchIds.includes(id));
+    previousBranchIds.current = branchIds;
+    if (lostBranchIds.length > 0) {
+      removeBranchData(queryClient, lostBranchIds);
+    }
+  }, [account, queryClient]);
+}
 
 /** Renders nothing until the stored branch can be resolved, so that a deep link finds its screen. */
 export function AccountProvider({ children }: PropsWithChildren) {
@@ -29,6 +44,7 @@ export function AccountProvider({ children }: PropsWithChildren) {
   useEffect(() => void loadBranchId().then(setBranchId), [isSignedIn]);
 
   const account = isSignedIn ? data : undefined;
+  useLostBranchCleanup(account);
   const currentMembership = account?.memberships.find(({ branch }) => branch.id === branchId);
   const currentBranch = useMemo(
     () => (currentMembership ? buildCurrentBranch(currentMembership) : null),

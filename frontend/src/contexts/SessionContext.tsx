@@ -22,7 +22,7 @@ export { useSession };
 
 /** Renders nothing until the stored token has been read. */
 export function SessionProvider({ children }: PropsWithChildren) {
-  const { tokenStore } = useAdapters();
+  const { pushNotifications, tokenStore } = useAdapters();
   const queryClient = useQueryClient();
   const [token, setToken] = useState<string | null>();
 
@@ -35,7 +35,9 @@ export function SessionProvider({ children }: PropsWithChildren) {
     await Promise.all([tokenStore.deleteToken(), storeBranchId(null)]);
     applyToken(null);
     queryClient.clear();
-  }, [applyToken, queryClient, tokenStore]);
+    // After an offline sign-out the server still holds the device token.
+    void pushNotifications.unregisterDevice();
+  }, [applyToken, pushNotifications, queryClient, tokenStore]);
 
   useEffect(() => {
     // An unreadable token, as after a restore from a backup, means signing in again.

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import type { Clock } from '../adapters/types';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useBranch } from '../contexts/BranchContext';
 import { getLocalTime } from '../utils/time';
 
 const TICK_INTERVAL_MS = 20_000;
 
-/** Returns the current time, and re-renders often enough for a display in minutes. */
-export function useNow(): Date {
-  const { clock } = useAdapters();
+/** Returns the time of `clock`, and re-renders often enough for a display in minutes. */
+export function useClockTime(clock: Clock): Date {
   const [now, setNow] = useState(() => clock.getNow());
 
   useEffect(() => {
@@ -23,6 +23,10 @@ export function useNow(): Date {
   }, [clock]);
 
   return now;
+}
+
+export function useNow(): Date {
+  return useClockTime(useAdapters().clock);
 }
 
 /** Returns today's date at the current branch. */

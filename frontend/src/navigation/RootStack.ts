@@ -5,6 +5,7 @@ import { useAccount } from '../contexts/AccountContext';
 import { useSession } from '../contexts/SessionContext';
 import { appointmentRoutes } from './routes/appointments';
 import { catalogRoutes } from './routes/catalog';
+import { notificationRoutes } from './routes/notifications';
 import { organizationRoutes } from './routes/organization';
 import { scheduleRoutes } from './routes/schedule';
 import { receptionRoutes, visitorRoutes } from './routes/visitors';
@@ -55,6 +56,7 @@ export const RootStack = createNativeStackNavigator({
         SwitchBranch: { screen: BranchPickerScreen, linking: 'switch-branch' },
         ...appointmentRoutes,
         ...catalogRoutes,
+        ...notificationRoutes,
         ...organizationRoutes,
         ...scheduleRoutes,
         ...receptionRoutes,

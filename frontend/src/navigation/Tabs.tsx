@@ -3,11 +3,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { AccessGuard } from './AccessGuard';
 import { TabBar } from './TabBar';
 import { getTabDefinition, type TabName } from './tabDefinitions';
+import { PushHandler } from '../components/notifications/PushHandler';
 import { ScheduleScreen } from '../screens/appointments/ScheduleScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/organization/MoreScreen';
 
 export const Tabs = createBottomTabNavigator({
+  layout: ({ children }) => <PushHandler>{children}</PushHandler>,
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screenLayout: ({ route, children }) => (

@@ -2,7 +2,6 @@
 
 from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, bindparam, or_, select
 from sqlmodel import col
@@ -16,8 +15,8 @@ from app.rules.permissions import (
     Permission,
     ReportGroup,
     get_effective_permissions,
-    get_enabled_modules,
 )
+from app.services.auth.branch_context import build_branch_context
 from app.services.auth.sessions import load_user_access
 from app.services.context import BranchAccess, UserAccess
 from app.services.queries import ResultRow, RowQuery, fetch_rows
@@ -132,15 +131,7 @@ def build_branch_access(grants: list[ResultRow], now: datetime) -> BranchAccess:
             ReportGroup(group) for grant in grants for group in grant.report_groups
         )
     return BranchAccess(
-        organization_id=first_grant.organization_id,
-        brand_id=first_grant.brand_id,
-        branch_id=first_grant.branch_id,
-        timezone=ZoneInfo(first_grant.timezone),
-        currency=first_grant.currency,
-        phone_region=first_grant.phone_region,
-        slot_interval_minutes=first_grant.slot_interval_minutes,
-        modules=get_enabled_modules(first_grant.modules),
-        now=now,
+        **vars(build_branch_context(first_grant, now)),
         user_id=first_grant.user_id,
         employee_id=first_grant.employee_id,
         employee_status=first_grant.employee_status,

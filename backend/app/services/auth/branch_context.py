@@ -1,4 +1,4 @@
-"""The `BranchContext` with which a job acts."""
+"""Builds a `BranchContext`, which is all that a job needs to act at a branch."""
 
 from datetime import datetime
 from zoneinfo import ZoneInfo

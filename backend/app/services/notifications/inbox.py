@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, select, update
+from sqlalchemy import ColumnElement, any_, bindparam, func, select, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,15 +21,34 @@ from app.services.queries import fetch_rows, get_response_columns
 
 MAX_UNREAD_COUNT = 100
 
+IS_IN_INBOX = (col(Notification.user_id) == bindparam("inbox_user_id")) & (
+    col(Notification.branch_id) == any_(bindparam("branch_ids"))
+)
 IS_UNREAD = ~col(Notification.is_read)
 NEWEST_FIRST = SortKey(
     [col(Notification.created_at), col(Notification.id)], tuple[datetime, UUID], is_descending=True
 )
+NEWEST_FIRST_ORDER = [column.desc() for column in NEWEST_FIRST.columns]
 
 NOTIFICATIONS_QUERY = select(
     *get_response_columns(Notification, NotificationResponse),
     col(Branch.name).label("branch_name"),
 ).join_from(Notification, Branch)
+
+COUNTED_UNREAD_ROWS = (
+    select(col(Notification.id))
+    .where(IS_IN_INBOX, IS_UNREAD)
+    .order_by(*NEWEST_FIRST_ORDER)
+    .limit(MAX_UNREAD_COUNT)
+    .subquery()
+)
+UNREAD_COUNT_QUERY = select(func.count()).select_from(COUNTED_UNREAD_ROWS)
+UNREAD_SUMMARY_QUERY = (
+    NOTIFICATIONS_QUERY.add_columns(UNREAD_COUNT_QUERY.label("unread_count"))
+    .where(IS_IN_INBOX, IS_UNREAD)
+    .order_by(*NEWEST_FIRST_ORDER)
+    .limit(1)
+)
 
 BRANCH_IDS_QUERY = GRANTS_QUERY.with_only_columns(col(Branch.id)).where(
     col(Employee.user_id) == bindparam("user_id")
@@ -39,21 +58,14 @@ BRANCH_IDS_QUERY = GRANTS_QUERY.with_only_columns(col(Branch.id)).where(
 async def list_notifications(
     session: AsyncSession, user: UserAccess, query: PageQuery
 ) -> Page[NotificationResponse]:
-    statement = NOTIFICATIONS_QUERY.where(await _load_inbox_scope(session, user))
+    parameters = await _load_scope_parameters(session, user)
+    statement = NOTIFICATIONS_QUERY.where(IS_IN_INBOX).params(parameters)
     return await fetch_page(session, NotificationResponse, statement, NEWEST_FIRST, query)
 
 
 async def get_unread_summary(session: AsyncSession, user: UserAccess) -> UnreadSummary:
-    is_match = await _load_inbox_scope(session, user) & IS_UNREAD
-    counted_rows = select(col(Notification.id)).where(is_match).limit(MAX_UNREAD_COUNT).subquery()
-    unread_count = select(func.count()).select_from(counted_rows).label("unread_count")
-    statement = (
-        NOTIFICATIONS_QUERY.add_columns(unread_count)
-        .where(is_match)
-        .order_by(*(column.desc() for column in NEWEST_FIRST.columns))
-        .limit(1)
-    )
-    rows = await fetch_rows(session, statement)
+    parameters = await _load_scope_parameters(session, user)
+    rows = await fetch_rows(session, UNREAD_SUMMARY_QUERY, parameters)
     if not rows:
         return UnreadSummary(count=0, latest=None)
     return UnreadSummary(
@@ -76,11 +88,11 @@ async def _mark_read(
     """Return whether any notification matched `condition`."""
     statement = (
         update(Notification)
-        .where(await _load_inbox_scope(session, user), condition)
+        .where(IS_IN_INBOX, condition)
         .values(is_read=True)
         .returning(col(Notification.branch_id), col(Notification.employee_id))
     )
-    rows = await fetch_rows(session, statement)
+    rows = await fetch_rows(session, statement, await _load_scope_parameters(session, user))
     if rows:
         # For the user's other phones. One event is enough: a socket covers all their branches.
         branch_id, employee_id = rows[0]
@@ -90,7 +102,7 @@ async def _mark_read(
     return bool(rows)
 
 
-async def _load_inbox_scope(session: AsyncSession, user: UserAccess) -> ColumnElement[bool]:
+async def _load_scope_parameters(session: AsyncSession, user: UserAccess) -> dict[str, object]:
+    """Return the parameters of `IS_IN_INBOX`."""
     rows = await fetch_rows(session, BRANCH_IDS_QUERY, {"user_id": user.user_id})
-    is_at_own_branch = col(Notification.branch_id).in_({row.id for row in rows})
-    return (col(Notification.user_id) == user.user_id) & is_at_own_branch
+    return {"inbox_user_id": user.user_id, "branch_ids": [row.id for row in rows]}

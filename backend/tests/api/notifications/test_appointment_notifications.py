@@ -82,6 +82,24 @@ async def test_notification_is_found_by_the_customer_it_names(
     assert await server.fetch_all(statement) == [coach.id]
 
 
+async def test_visitor_booking_and_cancellation_notify(server, visitor, coach):
+    await visitor.cancel_booking(get_body(await visitor.book_slot()))
+
+    assert await list_notification_kinds(server, coach) == [
+        "appointment_cancelled",
+        "appointment_booked_by_visitor",
+    ]
+
+
+async def test_undoing_a_check_in_adds_no_notification(server, client, appointment, coach):
+    server.set_time(get_instant("09:30"))
+
+    get_body(await client.post(f"/appointments/{appointment.id}/check-in"))
+    get_body(await client.delete(f"/appointments/{appointment.id}/check-in"))
+
+    assert await list_notification_kinds(server, coach) == ["appointment_checked_in"]
+
+
 async def test_booking_does_not_notify_colleagues(server, book_appointment, other_coach):
     get_body(await book_appointment("10:00"))
 

@@ -1,6 +1,5 @@
 import pytest
 
-from app.services.notifications import inbox
 from tests.support.notifications import create_notification, list_notifications, remove_roles
 from tests.support.organization import assign_role, create_branch
 from tests.support.server import get_body, get_error_code, get_instant
@@ -58,12 +57,11 @@ async def test_unread_summary_leaves_out_read_notifications(inbox_client, branch
     assert (summary["count"], summary["latest"]["id"]) == (2, str(latest_unread.id))
 
 
-async def test_unread_count_stops_at_its_maximum(inbox_client, branch, coach, monkeypatch):
-    monkeypatch.setattr(inbox, "MAX_UNREAD_COUNT", 2)
-    for _ in range(3):
+async def test_unread_count_stops_at_100(inbox_client, branch, coach):
+    for _ in range(101):
         await create_notification(branch, coach)
 
-    assert (await get_unread_summary(inbox_client))["count"] == 2
+    assert (await get_unread_summary(inbox_client))["count"] == 100
 
 
 async def test_marking_one_leaves_the_others_unread(server, inbox_client, branch, coach):

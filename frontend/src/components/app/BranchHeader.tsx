@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useBranch } from '../../contexts/BranchContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { ScanButton } from '../scanner/ScanButton';
 import { AppText, BrandLogo, HEADER_HEIGHT, Icon, Row, Stack, Touchable } from '../ui';
 
@@ -34,6 +35,7 @@ export function BranchHeader() {
         </Stack>
       </Touchable>
       <ScanButton />
+      <NotificationBell />
     </Row>
   );
 }

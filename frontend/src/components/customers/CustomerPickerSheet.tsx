@@ -7,7 +7,16 @@ import { listCustomersOptions } from '../../api/generated/@tanstack/react-query.
 import { useBranch } from '../../contexts/BranchContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatPhone } from '../../utils/phone';
-import { AppText, Avatar, ListRow, QueryView, RowGroup, SearchField, Sheet } from '../ui';
+import {
+  AppText,
+  Avatar,
+  ListRow,
+  QueryView,
+  RowGroup,
+  SearchField,
+  Sheet,
+  StaleDataBanner,
+} from '../ui';
 import { NewCustomerSheet } from './NewCustomerSheet';
 
 const RESULT_COUNT = 20;
@@ -75,6 +84,7 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
       }
       onClose={onClose}
     >
+      <StaleDataBanner query={query} isInline />
       <RowGroup>
         <ListRow
           icon="person-add-outline"

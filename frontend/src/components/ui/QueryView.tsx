@@ -11,6 +11,7 @@ export interface QueryState<Data = unknown> {
   error: unknown;
   isPaused: boolean;
   isFetching: boolean;
+  isPlaceholderData?: boolean;
   dataUpdatedAt: number;
   refetch(): Promise<unknown>;
 }
@@ -36,7 +37,8 @@ export function QueryView<Data>({
   const data = getCurrentData(query);
   const isOffline = query.isPaused || isConnectionError(query.error);
 
-  if (data !== undefined) {
+  // Offline, the placeholder from an earlier search would stay and pass for this one's result.
+  if (data !== undefined && !(isOffline && query.isPlaceholderData)) {
     return children(data);
   }
   if (!query.error && !isOffline) {

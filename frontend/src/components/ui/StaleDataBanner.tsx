@@ -5,24 +5,36 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from './Banner';
 import type { QueryState } from './QueryView';
+import type { Clock } from '../../adapters/types';
 import { isConnectionError } from '../../api/errors';
-import { useNow } from '../../hooks/useNow';
+import { useClockTime } from '../../hooks/useNow';
 import { spacing } from '../../theme';
-import { formatDuration, getMinutesBetween } from '../../utils/time';
+import { formatDuration, getMinutesBetween, MINUTES_PER_DAY } from '../../utils/time';
+
+// TanStack Query stamps `dataUpdatedAt` with this clock, whatever the app's clock adapter says.
+const systemClock: Clock = { getNow: () => new Date() };
+
+interface StaleDataBannerProps {
+  query: QueryState;
+  /** Leaves out the page margin, for a parent that has its own. */
+  isInline?: boolean;
+}
 
 /** Gives the age of the data on screen while it cannot be refreshed. */
-export function StaleDataBanner({ query }: { query: QueryState }) {
+export function StaleDataBanner({ query, isInline }: StaleDataBannerProps) {
   const { t } = useTranslation();
   const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-  const now = useNow();
+  const now = useClockTime(systemClock);
 
-  if (query.data === undefined || (isOnline && !query.error)) {
+  if (query.data === undefined || query.isPlaceholderData || (isOnline && !query.error)) {
     return null;
   }
-  const age = formatDuration(Math.max(1, getMinutesBetween(new Date(query.dataUpdatedAt), now)));
+  const ageMinutes = Math.max(1, getMinutesBetween(new Date(query.dataUpdatedAt), now));
+  const days = Math.floor(ageMinutes / MINUTES_PER_DAY);
+  const age = days > 1 ? t('common.duration.days', { days }) : formatDuration(ageMinutes);
   const isOffline = !isOnline || isConnectionError(query.error);
   return (
-    <View style={styles.container}>
+    <View style={!isInline && styles.container}>
       <Banner
         tone="warning"
         icon="cloud-offline-outline"

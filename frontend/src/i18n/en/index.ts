@@ -7,6 +7,7 @@ import common from './common.json';
 import customers from './customers.json';
 import documents from './documents.json';
 import home from './home.json';
+import notifications from './notifications.json';
 import organization from './organization.json';
 import schedule from './schedule.json';
 import visitors from './visitors.json';
@@ -21,6 +22,7 @@ export const en = {
   customers,
   documents,
   home,
+  notifications,
   organization,
   schedule,
   visitors,

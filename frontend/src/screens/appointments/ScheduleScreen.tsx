@@ -1,5 +1,7 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { BranchHeader } from '../../components/app/BranchHeader';
 import { AppointmentEditorSheet } from '../../components/appointments/editor/AppointmentEditorSheet';
@@ -22,16 +24,20 @@ import type { ColumnMode } from '../../utils/appointments/gridLayout';
 import { EMPTY_FILTER, isFilterActive } from '../../utils/appointments/scheduleFilter';
 
 /** The key drops the filter and the selection, whose ids mean nothing at another branch. */
-export function ScheduleScreen() {
-  return <BranchSchedule key={useBranch().branch.id} />;
+export function ScheduleScreen({ route }: StaticScreenProps<{ date?: string } | undefined>) {
+  // A link can carry any text.
+  const pickedDate = z.iso.date().safeParse(route.params?.date).data;
+  return <BranchSchedule key={useBranch().branch.id} pickedDate={pickedDate} />;
 }
 
-function BranchSchedule() {
+function BranchSchedule({ pickedDate }: { pickedDate?: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   // Until a date is picked the screen follows today, also past midnight.
-  const [pickedDate, setPickedDate] = useState<string>();
   const date = pickedDate ?? today;
+  const setPickedDate = (newDate: string) =>
+    navigation.dispatch(CommonActions.setParams({ date: newDate }));
   const [view, setView] = useState<ScheduleView>('day');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [columnMode, setColumnMode] = useState<ColumnMode>('staff');

@@ -7,6 +7,7 @@ import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BranchHeader } from '../../components/app/BranchHeader';
 import { AppointmentRow } from '../../components/appointments/AppointmentRow';
 import { HomeTiles } from '../../components/home/HomeTiles';
+import { NeedsYouSection } from '../../components/home/NeedsYouSection';
 import { TodayCard } from '../../components/home/TodayCard';
 import { BlockSkeleton, QueryView, RowGroup, Screen, Section } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
@@ -37,6 +38,7 @@ function HomeSections({ home }: { home: HomeResponse }) {
     <>
       {home.appointments && <TodayCard date={home.date} appointments={home.appointments} />}
       <HomeTiles />
+      <NeedsYouSection />
       {laterAppointments.length > 0 && (
         <Section
           title={t('home.upNext')}

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+
+import type { NotificationKind } from '../../api/generated';
+import { radius, type Tone, toneColors, useColors } from '../../theme';
+import { Icon, type IconName, Stack } from '../ui';
+
+interface Appearance {
+  icon: IconName;
+  tone: Tone;
+}
+
+const UNKNOWN_KIND_APPEARANCE: Appearance = { icon: 'notifications-outline', tone: 'neutral' };
+
+const kindAppearances: Record<NotificationKind, Appearance> = {
+  appointment_booked: { icon: 'calendar-outline', tone: 'primary' },
+  appointment_booked_by_visitor: { icon: 'globe-outline', tone: 'primary' },
+  appointment_batch_booked: { icon: 'copy-outline', tone: 'primary' },
+  appointment_moved: { icon: 'swap-horizontal-outline', tone: 'warning' },
+  appointment_reassigned: { icon: 'people-outline', tone: 'warning' },
+  appointment_cancelled: { icon: 'close-circle-outline', tone: 'error' },
+  appointment_restored: { icon: 'refresh-outline', tone: 'primary' },
+  appointment_checked_in: { icon: 'checkmark-circle-outline', tone: 'success' },
+  day_summary: { icon: 'stats-chart-outline', tone: 'neutral' },
+};
+
+export function NotificationIcon({ kind }: { kind: NotificationKind }) {
+  const { icon, tone } = kindAppearances[kind] ?? UNKNOWN_KIND_APPEARANCE;
+  const { background, foreground } = toneColors[tone];
+  return (
+    <Stack
+      align="center"
+      justify="center"
+      style={[styles.circle, { backgroundColor: useColors()[background] }]}
+    >
+      <Icon name={icon} size={20} color={foreground} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { width: 40, height: 40, borderRadius: radius.pill },
+});
