@@ -10,7 +10,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 from sqlalchemy import delete, func, insert, select, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -33,7 +33,8 @@ ATTEMPT_TIMEOUT_SECONDS = 20
 class DeliveryAttempt(BaseModel):
     id: UUID
     kind: OutboxKind
-    payload: dict[str, Any]
+    # Kept out of logs.
+    payload: dict[str, Any] = Field(repr=False)
     attempt_count: int
 
     @property

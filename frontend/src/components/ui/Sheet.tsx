@@ -108,6 +108,8 @@ export function Sheet({
           animationConfigs={ANIMATION_CONFIG}
           enablePanDownToClose={!hasUnsavedChanges}
           enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           onClose={onClose}
           backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
           handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
