@@ -70,6 +70,36 @@ class ErrorCode(StrEnum):
     APPOINTMENT_NOT_STARTED = auto()
     APPOINTMENT_NOT_MOVABLE = auto()
 
+    # Orders
+    PRICE_CHANGED = auto()
+    ORDER_CHANGED = auto()
+    DISCOUNT_ABOVE_SUBTOTAL = auto()
+    CASH_BELOW_TOTAL = auto()
+    ORDER_NOT_PAID = auto()
+    ORDER_ALREADY_PAID = auto()
+    ORDER_VOID = auto()
+    ORDER_REFUNDED = auto()
+    VOID_PERIOD_ENDED = auto()
+    SOLD_BALANCE_USED = auto()
+    NOTHING_TO_REFUND = auto()
+    REFUND_ABOVE_LIMIT = auto()
+    REFUND_AMOUNT_REQUIRED = auto()
+    PAID_APPOINTMENT_NOT_CANCELLABLE = auto()
+    PAID_APPOINTMENT_NOT_EDITABLE = auto()
+
+    # Programs and tickets
+    PRODUCT_ARCHIVED = auto()
+    BALANCE_USED_UP = auto()
+    BALANCE_EXPIRED = auto()
+    SERVICE_NOT_COVERED = auto()
+    PREPAID_TENDER_NOT_ALLOWED = auto()
+    TRANSFER_TO_SAME_CUSTOMER = auto()
+
+    # Invoices
+    INVOICE_ALREADY_ISSUED = auto()
+    INVOICE_REQUIRES_MONEY = auto()
+    INVOICE_VOID = auto()
+
     # Check-in
     CODE_NOT_RECOGNIZED = auto()
     CHECK_IN_OTHER_BRANCH = auto()

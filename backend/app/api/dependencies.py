@@ -118,6 +118,9 @@ def require_permission(permission: Permission, module: Module | None = None) -> 
 
 
 SettingsAccess = Annotated[BranchAccess, require_permission(Permission.SETTINGS_EDIT)]
+CheckoutAccess = Annotated[
+    BranchAccess, require_permission(Permission.ORDERS_CHECKOUT, Module.CHECKOUT)
+]
 ScheduleAccess = Annotated[
     BranchAccess, require_permission(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS)
 ]

@@ -7,8 +7,17 @@ from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlmodel import Field
 
 from app.models.base import Entity, create_enum_type
-from app.rules.appointment_status import AppointmentSource, AppointmentStatus
+from app.rules.appointment_status import AppointmentSource, AppointmentStatus, PaymentStatus
 from app.rules.codes import generate_code
+
+# Predicates of partial indexes. A query repeats one as text, since the planner cannot match an
+# index predicate against the parameters of a prepared statement.
+IS_PAYMENT_OUTSTANDING = text(
+    "appointments.payment_status = 'unpaid' AND appointments.status NOT IN ('cancelled', 'no_show')"
+)
+IS_PREPAID_AND_CHECKED_IN = text(
+    "appointments.payment_status = 'paid' AND appointments.status = 'checked_in'"
+)
 
 
 class Appointment(Entity, table=True):
@@ -20,6 +29,13 @@ class Appointment(Entity, table=True):
         Index(
             None, "visitor_token", unique=True, postgresql_where=text("visitor_token IS NOT NULL")
         ),
+        Index(
+            "ix_appointments_unpaid",
+            "branch_id",
+            "start_at",
+            postgresql_where=IS_PAYMENT_OUTSTANDING,
+        ),
+        Index("ix_appointments_prepaid", "end_at", postgresql_where=IS_PREPAID_AND_CHECKED_IN),
         CheckConstraint("start_at < end_at", name="start_before_end"),
         ExcludeConstraint(
             ("staff_id", "="),
@@ -49,6 +65,9 @@ class Appointment(Entity, table=True):
     # The secret in a visitor's private link.
     visitor_token: str | None = None
     price: Decimal
+    payment_status: PaymentStatus = Field(
+        default=PaymentStatus.UNPAID, sa_type=create_enum_type(PaymentStatus)
+    )
     notes: str = ""
     version: int = 1
     created_by_id: UUID | None = Field(default=None, foreign_key="employees.id")

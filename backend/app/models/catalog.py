@@ -26,7 +26,7 @@ class ServiceItem(Entity, table=True):
         default=None, foreign_key="service_categories.id", ondelete="SET NULL"
     )
     # Shared by the copies of this service at the brand's other branches.
-    service_key: UUID = Field(default_factory=generate_id)
+    service_key: UUID = Field(default_factory=generate_id, index=True)
     name: str
     duration_minutes: int
     price: Decimal

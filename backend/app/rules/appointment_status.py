@@ -19,6 +19,14 @@ class AppointmentSource(StrEnum):
     VISITOR = auto()
 
 
+class PaymentStatus(StrEnum):
+    """Follows the appointment's order. Without one, or with an open one, it is `unpaid`."""
+
+    UNPAID = auto()
+    PAID = auto()
+    REFUNDED = auto()
+
+
 # An appointment in one of these statuses has not been settled yet, and can be moved.
 OPEN_STATUSES = (AppointmentStatus.BOOKED, AppointmentStatus.CHECKED_IN)
 
@@ -48,3 +56,21 @@ def validate_status_change(
             ErrorCode.APPOINTMENT_NOT_STARTED,
             f"new_status={new_status} requires start_at={start_at} to be before now={now}",
         )
+
+
+def get_status_after_payment(
+    status: AppointmentStatus,
+    payment_status: PaymentStatus,
+    *,
+    has_started: bool,
+    was_checked_in: bool,
+) -> AppointmentStatus:
+    """A payment completes an appointment that is under way, and voiding it reopens one."""
+    is_under_way = status == AppointmentStatus.CHECKED_IN or (
+        status == AppointmentStatus.BOOKED and has_started
+    )
+    if payment_status == PaymentStatus.PAID and is_under_way:
+        return AppointmentStatus.COMPLETED
+    if payment_status == PaymentStatus.UNPAID and status == AppointmentStatus.COMPLETED:
+        return AppointmentStatus.CHECKED_IN if was_checked_in else AppointmentStatus.BOOKED
+    return status

@@ -19,6 +19,18 @@ class AuditAction(StrEnum):
     CLOSURE_UPDATED = auto()
     CLOSURE_REMOVED = auto()
 
+    # Sales
+    PRODUCT_CREATED = auto()
+    PRODUCT_UPDATED = auto()
+    PRODUCT_REMOVED = auto()
+    ORDER_SAVED = auto()
+    ORDER_PAID = auto()
+    ORDER_VOIDED = auto()
+    ORDER_REFUNDED = auto()
+    INVOICE_ISSUED = auto()
+    INVOICE_VOIDED = auto()
+    TICKET_TRANSFERRED = auto()
+
     # Catalog
     SERVICE_CREATED = auto()
     SERVICE_UPDATED = auto()

@@ -7,3 +7,10 @@ def round_money(amount: Decimal, currency: str) -> Decimal:
     """Round `amount` half up to the minor unit of `currency`."""
     minor_unit = Decimal(1).scaleb(-get_currency_precision(currency))
     return amount.quantize(minor_unit, ROUND_HALF_UP)
+
+
+def calculate_share(
+    amount: Decimal, part: Decimal | int, whole: Decimal | int, currency: str
+) -> Decimal:
+    """Return `part / whole` of `amount`, rounded. A `whole` of 0 gives 0."""
+    return round_money(amount * part / whole if whole else Decimal(0), currency)

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from app.rules.appointment_status import AppointmentStatus
+from app.rules.appointment_status import AppointmentStatus, PaymentStatus
 from app.rules.availability import Booking, BranchCalendar, BusyKind
 
 MAX_FUTURE_BOOKING_COUNT = 3
@@ -20,5 +20,8 @@ def choose_least_booked(calendar: BranchCalendar, candidates: list[Booking]) -> 
     return min(candidates, key=count_appointments)
 
 
-def can_visitor_cancel(status: AppointmentStatus, start_at: datetime, now: datetime) -> bool:
-    return status == AppointmentStatus.BOOKED and now < start_at
+def can_visitor_cancel(
+    status: AppointmentStatus, payment_status: PaymentStatus, start_at: datetime, now: datetime
+) -> bool:
+    is_paid = payment_status == PaymentStatus.PAID
+    return status == AppointmentStatus.BOOKED and not is_paid and now < start_at

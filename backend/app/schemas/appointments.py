@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import ValidationInfo, field_validator
 
-from app.rules.appointment_status import AppointmentSource, AppointmentStatus
+from app.rules.appointment_status import AppointmentSource, AppointmentStatus, PaymentStatus
 from app.rules.customer_details import normalize_search_text
 from app.schemas.common import (
     IdempotentRequest,
@@ -78,6 +78,8 @@ class AppointmentDetail(AppointmentSummary):
     customer_visit_count: int
     resource_name: str | None
     price: Money
+    payment_status: PaymentStatus
+    order_id: UUID | None
     notes: str
     check_in_code: str
     checked_in_at: datetime | None

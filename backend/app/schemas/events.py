@@ -13,6 +13,7 @@ class Topic(StrEnum):
     ACCOUNT = auto()
     EMPLOYEES = auto()
     CATALOG = auto()
+    SALES = auto()
     AVAILABILITY = auto()
     APPOINTMENTS = auto()
     CUSTOMERS = auto()
@@ -23,6 +24,7 @@ class Topic(StrEnum):
 class EventType(StrEnum):
     ACCESS_CHANGED = "access.changed"
     CATALOG_CHANGED = "catalog.changed"
+    SALES_CHANGED = "sales.changed"
     AVAILABILITY_CHANGED = "availability.changed"
     APPOINTMENT_CREATED = "appointment.created"
     APPOINTMENT_MOVED = "appointment.moved"
@@ -35,6 +37,7 @@ class EventType(StrEnum):
 EVENT_TOPICS = {
     EventType.ACCESS_CHANGED: Topic.ACCOUNT,
     EventType.CATALOG_CHANGED: Topic.CATALOG,
+    EventType.SALES_CHANGED: Topic.SALES,
     EventType.AVAILABILITY_CHANGED: Topic.AVAILABILITY,
     EventType.APPOINTMENT_CREATED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_MOVED: Topic.APPOINTMENTS,

@@ -1,4 +1,5 @@
 from app.schemas.appointments import AppointmentSummary
+from app.schemas.checkout import UnpaidVisitTotals
 from app.schemas.common import LocalDate, ResponseModel
 
 
@@ -16,4 +17,5 @@ class HomeResponse(ResponseModel):
     """A section is null when its module is disabled or the caller lacks its permission."""
 
     date: LocalDate
+    unpaid_visits: UnpaidVisitTotals | None = None
     appointments: TodayAppointments | None = None

@@ -77,6 +77,13 @@ class BranchAccess(BranchContext):
                 f"permission={permission} is required at branch_id={self.branch_id}",
             )
 
+    def require_report_group(self, report_group: ReportGroup) -> None:
+        if report_group not in self.report_groups:
+            raise ForbiddenError(
+                ErrorCode.PERMISSION_DENIED,
+                f"report_group={report_group} is required at branch_id={self.branch_id}",
+            )
+
     def require_default_merchant(self) -> None:
         if not self.is_default_merchant:
             raise ForbiddenError(

@@ -10,6 +10,7 @@ from app.rules.permissions import Module, Permission
 from app.schemas.home import HomeResponse, TodayAppointments
 from app.services.appointments.reads import build_start_filter, list_appointment_summaries
 from app.services.context import BranchAccess
+from app.services.sales.visits import summarize_unpaid_visits
 
 UPCOMING_APPOINTMENT_COUNT = 6
 
@@ -18,6 +19,8 @@ async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
     home = HomeResponse(date=access.today)
     if access.can_use(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS):
         home.appointments = await _summarize_today(session, access)
+        if access.can_use(Permission.ORDERS_CHECKOUT, Module.CHECKOUT):
+            home.unpaid_visits = await summarize_unpaid_visits(session, access)
     return home
 
 

@@ -14,6 +14,7 @@ from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
 from dev.demo.customers import seed_customers
 from dev.demo.notifications import seed_notifications
+from dev.demo.sales import seed_sales
 from dev.demo.staff import OWNER, seed_staff
 from dev.demo.visitors import seed_visitor_bookings
 
@@ -34,6 +35,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
         seed_customers,
         seed_appointments,
         seed_visitor_bookings,
+        seed_sales,
         seed_notifications,
     ):
         await seed_area(session, demo)

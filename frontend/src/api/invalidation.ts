@@ -10,13 +10,14 @@ const MAX_BATCH_DELAY_MS = 1500;
 /** For a change to a topic, by a mutation or an event: the other topics that it outdates. */
 const dependentTopics: Record<Topic, Topic[]> = {
   account: Object.values(Topic),
-  appointments: ['customers', 'home'],
+  appointments: ['customers', 'home', 'sales'],
   availability: ['appointments'],
-  catalog: ['appointments', 'home'],
-  customers: ['appointments', 'home'],
+  catalog: ['appointments', 'home', 'sales'],
+  customers: ['appointments', 'home', 'sales'],
   employees: ['account', 'appointments', 'home'],
   home: [],
   notifications: [],
+  sales: ['appointments', 'customers', 'home'],
 };
 
 /** Without `branchId`, the change applies to every branch. */

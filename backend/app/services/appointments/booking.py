@@ -27,6 +27,7 @@ from app.services.catalog.service_items import load_active_service, load_service
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
 from app.services.idempotency import claim_request
+from app.services.sales.appointment_orders import apply_appointment_edit
 
 
 def require_access_to_staff(access: BranchAccess, staff_id: UUID) -> None:
@@ -61,6 +62,7 @@ async def move_appointment(
 ) -> AppointmentDetail:
     appointment = await _lock_next_version(session, access, appointment_id, request.version)
     await _reschedule_appointment(session, access, appointment, appointment.service_id, request)
+    await apply_appointment_edit(session, access, appointment)
     return await get_appointment(session, access, appointment.id)
 
 
@@ -83,6 +85,7 @@ async def update_appointment(
         await announce_change(session, access, EventType.APPOINTMENT_UPDATED, appointment)
     else:
         await _reschedule_appointment(session, access, appointment, request.service_id, request)
+    await apply_appointment_edit(session, access, appointment)
     return await get_appointment(session, access, appointment.id)
 
 

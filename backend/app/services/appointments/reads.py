@@ -11,9 +11,11 @@ from app.errors import NotFoundError
 from app.models.appointments import Appointment
 from app.models.catalog import Resource, ServiceItem
 from app.models.customers import Customer
+from app.models.orders import Order
 from app.models.organization import Employee
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.intervals import Interval
+from app.rules.orders import OrderStatus
 from app.rules.permissions import Permission
 from app.schemas.appointments import AppointmentDetail, AppointmentSummary
 from app.services.context import BranchAccess
@@ -39,9 +41,15 @@ VISIT_COUNT_QUERY = select(func.count()).where(
     col(Visit.status) == AppointmentStatus.COMPLETED,
 )
 
+ORDER_ID_QUERY = select(col(Order.id)).where(
+    col(Order.appointment_id) == Appointment.id, col(Order.status) != OrderStatus.VOID
+)
+
 DETAIL_QUERY = (
     SUMMARY_QUERY.add_columns(
         col(Appointment.price),
+        col(Appointment.payment_status),
+        ORDER_ID_QUERY.scalar_subquery().label("order_id"),
         col(Appointment.notes),
         col(Appointment.check_in_code),
         col(Appointment.checked_in_at),

@@ -19,6 +19,7 @@ from app.services.appointments.reads import get_appointment, lock_appointment
 from app.services.appointments.reservation import reserve_booking
 from app.services.catalog.service_items import load_service
 from app.services.context import BranchAccess, BranchContext
+from app.services.sales.appointment_orders import apply_cancellation
 
 
 async def change_status(
@@ -48,6 +49,8 @@ async def store_status(
         appointment.checked_in_at = context.now
     elif new_status == AppointmentStatus.BOOKED:
         appointment.checked_in_at = None
+    elif new_status == AppointmentStatus.CANCELLED:
+        await apply_cancellation(session, context, appointment)
     appointment.status = new_status
     appointment.version += 1
     await announce_change(session, context, event_type, appointment)

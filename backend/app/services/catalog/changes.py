@@ -4,6 +4,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.models.balances import Product
 from app.models.catalog import Resource, ServiceItem
 from app.rules.audit import AuditAction
 from app.schemas.catalog import RemovalResponse
@@ -21,7 +22,9 @@ async def record_catalog_change(
     await publish_event(session, EventType.CATALOG_CHANGED, access.branch_id, item.id)
 
 
-async def delete_or_archive(session: AsyncSession, item: ServiceItem | Resource) -> RemovalResponse:
+async def delete_or_archive(
+    session: AsyncSession, item: ServiceItem | Resource | Product
+) -> RemovalResponse:
     """Delete `item`, or archive it if a foreign key shows that it is in use."""
     model = type(item)
     try:

@@ -13,6 +13,7 @@ from app.services.catalog.categories import load_category
 from app.services.catalog.changes import delete_or_archive, record_catalog_change
 from app.services.context import BranchAccess, BranchContext
 from app.services.queries import load_entity
+from app.services.sales.covered_services import is_service_covered
 
 
 async def load_service(
@@ -59,6 +60,9 @@ async def remove_service(
 ) -> RemovalResponse:
     service = await load_service(session, access, service_id)
     await record_catalog_change(session, access, AuditAction.SERVICE_REMOVED, service)
+    if await is_service_covered(session, access, service.service_key):
+        service.is_archived = True
+        return RemovalResponse(is_archived=True)
     return await delete_or_archive(session, service)
 
 

@@ -25,6 +25,7 @@ from app.services.visitors.links import build_private_url
 BOOKING_QUERY = (
     select_columns(
         *get_response_columns(Appointment, VisitorBooking),
+        col(Appointment.payment_status),
         col(ServiceItem.name).label("service_name"),
         col(Employee.name).label("staff_name"),
     )
@@ -45,7 +46,7 @@ async def get_visitor_booking(
         brand=access.brand,
         branch=access.branch,
         has_ended=row.end_at <= access.now,
-        can_cancel=can_visitor_cancel(row.status, row.start_at, access.now),
+        can_cancel=can_visitor_cancel(row.status, row.payment_status, row.start_at, access.now),
     )
 
 
@@ -55,7 +56,9 @@ async def cancel_visitor_booking(session: AsyncSession, access: VisitorAccess, t
     appointment = (await session.exec(statement.with_for_update(key_share=True))).one()
     if appointment.status == AppointmentStatus.CANCELLED:
         return
-    if not can_visitor_cancel(appointment.status, appointment.start_at, access.now):
+    if not can_visitor_cancel(
+        appointment.status, appointment.payment_status, appointment.start_at, access.now
+    ):
         raise ConflictError(
             ErrorCode.BOOKING_NOT_CANCELLABLE,
             f"cannot cancel with status={appointment.status} and start_at={appointment.start_at}",

@@ -44,12 +44,14 @@ async def create_foreign_branch(branch, level):
     return await create_organization(branch.server)
 
 
-async def send_case(case, branch, token, branches_by_record_id=None):
+async def send_case(case, branch, token, branches_by_record_id=None, disabled_module=None):
     """Create the case's records, at `branch` unless another is given, and send its request."""
     replacements = {}
     for record_id in case.list_record_ids():
         record = await record_id.create((branches_by_record_id or {}).get(record_id, branch))
         replacements[record_id] = getattr(record, record_id.attribute)
+    if disabled_module:
+        await disable_module(branch, disabled_module)
     path_values, query, body = replace_record_ids([case.path, case.query, case.body], replacements)
     method, path_template = OPERATIONS[case.operation_id]
     path = path_template.format(branch_id=branch.id, **path_values)
@@ -107,9 +109,7 @@ async def test_every_permission_does_not_make_a_default_merchant(case, branch):
 
 @parametrize_cases([case for case in CASES if case.module])
 async def test_disabled_module_is_refused(case, branch):
-    await disable_module(branch, case.module)
-
-    response = await send_case(case, branch, branch.owner.token)
+    response = await send_case(case, branch, branch.owner.token, disabled_module=case.module)
 
     assert get_error_code(response) == "module_disabled"
 

@@ -9,6 +9,7 @@ import documents from './documents.json';
 import home from './home.json';
 import notifications from './notifications.json';
 import organization from './organization.json';
+import sales from './sales.json';
 import schedule from './schedule.json';
 import visitors from './visitors.json';
 
@@ -24,6 +25,7 @@ export const en = {
   home,
   notifications,
   organization,
+  sales,
   schedule,
   visitors,
   // One entry for each of the server's error codes.
@@ -36,6 +38,7 @@ export const en = {
     ...common.errors,
     ...customers.errors,
     ...organization.errors,
+    ...sales.errors,
     ...schedule.errors,
     ...visitors.errors,
   },

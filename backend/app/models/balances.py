@@ -1,0 +1,78 @@
+"""Programs and tickets. They follow the same rules, so they share tables and differ by `kind`."""
+
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import Field
+
+from app.models.base import Entity, create_enum_type
+from app.rules.balances import LedgerReason, PrepaidKind
+
+
+class Product(Entity, table=True):
+    """A program or a ticket product."""
+
+    __tablename__ = "products"
+    __table_args__ = (
+        CheckConstraint("price >= 0", name="price_not_negative"),
+        CheckConstraint("use_count > 0", name="use_count_positive"),
+    )
+
+    brand_id: UUID = Field(foreign_key="brands.id", index=True)
+    kind: PrepaidKind = Field(sa_type=create_enum_type(PrepaidKind))
+    name: str
+    price: Decimal
+    use_count: int
+    validity_days: int
+    # Empty means every service.
+    service_keys: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    is_archived: bool = False
+
+
+class Balance(Entity, table=True):
+    """A customer's program or ticket, with the name and services that it was sold with."""
+
+    __tablename__ = "balances"
+    __table_args__ = (
+        Index(None, "brand_id", "kind", "expires_on", "id"),
+        CheckConstraint("uses_left >= 0", name="uses_left_not_negative"),
+    )
+
+    brand_id: UUID = Field(foreign_key="brands.id")
+    customer_id: UUID = Field(foreign_key="customers.id", index=True)
+    kind: PrepaidKind = Field(sa_type=create_enum_type(PrepaidKind))
+    product_id: UUID | None = Field(default=None, foreign_key="products.id", index=True)
+    # Null unless a sale created the balance.
+    order_id: UUID | None = Field(default=None, foreign_key="orders.id", unique=True)
+    transferred_from_id: UUID | None = Field(default=None, foreign_key="balances.id", index=True)
+    name: str
+    service_keys: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    uses_total: int
+    # The sum of the balance's ledger. Only `change_balance` writes it.
+    uses_left: int = 0
+    # What was paid for `uses_total` uses.
+    value: Decimal
+    expires_on: date
+    created_at: datetime
+
+
+class LedgerEntry(Entity, table=True):
+    """Append-only: a trigger refuses UPDATE and DELETE."""
+
+    __tablename__ = "ledger_entries"
+    __table_args__ = (CheckConstraint("uses_left >= 0", name="uses_left_not_negative"),)
+
+    balance_id: UUID = Field(foreign_key="balances.id", index=True)
+    branch_id: UUID = Field(foreign_key="branches.id")
+    actor_id: UUID = Field(foreign_key="employees.id")
+    reason: LedgerReason = Field(sa_type=create_enum_type(LedgerReason))
+    use_change: int
+    # After the change.
+    uses_left: int
+    order_id: UUID | None = Field(default=None, foreign_key="orders.id", index=True)
+    # The other side of a transfer.
+    counterpart_balance_id: UUID | None = Field(default=None, foreign_key="balances.id")
+    created_at: datetime

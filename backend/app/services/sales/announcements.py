@@ -1,0 +1,13 @@
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.rules.permissions import Permission
+from app.schemas.events import EventType
+from app.services.context import BranchContext
+from app.services.events import publish_event
+
+
+async def announce_sales_change(session: AsyncSession, context: BranchContext) -> None:
+    """The event holds no id, because its audience is wider than a customer's scope."""
+    await publish_event(
+        session, EventType.SALES_CHANGED, context.branch_id, permission=Permission.ORDERS_CHECKOUT
+    )

@@ -1,0 +1,159 @@
+"""Reading customers' programs and tickets within the caller's scope."""
+
+from datetime import date
+from functools import lru_cache
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, or_, select
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import NotFoundError
+from app.models.balances import Balance, LedgerEntry
+from app.models.customers import Customer
+from app.models.organization import Branch, Employee
+from app.rules.balances import (
+    EXPIRY_WARNING_PERIOD,
+    PREPAID_MODULES,
+    USABLE_STATES,
+    BalanceState,
+)
+from app.schemas.balances import (
+    BalanceDetail,
+    BalanceListQuery,
+    BalanceSummary,
+    LedgerEntryResponse,
+)
+from app.schemas.common import Page
+from app.services.context import BranchAccess, BranchContext
+from app.services.customers.scope import build_customer_scope, load_customer
+from app.services.pagination import SortKey, fetch_page
+from app.services.queries import RowQuery, fetch_models, get_response_columns
+from app.services.sales.covered_services import build_service_names_column
+from app.services.sales.products import load_product
+
+EXPIRY_COLUMNS = [col(Balance.expires_on), col(Balance.id)]
+EARLIEST_EXPIRY_FIRST = SortKey(EXPIRY_COLUMNS, tuple[date, UUID])
+LATEST_EXPIRY_FIRST = SortKey(EXPIRY_COLUMNS, tuple[date, UUID], is_descending=True)
+
+
+async def list_balances(
+    session: AsyncSession, access: BranchAccess, query: BalanceListQuery
+) -> Page[BalanceSummary]:
+    """A list of only usable states starts with the earliest expiry, any other with the latest."""
+    conditions = [_build_enabled_kinds_filter(access), build_customer_scope(access)]
+    if query.kind:
+        access.require_module(PREPAID_MODULES[query.kind])
+        conditions.append(col(Balance.kind) == query.kind)
+    if query.customer_id:
+        customer = await load_customer(session, access, query.customer_id)
+        conditions.append(col(Balance.customer_id) == customer.id)
+    if query.product_id:
+        product = await load_product(session, access, query.product_id)
+        conditions.append(col(Balance.product_id) == product.id)
+    states = frozenset(query.states or BalanceState)
+    if query.states:
+        conditions.append(_build_states_filter(states, access.today))
+
+    statement = _build_summary_query(access.today).where(
+        col(Balance.brand_id) == access.brand_id, *conditions
+    )
+    sort_key = EARLIEST_EXPIRY_FIRST if states <= USABLE_STATES else LATEST_EXPIRY_FIRST
+    return await fetch_page(session, BalanceSummary, statement, sort_key, query)
+
+
+async def list_usable_balances(
+    session: AsyncSession, context: BranchContext, customer_id: UUID
+) -> list[BalanceSummary]:
+    return await list_balance_summaries(
+        session,
+        context,
+        col(Balance.customer_id) == customer_id,
+        _build_enabled_kinds_filter(context),
+        _build_states_filter(USABLE_STATES, context.today),
+    )
+
+
+async def list_balance_summaries(
+    session: AsyncSession, context: BranchContext, *conditions: ColumnElement[bool]
+) -> list[BalanceSummary]:
+    """Return the matches in order of expiry. `conditions` must hold the caller's scope."""
+    statement = _build_summary_query(context.today).where(*conditions).order_by(*EXPIRY_COLUMNS)
+    return await fetch_models(session, BalanceSummary, statement)
+
+
+async def get_balance(
+    session: AsyncSession, access: BranchAccess, balance_id: UUID
+) -> BalanceDetail:
+    summaries = await list_balance_summaries(
+        session, access, col(Balance.id) == balance_id, build_customer_scope(access)
+    )
+    if not summaries:
+        raise NotFoundError("Balance", balance_id)
+    [summary] = summaries
+    access.require_module(PREPAID_MODULES[summary.kind])
+    ledger = await _list_ledger_entries(session, access, balance_id)
+    return BalanceDetail(**summary.model_dump(), ledger=ledger)
+
+
+async def _list_ledger_entries(
+    session: AsyncSession, access: BranchAccess, balance_id: UUID
+) -> list[LedgerEntryResponse]:
+    is_at_branch = col(LedgerEntry.branch_id) == access.branch_id
+    is_visible_customer = (col(Customer.id) == Balance.customer_id) & build_customer_scope(access)
+    statement: RowQuery = (
+        select(
+            col(LedgerEntry.id),
+            col(LedgerEntry.reason),
+            col(LedgerEntry.use_change),
+            col(LedgerEntry.uses_left),
+            col(LedgerEntry.created_at),
+            case((is_at_branch, col(LedgerEntry.order_id))).label("order_id"),
+            col(Employee.name).label("actor_name"),
+            col(Branch.name).label("branch_name"),
+            col(Customer.name).label("counterpart_name"),
+        )
+        .join_from(LedgerEntry, Employee, col(Employee.id) == LedgerEntry.actor_id)
+        .join(Branch, col(Branch.id) == LedgerEntry.branch_id)
+        .outerjoin(Balance, col(Balance.id) == LedgerEntry.counterpart_balance_id)
+        .outerjoin(Customer, is_visible_customer)
+        .where(col(LedgerEntry.balance_id) == balance_id)
+        .order_by(col(LedgerEntry.id).desc())
+    )
+    return await fetch_models(session, LedgerEntryResponse, statement)
+
+
+def _build_enabled_kinds_filter(context: BranchContext) -> ColumnElement[bool]:
+    kinds = [kind for kind, module in PREPAID_MODULES.items() if module in context.modules]
+    return col(Balance.kind).in_(kinds)
+
+
+def _build_state_conditions(today: date) -> dict[BalanceState, ColumnElement[bool]]:
+    has_uses, expires_on = col(Balance.uses_left) > 0, col(Balance.expires_on)
+    last_warning_date = today + EXPIRY_WARNING_PERIOD
+    return {
+        BalanceState.ACTIVE: has_uses & (expires_on > last_warning_date),
+        BalanceState.EXPIRING: has_uses & expires_on.between(today, last_warning_date),
+        BalanceState.EXPIRED: has_uses & (expires_on < today),
+        BalanceState.USED_UP: ~has_uses,
+    }
+
+
+def _build_states_filter(states: frozenset[BalanceState], today: date) -> ColumnElement[bool]:
+    conditions = _build_state_conditions(today)
+    is_in_states = or_(*(conditions[state] for state in sorted(states)))
+    if states <= USABLE_STATES:
+        # Implied by the states, but it lets the index scan start after the expired balances.
+        return is_in_states & (col(Balance.expires_on) >= today)
+    return is_in_states
+
+
+@lru_cache(maxsize=4)
+def _build_summary_query(today: date) -> RowQuery:
+    conditions = _build_state_conditions(today)
+    return select(
+        *get_response_columns(Balance, BalanceSummary),
+        col(Customer.name).label("customer_name"),
+        build_service_names_column(col(Balance.service_keys)),
+        case(*((conditions[state], state.value) for state in BalanceState)).label("state"),
+    ).join_from(Balance, Customer)

@@ -1,0 +1,151 @@
+"""Resolves what a checkout is for into an open order with its lines."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from babel.numbers import get_currency_precision
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ConflictError, ErrorCode
+from app.models.appointments import Appointment
+from app.models.catalog import ServiceItem
+from app.models.customers import Customer
+from app.models.orders import Order
+from app.rules.appointment_status import AppointmentStatus
+from app.rules.balances import ProductTerms, covers_service
+from app.rules.orders import OrderKind, OrderStatus, require_order_status
+from app.rules.permissions import Module, Permission
+from app.rules.pricing import LineItem
+from app.schemas.appointments import AppointmentSummary
+from app.schemas.balances import BalanceSummary
+from app.schemas.checkout import CheckoutDraft, CheckoutTarget
+from app.services.appointments.reads import SUMMARY_QUERY, lock_appointment
+from app.services.context import BranchAccess
+from app.services.customers.scope import load_customer
+from app.services.queries import fetch_models
+from app.services.sales.appointment_orders import build_appointment_line, lock_appointment_order
+from app.services.sales.balances import list_usable_balances
+from app.services.sales.order_lines import get_discount, list_lines
+from app.services.sales.order_scope import lock_order_with_appointment
+from app.services.sales.products import load_product
+
+
+@dataclass
+class Cart:
+    """`order` is open, and either locked or not stored yet. `appointment` is locked."""
+
+    order: Order
+    lines: list[LineItem]
+    appointment: Appointment | None = None
+
+    @property
+    def stored_order_id(self) -> UUID | None:
+        return self.order.id if self.order.version > 0 else None
+
+
+async def load_cart(session: AsyncSession, access: BranchAccess, target: CheckoutTarget) -> Cart:
+    if target.appointment_id:
+        return await _load_appointment_cart(session, access, target.appointment_id)
+    if target.customer_id and target.product_id:
+        return await _load_product_cart(session, access, target.customer_id, target.product_id)
+    assert target.order_id, "CheckoutTarget validates that one target is set"
+    order, appointment = await lock_order_with_appointment(session, access, target.order_id)
+    return await _load_stored_cart(session, order, appointment)
+
+
+async def get_checkout_draft(
+    session: AsyncSession, access: BranchAccess, target: CheckoutTarget
+) -> CheckoutDraft:
+    cart = await load_cart(session, access, target)
+    order, (main_line, *extra_lines) = cart.order, cart.lines
+    customer = await session.get_one(Customer, order.customer_id)
+    appointment, balances, preselected_balance_id = None, [], None
+    if cart.appointment:
+        statement = SUMMARY_QUERY.where(col(Appointment.id) == cart.appointment.id)
+        [appointment] = await fetch_models(session, AppointmentSummary, statement)
+        balances = await _list_covering_balances(session, access, cart.appointment)
+        # A visitor who typed another name may not be the customer who owns the balances.
+        if balances and appointment.visitor_name is None:
+            preselected_balance_id = balances[0].id
+    return CheckoutDraft(
+        kind=order.kind,
+        order_id=cart.stored_order_id,
+        order_version=order.version,
+        customer_id=customer.id,
+        customer_name=customer.name,
+        appointment=appointment,
+        product_terms=order.product_terms,
+        main_line=main_line,
+        extra_lines=extra_lines,
+        discount=get_discount(order) if order.discount else None,
+        balances=balances,
+        preselected_balance_id=preselected_balance_id,
+        minor_unit_digits=get_currency_precision(access.currency),
+    )
+
+
+async def _list_covering_balances(
+    session: AsyncSession, access: BranchAccess, appointment: Appointment
+) -> list[BalanceSummary]:
+    service = await session.get_one(ServiceItem, appointment.service_id)
+    return [
+        balance
+        for balance in await list_usable_balances(session, access, appointment.customer_id)
+        if covers_service(balance.service_keys, service.service_key)
+    ]
+
+
+async def _load_stored_cart(
+    session: AsyncSession, order: Order, appointment: Appointment | None
+) -> Cart:
+    require_order_status(order.id, order.status, [OrderStatus.OPEN])
+    return Cart(order, await list_lines(session, order.id), appointment)
+
+
+async def _load_appointment_cart(
+    session: AsyncSession, access: BranchAccess, appointment_id: UUID
+) -> Cart:
+    access.require_module(Module.APPOINTMENTS)
+    appointment = await lock_appointment(session, access, appointment_id)
+    if appointment.status == AppointmentStatus.CANCELLED:
+        raise ConflictError(
+            ErrorCode.APPOINTMENT_STATUS_CHANGED,
+            f"cannot check out appointment_id={appointment_id} with status={appointment.status}",
+            status=appointment.status,
+        )
+    if order := await lock_appointment_order(session, appointment):
+        return await _load_stored_cart(session, order, appointment)
+    order = Order(
+        branch_id=access.branch_id,
+        customer_id=appointment.customer_id,
+        kind=OrderKind.APPOINTMENT,
+        appointment_id=appointment.id,
+        staff_id=appointment.staff_id,
+        created_at=access.now,
+        effective_at=access.now,
+    )
+    return Cart(order, [await build_appointment_line(session, appointment)], appointment)
+
+
+async def _load_product_cart(
+    session: AsyncSession, access: BranchAccess, customer_id: UUID, product_id: UUID
+) -> Cart:
+    access.require_permission(Permission.ORDERS_SELL)
+    customer = await load_customer(session, access, customer_id)
+    product = await load_product(session, access, product_id)
+    if product.is_archived:
+        raise ConflictError(
+            ErrorCode.PRODUCT_ARCHIVED, f"product_id={product_id} is archived", name=product.name
+        )
+    order = Order(
+        branch_id=access.branch_id,
+        customer_id=customer.id,
+        kind=OrderKind(product.kind),
+        product_id=product.id,
+        product_terms=ProductTerms.model_validate(product).model_dump(mode="json"),
+        staff_id=access.employee_id,
+        created_at=access.now,
+        effective_at=access.now,
+    )
+    return Cart(order, [LineItem(product.name, product.price)])

@@ -1,0 +1,123 @@
+"""The orders list with its filters, and the revenue of a date range."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, select
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.customers import Customer
+from app.models.orders import Order, OrderLine, Refund
+from app.models.organization import Employee
+from app.rules.local_time import get_date_range_interval, get_day_interval
+from app.rules.money import round_money
+from app.rules.orders import MONEY_TENDERS, ORDER_KIND_MODULES, OrderStatus
+from app.schemas.common import Instant, Page
+from app.schemas.orders import (
+    OrderListQuery,
+    OrderStaffOption,
+    OrderSummary,
+    RevenueQuery,
+    RevenueTotals,
+)
+from app.services.context import BranchAccess, BranchContext
+from app.services.customers.scope import load_customer
+from app.services.organization.employees import build_branch_staff_filter
+from app.services.pagination import SortKey, fetch_page
+from app.services.queries import fetch_models, fetch_rows, get_response_columns, load_entity
+from app.services.sales.order_scope import build_order_scope
+from app.services.sales.products import load_product
+
+NEWEST_FIRST = SortKey(
+    [col(Order.effective_at), col(Order.id)], tuple[Instant, UUID], is_descending=True
+)
+
+# Subqueries run only for the rows of the page, whereas a join may run before the sort.
+TITLE_QUERY = select(col(OrderLine.name)).where(
+    col(OrderLine.order_id) == Order.id, col(OrderLine.position) == 0
+)
+CUSTOMER_NAME_QUERY = select(col(Customer.name)).where(col(Customer.id) == Order.customer_id)
+SUMMARY_QUERY = select(
+    *get_response_columns(Order, OrderSummary),
+    TITLE_QUERY.scalar_subquery().label("title"),
+    CUSTOMER_NAME_QUERY.scalar_subquery().label("customer_name"),
+)
+
+
+async def list_orders(
+    session: AsyncSession, access: BranchAccess, query: OrderListQuery
+) -> Page[OrderSummary]:
+    conditions = await _build_conditions(session, access, query)
+    statement = SUMMARY_QUERY.where(build_order_scope(access), *conditions)
+    return await fetch_page(session, OrderSummary, statement, NEWEST_FIRST, query)
+
+
+async def list_order_staff(session: AsyncSession, context: BranchContext) -> list[OrderStaffOption]:
+    statement = (
+        select(*get_response_columns(Employee, OrderStaffOption))
+        .where(_build_staff_scope(context))
+        .order_by(col(Employee.name), col(Employee.id))
+    )
+    return await fetch_models(session, OrderStaffOption, statement)
+
+
+async def get_revenue_totals(
+    session: AsyncSession, context: BranchContext, query: RevenueQuery
+) -> RevenueTotals:
+    """A payment and a refund each count on their own date. A redemption takes no money."""
+    interval = get_date_range_interval(query.first_date, query.last_date, context.timezone)
+    taken_query = select(func.sum(col(Order.total))).where(
+        col(Order.branch_id) == context.branch_id,
+        col(Order.effective_at) >= interval.start,
+        col(Order.effective_at) < interval.end,
+        col(Order.status) != OrderStatus.VOID,
+        col(Order.tender).in_(MONEY_TENDERS),
+    )
+    refunded_query = select(func.sum(col(Refund.amount))).where(
+        col(Refund.branch_id) == context.branch_id,
+        col(Refund.created_at) >= interval.start,
+        col(Refund.created_at) < interval.end,
+    )
+    statement = select(taken_query.scalar_subquery(), refunded_query.scalar_subquery())
+    [sums] = await fetch_rows(session, statement)
+    taken, refunded = (round_money(amount or Decimal(0), context.currency) for amount in sums)
+    return RevenueTotals(taken=taken, refunded=refunded, revenue=taken - refunded)
+
+
+def _build_staff_scope(context: BranchContext) -> ColumnElement[bool]:
+    """Match the branch's employees, and anyone else who is credited with one of its orders."""
+    has_order = exists().where(
+        col(Order.staff_id) == Employee.id, col(Order.branch_id) == context.branch_id
+    )
+    is_in_organization = col(Employee.organization_id) == context.organization_id
+    return is_in_organization & (build_branch_staff_filter(context.branch_id) | has_order)
+
+
+async def _build_conditions(
+    session: AsyncSession, access: BranchAccess, query: OrderListQuery
+) -> list[ColumnElement[bool]]:
+    conditions = []
+    if query.kind:
+        access.require_module(ORDER_KIND_MODULES[query.kind])
+        conditions.append(col(Order.kind) == query.kind)
+    if query.status:
+        conditions.append(col(Order.status) == query.status)
+    if query.tender:
+        conditions.append(col(Order.tender) == query.tender)
+    if query.customer_id:
+        customer = await load_customer(session, access, query.customer_id)
+        conditions.append(col(Order.customer_id) == customer.id)
+    if query.staff_id:
+        staff = await load_entity(session, Employee, query.staff_id, _build_staff_scope(access))
+        conditions.append(col(Order.staff_id) == staff.id)
+    if query.product_id:
+        product = await load_product(session, access, query.product_id)
+        conditions.append(col(Order.product_id) == product.id)
+    if query.first_date:
+        first_day = get_day_interval(query.first_date, access.timezone)
+        conditions.append(col(Order.effective_at) >= first_day.start)
+    if query.last_date:
+        last_day = get_day_interval(query.last_date, access.timezone)
+        conditions.append(col(Order.effective_at) < last_day.end)
+    return conditions
