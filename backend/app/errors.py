@@ -46,6 +46,7 @@ class ErrorCode(StrEnum):
 
     # Customers
     INVALID_PHONE = auto()
+    CUSTOMER_HAS_PAID_BOOKING = auto()
 
     # Availability
     PERIOD_END_BEFORE_START = auto()

@@ -1,10 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlmodel import Field
 
 from app.models.base import Entity
+
+
+def _create_trigram_index(column_name: str) -> Index:
+    return Index(
+        f"ix_customers_{column_name}_trigrams",
+        column_name,
+        postgresql_using="gin",
+        postgresql_ops={column_name: "gin_trgm_ops"},
+    )
 
 
 class Customer(Entity, table=True):
@@ -12,6 +21,13 @@ class Customer(Entity, table=True):
     __table_args__ = (
         Index(None, "brand_id", "search_name", "id"),
         Index(None, "brand_id", "phone"),
+        _create_trigram_index("search_name"),
+        _create_trigram_index("phone"),
+        Index(
+            "ix_customers_search_name_characters",
+            text("string_to_array(search_name, NULL)"),
+            postgresql_using="gin",
+        ),
     )
 
     brand_id: UUID = Field(foreign_key="brands.id")
@@ -22,4 +38,7 @@ class Customer(Entity, table=True):
     email: str | None = None
     notes: str = ""
     coach_id: UUID | None = Field(default=None, foreign_key="employees.id", index=True)
+    version: int = 1
+    # A deleted customer whose row stays, without details, because sales refer to it.
+    is_anonymized: bool = False
     created_at: datetime

@@ -19,6 +19,9 @@ class AuditAction(StrEnum):
     CLOSURE_UPDATED = auto()
     CLOSURE_REMOVED = auto()
 
+    # Customers
+    CUSTOMER_DELETED = auto()
+
     # Sales
     PRODUCT_CREATED = auto()
     PRODUCT_UPDATED = auto()

@@ -1,10 +1,15 @@
 """The stored forms of a customer's phone number and name."""
 
+import re
 import unicodedata
 
 import phonenumbers
 
 from app.errors import ErrorCode, InvalidInputError
+
+PHONE_SEARCH_PATTERN = re.compile(r"[0-9 ().+-]+")
+# Letters that Unicode does not decompose, and the apostrophe that the iOS keyboard types.
+ASCII_EQUIVALENTS = str.maketrans("øđłı’", "odli'")
 
 
 def normalize_phone(phone: str, phone_region: str) -> str:
@@ -28,4 +33,18 @@ def normalize_search_text(text: str) -> str:
     """Fold letter case, accents, character width and repeated spaces."""
     decomposed = unicodedata.normalize("NFKD", text.casefold())
     unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
-    return " ".join(unaccented.split())
+    return " ".join(unaccented.translate(ASCII_EQUIVALENTS).split())
+
+
+def extract_phone_digits(search_text: str) -> str:
+    """Return the digits of `search_text`, or "" unless it is part of a phone number."""
+    return re.sub(r"\D", "", search_text) if PHONE_SEARCH_PATTERN.fullmatch(search_text) else ""
+
+
+def convert_national_prefix(digits: str, phone_region: str) -> str | None:
+    """Return "+886912" for "0912" in Taiwan, or None if `digits` lack the region's trunk prefix."""
+    trunk_prefix = phonenumbers.ndd_prefix_for_region(phone_region, strip_non_digits=True)
+    if not trunk_prefix or not digits.startswith(trunk_prefix):
+        return None
+    country_code = phonenumbers.country_code_for_region(phone_region)
+    return f"+{country_code}{digits.removeprefix(trunk_prefix)}"

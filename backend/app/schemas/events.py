@@ -26,6 +26,7 @@ class EventType(StrEnum):
     CATALOG_CHANGED = "catalog.changed"
     SALES_CHANGED = "sales.changed"
     AVAILABILITY_CHANGED = "availability.changed"
+    CUSTOMER_CHANGED = "customer.changed"
     APPOINTMENT_CREATED = "appointment.created"
     APPOINTMENT_MOVED = "appointment.moved"
     APPOINTMENT_UPDATED = "appointment.updated"
@@ -39,6 +40,7 @@ EVENT_TOPICS = {
     EventType.CATALOG_CHANGED: Topic.CATALOG,
     EventType.SALES_CHANGED: Topic.SALES,
     EventType.AVAILABILITY_CHANGED: Topic.AVAILABILITY,
+    EventType.CUSTOMER_CHANGED: Topic.CUSTOMERS,
     EventType.APPOINTMENT_CREATED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_MOVED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_UPDATED: Topic.APPOINTMENTS,

@@ -5,8 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import tuple_
-from sqlalchemy.orm import Mapped
+from sqlalchemy import SQLColumnExpression, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, InvalidInputError
@@ -19,7 +18,7 @@ class SortKey:
 
     def __init__(
         self,
-        columns: Sequence[Mapped[Any]],
+        columns: Sequence[SQLColumnExpression[Any]],
         value_type: type[tuple[Any, ...]],
         *,
         is_descending: bool = False,

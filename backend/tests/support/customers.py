@@ -1,5 +1,6 @@
 from app.models.customers import Customer
 from app.rules.customer_details import normalize_search_text
+from tests.support.server import get_body
 
 
 async def create_customer(branch, name="Hana Sato", **values):
@@ -11,3 +12,8 @@ async def create_customer(branch, name="Hana Sato", **values):
         **values,
     )
     return await branch.server.insert_row(customer)
+
+
+async def list_customer_names(client, **params):
+    page = get_body(await client.get("/customers", params=params))
+    return [customer["name"] for customer in page["items"]]

@@ -26,7 +26,11 @@ from app.schemas.balances import (
 )
 from app.schemas.common import Page
 from app.services.context import BranchAccess, BranchContext
-from app.services.customers.scope import build_customer_scope, load_customer
+from app.services.customers.scope import (
+    build_active_customer_scope,
+    build_customer_scope,
+    load_customer,
+)
 from app.services.pagination import SortKey, fetch_page
 from app.services.queries import RowQuery, fetch_models, get_response_columns
 from app.services.sales.covered_services import build_service_names_column
@@ -41,7 +45,7 @@ async def list_balances(
     session: AsyncSession, access: BranchAccess, query: BalanceListQuery
 ) -> Page[BalanceSummary]:
     """A list of only usable states starts with the earliest expiry, any other with the latest."""
-    conditions = [_build_enabled_kinds_filter(access), build_customer_scope(access)]
+    conditions = [_build_enabled_kinds_filter(access), build_active_customer_scope(access)]
     if query.kind:
         access.require_module(PREPAID_MODULES[query.kind])
         conditions.append(col(Balance.kind) == query.kind)
