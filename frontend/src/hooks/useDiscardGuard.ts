@@ -1,13 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../contexts/FeedbackContext';
+import { type Confirmation, useFeedback } from '../contexts/FeedbackContext';
 
 /**
  * Asks before the screen is left with unsaved changes.
  * Returns the same question as a function, which resolves to true when leaving is allowed.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => Promise<boolean> {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  customQuestion?: Confirmation,
+): () => Promise<boolean> {
   const { t } = useTranslation();
   const { confirmAction } = useFeedback();
   const navigation = useNavigation();
@@ -22,6 +25,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => Promise<boole
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
+      ...customQuestion,
     });
   }
 

@@ -6,10 +6,16 @@ import { fetchDataUri } from '../api/dataUri';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useBranch } from '../contexts/BranchContext';
 import { useFeedback } from '../contexts/FeedbackContext';
-import { buildDocument, type DocumentContent } from '../utils/documents/layout';
+import { buildDocument, type DocumentContent, type Letterhead } from '../utils/documents/layout';
 
-/** Prints a document under the current branch's letterhead, or shares it as a PDF. */
-export function useDocumentActions(buildContent: () => DocumentContent | Promise<DocumentContent>) {
+/**
+ * Prints a document under the current branch's letterhead, or shares it as a PDF.
+ * A document that stores its own `issuer` passes it, so that a reprint does not change.
+ */
+export function useDocumentActions(
+  buildContent: () => DocumentContent | Promise<DocumentContent>,
+  issuer?: Pick<Letterhead, 'brand' | 'branch'>,
+) {
   const { t } = useTranslation();
   const { printer } = useAdapters();
   const { brand, branch } = useBranch();
@@ -20,7 +26,7 @@ export function useDocumentActions(buildContent: () => DocumentContent | Promise
     const logoDataUri =
       brand.logo_file_id &&
       (await fetchDataUri(`/public/files/${brand.logo_file_id}`).catch(() => null));
-    return buildDocument(await buildContent(), { brand, branch, logoDataUri });
+    return buildDocument(await buildContent(), { brand, branch, logoDataUri, ...issuer });
   }
 
   const printing = useMutation({

@@ -7,6 +7,7 @@ import { appointmentRoutes } from './routes/appointments';
 import { catalogRoutes } from './routes/catalog';
 import { notificationRoutes } from './routes/notifications';
 import { organizationRoutes } from './routes/organization';
+import { salesRoutes } from './routes/sales';
 import { scheduleRoutes } from './routes/schedule';
 import { receptionRoutes, visitorRoutes } from './routes/visitors';
 import { renderSheetHost } from './screenLayouts';
@@ -59,6 +60,7 @@ export const RootStack = createNativeStackNavigator({
         ...notificationRoutes,
         ...organizationRoutes,
         ...scheduleRoutes,
+        ...salesRoutes,
         ...receptionRoutes,
       },
     },

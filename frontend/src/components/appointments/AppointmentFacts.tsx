@@ -1,16 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppointmentDetail } from '../../api/generated';
+import type { AppointmentDetail, PaymentStatus } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
+import type { Tone } from '../../theme';
 import { formatCode } from '../../utils/codes';
 import { formatDate, formatTime, getLocalTime } from '../../utils/time';
-import { AppText, Card, ListRow, RowGroup, ValueRow } from '../ui';
+import { AppText, Card, ListRow, RowGroup, StatusPill, ValueRow } from '../ui';
 import { CheckInCodeSheet } from './CheckInCodeSheet';
+
+const paymentTones: Record<PaymentStatus, Tone> = {
+  unpaid: 'warning',
+  paid: 'success',
+  refunded: 'error',
+};
 
 export function AppointmentFacts({ appointment }: { appointment: AppointmentDetail }) {
   const { t } = useTranslation();
-  const { timezone } = useBranch();
+  const navigation = useNavigation();
+  const { timezone, hasModule, hasPermission } = useBranch();
+  const { order_id: orderId, payment_status: paymentStatus } = appointment;
   const [isCodeOpen, setIsCodeOpen] = useState(false);
   const createdDate = getLocalTime(appointment.created_at, timezone).date;
   const creator = appointment.created_by_name ?? t('appointments.detail.bookedOnline');
@@ -33,6 +43,23 @@ export function AppointmentFacts({ appointment }: { appointment: AppointmentDeta
           <ValueRow
             label={t('checkIn.arrived')}
             value={formatTime(appointment.checked_in_at, timezone)}
+          />
+        )}
+        {orderId && hasModule('checkout') && (
+          <ListRow
+            icon="receipt-outline"
+            title={t('sales.payment')}
+            trailing={
+              <StatusPill
+                tone={paymentTones[paymentStatus]}
+                label={t(`sales.paymentStatuses.${paymentStatus}`)}
+              />
+            }
+            onPress={
+              hasPermission('orders_checkout')
+                ? () => navigation.navigate('OrderDetail', { orderId })
+                : undefined
+            }
           />
         )}
         {appointment.status === 'booked' && (

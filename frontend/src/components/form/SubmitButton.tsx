@@ -9,8 +9,13 @@ export interface SubmitProps {
   submitLabel: string;
 }
 
+interface SubmitButtonProps extends SubmitProps {
+  /** Shown after a lost connection. */
+  retryHint?: string;
+}
+
 /** A form's primary action, below the reason why its last attempt failed. */
-export function SubmitButton({ submission, submitLabel }: SubmitProps) {
+export function SubmitButton({ submission, submitLabel, retryHint }: SubmitButtonProps) {
   const { t } = useTranslation();
   const { errorMessage, hasLostConnection, isSubmitting, submit } = submission;
   return (
@@ -20,6 +25,7 @@ export function SubmitButton({ submission, submitLabel }: SubmitProps) {
           tone="error"
           icon={hasLostConnection ? 'cloud-offline-outline' : undefined}
           title={errorMessage}
+          message={hasLostConnection ? retryHint : undefined}
         />
       ) : null}
       <Button

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { spacing, typography, useColors } from '../../theme';
-import { AppText } from '../ui';
+import { CONTROL_HEIGHT, spacing, typography, useColors } from '../../theme';
+import { AppText, Row } from '../ui';
 import { type FieldBinding, FieldFrame, getFieldBoxStyle } from './FieldFrame';
 
 const keyboardPresets = {
@@ -21,6 +21,8 @@ export interface TextFieldProps<Values extends FieldValues>
   kind?: keyof typeof keyboardPresets;
   hint?: string;
   suffix?: string;
+  /** Puts the label beside the input, for a `RowGroup`. */
+  isRow?: boolean;
   /** Converts typed text to the stored value. */
   parseText?(text: string): string;
 }
@@ -32,6 +34,7 @@ export function TextField<Values extends FieldValues>({
   kind = 'text',
   hint,
   suffix,
+  isRow,
   parseText,
   ...inputProps
 }: TextFieldProps<Values>) {
@@ -48,35 +51,58 @@ export function TextField<Values extends FieldValues>({
     onChange(parseText ? parseText(cleanText) : cleanText);
   }
 
+  const input = (
+    <>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={handleChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        placeholderTextColor={colors.onSurfaceVariant}
+        selectionColor={colors.primary}
+        returnKeyType="done"
+        autoComplete="off"
+        style={[
+          styles.input,
+          isRow && styles.rowInput,
+          kind === 'multiline' && styles.multiline,
+          { color: colors.onSurface },
+        ]}
+        {...keyboardPresets[kind]}
+        {...inputProps}
+      />
+      {suffix ? <AppText color="onSurfaceVariant">{suffix}</AppText> : null}
+    </>
+  );
+
+  if (isRow) {
+    return (
+      <View>
+        <Row gap="sm" style={styles.row}>
+          <AppText color="onSurfaceVariant">{label}</AppText>
+          {input}
+        </Row>
+        {fieldState.error && (
+          <AppText role="alert" variant="small" color="error" style={styles.rowError}>
+            {fieldState.error.message}
+          </AppText>
+        )}
+      </View>
+    );
+  }
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <View style={getFieldBoxStyle(colors, fieldState.invalid, isFocused)}>
-        <TextInput
-          ref={ref}
-          aria-label={label}
-          value={value}
-          onChangeText={handleChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
-          returnKeyType="done"
-          autoComplete="off"
-          style={[
-            styles.input,
-            kind === 'multiline' && styles.multiline,
-            { color: colors.onSurface },
-          ]}
-          {...keyboardPresets[kind]}
-          {...inputProps}
-        />
-        {suffix ? <AppText color="onSurfaceVariant">{suffix}</AppText> : null}
-      </View>
+      <View style={getFieldBoxStyle(colors, fieldState.invalid, isFocused)}>{input}</View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
   input: { ...typography.input, flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: 0 },
+  row: { minHeight: CONTROL_HEIGHT },
+  rowInput: { textAlign: 'right' },
+  rowError: { paddingBottom: spacing.sm },
   multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

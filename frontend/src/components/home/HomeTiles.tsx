@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,8 @@ import { ActionTiles } from '../ui';
 /** A tile for each enabled module that the user may use. */
 export function HomeTiles() {
   const { t } = useTranslation();
-  const { canUse } = useBranch();
+  const navigation = useNavigation();
+  const { canUse, hasModule } = useBranch();
   const [isBooking, setIsBooking] = useState(false);
   const [isWalkInOpen, setIsWalkInOpen] = useState(false);
 
@@ -26,6 +28,12 @@ export function HomeTiles() {
             label: t('home.book'),
             icon: 'add-circle-outline',
             onPress: () => setIsBooking(true),
+          },
+          canUse('orders_checkout', 'checkout') && {
+            label: t('sales.checkout.title'),
+            icon: 'card-outline',
+            onPress: () =>
+              navigation.navigate(hasModule('appointments') ? 'UnpaidVisits' : 'Orders'),
           },
         ]}
       />

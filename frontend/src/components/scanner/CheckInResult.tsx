@@ -8,7 +8,7 @@ import { formatAttendeeName } from '../../utils/appointments/checkIn';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
 import { formatTime } from '../../utils/time';
-import { Avatar, Banner, Button, ListRow, RowGroup } from '../ui';
+import { Avatar, Banner, Button, ListRow, RowGroup, StatusPill } from '../ui';
 
 export function CheckInSuccess({ appointment }: { appointment: AppointmentDetail }) {
   const { t } = useTranslation();
@@ -28,6 +28,11 @@ export function CheckInSuccess({ appointment }: { appointment: AppointmentDetail
             appointment.service_name,
             getFirstName(appointment.staff_name),
           )}
+          trailing={
+            appointment.payment_status === 'paid' && (
+              <StatusPill tone="success" label={t('sales.paymentStatuses.paid')} />
+            )
+          }
           onPress={() =>
             navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })
           }

@@ -11,6 +11,7 @@ export * from './DatePickerSheet';
 export * from './DayStrip';
 export * from './EmptyState';
 export * from './Fab';
+export * from './FilterControls';
 export * from './Grid';
 export * from './HeroCard';
 export * from './Icon';

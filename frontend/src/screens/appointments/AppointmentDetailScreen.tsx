@@ -15,7 +15,6 @@ import {
   ActionTiles,
   BlockSkeleton,
   Button,
-  type ButtonProps,
   getCurrentData,
   PendingScreen,
   Row,
@@ -32,7 +31,7 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
   const { appointmentId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { path, hasPermission } = useBranch();
+  const { path, canUse, hasPermission } = useBranch();
   const now = useNow();
   const query = useQuery(
     getAppointmentOptions({ path: { ...path, appointment_id: appointmentId } }),
@@ -58,37 +57,44 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
   const canCancel = hasPermission('appointments_cancel');
   const canCheckIn = hasPermission('appointments_check_in');
   const isAwaitingCheckIn = canCheckIn && status === 'booked' && now < new Date(appointment.end_at);
+  const canComplete = status === 'checked_in' || isOverdue;
+  const canRestore = status === 'no_show' || (status === 'cancelled' && canCancel);
+  const canCheckOut =
+    canUse('orders_checkout', 'checkout') &&
+    appointment.payment_status === 'unpaid' &&
+    status !== 'cancelled';
+  // Checkout also completes the appointment, so it takes the place of "Mark as completed".
+  const completionVariant = isAwaitingCheckIn || canRestore ? 'secondary' : 'primary';
 
-  function renderOutcomeAction(buttonProps?: Pick<ButtonProps, 'variant' | 'isFlexible'>) {
-    if (status === 'checked_in' || isOverdue) {
-      return (
+  const footer = (canCheckOut || canComplete || canRestore || isAwaitingCheckIn) && (
+    <Row gap="sm">
+      {canCheckOut && (
         <Button
-          {...buttonProps}
+          variant={completionVariant}
+          label={t('sales.checkout.title')}
+          isFlexible
+          onPress={() => navigation.navigate('Checkout', { appointmentId })}
+        />
+      )}
+      {canComplete && !canCheckOut && (
+        <Button
+          variant={completionVariant}
           label={t('appointments.detail.complete')}
+          isFlexible
           isLoading={actions.isPending}
           onPress={actions.completeAppointment}
         />
-      );
-    }
-    if (status === 'no_show' || (status === 'cancelled' && canCancel)) {
-      return (
+      )}
+      {canRestore && (
         <Button
           label={t('appointments.detail.restore')}
+          isFlexible
           isLoading={actions.isPending}
           onPress={actions.restoreAppointment}
         />
-      );
-    }
-    return null;
-  }
-
-  const footer = isAwaitingCheckIn ? (
-    <Row gap="sm">
-      {renderOutcomeAction({ variant: 'secondary', isFlexible: true })}
-      <CheckInButton appointment={appointment} isFlexible />
+      )}
+      {isAwaitingCheckIn && <CheckInButton appointment={appointment} isFlexible />}
     </Row>
-  ) : (
-    renderOutcomeAction()
   );
   const editButton = (
     <TextButton label={t('common.actions.edit')} onPress={() => setEditorMode('edit')} />
@@ -120,6 +126,12 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
               label: t('checkIn.undo'),
               icon: 'arrow-undo-outline',
               onPress: actions.undoCheckIn,
+            },
+          canComplete &&
+            canCheckOut && {
+              label: t('appointments.detail.complete'),
+              icon: 'checkmark-done-outline',
+              onPress: actions.completeAppointment,
             },
           isOverdue && {
             label: t('appointments.detail.noShow'),

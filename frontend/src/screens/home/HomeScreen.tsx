@@ -38,7 +38,7 @@ function HomeSections({ home }: { home: HomeResponse }) {
     <>
       {home.appointments && <TodayCard date={home.date} appointments={home.appointments} />}
       <HomeTiles />
-      <NeedsYouSection />
+      <NeedsYouSection home={home} />
       {laterAppointments.length > 0 && (
         <Section
           title={t('home.upNext')}

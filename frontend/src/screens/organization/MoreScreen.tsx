@@ -19,6 +19,13 @@ export function MoreScreen() {
         {t('common.tabs.more')}
       </AppText>
       <RowGroup>
+        {hasModule('checkout') && hasPermission('orders_checkout') && (
+          <ListRow
+            icon="receipt-outline"
+            title={t('sales.orders.title')}
+            onPress={() => navigation.navigate('Orders')}
+          />
+        )}
         {hasModule('visitor_booking') && <BookingCodeRow />}
         {SETTINGS_PERMISSIONS.some(hasPermission) && (
           <ListRow

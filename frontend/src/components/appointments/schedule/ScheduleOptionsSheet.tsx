@@ -9,7 +9,16 @@ import {
   type ScheduleFilter,
 } from '../../../utils/appointments/scheduleFilter';
 import { toggleItem } from '../../../utils/lists';
-import { Avatar, Button, Chip, ChoiceRow, Grid, Row, RowGroup, Section, Sheet } from '../../ui';
+import {
+  Avatar,
+  Chip,
+  ChoiceRow,
+  FilterSheetFooter,
+  Grid,
+  RowGroup,
+  Section,
+  Sheet,
+} from '../../ui';
 
 interface ScheduleOptionsSheetProps {
   filter: ScheduleFilter;
@@ -33,16 +42,11 @@ export function ScheduleOptionsSheet({
   const { staff_ids, statuses } = filter;
 
   const footer = (
-    <Row gap="sm">
-      <Button
-        variant="secondary"
-        label={t('schedule.filter.clear')}
-        isDisabled={!isFilterActive(filter)}
-        isFlexible
-        onPress={() => onChangeFilter(EMPTY_FILTER)}
-      />
-      <Button label={t('common.actions.done')} isFlexible onPress={onClose} />
-    </Row>
+    <FilterSheetFooter
+      isFilterActive={isFilterActive(filter)}
+      onClear={() => onChangeFilter(EMPTY_FILTER)}
+      onClose={onClose}
+    />
   );
 
   return (

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import type { OrderDetail } from '../../../api/generated';
+import { useBranch } from '../../../contexts/BranchContext';
+import { formatMoney } from '../../../utils/money';
+import { formatOrderCost } from '../../../utils/sales/orders';
+import { isPositiveAmount } from '../../../utils/sales/pricing';
+import { joinDetails } from '../../../utils/text';
+import { formatDateTime } from '../../../utils/time';
+import { AppText, HeroCard, HeroPerson, Stack } from '../../ui';
+import { OrderStatusPill } from '../OrderRow';
+
+export function OrderHero({ order }: { order: OrderDetail }) {
+  const { t } = useTranslation();
+  const { currency, timezone } = useBranch();
+  const payment = joinDetails(
+    t(order.tender ? `sales.tenders.${order.tender}` : 'sales.paymentStatuses.unpaid'),
+    isPositiveAmount(order.refunded_total) &&
+      t('sales.refund.total', { amount: formatMoney(order.refunded_total, currency) }),
+  );
+
+  return (
+    <HeroCard
+      label={formatDateTime(order.effective_at, timezone, 'dayMonthYear')}
+      badge={<OrderStatusPill order={order} />}
+      footer={
+        <HeroPerson name={order.customer_name} description={t(`sales.orderKinds.${order.kind}`)} />
+      }
+    >
+      <Stack>
+        <AppText variant="display" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
+          {formatOrderCost(order, currency)}
+        </AppText>
+        <AppText color="onHeroVariant">{payment}</AppText>
+      </Stack>
+    </HeroCard>
+  );
+}
