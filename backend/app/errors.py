@@ -40,6 +40,26 @@ class ErrorCode(StrEnum):
     BREAK_OUTSIDE_HOURS = auto()
     BREAKS_OVERLAP = auto()
 
+    # Attendance
+    PUNCH_OUT_OF_ORDER = auto()
+    PUNCH_ALREADY_RECORDED = auto()
+    PUNCH_SLOT_UNAVAILABLE = auto()
+    PUNCH_TIME_OUT_OF_ORDER = auto()
+    PUNCH_IN_FUTURE = auto()
+    PUNCH_OUTSIDE_WORK_DATE = auto()
+    OVERTIME_ALREADY_STARTED = auto()
+    OVERTIME_NOT_STARTED = auto()
+    LEAVE_TOO_LONG = auto()
+    REQUEST_OVERLAP = auto()
+    REQUEST_ALREADY_DECIDED = auto()
+    OWN_REQUEST_DECISION = auto()
+    HIRE_DATE_AFTER_LAST_DAY = auto()
+
+    # Payroll
+    MONTH_LOCKED = auto()
+    NOTHING_TO_SETTLE = auto()
+    PAYSLIP_CHANGED = auto()
+
     # Catalog
     SERVICE_ARCHIVED = auto()
     RESOURCE_ARCHIVED = auto()

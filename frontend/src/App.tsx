@@ -13,6 +13,7 @@ import { persistOptions } from './api/persistence';
 import { createQueryClient } from './api/queryClient';
 import { BrandTheme } from './components/app/BrandTheme';
 import { FeedbackProvider } from './components/app/FeedbackProvider';
+import { PunchSync } from './components/attendance/PunchSync';
 import { AccountProvider, useAccount } from './contexts/AccountContext';
 import { AdaptersContext } from './contexts/AdaptersContext';
 import { SessionProvider } from './contexts/SessionContext';
@@ -59,6 +60,7 @@ function ThemedApp() {
     <BrandTheme brandColor={useAccount().currentMembership?.brand.primary_color}>
       <FeedbackProvider>
         <StatusBar />
+        <PunchSync />
         <AppNavigation />
       </FeedbackProvider>
     </BrandTheme>

@@ -82,6 +82,9 @@ class Employee(Entity, table=True):
     name: str
     employee_number: str
     hire_date: date
+    last_day: date | None = None
+    # Punches in a day: 4 or 6.
+    clock_mode: int = 4
     status: EmployeeStatus = Field(
         default=EmployeeStatus.ACTIVE, sa_type=create_enum_type(EmployeeStatus)
     )

@@ -12,6 +12,24 @@ class AuditAction(StrEnum):
     BOOKING_SETTINGS_CHANGED = auto()
     EMPLOYEE_ADDED = auto()
     EMPLOYEE_UPDATED = auto()
+    EMPLOYMENT_UPDATED = auto()
+
+    # Attendance
+    PUNCH_ADDED = auto()
+    PUNCH_UPDATED = auto()
+    PUNCH_REMOVED = auto()
+    REQUEST_DECIDED = auto()
+    LEAVE_TYPE_CREATED = auto()
+    LEAVE_TYPE_UPDATED = auto()
+    LEAVE_TYPE_REMOVED = auto()
+
+    # Payroll. Salary figures appear only under the `pay` key of the details.
+    PAY_TERMS_SAVED = auto()
+    PAY_TERMS_REMOVED = auto()
+    PAYSLIPS_SENT = auto()
+    SETTLEMENT_CONFIRMED = auto()
+    MONTH_LOCKED = auto()
+    MONTH_UNLOCKED = auto()
 
     # Availability
     STAFF_AVAILABILITY_CHANGED = auto()

@@ -1,5 +1,6 @@
 """Conversions between instants and a branch's local dates and times."""
 
+from calendar import monthrange
 from datetime import UTC, date, datetime, time, timedelta
 from functools import lru_cache
 from zoneinfo import ZoneInfo
@@ -16,6 +17,18 @@ def get_weekday(local_date: date) -> int:
 
 def get_local_date(instant: datetime, timezone: ZoneInfo) -> date:
     return instant.astimezone(timezone).date()
+
+
+def get_month(local_date: date) -> str:
+    """Return YYYY-MM, which sorts in time order."""
+    return local_date.isoformat()[:7]
+
+
+@lru_cache(maxsize=256)
+def list_month_dates(month: str) -> tuple[date, ...]:
+    first_date = date.fromisoformat(f"{month}-01")
+    _, day_count = monthrange(first_date.year, first_date.month)
+    return tuple(first_date + timedelta(days=offset) for offset in range(day_count))
 
 
 @lru_cache(maxsize=4096)

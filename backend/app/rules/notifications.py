@@ -10,7 +10,7 @@ from app.rules.permissions import Module, Permission
 # A summary that an outage delayed for longer than this is dropped.
 MAX_SUMMARY_DELAY = timedelta(hours=6)
 
-# Values for a kind's text. The one named `date` is an ISO date, which each language formats.
+# Values for a kind's text. Each language formats `date` (YYYY-MM-DD) and `month` (YYYY-MM).
 NotificationParams = dict[str, str | int]
 
 
@@ -24,9 +24,18 @@ class NotificationKind(StrEnum):
     APPOINTMENT_RESTORED = auto()
     APPOINTMENT_CHECKED_IN = auto()
     DAY_SUMMARY = auto()
+    LEAVE_REQUESTED = auto()
+    OVERTIME_REQUESTED = auto()
+    CORRECTION_REQUESTED = auto()
+    REQUEST_APPROVED = auto()
+    REQUEST_REJECTED = auto()
+    REQUEST_CANCELLED = auto()
+    SETTLEMENT_READY = auto()
 
 
 OWN_APPOINTMENTS = (Module.APPOINTMENTS, Permission.APPOINTMENTS_OWN)
+APPROVALS = (Module.ATTENDANCE, Permission.REQUESTS_APPROVE)
+OWN_REQUESTS = (Module.ATTENDANCE, Permission.REQUESTS_OWN)
 
 # The module that must be enabled, and the permission that every recipient must hold, if any.
 KIND_REQUIREMENTS: dict[NotificationKind, tuple[Module, Permission | None]] = {
@@ -39,6 +48,13 @@ KIND_REQUIREMENTS: dict[NotificationKind, tuple[Module, Permission | None]] = {
     NotificationKind.APPOINTMENT_RESTORED: OWN_APPOINTMENTS,
     NotificationKind.APPOINTMENT_CHECKED_IN: OWN_APPOINTMENTS,
     NotificationKind.DAY_SUMMARY: (Module.APPOINTMENTS, None),
+    NotificationKind.LEAVE_REQUESTED: APPROVALS,
+    NotificationKind.OVERTIME_REQUESTED: APPROVALS,
+    NotificationKind.CORRECTION_REQUESTED: APPROVALS,
+    NotificationKind.REQUEST_APPROVED: OWN_REQUESTS,
+    NotificationKind.REQUEST_REJECTED: OWN_REQUESTS,
+    NotificationKind.REQUEST_CANCELLED: OWN_REQUESTS,
+    NotificationKind.SETTLEMENT_READY: (Module.PAYROLL, Permission.PAYSLIPS_OWN),
 }
 
 
@@ -47,6 +63,8 @@ class LinkTarget(StrEnum):
 
     APPOINTMENT = auto()
     SCHEDULE = auto()
+    ATTENDANCE_REQUEST = auto()
+    PAYSLIP = auto()
 
 
 class DevicePlatform(StrEnum):

@@ -15,7 +15,10 @@ class PushText(NamedTuple):
 
 LOCALE = "en"
 DATE_PATTERN = "EEE d MMM"
+MONTH_PATTERN = "MMMM y"
 APPOINTMENT_BODY = "{customer_name} · {service_name} · {date}, {time}"
+REQUEST_BODY = "{employee_name} · {date}"
+DECISION_BODY = "Your request for {date}"
 
 PUSH_TEMPLATES = {
     NotificationKind.APPOINTMENT_BOOKED: PushText("New booking", APPOINTMENT_BODY),
@@ -37,6 +40,15 @@ PUSH_TEMPLATES = {
         "{completed_count} done · {open_count} still open · {no_show_count} no-show · "
         "{cancelled_count} cancelled",
     ),
+    NotificationKind.LEAVE_REQUESTED: PushText("Leave to approve", REQUEST_BODY),
+    NotificationKind.OVERTIME_REQUESTED: PushText("Overtime to approve", REQUEST_BODY),
+    NotificationKind.CORRECTION_REQUESTED: PushText("Correction to approve", REQUEST_BODY),
+    NotificationKind.REQUEST_APPROVED: PushText("Request approved", DECISION_BODY),
+    NotificationKind.REQUEST_REJECTED: PushText("Request rejected", DECISION_BODY),
+    NotificationKind.REQUEST_CANCELLED: PushText("Approval cancelled", DECISION_BODY),
+    NotificationKind.SETTLEMENT_READY: PushText(
+        "Payslip to confirm", "Check your hours and pay for {month}"
+    ),
 }
 
 
@@ -46,5 +58,7 @@ def render_push_text(
     values = dict(params)
     if iso_date := params.get("date"):
         values["date"] = format_date(date.fromisoformat(str(iso_date)), DATE_PATTERN, LOCALE)
+    if month := params.get("month"):
+        values["month"] = format_date(date.fromisoformat(f"{month}-01"), MONTH_PATTERN, LOCALE)
     title, body = (template.format_map(values) for template in PUSH_TEMPLATES[kind])
     return PushText(f"{title} · {branch_name}", body)

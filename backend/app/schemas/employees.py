@@ -1,9 +1,11 @@
+from datetime import date
 from uuid import UUID
 
 from pydantic import Field
 
 from app.rules.permissions import EmployeeStatus, Permission, ReportGroup
-from app.schemas.common import Email, Name, RequestModel, ResponseModel
+from app.rules.punches import ClockMode
+from app.schemas.common import Email, LocalDate, Name, RequestModel, ResponseModel
 
 
 class EmployeeUpdateRequest(RequestModel):
@@ -16,6 +18,14 @@ class EmployeeCreateRequest(EmployeeUpdateRequest):
     email: Email
 
 
+class EmploymentRequest(RequestModel):
+    """`home_branch_id` is a branch where the employee holds a role."""
+
+    hire_date: LocalDate
+    clock_mode: ClockMode
+    home_branch_id: UUID
+
+
 class EmployeeResponse(ResponseModel):
     """`role_ids` are the employee's roles at the requested branch."""
 
@@ -26,6 +36,21 @@ class EmployeeResponse(ResponseModel):
     status: EmployeeStatus
     is_bookable: bool
     role_ids: list[UUID]
+    hire_date: date
+    last_day: date | None
+    clock_mode: ClockMode
+    home_branch_id: UUID
+
+
+class EmployeeBranch(ResponseModel):
+    id: UUID
+    name: str
+
+
+class EmployeeDetail(EmployeeResponse):
+    """`branches` are the home branch and those where the employee holds a role."""
+
+    branches: list[EmployeeBranch]
 
 
 class RoleResponse(ResponseModel):

@@ -12,6 +12,9 @@ class Topic(StrEnum):
 
     ACCOUNT = auto()
     EMPLOYEES = auto()
+    CLOCK = auto()
+    ATTENDANCE = auto()
+    PAYROLL = auto()
     CATALOG = auto()
     SALES = auto()
     AVAILABILITY = auto()
@@ -23,6 +26,9 @@ class Topic(StrEnum):
 
 class EventType(StrEnum):
     ACCESS_CHANGED = "access.changed"
+    PUNCH_CHANGED = "punch.changed"
+    REQUEST_CHANGED = "request.changed"
+    SETTLEMENT_CHANGED = "settlement.changed"
     CATALOG_CHANGED = "catalog.changed"
     SALES_CHANGED = "sales.changed"
     AVAILABILITY_CHANGED = "availability.changed"
@@ -37,6 +43,9 @@ class EventType(StrEnum):
 
 EVENT_TOPICS = {
     EventType.ACCESS_CHANGED: Topic.ACCOUNT,
+    EventType.PUNCH_CHANGED: Topic.CLOCK,
+    EventType.REQUEST_CHANGED: Topic.ATTENDANCE,
+    EventType.SETTLEMENT_CHANGED: Topic.PAYROLL,
     EventType.CATALOG_CHANGED: Topic.CATALOG,
     EventType.SALES_CHANGED: Topic.SALES,
     EventType.AVAILABILITY_CHANGED: Topic.AVAILABILITY,
@@ -51,6 +60,9 @@ EVENT_TOPICS = {
 
 # Nobody receives a topic's events while its module is disabled.
 TOPIC_MODULES = {
+    Topic.CLOCK: Module.ATTENDANCE,
+    Topic.ATTENDANCE: Module.ATTENDANCE,
+    Topic.PAYROLL: Module.PAYROLL,
     Topic.APPOINTMENTS: Module.APPOINTMENTS,
 }
 

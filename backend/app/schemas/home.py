@@ -1,5 +1,6 @@
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.checkout import UnpaidVisitTotals
+from app.schemas.attendance import HomeAttendance
 from app.schemas.common import LocalDate, ResponseModel
 
 
@@ -18,4 +19,6 @@ class HomeResponse(ResponseModel):
 
     date: LocalDate
     unpaid_visits: UnpaidVisitTotals | None = None
+    attendance: HomeAttendance | None = None
+    unconfirmed_payslip_month: str | None = None
     appointments: TodayAppointments | None = None

@@ -7,16 +7,27 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.local_time import get_day_interval
 from app.rules.permissions import Module, Permission
+from app.schemas.attendance import HomeAttendance
 from app.schemas.home import HomeResponse, TodayAppointments
 from app.services.appointments.reads import build_start_filter, list_appointment_summaries
+from app.services.attendance.clock import list_clocked_in
+from app.services.attendance.request_reads import count_approvals
 from app.services.context import BranchAccess
 from app.services.sales.visits import summarize_unpaid_visits
+from app.services.payroll.payslips import find_unconfirmed_month
 
 UPCOMING_APPOINTMENT_COUNT = 6
 
 
 async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
     home = HomeResponse(date=access.today)
+    if Module.ATTENDANCE in access.modules:
+        home.attendance = HomeAttendance(
+            clocked_in=await list_clocked_in(session, access),
+            approval_count=await count_approvals(session, access),
+        )
+    if access.can_use(Permission.PAYSLIPS_OWN, Module.PAYROLL):
+        home.unconfirmed_payslip_month = await find_unconfirmed_month(session, access.employee_id)
     if access.can_use(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS):
         home.appointments = await _summarize_today(session, access)
         if access.can_use(Permission.ORDERS_CHECKOUT, Module.CHECKOUT):

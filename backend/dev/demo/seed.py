@@ -8,6 +8,7 @@ from app.models.base import generate_id
 from app.models.organization import Organization
 from app.services.auth.users import get_or_create_user_id
 from dev.demo.appointments import seed_appointments
+from dev.demo.attendance import seed_attendance
 from dev.demo.availability import seed_availability
 from dev.demo.branches import seed_branches
 from dev.demo.business import DemoBusiness
@@ -15,6 +16,7 @@ from dev.demo.catalog import seed_catalog
 from dev.demo.customers import seed_customers
 from dev.demo.notifications import seed_notifications
 from dev.demo.sales import seed_sales
+from dev.demo.payroll import seed_payroll
 from dev.demo.staff import OWNER, seed_staff
 from dev.demo.visitors import seed_visitor_bookings
 
@@ -32,6 +34,8 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
     for seed_area in (
         seed_catalog,
         seed_availability,
+        seed_attendance,
+        seed_payroll,
         seed_customers,
         seed_appointments,
         seed_visitor_bookings,

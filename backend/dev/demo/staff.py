@@ -28,6 +28,7 @@ class DemoEmployee:
     name: str
     roles: dict[str, str]
     is_bookable: bool = True
+    clock_mode: int = 4
     login_label: str | None = None
 
     @property
@@ -61,7 +62,7 @@ EMPLOYEES = [
         "Dana Hsu", {"Riverside": "Front desk"}, is_bookable=False, login_label="Front desk"
     ),
     DemoEmployee("Jonas Berg", {"Riverside": "Coach"}, login_label="Coach"),
-    DemoEmployee("Priya Nair", {"Riverside": "Coach"}),
+    DemoEmployee("Priya Nair", {"Riverside": "Coach"}, clock_mode=6),
     DemoEmployee("Theo Kim", {"Riverside": "Coach"}),
     DemoEmployee("Carla Ruiz", {"Central": "Coach"}),
     DemoEmployee("Ravi Shah", {"Old Town": "Manager"}),
@@ -91,6 +92,7 @@ async def seed_staff(session: AsyncSession, demo: DemoBusiness, owner_id: UUID) 
             employee_number=f"{index + 1:04d}",
             hire_date=demo.today - timedelta(days=900 - 70 * index),
             is_bookable=profile.is_bookable,
+            clock_mode=profile.clock_mode,
         )
         session.add(employee)
         demo.employees[profile.username] = employee

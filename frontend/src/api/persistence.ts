@@ -20,16 +20,22 @@ const OFFLINE_TOPICS: Topic[] = [
   'account',
   'appointments',
   'catalog',
+  'clock',
   'customers',
   'home',
   'notifications',
 ];
 
-/** Serializes the account, without which no screen opens, and the newest queries that fit. */
+/** No screen opens without the account, and nobody can punch without the clock. */
+function isEssential(query: Parameters<typeof hasTopic>[0]): boolean {
+  return hasTopic(query, 'account') || hasTopic(query, 'clock');
+}
+
+/** Serializes the essential queries, and then the newest ones that fit. */
 export function serializeCache(client: PersistedClient): string {
   const byPriority = [...client.clientState.queries].sort(
     (first, second) =>
-      Number(hasTopic(second, 'account')) - Number(hasTopic(first, 'account')) ||
+      Number(isEssential(second)) - Number(isEssential(first)) ||
       second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
   const queries = [];

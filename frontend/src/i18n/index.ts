@@ -29,3 +29,6 @@ export function formatDate(date: string, style: DateStyle): string {
 
 // Lets a translation format a date parameter: "{{expires_on, localDate}}".
 i18n.services.formatter?.add('localDate', (date: string) => formatDate(date, 'dayLongMonth'));
+i18n.services.formatter?.add('localMonth', (month: string) =>
+  formatDate(`${month}-01`, 'monthYear'),
+);

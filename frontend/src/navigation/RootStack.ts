@@ -4,10 +4,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAccount } from '../contexts/AccountContext';
 import { useSession } from '../contexts/SessionContext';
 import { appointmentRoutes } from './routes/appointments';
+import { attendanceRoutes } from './routes/attendance';
 import { catalogRoutes } from './routes/catalog';
 import { notificationRoutes } from './routes/notifications';
 import { organizationRoutes } from './routes/organization';
 import { salesRoutes } from './routes/sales';
+import { payrollRoutes } from './routes/payroll';
 import { scheduleRoutes } from './routes/schedule';
 import { receptionRoutes, visitorRoutes } from './routes/visitors';
 import { renderSheetHost } from './screenLayouts';
@@ -56,9 +58,11 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         SwitchBranch: { screen: BranchPickerScreen, linking: 'switch-branch' },
         ...appointmentRoutes,
+        ...attendanceRoutes,
         ...catalogRoutes,
         ...notificationRoutes,
         ...organizationRoutes,
+        ...payrollRoutes,
         ...scheduleRoutes,
         ...salesRoutes,
         ...receptionRoutes,

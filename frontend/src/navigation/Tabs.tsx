@@ -5,6 +5,7 @@ import { TabBar } from './TabBar';
 import { getTabDefinition, type TabName } from './tabDefinitions';
 import { PushHandler } from '../components/notifications/PushHandler';
 import { ScheduleScreen } from '../screens/appointments/ScheduleScreen';
+import { ClockScreen } from '../screens/attendance/ClockScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/organization/MoreScreen';
 
@@ -18,6 +19,7 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, linking: 'home' },
     Schedule: { screen: ScheduleScreen, linking: 'schedule' },
+    Clock: { screen: ClockScreen, linking: 'clock' },
     More: { screen: MoreScreen, linking: 'more' },
   } satisfies Record<TabName, unknown>,
 });

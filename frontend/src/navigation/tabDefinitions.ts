@@ -16,6 +16,12 @@ const tabDefinitions = {
     module: 'appointments',
     permissions: ['appointments_own'],
   },
+  Clock: {
+    labelKey: 'attendance.clock.tab',
+    icon: 'time',
+    module: 'attendance',
+    permissions: ['punches_own'],
+  },
   More: { labelKey: 'common.tabs.more', icon: 'grid' },
 } satisfies Record<string, TabDefinition>;
 

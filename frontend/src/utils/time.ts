@@ -57,6 +57,14 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
+export function shiftMonth(month: string, months: number): string {
+  return getMonth(shiftDate(`${month}-01`, { months }));
+}
+
+export function formatMonth(month: string, style: 'month' | 'monthYear' = 'monthYear'): string {
+  return formatDate(`${month}-01`, style);
+}
+
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

@@ -27,8 +27,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.sqltypes import UTCDateTime
 
 from app.models.appointments import Appointment
+from app.models.attendance import AttendanceRequest
 from app.models.availability import BlockedTime, BranchClosure
 from app.rules.appointment_status import RELEASED_STATUSES
+from app.rules.attendance_requests import RequestStatus
 from app.rules.availability import BusyKind
 from app.rules.intervals import Interval
 from app.services.context import BranchContext
@@ -106,6 +108,16 @@ UNAVAILABLE_TIME_SOURCES = (
         record_id=col(BlockedTime.id),
         reason=col(BlockedTime.reason),
     ).where(col(BlockedTime.branch_id) == BRANCH_ID, col(BlockedTime.staff_id) == any_(STAFF_IDS)),
+    # Only leave has `start_at`. Its type and reason are private, so neither is selected.
+    _select_busy_times(
+        BusyKind.LEAVE,
+        col(AttendanceRequest.start_at),
+        col(AttendanceRequest.end_at),
+        staff_id=col(AttendanceRequest.employee_id),
+    ).where(
+        col(AttendanceRequest.employee_id) == any_(STAFF_IDS),
+        col(AttendanceRequest.status) == RequestStatus.APPROVED,
+    ),
     _select_busy_times(
         BusyKind.BRANCH_CLOSURE,
         _build_local_midnight(col(BranchClosure.first_date)),

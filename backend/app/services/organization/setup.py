@@ -21,6 +21,7 @@ from app.schemas.organization import (
     BusinessSetupRequest,
     SetupResponse,
 )
+from app.services.attendance.leave_types import build_default_leave_types
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess, UserAccess
 from app.services.idempotency import claim_request
@@ -107,7 +108,7 @@ async def _create_brand(
     request: BrandSetupRequest,
     head_office_id: UUID,
 ) -> Brand:
-    """Create a brand with its default roles, its head office and one service."""
+    """Create a brand with its default roles and leave types, its head office and one service."""
     brand = Brand(
         organization_id=organization_id,
         default_merchant_id=default_merchant_id,
@@ -117,6 +118,7 @@ async def _create_brand(
     await session.flush()
 
     session.add_all(build_default_roles(brand.id))
+    session.add_all(build_default_leave_types(brand.id))
     head_office = Branch(
         id=head_office_id, brand_id=brand.id, is_head_office=True, **request.branch.model_dump()
     )

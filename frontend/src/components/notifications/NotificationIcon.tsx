@@ -21,6 +21,13 @@ const kindAppearances: Record<NotificationKind, Appearance> = {
   appointment_restored: { icon: 'refresh-outline', tone: 'primary' },
   appointment_checked_in: { icon: 'checkmark-circle-outline', tone: 'success' },
   day_summary: { icon: 'stats-chart-outline', tone: 'neutral' },
+  leave_requested: { icon: 'sunny-outline', tone: 'warning' },
+  overtime_requested: { icon: 'hourglass-outline', tone: 'warning' },
+  correction_requested: { icon: 'create-outline', tone: 'warning' },
+  request_approved: { icon: 'checkmark-circle-outline', tone: 'success' },
+  request_rejected: { icon: 'close-circle-outline', tone: 'error' },
+  request_cancelled: { icon: 'arrow-undo-outline', tone: 'error' },
+  settlement_ready: { icon: 'wallet-outline', tone: 'primary' },
 };
 
 export function NotificationIcon({ kind }: { kind: NotificationKind }) {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +11,7 @@ import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useAppForm } from '../../hooks/useAppForm';
 import { ChecklistField, FormSheet, SwitchField, TextField } from '../form';
-import { ListRow, type QueryState, QueryView, RowGroup, ValueRow } from '../ui';
+import { type QueryState, QueryView, RowGroup } from '../ui';
 
 interface EmployeeSheetProps {
   /** Undefined to add an employee. */
@@ -23,8 +22,7 @@ interface EmployeeSheetProps {
 
 export function EmployeeSheet({ employee, rolesQuery, onClose }: EmployeeSheetProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { path, branch, hasModule } = useBranch();
+  const { path, branch } = useBranch();
   const { showToast } = useFeedback();
   const creation = useMutation(addEmployeeMutation());
   const update = useMutation(updateEmployeeMutation());
@@ -75,20 +73,12 @@ export function EmployeeSheet({ employee, rolesQuery, onClose }: EmployeeSheetPr
         )}
       </QueryView>
       <RowGroup>
-        {employee && <ValueRow label={t('organization.employees.email')} value={employee.email} />}
         <SwitchField
           control={control}
           name="is_bookable"
           title={t('organization.employees.bookable')}
           subtitle={t('organization.employees.bookableHint')}
         />
-        {employee?.is_bookable && hasModule('appointments') && (
-          <ListRow
-            title={t('availability.staff.title')}
-            subtitle={t('availability.staff.hint')}
-            onPress={() => navigation.navigate('StaffAvailability', { employeeId: employee.id })}
-          />
-        )}
       </RowGroup>
     </FormSheet>
   );

@@ -17,11 +17,21 @@ export interface ScreenProps extends PropsWithChildren {
   fab?: FabProps;
   /** The screen's main query, for pull to refresh and the offline banner. */
   query?: QueryState;
+  /** False while the screen shows an offline notice of its own. */
+  hasStaleDataBanner?: boolean;
   /** False for content that scrolls by itself. It then gets no page margin. */
   isScrollable?: boolean;
 }
 
-export function Screen({ header, footer, fab, query, isScrollable = true, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  fab,
+  query,
+  hasStaleDataBanner = true,
+  isScrollable = true,
+  children,
+}: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -41,7 +51,7 @@ export function Screen({ header, footer, fab, query, isScrollable = true, childr
       ]}
     >
       {header}
-      {query && <StaleDataBanner query={query} />}
+      {query && hasStaleDataBanner && <StaleDataBanner query={query} />}
       <View style={styles.fill}>
         {isScrollable ? (
           <KeyboardAwareScrollView

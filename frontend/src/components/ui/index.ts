@@ -19,6 +19,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './MonthButton';
 export * from './MonthGrid';
+export * from './MonthStepper';
 export * from './PagedList';
 export * from './PendingScreen';
 export * from './ProgressBar';

@@ -1,4 +1,5 @@
 import type { LinkTarget, NotificationLink } from '../../api/generated';
+import { getMonth } from '../../utils/time';
 import type { RootRoute } from '../auth/useOpenBranch';
 
 const routeBuilders: Record<LinkTarget, (link: NotificationLink) => RootRoute> = {
@@ -6,6 +7,11 @@ const routeBuilders: Record<LinkTarget, (link: NotificationLink) => RootRoute> =
     name: 'AppointmentDetail',
     params: { appointmentId: record_id! },
   }),
+  attendance_request: ({ record_id }) => ({
+    name: 'AttendanceRequest',
+    params: { requestId: record_id! },
+  }),
+  payslip: ({ date }) => ({ name: 'Payslip', params: { month: getMonth(date!) } }),
   schedule: ({ date }) => ({
     name: 'Tabs',
     params: { screen: 'Schedule', params: { date: date ?? undefined } },

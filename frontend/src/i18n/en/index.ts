@@ -1,4 +1,5 @@
 import appointments from './appointments.json';
+import attendance from './attendance.json';
 import auth from './auth.json';
 import availability from './availability.json';
 import catalog from './catalog.json';
@@ -6,15 +7,18 @@ import checkIn from './checkIn.json';
 import common from './common.json';
 import customers from './customers.json';
 import documents from './documents.json';
+import employment from './employment.json';
 import home from './home.json';
 import notifications from './notifications.json';
 import organization from './organization.json';
 import sales from './sales.json';
+import payroll from './payroll.json';
 import schedule from './schedule.json';
 import visitors from './visitors.json';
 
 export const en = {
   appointments,
+  attendance,
   auth,
   availability,
   catalog,
@@ -22,15 +26,18 @@ export const en = {
   common,
   customers,
   documents,
+  employment,
   home,
   notifications,
   organization,
   sales,
+  payroll,
   schedule,
   visitors,
   // One entry for each of the server's error codes.
   errors: {
     ...appointments.errors,
+    ...attendance.errors,
     ...auth.errors,
     ...availability.errors,
     ...catalog.errors,
@@ -39,6 +46,7 @@ export const en = {
     ...customers.errors,
     ...organization.errors,
     ...sales.errors,
+    ...payroll.errors,
     ...schedule.errors,
     ...visitors.errors,
   },

@@ -6,6 +6,7 @@ import type { HomeResponse } from '../../api/generated';
 import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BranchHeader } from '../../components/app/BranchHeader';
 import { AppointmentRow } from '../../components/appointments/AppointmentRow';
+import { ClockedInSection } from '../../components/attendance/home/ClockedInSection';
 import { HomeTiles } from '../../components/home/HomeTiles';
 import { NeedsYouSection } from '../../components/home/NeedsYouSection';
 import { TodayCard } from '../../components/home/TodayCard';
@@ -39,6 +40,7 @@ function HomeSections({ home }: { home: HomeResponse }) {
       {home.appointments && <TodayCard date={home.date} appointments={home.appointments} />}
       <HomeTiles />
       <NeedsYouSection home={home} />
+      {home.attendance && <ClockedInSection employees={home.attendance.clocked_in} />}
       {laterAppointments.length > 0 && (
         <Section
           title={t('home.upNext')}

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EmployeeResponse } from '../../api/generated';
@@ -17,14 +19,14 @@ import {
   StatusPill,
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
-import { useItemEditor } from '../../hooks/useItemEditor';
 
 export function EmployeesScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { path } = useBranch();
   const query = useQuery(listEmployeesOptions({ path }));
   const rolesQuery = useQuery(listRolesOptions({ path }));
-  const editor = useItemEditor<EmployeeResponse>();
+  const [isAdding, setIsAdding] = useState(false);
 
   function renderEmployee(employee: EmployeeResponse) {
     const { id, name, status, role_ids } = employee;
@@ -40,7 +42,7 @@ export function EmployeesScreen() {
             <StatusPill tone="warning" label={t(`organization.employees.status.${status}`)} />
           )
         }
-        onPress={() => editor.open(employee)}
+        onPress={() => navigation.navigate('Employee', { employeeId: id })}
       />
     );
   }
@@ -48,15 +50,13 @@ export function EmployeesScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('organization.employees.title')} />}
-      fab={{ label: t('organization.employees.add'), onPress: editor.open }}
+      fab={{ label: t('organization.employees.add'), onPress: () => setIsAdding(true) }}
       query={query}
     >
       <QueryView query={query}>
         {(employees) => <RowGroup>{employees.map(renderEmployee)}</RowGroup>}
       </QueryView>
-      {editor.isOpen && (
-        <EmployeeSheet employee={editor.item} rolesQuery={rolesQuery} onClose={editor.close} />
-      )}
+      {isAdding && <EmployeeSheet rolesQuery={rolesQuery} onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

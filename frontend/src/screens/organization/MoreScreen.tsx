@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SETTINGS_PERMISSIONS } from './SettingsScreen';
 import { BranchHeader } from '../../components/app/BranchHeader';
+import { AttendanceMenu } from '../../components/attendance/AttendanceLinks';
 import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
 import { AppText, ListRow, RowGroup, Screen } from '../../components/ui';
 import { BookingCodeRow } from '../../components/visitors/BookingCodeRow';
@@ -18,6 +19,7 @@ export function MoreScreen() {
       <AppText role="heading" variant="title">
         {t('common.tabs.more')}
       </AppText>
+      <AttendanceMenu />
       <RowGroup>
         {hasModule('checkout') && hasPermission('orders_checkout') && (
           <ListRow

@@ -73,6 +73,13 @@ function BranchSettings() {
           title={t('availability.closures.title')}
           onPress={() => navigation.navigate('Closures')}
         />
+        {hasModule('attendance') && (
+          <ListRow
+            icon="sunny-outline"
+            title={t('attendance.leaveTypes.title')}
+            onPress={() => navigation.navigate('LeaveTypes')}
+          />
+        )}
         {hasModule('visitor_booking') && <BookingCodeRow />}
       </RowGroup>
     </Section>

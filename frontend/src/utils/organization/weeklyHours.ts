@@ -15,8 +15,11 @@ export type HoursOwner = keyof typeof HOURS_TEXT_KEYS;
 
 const ANY_SUNDAY = '2023-01-01';
 
-export function formatWeekday(weekday: number): string {
-  return formatDate(shiftDate(ANY_SUNDAY, { days: weekday }), 'longWeekday');
+export function formatWeekday(
+  weekday: number,
+  style: 'weekday' | 'longWeekday' = 'longWeekday',
+): string {
+  return formatDate(shiftDate(ANY_SUNDAY, { days: weekday }), style);
 }
 
 export function buildDefaultDayHours(weekday: number): DayHours {

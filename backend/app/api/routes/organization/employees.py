@@ -6,13 +6,15 @@ from app.api.routing import create_branch_router
 from app.rules.permissions import Permission
 from app.schemas.employees import (
     EmployeeCreateRequest,
+    EmployeeDetail,
     EmployeeResponse,
     EmployeeUpdateRequest,
+    EmploymentRequest,
     RoleResponse,
 )
 from app.schemas.events import Topic
 from app.services.context import BranchAccess
-from app.services.organization import employees, roles
+from app.services.organization import employees, employment, roles
 
 router = create_branch_router(Topic.EMPLOYEES)
 
@@ -33,6 +35,13 @@ async def add_employee(
     return await employees.add_employee(session, access, body)
 
 
+@router.get("/employees/{employee_id}")
+async def get_employee(
+    employee_id: UUID, session: DatabaseSession, access: EmployeesAccess
+) -> EmployeeDetail:
+    return await employment.get_employee(session, access, employee_id)
+
+
 @router.put("/employees/{employee_id}")
 async def update_employee(
     employee_id: UUID,
@@ -41,6 +50,13 @@ async def update_employee(
     access: EmployeesAccess,
 ) -> EmployeeResponse:
     return await employees.update_employee(session, access, employee_id, body)
+
+
+@router.put("/employees/{employee_id}/employment")
+async def update_employment(
+    employee_id: UUID, body: EmploymentRequest, session: DatabaseSession, access: EmployeesAccess
+) -> EmployeeDetail:
+    return await employment.update_employment(session, access, employee_id, body)
 
 
 @router.get("/roles")

@@ -1,0 +1,135 @@
+"""Loads a month of attendance, in three statements for any number of employees."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.attendance import AttendanceRequest, Punch
+from app.models.payroll import PayTerms
+from app.rules.attendance import (
+    ApprovedRequest,
+    AttendanceDay,
+    AttendanceTotals,
+    MonthRecords,
+    MonthTerms,
+    build_attendance_days,
+    sum_attendance,
+)
+from app.rules.attendance_requests import ACTIVE_STATUSES, RequestStatus
+from app.rules.local_time import get_local_date, list_month_dates
+from app.rules.punches import PunchRecord
+from app.services.attendance.employments import Employment
+from app.services.queries import fetch_rows, get_response_columns
+
+EMPLOYEE_IDS = bindparam("employee_ids", type_=ARRAY(Uuid))
+PUNCH_TIME_ORDER = (col(Punch.punched_at), col(Punch.id))
+
+PUNCHES_QUERY = (
+    select(
+        col(Punch.employee_id),
+        col(Punch.kind),
+        col(Punch.punched_at),
+        col(Punch.work_date),
+        col(Punch.is_late),
+        col(Punch.edit_reason).is_not(None),
+    )
+    .where(
+        col(Punch.employee_id) == any_(EMPLOYEE_IDS),
+        col(Punch.work_date).between(bindparam("first_date"), bindparam("last_date")),
+    )
+    .order_by(*PUNCH_TIME_ORDER)
+)
+REQUESTS_QUERY = (
+    select(
+        *get_response_columns(AttendanceRequest, ApprovedRequest),
+        col(AttendanceRequest.employee_id),
+        col(AttendanceRequest.status),
+    )
+    .where(
+        col(AttendanceRequest.employee_id) == any_(EMPLOYEE_IDS),
+        col(AttendanceRequest.last_date) >= bindparam("first_date"),
+        col(AttendanceRequest.first_date) <= bindparam("last_date"),
+        col(AttendanceRequest.status).in_(ACTIVE_STATUSES),
+    )
+    .order_by(col(AttendanceRequest.first_date), col(AttendanceRequest.id))
+)
+TERMS_QUERY = (
+    select(
+        *get_response_columns(PayTerms, MonthTerms),
+        col(PayTerms.employee_id),
+        col(PayTerms.currency),
+    )
+    .where(
+        col(PayTerms.employee_id) == any_(EMPLOYEE_IDS),
+        col(PayTerms.first_month) <= bindparam("month"),
+    )
+    .order_by(col(PayTerms.first_month))
+)
+
+
+@dataclass(frozen=True)
+class EmployeeMonth:
+    employment: Employment
+    records: MonthRecords
+    days: list[AttendanceDay]
+    totals: AttendanceTotals
+
+
+async def load_employee_months(
+    session: AsyncSession, employments: list[Employment], month: str, now: datetime
+) -> list[EmployeeMonth]:
+    records_by_employee = await _load_records(session, employments, month)
+    employee_months = []
+    for employment in employments:
+        records = records_by_employee[employment.id]
+        days = build_attendance_days(records, now, get_local_date(now, employment.timezone))
+        employee_months.append(
+            EmployeeMonth(employment, records, days, sum_attendance(records, days))
+        )
+    return employee_months
+
+
+async def _load_records(
+    session: AsyncSession, employments: list[Employment], month: str
+) -> dict[UUID, MonthRecords]:
+    records_by_employee = {
+        employment.id: MonthRecords(
+            month=month,
+            hire_date=employment.hire_date,
+            last_day=employment.last_day,
+            currency=employment.currency,
+        )
+        for employment in employments
+    }
+    dates = list_month_dates(month)
+    parameters = {
+        "employee_ids": list(records_by_employee),
+        "month": month,
+        "first_date": dates[0],
+        "last_date": dates[-1],
+    }
+
+    for employee_id, *values in await fetch_rows(session, PUNCHES_QUERY, parameters):
+        punch = PunchRecord(*values)
+        punches_by_date = records_by_employee[employee_id].punches_by_date
+        punches_by_date.setdefault(punch.work_date, []).append(punch)
+
+    for row in await fetch_rows(session, REQUESTS_QUERY, parameters):
+        records = records_by_employee[row.employee_id]
+        if row.status == RequestStatus.APPROVED:
+            records.approved_requests.append(ApprovedRequest(**row._asdict()))
+        else:
+            records.pending_request_count += 1
+
+    # Oldest first, so that the latest terms remain.
+    for row in await fetch_rows(session, TERMS_QUERY, parameters):
+        records = records_by_employee[row.employee_id]
+        records.terms = MonthTerms(**row._asdict())
+        records.currency = row.currency
+        records.has_pay_terms = True
+    return records_by_employee

@@ -1,0 +1,112 @@
+"""Settling a month for all employees whose home branch is the current one."""
+
+from decimal import Decimal
+
+from sqlalchemy import update
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ConflictError, ErrorCode
+from app.models.payroll import Settlement
+from app.rules.audit import AuditAction
+from app.rules.local_time import get_month
+from app.rules.permissions import Permission
+from app.schemas.payroll import BranchSettlementResponse, EmployeeSettlement
+from app.services.attendance.employments import Employment, list_month_employments
+from app.services.attendance.months import load_employee_months
+from app.services.audit import record_audit_entry
+from app.services.context import BranchAccess
+from app.services.payroll.payslips import get_calculation, get_settlement_status
+from app.services.payroll.storage import (
+    build_settlement_filter,
+    load_settlements,
+    publish_settlement_change,
+    store_settlements,
+)
+from app.services.queries import fetch_rows
+
+
+async def get_branch_settlement(
+    session: AsyncSession, access: BranchAccess, month: str
+) -> BranchSettlementResponse:
+    can_see_pay = Permission.SALARIES_MANAGE in access.permissions
+    employments = await list_month_employments(session, access.branch_id, month)
+    settlements = await load_settlements(session, employments, month)
+
+    rows = []
+    total_net = Decimal()
+    for employee_month in await load_employee_months(session, employments, month, access.now):
+        employment = employee_month.employment
+        settlement = settlements.get(employment.id)
+        calculation = get_calculation(employee_month, settlement)
+        total_net += calculation.net
+        rows.append(
+            EmployeeSettlement(
+                employee_id=employment.id,
+                employee_name=employment.name,
+                totals=employee_month.totals,
+                status=get_settlement_status(settlement),
+                is_locked=settlement is not None and settlement.is_locked,
+                has_pay_terms=calculation.has_pay_terms,
+                currency=calculation.currency,
+                net=calculation.net if can_see_pay else None,
+            )
+        )
+    has_total = can_see_pay and all(row.currency == access.currency for row in rows)
+    return BranchSettlementResponse(total_net=total_net if has_total else None, employees=rows)
+
+
+async def send_payslips(session: AsyncSession, access: BranchAccess, month: str) -> None:
+    """Store the month's settlements and ask the employees to confirm them."""
+    employments = await _lock_employments(session, access, month)
+    await store_settlements(session, access, employments, month)
+    record_audit_entry(session, access, AuditAction.PAYSLIPS_SENT, access.branch_id, month=month)
+
+
+async def lock_month(session: AsyncSession, access: BranchAccess, month: str) -> None:
+    employments = await _lock_employments(session, access, month)
+    await store_settlements(session, access, employments, month)
+    if await _set_locked(session, employments, month, is_locked=True):
+        record_audit_entry(session, access, AuditAction.MONTH_LOCKED, access.branch_id, month=month)
+
+
+async def unlock_month(
+    session: AsyncSession, access: BranchAccess, month: str, reason: str
+) -> None:
+    employments = await _lock_employments(session, access, month)
+    if await _set_locked(session, employments, month, is_locked=False):
+        record_audit_entry(
+            session,
+            access,
+            AuditAction.MONTH_UNLOCKED,
+            access.branch_id,
+            month=month,
+            reason=reason,
+        )
+
+
+async def _lock_employments(
+    session: AsyncSession, access: BranchAccess, month: str
+) -> list[Employment]:
+    employments = await list_month_employments(session, access.branch_id, month, for_update=True)
+    if not employments or month > get_month(access.today):
+        raise ConflictError(
+            ErrorCode.NOTHING_TO_SETTLE,
+            f"month={month} has not started, or has no employee at branch_id={access.branch_id}",
+        )
+    return employments
+
+
+async def _set_locked(
+    session: AsyncSession, employments: list[Employment], month: str, *, is_locked: bool
+) -> bool:
+    """Return whether any settlement changed."""
+    statement = (
+        update(Settlement)
+        .where(build_settlement_filter(employments, month), col(Settlement.is_locked) != is_locked)
+        .values(is_locked=is_locked)
+        .returning(col(Settlement.id))
+    )
+    changed_rows = await fetch_rows(session, statement)
+    await publish_settlement_change(session, employments[0].home_branch_id)
+    return bool(changed_rows)

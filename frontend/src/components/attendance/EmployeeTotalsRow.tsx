@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { EmployeeAttendance } from '../../api/generated';
+import { spacing } from '../../theme';
+import { describeOpenItems, formatDayCount, formatHours } from '../../utils/attendance/text';
+import { joinDetails } from '../../utils/text';
+import { AppText, Avatar, Icon, Row, Stack, Touchable } from '../ui';
+
+interface EmployeeTotalsRowProps {
+  employee: EmployeeAttendance;
+  /** A strong figure beside the name. */
+  value?: string;
+  /** Follows the totals. */
+  status?: string;
+  /** Precedes the month's open items. */
+  warning?: string;
+  onPress?(): void;
+}
+
+export function EmployeeTotalsRow({
+  employee,
+  value,
+  status,
+  warning,
+  onPress,
+}: EmployeeTotalsRowProps) {
+  const { t } = useTranslation();
+  const { worked_minutes, approved_overtime_minutes, leave_day_count } = employee.totals;
+  const openItems = joinDetails(warning, describeOpenItems(employee.totals));
+  const summary = joinDetails(
+    formatHours(worked_minutes),
+    approved_overtime_minutes > 0 &&
+      t('attendance.team.overtime', { hours: formatHours(approved_overtime_minutes) }),
+    leave_day_count > 0 && t('attendance.team.leave', { days: formatDayCount(leave_day_count) }),
+    status,
+  );
+
+  const content = (
+    <Row gap="md" style={styles.row}>
+      <Avatar name={employee.employee_name} />
+      <Stack isFlexible>
+        <Row gap="sm" align="flex-start">
+          <Stack isFlexible>
+            <AppText weight="medium" numberOfLines={2}>
+              {employee.employee_name}
+            </AppText>
+          </Stack>
+          {value ? <AppText weight="semiBold">{value}</AppText> : null}
+        </Row>
+        <AppText variant="small" color="onSurfaceVariant">
+          {summary}
+        </AppText>
+        {openItems ? (
+          <AppText variant="small" weight="medium" color="warning">
+            {openItems}
+          </AppText>
+        ) : null}
+      </Stack>
+      {onPress && <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

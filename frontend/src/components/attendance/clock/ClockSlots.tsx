@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ClockViewProps } from './ClockHero';
+import { useBranch } from '../../../contexts/BranchContext';
+import type { DisplayedPunch } from '../../../utils/attendance/clockState';
+import { OVERTIME_KINDS, SLOT_KINDS } from '../../../utils/attendance/punchRules';
+import { getPunchLabel } from '../../../utils/attendance/text';
+import { formatTime } from '../../../utils/time';
+import { Button, Icon, ListRow, Row, RowGroup, StatusPill } from '../../ui';
+
+/** The day's slots and overtime punches, and the overtime buttons. */
+export function ClockSlots({ state, clockMode, onPunch }: ClockViewProps) {
+  const { t } = useTranslation();
+  const isOnOvertime = state.status === 'onOvertime';
+  const overtimePunches = state.dayPunches.filter(({ kind }) => OVERTIME_KINDS.includes(kind));
+
+  return (
+    <>
+      <RowGroup>
+        {SLOT_KINDS.slice(0, clockMode).map((kind) => {
+          const label = getPunchLabel(kind, clockMode);
+          const punch = state.dayPunches.find((candidate) => candidate.kind === kind);
+          const canEndDayEarly = kind === 'slot2' && state.nextKind === kind;
+          return punch ? (
+            <RecordedPunchRow key={kind} label={label} punch={punch} />
+          ) : (
+            <ListRow
+              key={kind}
+              aria-label={t('attendance.clock.emptySlot', { label })}
+              leading={<Icon name="ellipse-outline" color="outline" />}
+              title={label}
+              titleColor="onSurfaceVariant"
+              subtitle={canEndDayEarly ? t('attendance.clock.hints.noBreak') : undefined}
+              hasChevron={false}
+              onPress={() => onPunch(kind)}
+            />
+          );
+        })}
+        {overtimePunches.map((punch) => (
+          <RecordedPunchRow
+            key={`${punch.kind} ${punch.punched_at}`}
+            label={t(
+              punch.kind === 'ot_start'
+                ? 'attendance.clock.overtimeStarted'
+                : 'attendance.clock.overtimeEnded',
+            )}
+            punch={punch}
+          />
+        ))}
+      </RowGroup>
+      <Row gap="sm">
+        <Button
+          variant="secondary"
+          isFlexible
+          isCompact
+          label={t('attendance.punchKinds.ot_start')}
+          isDisabled={isOnOvertime}
+          onPress={() => onPunch('ot_start')}
+        />
+        <Button
+          variant="secondary"
+          isFlexible
+          isCompact
+          label={t('attendance.punchKinds.ot_end')}
+          isDisabled={!isOnOvertime}
+          onPress={() => onPunch('ot_end')}
+        />
+      </Row>
+    </>
+  );
+}
+
+function RecordedPunchRow({ label, punch }: { label: string; punch: DisplayedPunch }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={
+        punch.isPending ? (
+          <Icon name="cloud-upload-outline" color="warning" />
+        ) : (
+          <Icon name="checkmark-circle" color="success" />
+        )
+      }
+      title={label}
+      trailing={
+        punch.isPending && <StatusPill tone="warning" label={t('attendance.clock.pending')} />
+      }
+      value={formatTime(punch.punched_at, useBranch().timezone)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { HomeResponse } from '../../../api/generated';
+import { formatMonth } from '../../../utils/time';
+import type { ListRowProps } from '../../ui';
+
+/** The rows of Home's "Needs you" section for requests to approve and a payslip to confirm. */
+export function useAttendanceRows(home: HomeResponse): ListRowProps[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const approvalCount = home.attendance?.approval_count;
+  const month = home.unconfirmed_payslip_month;
+
+  const rows: ListRowProps[] = [];
+  if (approvalCount) {
+    rows.push({
+      icon: 'document-text-outline',
+      title: t('attendance.approvals.count', { count: approvalCount }),
+      onPress: () => navigation.navigate('Approvals'),
+    });
+  }
+  if (month) {
+    rows.push({
+      icon: 'wallet-outline',
+      title: t('payroll.payslip.confirmPrompt', { month: formatMonth(month, 'month') }),
+      onPress: () => navigation.navigate('Payslip', { month }),
+    });
+  }
+  return rows;
+}

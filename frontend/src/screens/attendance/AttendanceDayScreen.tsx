@@ -1,0 +1,135 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { PunchResponse } from '../../api/generated';
+import { flagTones } from '../../components/attendance/DayRow';
+import { PunchSheet } from '../../components/attendance/PunchSheet';
+import { RequestRow } from '../../components/attendance/requests/RequestRow';
+import {
+  AppText,
+  Banner,
+  Button,
+  HeroCard,
+  ListRow,
+  PendingScreen,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+} from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
+import { useAttendanceMonth } from '../../hooks/attendance/useAttendanceMonth';
+import { useItemEditor } from '../../hooks/useItemEditor';
+import { buildMissingPunch, getDayRecords } from '../../utils/attendance/days';
+import { formatDayCount, getPunchLabel } from '../../utils/attendance/text';
+import { joinDetails } from '../../utils/text';
+import { formatDate, formatDateTime, formatDuration, formatTime, getMonth } from '../../utils/time';
+
+export function AttendanceDayScreen({
+  route,
+}: StaticScreenProps<{ employeeId: string; date: string }>) {
+  const { employeeId, date } = route.params;
+  const { t } = useTranslation();
+  const { branch, employee, hasPermission } = useBranch();
+  const query = useAttendanceMonth(employeeId, getMonth(date));
+  const editor = useItemEditor<PunchResponse>();
+  const title = formatDate(date, 'long');
+  const attendance = query.data;
+  const day = attendance?.days.find((candidate) => candidate.date === date);
+
+  if (!attendance || !day) {
+    return <PendingScreen title={title} query={query} />;
+  }
+  const { timezone, clock_mode } = attendance;
+  const { punches, requests } = getDayRecords(attendance, date);
+  // A colleague's month loads only at their home branch, but one's own loads at any branch.
+  const isAtHomeBranch = employeeId !== employee.id || employee.home_branch_id === branch.id;
+  const canEdit = isAtHomeBranch && hasPermission('punches_edit');
+  const canChange = !attendance.is_locked && (canEdit || hasPermission('requests_own'));
+
+  const renderPunch = (punch: PunchResponse) => (
+    <ListRow
+      key={punch.id}
+      title={getPunchLabel(punch.kind, clock_mode)}
+      subtitle={joinDetails(
+        punch.branch_name,
+        punch.is_late &&
+          t('attendance.day.received', { time: formatDateTime(punch.received_at, timezone) }),
+        punch.edit_reason && t('attendance.day.edited', { reason: punch.edit_reason }),
+      )}
+      value={formatTime(punch.punched_at, timezone)}
+      onPress={canChange ? () => editor.open(punch) : undefined}
+    />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} />}
+      query={query}
+      footer={
+        canChange && (
+          <Button
+            label={t(canEdit ? 'attendance.punch.add' : 'attendance.punch.requestCorrection')}
+            onPress={editor.open}
+          />
+        )
+      }
+    >
+      <HeroCard label={attendance.employee_name}>
+        <AppText variant="display" color="onHero">
+          {formatDuration(day.worked_minutes)}
+        </AppText>
+        <AppText color="onHeroVariant">
+          {joinDetails(
+            t('attendance.totals.worked'),
+            day.punched_overtime_minutes > 0 &&
+              t('attendance.day.overtime', {
+                duration: formatDuration(day.punched_overtime_minutes),
+              }),
+            day.leave_day_count > 0 &&
+              t('attendance.team.leave', { days: formatDayCount(day.leave_day_count) }),
+          )}
+        </AppText>
+      </HeroCard>
+      {attendance.is_locked && (
+        <Banner tone="neutral" icon="lock-closed-outline" title={t('attendance.lockedNotice')} />
+      )}
+      {day.flags.map((flag) => (
+        <Banner
+          key={flag}
+          tone={flagTones[flag]}
+          title={t(`attendance.flags.${flag}.name`)}
+          message={t(`attendance.flags.${flag}.hint`)}
+        />
+      ))}
+      <Section title={t('attendance.day.punches')}>
+        <RowGroup>
+          {punches.map(renderPunch)}
+          {punches.length === 0 && (
+            <ListRow title={t('attendance.month.noPunches')} titleColor="onSurfaceVariant" />
+          )}
+        </RowGroup>
+      </Section>
+      {requests.length > 0 && (
+        <Section title={t('attendance.day.requests')}>
+          <RowGroup>
+            {requests.map((request) => (
+              <RequestRow key={request.id} request={request} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {editor.isOpen && (
+        <PunchSheet
+          mode={canEdit ? 'edit' : 'request'}
+          employeeId={employeeId}
+          timezone={timezone}
+          clockMode={clock_mode}
+          punch={editor.item ?? buildMissingPunch(attendance, date)}
+          onSaved={editor.close}
+          onClose={editor.close}
+        />
+      )}
+    </Screen>
+  );
+}

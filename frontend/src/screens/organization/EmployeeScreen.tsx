@@ -1,0 +1,87 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { getEmployeeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { EmploymentSection } from '../../components/organization/employee/EmploymentSection';
+import { ProfileSection } from '../../components/organization/employee/ProfileSection';
+import { PayTermsSection } from '../../components/payroll/PayTermsSection';
+import {
+  AppText,
+  Avatar,
+  Banner,
+  ListRow,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Stack,
+} from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
+
+export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string }>) {
+  const { t } = useTranslation();
+  const { path, branch } = useBranch();
+  const query = useQuery(
+    getEmployeeOptions({ path: { ...path, employee_id: route.params.employeeId } }),
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('employment.employee')} />} query={query}>
+      <QueryView query={query}>
+        {(employee) => (
+          <>
+            <Row gap="lg">
+              <Avatar name={employee.name} size={64} />
+              <Stack isFlexible>
+                <AppText role="heading" variant="title">
+                  {employee.name}
+                </AppText>
+                <AppText color="onSurfaceVariant">
+                  {t('payroll.payslip.employeeNumber', { number: employee.employee_number })}
+                </AppText>
+              </Stack>
+            </Row>
+            <ProfileSection employee={employee} />
+            <EmploymentSection employee={employee} />
+            {employee.home_branch_id === branch.id ? (
+              <HomeBranchSections employeeId={employee.id} />
+            ) : (
+              <Banner tone="neutral" title={t('employment.managedAtHomeBranch')} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function HomeBranchSections({ employeeId }: { employeeId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canUse } = useBranch();
+  const canManagePay = canUse('salaries_manage', 'payroll');
+
+  return (
+    <>
+      {canManagePay && <PayTermsSection employeeId={employeeId} />}
+      <RowGroup>
+        {canUse('punches_edit', 'attendance') && (
+          <ListRow
+            icon="calendar-outline"
+            title={t('attendance.month.title')}
+            onPress={() => navigation.navigate('Attendance', { employeeId })}
+          />
+        )}
+        {canManagePay && (
+          <ListRow
+            icon="wallet-outline"
+            title={t('payroll.payslip.title')}
+            onPress={() => navigation.navigate('Payslip', { employeeId })}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { closingKinds, SLOT_KINDS } from './punchRules';
+import type { AttendanceMonthResponse, ClockPunch } from '../../api/generated';
+import { joinDetails } from '../text';
+import { formatTime, getInstant } from '../time';
+
+const DEFAULT_START_MINUTE = 9 * 60;
+
+export function getDayRecords({ punches, requests }: AttendanceMonthResponse, date: string) {
+  return {
+    punches: punches.filter((punch) => punch.work_date === date),
+    requests: requests.filter((request) => request.first_date <= date && date <= request.last_date),
+  };
+}
+
+/** Returns text such as "09:00–12:00 · 13:00", in which an unpaired punch stands alone. */
+export function describePunchTimes(punches: ClockPunch[], timezone: string): string {
+  const parts: string[] = [];
+  punches.forEach((punch, index) => {
+    const previous = punches[index - 1];
+    const time = formatTime(punch.punched_at, timezone);
+    const closesPrevious = previous && closingKinds[previous.kind] === punch.kind;
+    parts.push(closesPrevious ? `${parts.pop()}–${time}` : time);
+  });
+  return joinDetails(...parts);
+}
+
+/** Proposes the first slot that `date` lacks. */
+export function buildMissingPunch(attendance: AttendanceMonthResponse, date: string): ClockPunch {
+  const { punches } = getDayRecords(attendance, date);
+  const missingKind = SLOT_KINDS.slice(0, attendance.clock_mode).find((kind) =>
+    punches.every((punch) => punch.kind !== kind),
+  );
+  return {
+    kind: missingKind ?? 'ot_start',
+    work_date: date,
+    punched_at:
+      punches.at(-1)?.punched_at ?? getInstant(date, DEFAULT_START_MINUTE, attendance.timezone),
+  };
+}

@@ -1,0 +1,61 @@
+/** The lines of a payslip, for the screen and the PDF alike. */
+import type { DeductionLine, PayCalculation } from '../../api/generated';
+import { i18n } from '../../i18n';
+import { formatDateRange } from '../dateRange';
+import { formatMoney } from '../money';
+import { joinDetails } from '../text';
+import { formatDuration } from '../time';
+
+export interface PayslipLine {
+  title: string;
+  /** How `value` was computed. */
+  subtitle?: string;
+  value: string;
+}
+
+export function buildSummaryLines(calculation: PayCalculation) {
+  const { currency, terms } = calculation;
+  return {
+    salary: {
+      title: i18n.t('payroll.terms.salary'),
+      subtitle: i18n.t('payroll.payslip.salaryBasis', {
+        days: calculation.working_day_count,
+        duration: formatDuration(terms.minutes_per_day),
+      }),
+      value: formatMoney(terms.monthly_salary, currency),
+    },
+    overtime: {
+      title: i18n.t('payroll.payslip.overtime'),
+      subtitle: i18n.t('payroll.payslip.overtimeBasis', {
+        approved: formatDuration(calculation.approved_overtime_minutes),
+        rate: formatMoney(terms.hourly_overtime_rate, currency),
+        punched: formatDuration(calculation.punched_overtime_minutes),
+      }),
+      value: formatMoney(calculation.overtime_pay, currency),
+    },
+    gross: {
+      title: i18n.t('payroll.payslip.gross'),
+      value: formatMoney(calculation.gross, currency),
+    },
+    deductions: {
+      title: i18n.t('payroll.payslip.totalDeductions'),
+      value: formatMoney(`-${calculation.deductions}`, currency),
+    },
+  } satisfies Record<string, PayslipLine>;
+}
+
+export function buildDeductionLine(line: DeductionLine, calculation: PayCalculation): PayslipLine {
+  const name = line.leave_type_name ?? i18n.t(`payroll.payslip.deductionKinds.${line.kind}`);
+  return {
+    title: `${name}, ${formatDateRange(line)}`,
+    subtitle: joinDetails(
+      i18n.t('payroll.payslip.deductionBasis', {
+        days: line.day_count,
+        total: calculation.working_day_count,
+      }),
+      line.paid_percent > 0 &&
+        i18n.t('attendance.leaveTypes.paidPercent', { percent: line.paid_percent }),
+    ),
+    value: formatMoney(`-${line.amount}`, calculation.currency),
+  };
+}
