@@ -1,6 +1,6 @@
 from app.schemas.appointments import AppointmentSummary
-from app.schemas.checkout import UnpaidVisitTotals
 from app.schemas.attendance import HomeAttendance
+from app.schemas.checkout import UnpaidVisitTotals
 from app.schemas.common import LocalDate, ResponseModel
 
 

@@ -13,8 +13,8 @@ from app.services.appointments.reads import build_start_filter, list_appointment
 from app.services.attendance.clock import list_clocked_in
 from app.services.attendance.request_reads import count_approvals
 from app.services.context import BranchAccess
-from app.services.sales.visits import summarize_unpaid_visits
 from app.services.payroll.payslips import find_unconfirmed_month
+from app.services.sales.visits import summarize_unpaid_visits
 
 UPCOMING_APPOINTMENT_COUNT = 6
 

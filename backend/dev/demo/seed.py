@@ -15,8 +15,8 @@ from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
 from dev.demo.customers import seed_customers
 from dev.demo.notifications import seed_notifications
-from dev.demo.sales import seed_sales
 from dev.demo.payroll import seed_payroll
+from dev.demo.sales import seed_sales
 from dev.demo.staff import OWNER, seed_staff
 from dev.demo.visitors import seed_visitor_bookings
 

@@ -12,7 +12,9 @@ import { ListRow, type ListRowProps, RowGroup, Section } from '../ui';
 /** A row for each thing that waits for the user. An area adds its row to `rows`. */
 export function NeedsYouSection({ home }: { home: HomeResponse }) {
   const { t } = useTranslation();
-  const rows = [useUnpaidVisitsRow(home), ...useAttendanceRows(home), useUnreadAlertsRow()].filter((row) => row !== undefined);
+  const rows = [useUnpaidVisitsRow(home), ...useAttendanceRows(home), useUnreadAlertsRow()].filter(
+    (row) => row !== undefined,
+  );
 
   if (rows.length === 0) {
     return null;

@@ -11,8 +11,8 @@ import employment from './employment.json';
 import home from './home.json';
 import notifications from './notifications.json';
 import organization from './organization.json';
-import sales from './sales.json';
 import payroll from './payroll.json';
+import sales from './sales.json';
 import schedule from './schedule.json';
 import visitors from './visitors.json';
 

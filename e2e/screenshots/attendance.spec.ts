@@ -1,0 +1,50 @@
+import { setAirplaneMode } from '../support/network';
+import { test } from '../support/screenshots';
+
+test('clock, attendance and payslip', async ({ phone, page, demo, captureScreen }) => {
+  await phone.openApp(await demo.signInAs('Coach'), '/clock');
+  await phone.tapButton('Leave and overtime');
+  await captureScreen('requests');
+  await phone.tapButton(/^Leave$/);
+  await captureScreen('request-leave');
+  await page.goto('/attendance');
+  await captureScreen('attendance-month');
+  await phone.tapButton('Missing punch');
+  await captureScreen('attendance-day');
+  await phone.tapButton('Back');
+  await phone.tapButton('Previous month');
+  await phone.tapButton('Payslip');
+  await captureScreen('payslip');
+  const pdf = await phone.openOutput('Share as PDF');
+  await pdf.setViewportSize({ width: 700, height: 1000 });
+  await pdf.screenshot({ path: `${__dirname}/../output/screenshots/payslip-pdf.png` });
+  await pdf.close();
+  await page.goto('/clock');
+  await captureScreen('clock');
+  await setAirplaneMode(phone, true);
+  await phone.tapButton(/^Start break$/);
+  await captureScreen('clock-offline');
+});
+
+test('approvals and settlement, dark and small', async ({ phone, page, demo, captureScreen }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 360, height: 740 });
+  await phone.openApp(await demo.signInAs('Owner'));
+  await page.getByLabel(/Jonas Berg, clocked in/).scrollIntoViewIfNeeded();
+  await captureScreen('home-clocked-in');
+  await phone.tapButton('requests to approve');
+  await captureScreen('approvals');
+  await phone.tapButton('Priya Nair');
+  await captureScreen('request-detail');
+  await page.goto('/settlement');
+  await captureScreen('settlement');
+  await phone.tapButton('Review and lock');
+  await captureScreen('settlement-lock');
+  await page.goto('/settings/employees');
+  await phone.tapButton('Jonas Berg');
+  await captureScreen('employee');
+  await phone.tapButton('Change pay');
+  await captureScreen('pay-terms');
+  await page.goto('/team-attendance');
+  await captureScreen('team-attendance');
+});
