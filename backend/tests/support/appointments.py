@@ -21,9 +21,8 @@ async def create_appointment(
         staff_id=(staff or await create_employee(branch)).id,
         start_at=start_at,
         end_at=start_at + timedelta(minutes=service.duration_minutes),
-        price=service.price,
         created_at=branch.server.now,
-        **values,
+        **{"price": service.price} | values,
     )
     return await branch.server.insert_row(appointment)
 

@@ -1,0 +1,122 @@
+import asyncio
+from itertools import cycle
+
+import pytest
+
+from app.models.invoices import InvoiceCounter
+from tests.support import sales
+from tests.support.appointments import create_appointment
+from tests.support.customers import create_customer
+from tests.support.server import get_body
+
+
+async def check_out_concurrently(worker_clients, bodies):
+    requests = [
+        client.post("/checkout", json=body) for client, body in zip(cycle(worker_clients), bodies)
+    ]
+    return await asyncio.gather(*requests)
+
+
+def list_status_codes(responses):
+    return sorted(response.status_code for response in responses)
+
+
+@pytest.mark.parametrize("last_number", [0, 41])
+async def test_10_simultaneous_payments_take_consecutive_numbers(
+    worker_clients, server, branch, customer, last_number
+):
+    if last_number:
+        await server.insert_row(
+            InvoiceCounter(branch_id=branch.id, prefix="CEN", last_number=last_number)
+        )
+    program = await sales.create_program(branch)
+    bodies = [sales.build_sale_body(customer, program, sales.CASH_WITH_INVOICE) for _ in range(10)]
+
+    responses = await check_out_concurrently(worker_clients, bodies)
+
+    numbers = sorted(get_body(response)["invoices"][0]["number"] for response in responses)
+    assert numbers == [f"CEN-{last_number + offset:06d}" for offset in range(1, 11)]
+
+
+async def test_simultaneous_retries_record_one_sale(worker_clients, branch, customer):
+    body = sales.build_sale_body(customer, await sales.create_program(branch))
+
+    responses = await check_out_concurrently(worker_clients, [body] * 6)
+
+    assert len({get_body(response)["id"] for response in responses}) == 1
+
+
+async def test_ticket_loses_a_use_only_if_its_checkout_wins(
+    worker_clients, branch, client, customer
+):
+    ticket = await sales.create_balance(branch, customer)
+    visit = await create_appointment(branch, customer=customer)
+    payments = [sales.CASH, sales.build_prepaid_payment(ticket)]
+
+    responses = await check_out_concurrently(
+        worker_clients, [sales.build_visit_body(visit, payment) for payment in payments]
+    )
+
+    assert list_status_codes(responses) == [200, 409]
+    assert await sales.get_uses_left(client, ticket) == (3 if responses[1].is_success else 4)
+
+
+async def test_last_use_pays_one_of_two_open_orders(worker_clients, branch, client, customer):
+    product = await sales.create_ticket_product(branch, use_count=1)
+    ticket = await sales.create_balance(branch, customer, product)
+    visits = [await create_appointment(branch, customer=customer) for _ in range(2)]
+    orders = [get_body(await sales.check_out_visit(client, visit, None)) for visit in visits]
+    payment = sales.build_prepaid_payment(ticket)
+
+    await check_out_concurrently(
+        worker_clients, [sales.build_open_order_body(order, payment) for order in orders]
+    )
+
+    stored_orders = await sales.list_orders(client, kind="appointment")
+    assert sorted(order["status"] for order in stored_orders) == ["open", "paid"]
+    assert await sales.get_uses_left(client, ticket) == 0
+
+
+async def test_one_of_6_transfers_of_a_ticket_succeeds(worker_clients, branch):
+    ticket, recipient = await sales.create_balance(branch), await create_customer(branch)
+
+    responses = await asyncio.gather(
+        *(sales.transfer_ticket(client, ticket.id, recipient) for client in worker_clients * 3)
+    )
+
+    assert list_status_codes(responses) == [200, 409, 409, 409, 409, 409]
+
+
+async def test_simultaneous_refunds_stay_within_the_total_of_4000(worker_clients, branch):
+    order = await sales.create_paid_order(branch)
+
+    responses = await asyncio.gather(
+        *(sales.refund_order(client, order.id, "1500") for client in worker_clients * 2)
+    )
+
+    assert list_status_codes(responses) == [200, 200, 422, 422]
+
+
+async def test_either_the_redemption_or_the_void_of_its_ticket_succeeds(
+    worker_clients, branch, customer
+):
+    ticket = await sales.create_balance(branch, customer)
+    visit = await create_appointment(branch, customer=customer)
+
+    responses = await asyncio.gather(
+        sales.check_out_visit(worker_clients[0], visit, sales.build_prepaid_payment(ticket)),
+        sales.void_order(worker_clients[1], ticket.order_id),
+    )
+
+    assert list_status_codes(responses) == [200, 409]
+
+
+async def test_either_the_payment_or_the_cancellation_succeeds(worker_clients, branch):
+    visit = await create_appointment(branch)
+
+    responses = await asyncio.gather(
+        sales.check_out_visit(worker_clients[0], visit),
+        worker_clients[1].post(f"/appointments/{visit.id}/cancel"),
+    )
+
+    assert list_status_codes(responses) == [200, 409]
