@@ -2,7 +2,10 @@ import { bookAppointment } from '../support/business';
 import { expect, test } from '../support/fixtures';
 import { createProgram, createProgramSale } from '../support/orders';
 
-test('after booking and check-in, cash with an invoice is three taps from Home', async ({ phone, business }) => {
+test('after booking and check-in, cash with an invoice is three taps from Home', async ({
+  phone,
+  business,
+}) => {
   await business.owner.api.post('/customers', { name: 'Hana Sato', phone: '' });
   await phone.openApp(business.owner);
   await phone.tapButton(/^Book$/);
@@ -24,7 +27,10 @@ test('after booking and check-in, cash with an invoice is three taps from Home',
   await expect(pdf.getByRole('heading', { name: 'CEN-000001' })).toBeVisible();
 });
 
-test('an order with an extra item and a discount is left open and paid later', async ({ phone, business }) => {
+test('an order with an extra item and a discount is left open and paid later', async ({
+  phone,
+  business,
+}) => {
   const { id } = await bookAppointment(business, '09:00');
   await phone.openApp(business.owner, `/appointments/${id}`);
   await phone.tapButton('Checkout');
@@ -62,8 +68,13 @@ test('a retry after a lost response records one sale', async ({ phone, page, bus
   const { api } = business.owner;
   const customer = await api.post('/customers', { name: 'Noor Aziz', phone: '' });
   const program = await createProgram(business);
-  await phone.openApp(business.owner, `/checkout?customerId=${customer.id}&programId=${program.id}`);
-  await page.route('**/branches/*/checkout', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.openApp(
+    business.owner,
+    `/checkout?customerId=${customer.id}&programId=${program.id}`,
+  );
+  await page.route('**/branches/*/checkout', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
 
   await phone.tapButton('Take NT$3,000 in cash');
   await expect(phone.getText('No connection, try again')).toBeVisible();

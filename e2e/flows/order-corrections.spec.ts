@@ -17,7 +17,10 @@ test('a voided order leaves its visit ready to check out again', async ({ phone,
   await expect(phone.getButton('Checkout')).toBeVisible();
 });
 
-test('a program found with the filter is refunded in part and loses its sessions', async ({ phone, business }) => {
+test('a program found with the filter is refunded in part and loses its sessions', async ({
+  phone,
+  business,
+}) => {
   const visit = await createPaidVisit(business);
   await createProgramSale(business, visit.customer_id);
   await phone.openApp(business.owner, '/orders');

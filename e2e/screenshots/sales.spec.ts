@@ -20,7 +20,10 @@ test('checkout, invoice and order', async ({ phone, demo, captureScreen }) => {
   await phone.tapButton(/^Take/);
   const pdf = await phone.openOutput('Share PDF');
   await expect(pdf.getByRole('heading')).toBeVisible();
-  await pdf.pdf({ path: join(__dirname, '../output/screenshots/sales-invoice.pdf'), preferCSSPageSize: true });
+  await pdf.pdf({
+    path: join(__dirname, '../output/screenshots/sales-invoice.pdf'),
+    preferCSSPageSize: true,
+  });
   await pdf.close();
   await captureScreen('sales-invoice');
   await phone.tapButton('More actions');
@@ -33,7 +36,11 @@ test('checkout, invoice and order', async ({ phone, demo, captureScreen }) => {
 test.describe('dark and narrow', () => {
   test.use({ colorScheme: 'dark', viewport: { width: 360, height: 844 } });
 
-  test('orders, a redemption and checkout without a connection', async ({ phone, demo, captureScreen }) => {
+  test('orders, a redemption and checkout without a connection', async ({
+    phone,
+    demo,
+    captureScreen,
+  }) => {
     const manager = await demo.signInAs('Manager');
     const [appointment] = (await manager.api.get('/home')).appointments.upcoming;
     const tickets = await manager.api.get('/products?kind=ticket');

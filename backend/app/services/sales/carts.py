@@ -57,6 +57,7 @@ async def load_cart(session: AsyncSession, access: BranchAccess, target: Checkou
 async def get_checkout_draft(
     session: AsyncSession, access: BranchAccess, target: CheckoutTarget
 ) -> CheckoutDraft:
+    """Takes the locks of a checkout, so it waits for one in progress and reports its result."""
     cart = await load_cart(session, access, target)
     order, (main_line, *extra_lines) = cart.order, cart.lines
     customer = await session.get_one(Customer, order.customer_id)

@@ -44,6 +44,7 @@ async def check_out_order(
     cart = await load_cart(session, access, request)
     _require_seen_version(cart, request)
     order, payment = cart.order, request.payment
+    # A new order takes the id that a repeat of this request will look up.
     order.id = order_id
     order_lines = await _price_cart(session, access, cart, request)
     if payment:

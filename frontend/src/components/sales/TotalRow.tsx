@@ -23,5 +23,6 @@ export function TotalRow({ text, variant }: { text: string; variant: 'display' |
 }
 
 const styles = StyleSheet.create({
-  amount: { flex: 1 },
+  // The padding keeps negative letter spacing from clipping the last digit.
+  amount: { flex: 1, paddingRight: 2 },
 });

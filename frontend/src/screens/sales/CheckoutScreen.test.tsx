@@ -5,7 +5,14 @@ import { buildAppointment } from '../../../test/builders';
 import { renderScreen } from '../../../test/render';
 import { buildRefusal, dropConnection, stubServer } from '../../../test/server';
 
-const TICKET = { id: 'ticket', kind: 'ticket', name: '4 visits', uses_left: 4, uses_total: 4, expires_on: '2027-03-31' };
+const TICKET = {
+  id: 'ticket',
+  kind: 'ticket',
+  name: '4 visits',
+  uses_left: 4,
+  uses_total: 4,
+  expires_on: '2027-03-31',
+};
 const WITH_TICKET = { balances: [TICKET], preselected_balance_id: TICKET.id };
 
 function buildDraft(price, overrides = {}) {
@@ -28,7 +35,12 @@ function buildDraft(price, overrides = {}) {
 }
 
 /** Returns the list that records each checkout's body. `laterDraft` applies after the first one. */
-async function renderCheckout({ draft = buildDraft('1200'), laterDraft = draft, answerCheckout = dropConnection, membership } = {}) {
+async function renderCheckout({
+  draft = buildDraft('1200'),
+  laterDraft = draft,
+  answerCheckout = dropConnection,
+  membership,
+} = {}) {
   const bodies = [];
   stubServer(({ method, data }) => {
     if (method === 'get') {
@@ -37,7 +49,9 @@ async function renderCheckout({ draft = buildDraft('1200'), laterDraft = draft, 
     bodies.push(JSON.parse(data));
     return answerCheckout();
   });
-  await renderScreen(<CheckoutScreen route={{ params: { appointmentId: 'visit' } }} />, { membership });
+  await renderScreen(<CheckoutScreen route={{ params: { appointmentId: 'visit' } }} />, {
+    membership,
+  });
   await screen.findByText('Hana Sato');
   return bodies;
 }
@@ -47,7 +61,10 @@ async function pressButton(name) {
 }
 
 test('a changed price is shown for confirmation', async () => {
-  await renderCheckout({ laterDraft: buildDraft('1500'), answerCheckout: () => buildRefusal('price_changed') });
+  await renderCheckout({
+    laterDraft: buildDraft('1500'),
+    answerCheckout: () => buildRefusal('price_changed'),
+  });
 
   await pressButton('Take NT$1,200 in cash');
 

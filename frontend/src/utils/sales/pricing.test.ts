@@ -6,11 +6,16 @@ const LINES = [
 ];
 
 test('a discount may equal the subtotal', () => {
-  expect(calculateTotals(LINES, { kind: 'amount', value: '30.30' }, 2)).toMatchObject({ total: '0.00', isDiscountTooLarge: false });
+  expect(calculateTotals(LINES, { kind: 'amount', value: '30.30' }, 2)).toMatchObject({
+    total: '0.00',
+    isDiscountTooLarge: false,
+  });
 });
 
 test('a discount one cent above the subtotal is too large', () => {
-  expect(calculateTotals(LINES, { kind: 'amount', value: '30.31' }, 2).isDiscountTooLarge).toBe(true);
+  expect(calculateTotals(LINES, { kind: 'amount', value: '30.31' }, 2).isDiscountTooLarge).toBe(
+    true,
+  );
 });
 
 test.each([
@@ -18,7 +23,11 @@ test.each([
   ['1005', 0, '101'],
   ['1.005', 3, '0.101'],
 ])('a tenth of %s rounds half up to %i digits', (unit_price, digits, expectedDiscount) => {
-  const totals = calculateTotals([{ unit_price, quantity: 1 }], { kind: 'percent', value: '10' }, digits);
+  const totals = calculateTotals(
+    [{ unit_price, quantity: 1 }],
+    { kind: 'percent', value: '10' },
+    digits,
+  );
 
   expect(totals.discount).toBe(expectedDiscount);
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -91,6 +92,7 @@ export function CheckoutLines({ checkout }: { checkout: Checkout }) {
 
 function CustomerRow({ draft }: { draft: CheckoutDraft }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { timezone } = useBranch();
   const today = useToday();
   const { appointment, customer_name, kind } = draft;
@@ -108,6 +110,9 @@ function CustomerRow({ draft }: { draft: CheckoutDraft }) {
       leading={avatar}
       title={formatAttendeeName(appointment)}
       subtitle={joinDetails(`${day} ${formatMinute(minute)}`, getFirstName(appointment.staff_name))}
+      onPress={() =>
+        navigation.navigate('AppointmentDetail', { appointmentId: appointment.id }, { pop: true })
+      }
     />
   );
 }

@@ -108,7 +108,7 @@ function FilterChips<Value extends string>({
 }: FilterChipsProps<Value>) {
   return (
     <Section title={title}>
-      <Grid columnCount={options.length === 4 ? 4 : 3}>
+      <Grid columnCount={options.length % 2 === 0 ? 2 : 3}>
         {options.map((option) => (
           <Chip
             key={option}
