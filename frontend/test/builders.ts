@@ -1,4 +1,10 @@
-import { type AppointmentSummary, type Membership, Module, Permission } from '../src/api/generated';
+import {
+  type AppointmentSummary,
+  type BalanceSummary,
+  type Membership,
+  Module,
+  Permission,
+} from '../src/api/generated';
 
 export function buildMembership(overrides: Partial<Membership> = {}): Membership {
   return {
@@ -48,6 +54,24 @@ export function buildAppointment(
     source: 'staff',
     version: 1,
     visitor_name: null,
+    ...overrides,
+  };
+}
+
+export function buildBalance(overrides: Partial<BalanceSummary> = {}): BalanceSummary {
+  return {
+    id: 'balance',
+    kind: 'ticket',
+    name: 'Stretch ticket',
+    customer_id: 'hana',
+    customer_name: 'Hana Sato',
+    product_id: null,
+    service_keys: [],
+    service_names: [],
+    uses_total: 5,
+    uses_left: 4,
+    expires_on: '2027-05-31',
+    state: 'active',
     ...overrides,
   };
 }

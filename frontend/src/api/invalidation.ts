@@ -14,7 +14,7 @@ const dependentTopics: Record<Topic, Topic[]> = {
   availability: ['appointments'],
   catalog: ['appointments', 'home', 'sales'],
   customers: ['appointments', 'home', 'sales'],
-  employees: ['account', 'appointments', 'attendance', 'clock', 'home', 'payroll'],
+  employees: ['account', 'appointments', 'attendance', 'clock', 'customers', 'home', 'payroll'],
   attendance: ['appointments', 'clock', 'home', 'payroll'],
   clock: ['attendance', 'home', 'payroll'],
   payroll: ['attendance', 'home'],

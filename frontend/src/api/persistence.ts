@@ -9,7 +9,7 @@ import type {
 import Constants from 'expo-constants';
 
 import type { Topic } from './generated';
-import { getBranchId, hasTopic } from './queryKeys';
+import { getBranchId, hasOperation, hasTopic } from './queryKeys';
 
 export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -25,6 +25,9 @@ const OFFLINE_TOPICS: Topic[] = [
   'home',
   'notifications',
 ];
+
+// Parts of a customer's profile. The rest of their topic, such as a checkout, needs a connection.
+const OFFLINE_OPERATIONS = ['getBalance', 'listBalances', 'listOrders'] as const;
 
 /** No screen opens without the account, and nobody can punch without the clock. */
 function isEssential(query: Parameters<typeof hasTopic>[0]): boolean {
@@ -64,7 +67,9 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   dehydrateOptions: {
     // The default would drop a query as soon as one refetch fails.
     shouldDehydrateQuery: (query) =>
-      query.state.data !== undefined && OFFLINE_TOPICS.some((topic) => hasTopic(query, topic)),
+      query.state.data !== undefined &&
+      (OFFLINE_TOPICS.some((topic) => hasTopic(query, topic)) ||
+        OFFLINE_OPERATIONS.some((operation) => hasOperation(query, operation))),
   },
 };
 

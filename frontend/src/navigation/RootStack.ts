@@ -6,9 +6,11 @@ import { useSession } from '../contexts/SessionContext';
 import { appointmentRoutes } from './routes/appointments';
 import { attendanceRoutes } from './routes/attendance';
 import { catalogRoutes } from './routes/catalog';
+import { customerRoutes } from './routes/customers';
 import { notificationRoutes } from './routes/notifications';
 import { organizationRoutes } from './routes/organization';
 import { payrollRoutes } from './routes/payroll';
+import { prepaidRoutes } from './routes/prepaid';
 import { salesRoutes } from './routes/sales';
 import { scheduleRoutes } from './routes/schedule';
 import { receptionRoutes, visitorRoutes } from './routes/visitors';
@@ -60,9 +62,11 @@ export const RootStack = createNativeStackNavigator({
         ...appointmentRoutes,
         ...attendanceRoutes,
         ...catalogRoutes,
+        ...customerRoutes,
         ...notificationRoutes,
         ...organizationRoutes,
         ...payrollRoutes,
+        ...prepaidRoutes,
         ...scheduleRoutes,
         ...salesRoutes,
         ...receptionRoutes,

@@ -6,6 +6,7 @@ import { getTabDefinition, type TabName } from './tabDefinitions';
 import { PushHandler } from '../components/notifications/PushHandler';
 import { ScheduleScreen } from '../screens/appointments/ScheduleScreen';
 import { ClockScreen } from '../screens/attendance/ClockScreen';
+import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/organization/MoreScreen';
 
@@ -19,6 +20,7 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, linking: 'home' },
     Schedule: { screen: ScheduleScreen, linking: 'schedule' },
+    Customers: { screen: CustomersScreen, linking: 'customers' },
     Clock: { screen: ClockScreen, linking: 'clock' },
     More: { screen: MoreScreen, linking: 'more' },
   } satisfies Record<TabName, unknown>,

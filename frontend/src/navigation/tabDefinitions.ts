@@ -16,6 +16,7 @@ const tabDefinitions = {
     module: 'appointments',
     permissions: ['appointments_own'],
   },
+  Customers: { labelKey: 'customers.title', icon: 'people', permissions: ['customers_own'] },
   Clock: {
     labelKey: 'attendance.clock.tab',
     icon: 'time',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AppointmentStatus, AppointmentSummary } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
 import type { Tone } from '../../theme';
+import { formatAttendeeName } from '../../utils/appointments/checkIn';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatMinute, getLocalTime } from '../../utils/time';
@@ -30,7 +31,6 @@ interface AppointmentRowProps {
 
 function useRowContent({ appointment, hasDate }: AppointmentRowProps) {
   const { date, minute } = getLocalTime(appointment.start_at, useBranch().timezone);
-  const { customer_name, visitor_name } = appointment;
   return {
     leading: (
       <Stack>
@@ -42,7 +42,7 @@ function useRowContent({ appointment, hasDate }: AppointmentRowProps) {
         )}
       </Stack>
     ),
-    title: visitor_name ? `${customer_name} (${visitor_name})` : customer_name,
+    title: formatAttendeeName(appointment),
     subtitle: joinDetails(appointment.service_name, getFirstName(appointment.staff_name)),
   };
 }

@@ -6,30 +6,29 @@ import type { CustomerSummary, ListCustomersResponse } from '../../api/generated
 import { listCustomersOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../contexts/BranchContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { formatPhone } from '../../utils/phone';
-import {
-  AppText,
-  Avatar,
-  ListRow,
-  QueryView,
-  RowGroup,
-  SearchField,
-  Sheet,
-  StaleDataBanner,
-} from '../ui';
-import { NewCustomerSheet } from './NewCustomerSheet';
+import { AppText, ListRow, QueryView, RowGroup, SearchField, Sheet, StaleDataBanner } from '../ui';
+import { CustomerListRow } from './CustomerListRow';
+import { CustomerSheet } from './CustomerSheet';
 
 const RESULT_COUNT = 20;
 
 interface CustomerPickerSheetProps {
+  title?: string;
+  /** A customer who cannot be chosen. */
+  excludedId?: string;
   onSelect(customer: CustomerSummary): void;
   onClose(): void;
 }
 
 /** Finds a customer by name or phone, or adds one. */
-export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetProps) {
+export function CustomerPickerSheet({
+  title,
+  excludedId,
+  onSelect,
+  onClose,
+}: CustomerPickerSheetProps) {
   const { t } = useTranslation();
-  const { path, brand } = useBranch();
+  const { path } = useBranch();
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const typedSearch = searchText.trim();
@@ -45,27 +44,24 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
   }
 
   function renderResults({ items, next_cursor }: ListCustomersResponse) {
+    const customers = items.filter(({ id }) => id !== excludedId);
     const emptyText = search
       ? t('customers.picker.noResults', { search })
       : t('customers.picker.empty');
     return (
       <>
         <RowGroup>
-          {items.map((customer) => (
-            <ListRow
+          {customers.map((customer) => (
+            <CustomerListRow
               key={customer.id}
-              leading={<Avatar name={customer.name} />}
-              title={customer.name}
-              subtitle={
-                customer.phone ? formatPhone(customer.phone, brand.phone_region) : undefined
-              }
+              customer={customer}
               hasChevron={false}
-              onPress={() => selectCustomer(customer)}
+              onSelect={selectCustomer}
             />
           ))}
         </RowGroup>
         <AppText color="onSurfaceVariant" align="center">
-          {items.length === 0 && emptyText}
+          {customers.length === 0 && emptyText}
           {next_cursor !== null && t('customers.picker.more')}
         </AppText>
       </>
@@ -74,7 +70,7 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
 
   return (
     <Sheet
-      title={t('customers.picker.title')}
+      title={title ?? t('customers.picker.title')}
       searchField={
         <SearchField
           placeholder={t('customers.picker.search')}
@@ -99,9 +95,10 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
       </RowGroup>
       <QueryView query={query}>{renderResults}</QueryView>
       {isAdding && (
-        <NewCustomerSheet
+        <CustomerSheet
           search={typedSearch}
-          onCreated={selectCustomer}
+          onSaved={selectCustomer}
+          onSelectDuplicate={selectCustomer}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBranch } from '../../contexts/BranchContext';
+import { usePrepaidAccess } from '../../hooks/sales/usePrepaidAccess';
 import { AppointmentEditorSheet } from '../appointments/editor/AppointmentEditorSheet';
 import { WalkInSheet } from '../appointments/walkIn/WalkInSheet';
 import { ActionTiles } from '../ui';
@@ -12,6 +13,7 @@ export function HomeTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canUse, hasModule } = useBranch();
+  const { canOpenScreen } = usePrepaidAccess();
   const [isBooking, setIsBooking] = useState(false);
   const [isWalkInOpen, setIsWalkInOpen] = useState(false);
 
@@ -34,6 +36,16 @@ export function HomeTiles() {
             icon: 'card-outline',
             onPress: () =>
               navigation.navigate(hasModule('appointments') ? 'UnpaidVisits' : 'Orders'),
+          },
+          canOpenScreen('ticket') && {
+            label: t('prepaid.ticket.title'),
+            icon: 'ticket-outline',
+            onPress: () => navigation.navigate('Tickets'),
+          },
+          canOpenScreen('program') && {
+            label: t('prepaid.program.title'),
+            icon: 'ribbon-outline',
+            onPress: () => navigation.navigate('Programs'),
           },
         ]}
       />

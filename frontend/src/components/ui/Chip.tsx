@@ -9,6 +9,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** As wide as its label, for use outside a `Grid`. */
+  isInline?: boolean;
   onPress(): void;
 }
 
@@ -18,6 +20,7 @@ export function Chip({
   accessibilityLabel = label,
   role = 'radio',
   isSelected,
+  isInline,
   onPress,
 }: ChipProps) {
   const colors = useColors();
@@ -30,7 +33,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, chipColors]}
+      style={[styles.chip, isInline && styles.inline, chipColors]}
     >
       <AppText weight="medium" color={isSelected ? 'inverseOnSurface' : 'onSurface'} align="center">
         {label}
@@ -48,4 +51,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.field,
   },
+  inline: { flexGrow: 0, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
 });

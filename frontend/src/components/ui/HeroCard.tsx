@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
+import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Touchable } from './Touchable';
 import { radius, spacing, useColors } from '../../theme';
@@ -63,11 +64,12 @@ export function HeroStats({ stats }: { stats: { label: string; value: string | n
 interface HeroPersonProps extends PropsWithChildren {
   name: string;
   description: string;
+  hasChevron?: boolean;
   onPress?(): void;
 }
 
 /** A person in a `HeroCard`. `children` are actions at the end of the row. */
-export function HeroPerson({ name, description, onPress, children }: HeroPersonProps) {
+export function HeroPerson({ name, description, hasChevron, onPress, children }: HeroPersonProps) {
   const identity = (
     <Row gap="md">
       <Avatar name={name} />
@@ -79,6 +81,7 @@ export function HeroPerson({ name, description, onPress, children }: HeroPersonP
           {description}
         </AppText>
       </Stack>
+      {hasChevron && <Icon name="chevron-forward" size={18} color="onHeroVariant" />}
     </Row>
   );
   return (

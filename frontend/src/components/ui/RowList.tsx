@@ -27,7 +27,7 @@ interface RowListProps<Item> {
   /** Scrolls with the rows, and stays when there are none. */
   header?: ReactElement;
   footer?: ReactElement;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
   refetch(): Promise<unknown>;
   onEndReached?(): void;
 }

@@ -12,6 +12,7 @@ export * from './DayStrip';
 export * from './EmptyState';
 export * from './Fab';
 export * from './FilterControls';
+export * from './FilterChips';
 export * from './Grid';
 export * from './HeroCard';
 export * from './Icon';

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { GetCheckoutDraftData } from '../../api/generated';
+import type { CheckoutDraft, GetCheckoutDraftData } from '../../api/generated';
 import { getCheckoutDraftOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../contexts/BranchContext';
 
 export type CheckoutParams =
-  | { appointmentId: string }
+  | { appointmentId: string; balanceId?: string }
   | { orderId: string }
   | { customerId: string; programId: string }
   | { customerId: string; ticketProductId: string };
@@ -23,6 +23,12 @@ export function buildCheckoutTarget(params: CheckoutParams): CheckoutTarget {
     customer_id: params.customerId,
     product_id: 'programId' in params ? params.programId : params.ticketProductId,
   };
+}
+
+/** Preselects the balance that the checkout was opened from, if it can pay for the order. */
+export function preselectBalance(draft: CheckoutDraft, params: CheckoutParams): CheckoutDraft {
+  const balance = draft.balances.find(({ id }) => 'balanceId' in params && id === params.balanceId);
+  return balance ? { ...draft, preselected_balance_id: balance.id } : draft;
 }
 
 /** Loads once and then only on `refetch`, so that no price changes just before a tap. */

@@ -12,6 +12,7 @@ import home from './home.json';
 import notifications from './notifications.json';
 import organization from './organization.json';
 import payroll from './payroll.json';
+import prepaid from './prepaid.json';
 import sales from './sales.json';
 import schedule from './schedule.json';
 import visitors from './visitors.json';
@@ -30,6 +31,7 @@ export const en = {
   home,
   notifications,
   organization,
+  prepaid,
   sales,
   payroll,
   schedule,

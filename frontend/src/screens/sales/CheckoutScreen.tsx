@@ -15,6 +15,7 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import {
   buildCheckoutTarget,
   type CheckoutParams,
+  preselectBalance,
   useCheckoutDraft,
 } from '../../hooks/sales/useCheckoutDraft';
 
@@ -70,7 +71,7 @@ export function CheckoutScreen({ route }: StaticScreenProps<CheckoutParams>) {
   return (
     <CheckoutForm
       target={target}
-      draft={query.data}
+      draft={preselectBalance(query.data, route.params)}
       refetchDraft={query.refetch}
       onSaved={showResult}
     />

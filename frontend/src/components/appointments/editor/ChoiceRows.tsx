@@ -9,6 +9,7 @@ import { useBranch } from '../../../contexts/BranchContext';
 import type { AppointmentForm } from '../../../hooks/appointments/useAppointmentForm';
 import { useBookableStaff } from '../../../hooks/appointments/useBookableStaff';
 import { type Catalog, useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useSessionsLeftText } from '../../../hooks/sales/useCustomerBalances';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { formatDuration } from '../../../utils/time';
@@ -22,12 +23,15 @@ export function CustomerRow({ control }: RowProps) {
   const { field, fieldState } = useController({ control, name: 'customer' });
   const [isOpen, setIsOpen] = useState(false);
   const customer = field.value;
+  const serviceId = useWatch({ control, name: 'service_id' });
+  const sessionsLeftText = useSessionsLeftText(customer?.id, serviceId);
   return (
     <>
       <ListRow
         leading={customer ? <Avatar name={customer.name} /> : <RowIcon name="person-outline" />}
         title={customer?.name ?? t('appointments.editor.chooseCustomer')}
         titleColor={customer ? 'onSurface' : 'primary'}
+        subtitle={sessionsLeftText}
         errorMessage={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />

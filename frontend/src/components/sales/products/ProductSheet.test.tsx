@@ -1,0 +1,19 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { ProductSheet } from './ProductSheet';
+import { renderScreen } from '../../../../test/render';
+import { stubServer } from '../../../../test/server';
+
+test.each([
+  ['0', 'Enter at least 1.'],
+  ['1001', 'Enter at most 1000.'],
+  ['2.5', 'Check this entry.'],
+])('%s sessions are refused with "%s"', async (text, expectedMessage) => {
+  stubServer(() => ({ data: [] }));
+  await renderScreen(<ProductSheet kind="program" onClose={jest.fn()} />);
+
+  fireEvent.changeText(screen.getByLabelText('Sessions'), text);
+  await userEvent.press(screen.getByRole('button', { name: 'Add program' }));
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
