@@ -6,6 +6,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
 from fractions import Fraction
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -13,7 +14,9 @@ from pydantic import BaseModel
 
 from app.rules.attendance_requests import RequestKind
 from app.rules.local_time import get_weekday, list_month_dates
-from app.rules.punches import CLOSING_KINDS, PunchRecord, can_continue_from, measure_day
+from app.rules.punches import CLOSING_KINDS, DayMeasurement, PunchRecord, can_continue_from, measure_day
+
+EMPTY_MEASUREMENT = DayMeasurement(0, 0, [])
 
 
 class DayFlag(StrEnum):
@@ -70,9 +73,8 @@ class MonthRecords:
     def is_employed_on(self, local_date: date) -> bool:
         return self.hire_date <= local_date <= (self.last_day or date.max)
 
-    def list_working_dates(self) -> list[date]:
-        weekdays = self.terms.working_weekdays
-        return [day for day in list_month_dates(self.month) if get_weekday(day) in weekdays]
+    def list_working_dates(self) -> tuple[date, ...]:
+        return _list_weekday_dates(self.month, tuple(self.terms.working_weekdays))
 
     def list_requests(self, kind: RequestKind) -> list[ApprovedRequest]:
         return [request for request in self.approved_requests if request.kind == kind]
@@ -137,20 +139,14 @@ def build_attendance_days(records: MonthRecords, now: datetime, today: date) -> 
     days = []
     for day in list_month_dates(records.month):
         punches = records.punches_by_date.get(day, [])
-        measurement = measure_day(punches)
+        measurement = measure_day(punches) if punches else EMPTY_MEASUREMENT
         leave_share = leave_shares.get(day, 0)
         # Without pay terms the working weekdays are a guess, so no day counts as an absence.
         is_expected = records.has_pay_terms and day in working_dates and leave_share < 1
 
-        flags = []
-        if not all(_is_in_progress(punch, now, today) for punch in measurement.unpaired_punches):
-            flags.append(DayFlag.UNPAIRED)
+        flags = _list_punch_flags(punches, measurement.unpaired_punches, now, today)
         if is_expected and day < today and not punches:
             flags.append(DayFlag.ABSENT)
-        if any(punch.is_late for punch in punches):
-            flags.append(DayFlag.SENT_LATE)
-        if any(punch.is_edited for punch in punches):
-            flags.append(DayFlag.EDITED)
         days.append(
             AttendanceDay(
                 date=day,
@@ -179,6 +175,11 @@ def sum_attendance(records: MonthRecords, days: list[AttendanceDay]) -> Attendan
     )
 
 
+@lru_cache(maxsize=256)
+def _list_weekday_dates(month: str, weekdays: tuple[int, ...]) -> tuple[date, ...]:
+    return tuple(day for day in list_month_dates(month) if get_weekday(day) in weekdays)
+
+
 def _sum_leave_by_date(records: MonthRecords) -> dict[date, Fraction]:
     shares: dict[date, Fraction] = defaultdict(Fraction)
     for usage in list_leave_usages(records):
@@ -187,5 +188,17 @@ def _sum_leave_by_date(records: MonthRecords) -> dict[date, Fraction]:
     return shares
 
 
-def _is_in_progress(unpaired_punch: PunchRecord, now: datetime, today: date) -> bool:
-    return unpaired_punch.kind in CLOSING_KINDS and can_continue_from(unpaired_punch, now, today)
+def _list_punch_flags(
+    punches: list[PunchRecord], unpaired_punches: list[PunchRecord], now: datetime, today: date
+) -> list[DayFlag]:
+    flags = set()
+    for punch in unpaired_punches:
+        is_in_progress = punch.kind in CLOSING_KINDS and can_continue_from(punch, now, today)
+        if not is_in_progress:
+            flags.add(DayFlag.UNPAIRED)
+    for punch in punches:
+        if punch.is_late:
+            flags.add(DayFlag.SENT_LATE)
+        if punch.is_edited:
+            flags.add(DayFlag.EDITED)
+    return sorted(flags)

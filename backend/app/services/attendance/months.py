@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy import DateTime, Uuid, any_, bindparam, func, select, type_coerce
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -29,20 +29,28 @@ from app.services.queries import fetch_rows, get_response_columns
 EMPLOYEE_IDS = bindparam("employee_ids", type_=ARRAY(Uuid))
 PUNCH_TIME_ORDER = (col(Punch.punched_at), col(Punch.id))
 
+PUNCH_RECORD_COLUMNS = (
+    col(Punch.kind),
+    # Skips the conversion of each value to UTC, which `measure_day` does not need.
+    type_coerce(col(Punch.punched_at), DateTime(timezone=True)),
+    col(Punch.work_date),
+    col(Punch.is_late),
+    col(Punch.edit_reason).is_not(None),
+)
+# One row of arrays for each employee costs far less CPU than one row for each punch.
 PUNCHES_QUERY = (
     select(
         col(Punch.employee_id),
-        col(Punch.kind),
-        col(Punch.punched_at),
-        col(Punch.work_date),
-        col(Punch.is_late),
-        col(Punch.edit_reason).is_not(None),
+        *(
+            func.array_agg(column).aggregate_order_by(*PUNCH_TIME_ORDER)
+            for column in PUNCH_RECORD_COLUMNS
+        ),
     )
     .where(
         col(Punch.employee_id) == any_(EMPLOYEE_IDS),
         col(Punch.work_date).between(bindparam("first_date"), bindparam("last_date")),
     )
-    .order_by(*PUNCH_TIME_ORDER)
+    .group_by(col(Punch.employee_id))
 )
 REQUESTS_QUERY = (
     select(
@@ -114,10 +122,10 @@ async def _load_records(
         "last_date": dates[-1],
     }
 
-    for employee_id, *values in await fetch_rows(session, PUNCHES_QUERY, parameters):
-        punch = PunchRecord(*values)
+    for employee_id, *column_arrays in await fetch_rows(session, PUNCHES_QUERY, parameters):
         punches_by_date = records_by_employee[employee_id].punches_by_date
-        punches_by_date.setdefault(punch.work_date, []).append(punch)
+        for punch in map(PunchRecord, *column_arrays):
+            punches_by_date.setdefault(punch.work_date, []).append(punch)
 
     for row in await fetch_rows(session, REQUESTS_QUERY, parameters):
         records = records_by_employee[row.employee_id]
