@@ -14,7 +14,13 @@ from pydantic import BaseModel
 
 from app.rules.attendance_requests import RequestKind
 from app.rules.local_time import get_weekday, list_month_dates
-from app.rules.punches import CLOSING_KINDS, DayMeasurement, PunchRecord, can_continue_from, measure_day
+from app.rules.punches import (
+    CLOSING_KINDS,
+    DayMeasurement,
+    PunchRecord,
+    can_continue_from,
+    measure_day,
+)
 
 EMPTY_MEASUREMENT = DayMeasurement(0, 0, [])
 

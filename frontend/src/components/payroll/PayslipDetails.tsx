@@ -43,7 +43,7 @@ export function PayslipDetails({ payslip, calculation }: PayslipProps) {
         badge={<SettlementStatusPill status={status} isOwn={isOwn} />}
         footer={<HeroStats stats={buildMonthStats(calculation)} />}
       >
-        <AppText variant="display" color="onHero">
+        <AppText variant="display" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(calculation.net, calculation.currency)}
         </AppText>
       </HeroCard>

@@ -17,6 +17,7 @@ import {
   ScreenHeader,
   Section,
   SegmentedControl,
+  Stack,
 } from '../../components/ui';
 import { useAccount } from '../../contexts/AccountContext';
 import { useBranch } from '../../contexts/BranchContext';
@@ -42,7 +43,7 @@ export function ApprovalsScreen() {
       <PagedList
         query={query}
         header={
-          <>
+          <Stack gap="md">
             <SegmentedControl
               options={TABS.map((value) => ({
                 value,
@@ -52,7 +53,7 @@ export function ApprovalsScreen() {
               onChange={setTab}
             />
             {tab === 'pending' && <OtherBranchApprovals />}
-          </>
+          </Stack>
         }
         buildSections={(items) =>
           items.length > 0 ? [{ key: tab, title: branch.name, items }] : []

@@ -123,7 +123,7 @@ function SettlementHero({ settlement }: { settlement: BranchSettlementResponse }
   }
   return (
     <HeroCard label={t('payroll.settlement.totalNet')} badge={badge} footer={stats}>
-      <AppText variant="display" color="onHero">
+      <AppText variant="display" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(total_net, currency)}
       </AppText>
     </HeroCard>

@@ -45,10 +45,10 @@ export function buildSummaryLines(calculation: PayCalculation) {
 }
 
 export function buildDeductionLine(line: DeductionLine, calculation: PayCalculation): PayslipLine {
-  const name = line.leave_type_name ?? i18n.t(`payroll.payslip.deductionKinds.${line.kind}`);
   return {
-    title: `${name}, ${formatDateRange(line)}`,
+    title: line.leave_type_name ?? i18n.t(`payroll.payslip.deductionKinds.${line.kind}`),
     subtitle: joinDetails(
+      formatDateRange(line),
       i18n.t('payroll.payslip.deductionBasis', {
         days: line.day_count,
         total: calculation.working_day_count,
