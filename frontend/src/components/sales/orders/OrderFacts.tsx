@@ -82,6 +82,7 @@ export function OrderLinks({ order }: { order: OrderDetail }) {
         <ListRow
           icon={balance.kind === 'ticket' ? 'ticket-outline' : 'ribbon-outline'}
           title={balance.name}
+          onPress={() => navigation.navigate('BalanceDetail', { balanceId: balance.id })}
           detail={t('sales.usesLeftOfTotal', {
             left: balance.uses_left,
             total: balance.uses_total,

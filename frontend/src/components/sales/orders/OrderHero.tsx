@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderDetail } from '../../../api/generated';
@@ -12,7 +13,10 @@ import { OrderStatusPill } from '../OrderRow';
 
 export function OrderHero({ order }: { order: OrderDetail }) {
   const { t } = useTranslation();
-  const { currency, timezone } = useBranch();
+  const navigation = useNavigation();
+  const { currency, timezone, hasPermission } = useBranch();
+  const openProfile = () =>
+    navigation.navigate('CustomerDetail', { customerId: order.customer_id });
   const payment = joinDetails(
     t(order.tender ? `sales.tenders.${order.tender}` : 'sales.paymentStatuses.unpaid'),
     isPositiveAmount(order.refunded_total) &&
@@ -24,7 +28,11 @@ export function OrderHero({ order }: { order: OrderDetail }) {
       label={formatDateTime(order.effective_at, timezone, 'dayMonthYear')}
       badge={<OrderStatusPill order={order} />}
       footer={
-        <HeroPerson name={order.customer_name} description={t(`sales.orderKinds.${order.kind}`)} />
+        <HeroPerson
+          name={order.customer_name}
+          description={t(`sales.orderKinds.${order.kind}`)}
+          onPress={hasPermission('customers_own') ? openProfile : undefined}
+        />
       }
     >
       <Stack>
