@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, delete, literal
+from sqlalchemy import ColumnElement, Uuid, any_, delete, literal, literal_column, null
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -20,7 +20,6 @@ from app.services.attendance.months import load_employee_months
 from app.services.context import BranchAccess
 from app.services.events import publish_event
 from app.services.notifications.sending import NotificationDraft
-from app.services.queries import fetch_rows
 
 NEW_CALCULATION = insert(Settlement).excluded.calculation
 
@@ -29,10 +28,11 @@ UPSERT_STATEMENT = (
     insert(Settlement)
     .on_conflict_do_update(
         index_elements=["employee_id", "month"],
+        # No bound parameters here, or SQLAlchemy would send one statement for each row.
         set_={
             "calculation": NEW_CALCULATION,
-            "version": col(Settlement.version) + 1,
-            "confirmed_at": None,
+            "version": col(Settlement.version) + literal_column("1"),
+            "confirmed_at": null(),
         },
         where=~col(Settlement.is_locked) & (col(Settlement.calculation) != NEW_CALCULATION),
     )
@@ -69,7 +69,8 @@ async def store_settlements(
         }
         for item in await load_employee_months(session, employments, month, access.now)
     ]
-    rows = await fetch_rows(session, UPSERT_STATEMENT.values(values))
+    connection = await session.connection()
+    rows = await connection.execute(UPSERT_STATEMENT, values)
     changed_ids = {row.employee_id for row in rows}
     if not changed_ids:
         return
