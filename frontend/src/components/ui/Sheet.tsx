@@ -156,7 +156,11 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: 'black' },
-  background: { borderRadius: radius.sheet },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   handle: { width: 36, opacity: 0.5 },
   header: { paddingLeft: spacing.page, paddingRight: spacing.sm, paddingBottom: spacing.xs },
   title: { flex: 1 },
