@@ -34,7 +34,7 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'Foyer uses the camera to scan booking and check-in codes.',
+        cameraPermission: 'Foyer uses the camera to scan codes and to take ID card photos.',
         microphonePermission: false,
         recordAudioAndroid: false,
       },

@@ -90,12 +90,19 @@ async def get_user_access(
 SignedInUser = Annotated[UserAccess, Depends(get_user_access)]
 
 
-async def get_member_access(
+async def get_onboarding_access(
     branch_id: UUID, credentials: BearerCredentials, runtime: AppRuntime, session: DatabaseSession
 ) -> BranchAccess:
     session_id = read_session_id(credentials, runtime)
     now = runtime.adapters.clock.get_now()
-    access = await load_branch_access(session, session_id, branch_id, now)
+    return await load_branch_access(session, session_id, branch_id, now)
+
+
+# Any employee with a role at the branch, even one who is still onboarding.
+OnboardingAccess = Annotated[BranchAccess, Depends(get_onboarding_access)]
+
+
+async def get_member_access(access: OnboardingAccess) -> BranchAccess:
     if access.employee_status == EmployeeStatus.ONBOARDING:
         raise ForbiddenError(
             ErrorCode.ONBOARDING_REQUIRED, f"employee_id={access.employee_id} is onboarding"
@@ -105,6 +112,17 @@ async def get_member_access(
 
 # Any active employee with a role at the branch.
 MemberAccess = Annotated[BranchAccess, Depends(get_member_access)]
+
+
+async def get_employee_record_access(employee_id: UUID, access: OnboardingAccess) -> BranchAccess:
+    if employee_id != access.employee_id:
+        member_access = await get_member_access(access)
+        member_access.require_permission(Permission.EMPLOYEES_EDIT)
+    return access
+
+
+# The employee whom the path's `employee_id` names, or a holder of `employees_edit`.
+EmployeeRecordAccess = Annotated[BranchAccess, Depends(get_employee_record_access)]
 
 
 def require_permission(permission: Permission, module: Module | None = None) -> params.Depends:

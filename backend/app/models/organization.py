@@ -81,6 +81,7 @@ class Employee(Entity, table=True):
     home_branch_id: UUID = Field(foreign_key="branches.id", index=True)
     name: str
     employee_number: str
+    photo_file_id: UUID | None = Field(default=None, foreign_key="stored_files.id")
     hire_date: date
     last_day: date | None = None
     # Punches in a day: 4 or 6.

@@ -37,6 +37,9 @@ class AuditAction(StrEnum):
     CLOSURE_UPDATED = auto()
     CLOSURE_REMOVED = auto()
 
+    # Contracts and onboarding
+    EMPLOYEE_PHOTO_CHANGED = auto()
+
     # Customers
     CUSTOMER_DELETED = auto()
 

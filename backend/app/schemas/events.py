@@ -12,6 +12,7 @@ class Topic(StrEnum):
 
     ACCOUNT = auto()
     EMPLOYEES = auto()
+    PHOTOS = auto()
     CLOCK = auto()
     ATTENDANCE = auto()
     PAYROLL = auto()
@@ -26,6 +27,7 @@ class Topic(StrEnum):
 
 class EventType(StrEnum):
     ACCESS_CHANGED = "access.changed"
+    PHOTO_CHANGED = "photo.changed"
     PUNCH_CHANGED = "punch.changed"
     REQUEST_CHANGED = "request.changed"
     SETTLEMENT_CHANGED = "settlement.changed"
@@ -43,6 +45,7 @@ class EventType(StrEnum):
 
 EVENT_TOPICS = {
     EventType.ACCESS_CHANGED: Topic.ACCOUNT,
+    EventType.PHOTO_CHANGED: Topic.PHOTOS,
     EventType.PUNCH_CHANGED: Topic.CLOCK,
     EventType.REQUEST_CHANGED: Topic.ATTENDANCE,
     EventType.SETTLEMENT_CHANGED: Topic.PAYROLL,

@@ -1,13 +1,15 @@
 """Storage of uploaded images."""
 
 import asyncio
+from collections.abc import Iterable
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 from uuid import UUID
 
 from PIL import Image, ImageOps
-from sqlmodel import col
+from sqlalchemy import ColumnElement
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, InvalidInputError
@@ -36,9 +38,17 @@ async def store_image(
 
 
 async def get_public_file(session: AsyncSession, file_id: UUID) -> FileContent:
-    is_public = col(StoredFile.is_public).is_(True)
-    stored_file = await load_entity(session, StoredFile, file_id, is_public)
+    return await get_file(session, file_id, col(StoredFile.is_public).is_(True))
+
+
+async def get_file(session: AsyncSession, file_id: UUID, scope: ColumnElement[bool]) -> FileContent:
+    stored_file = await load_entity(session, StoredFile, file_id, scope)
     return FileContent(stored_file.content, stored_file.content_type)
+
+
+async def delete_files(session: AsyncSession, file_ids: Iterable[UUID | None]) -> None:
+    """Delete files that no row refers to any more."""
+    await session.exec(delete(StoredFile).where(col(StoredFile.id).in_(list(file_ids))))
 
 
 def _reencode_image(upload: BinaryIO, max_side_length: int) -> bytes:

@@ -5,12 +5,12 @@ import { pushNotifications } from './pushNotifications';
 import { scanner } from './scanner';
 import { sharing } from './sharing';
 import { tokenStore } from './tokenStore';
-import { libraryImagePicker } from '../../src/adapters/imagePicker';
+import { systemImagePicker } from '../../src/adapters/imagePicker';
 import type { Adapters } from '../../src/adapters/types';
 
 export const browserAdapters: Adapters = {
   clock,
-  imagePicker: libraryImagePicker,
+  imagePicker: systemImagePicker,
   networkMonitor,
   printer,
   scanner,

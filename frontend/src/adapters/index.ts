@@ -1,4 +1,4 @@
-import { libraryImagePicker } from './imagePicker';
+import { systemImagePicker } from './imagePicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { systemPrinter } from './printer';
 import { createPushNotifications } from './pushNotifications';
@@ -10,7 +10,7 @@ import type { Adapters } from './types';
 export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     clock: { getNow: () => new Date() },
-    imagePicker: libraryImagePicker,
+    imagePicker: systemImagePicker,
     networkMonitor: createNetworkMonitor(apiUrl),
     printer: systemPrinter,
     scanner: cameraScanner,

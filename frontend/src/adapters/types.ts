@@ -42,6 +42,8 @@ export interface PickedFile {
 export interface ImagePicker {
   /** Resolves to null when the user cancels. */
   pickImage(): Promise<PickedFile | null>;
+  /** Like `pickImage`. It needs the camera permission, which `Scanner` requests. */
+  takePhoto(): Promise<PickedFile | null>;
 }
 
 /** A "denied" camera can be asked for again; a "blocked" one only in the phone's Settings. */

@@ -46,6 +46,7 @@ class RouteCase:
     query: dict = field(default_factory=dict)
     body: dict | None = None
     files: dict | None = None
+    admits_onboarding: bool = False
 
     def list_record_ids(self):
         return list(dict.fromkeys(_find_record_ids([self.path, self.query, self.body])))

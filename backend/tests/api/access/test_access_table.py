@@ -114,7 +114,16 @@ async def test_disabled_module_is_refused(case, branch):
     assert get_error_code(response) == "module_disabled"
 
 
-@parametrize_cases(BRANCH_CASES)
+@parametrize_cases([case for case in BRANCH_CASES if case.admits_onboarding])
+async def test_onboarding_employee_is_admitted(case, branch):
+    new_hire = await create_employee(branch, status=EmployeeStatus.ONBOARDING)
+
+    response = await send_case(case, branch, new_hire.token)
+
+    assert response.is_success, response.text
+
+
+@parametrize_cases([case for case in BRANCH_CASES if not case.admits_onboarding])
 async def test_onboarding_employee_is_refused(case, branch):
     new_hire = await create_employee(branch, Permission, status=EmployeeStatus.ONBOARDING)
 

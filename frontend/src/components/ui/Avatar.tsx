@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { fontFamilies, radius } from '../../theme';
@@ -11,7 +12,14 @@ function getBackgroundColor(name: string): string | undefined {
   return BACKGROUND_COLORS[checksum % BACKGROUND_COLORS.length];
 }
 
-export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
+export interface AvatarProps {
+  name: string;
+  size?: number;
+  /** Covers the initials. */
+  photoUri?: string;
+}
+
+export function Avatar({ name, size = 40, photoUri }: AvatarProps) {
   return (
     <View
       aria-hidden
@@ -26,11 +34,13 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
       >
         {getInitials(name, size < 32 ? 1 : 2)}
       </Text>
+      {photoUri ? <Image source={photoUri} cachePolicy="memory" style={styles.photo} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  photo: { position: 'absolute', inset: 0, borderRadius: radius.pill },
   initials: { fontFamily: fontFamilies.semiBold, color: TEXT_COLOR },
 });

@@ -9,6 +9,7 @@ import customers from './customers.json';
 import documents from './documents.json';
 import employment from './employment.json';
 import home from './home.json';
+import identity from './identity.json';
 import notifications from './notifications.json';
 import organization from './organization.json';
 import payroll from './payroll.json';
@@ -29,6 +30,7 @@ export const en = {
   documents,
   employment,
   home,
+  identity,
   notifications,
   organization,
   prepaid,

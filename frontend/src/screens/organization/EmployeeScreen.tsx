@@ -3,12 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getEmployeeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { EmployeePhotoField } from '../../components/identity/EmployeePhotoField';
 import { EmploymentSection } from '../../components/organization/employee/EmploymentSection';
 import { ProfileSection } from '../../components/organization/employee/ProfileSection';
 import { PayTermsSection } from '../../components/payroll/PayTermsSection';
 import {
   AppText,
-  Avatar,
   Banner,
   ListRow,
   QueryView,
@@ -33,7 +33,7 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
         {(employee) => (
           <>
             <Row gap="lg">
-              <Avatar name={employee.name} size={64} />
+              <EmployeePhotoField employeeId={employee.id} name={employee.name} />
               <Stack isFlexible>
                 <AppText role="heading" variant="title">
                   {employee.name}

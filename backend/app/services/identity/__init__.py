@@ -1,0 +1,1 @@
+"""Employee photos and ID cards."""
