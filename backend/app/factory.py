@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import partial
@@ -36,6 +37,8 @@ async def run_background_tasks(
     listener_task = asyncio.create_task(
         listen_to_channels(runtime.settings.database_url, handlers, event_hub.announce_ready)
     )
+    # Objects created at start-up live forever. Frozen, they no longer slow each full collection.
+    gc.freeze()
     yield {"event_hub": event_hub}
     listener_task.cancel()
     await asyncio.wait([listener_task])
