@@ -121,6 +121,14 @@ class ErrorCode(StrEnum):
     INVOICE_REQUIRES_MONEY = auto()
     INVOICE_VOID = auto()
 
+    # Contracts
+    UNKNOWN_PLACEHOLDER = auto()
+    CONTRACT_REQUIRED = auto()
+    CONTRACT_CHANGED = auto()
+    TEMPLATE_ARCHIVED = auto()
+    INVALID_SIGNATURE = auto()
+    DOCUMENT_OUT_OF_ORDER = auto()
+
     # Check-in
     CODE_NOT_RECOGNIZED = auto()
     CHECK_IN_OTHER_BRANCH = auto()

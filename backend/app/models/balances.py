@@ -29,6 +29,7 @@ class Product(Entity, table=True):
     validity_days: int
     # Empty means every service.
     service_keys: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    contract_template_id: UUID | None = Field(default=None, foreign_key="contract_templates.id")
     is_archived: bool = False
 
 

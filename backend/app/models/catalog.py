@@ -31,6 +31,7 @@ class ServiceItem(Entity, table=True):
     duration_minutes: int
     price: Decimal
     is_resource_required: bool = False
+    contract_template_id: UUID | None = Field(default=None, foreign_key="contract_templates.id")
     is_archived: bool = False
 
 

@@ -39,6 +39,10 @@ class AuditAction(StrEnum):
 
     # Contracts and onboarding
     EMPLOYEE_PHOTO_CHANGED = auto()
+    TEMPLATE_CREATED = auto()
+    TEMPLATE_UPDATED = auto()
+    TEMPLATE_ARCHIVED = auto()
+    TEMPLATE_RESTORED = auto()
 
     # Customers
     CUSTOMER_DELETED = auto()

@@ -24,6 +24,7 @@ class ServiceDetails(RequestModel):
 class ServiceRequest(ServiceDetails):
     category_id: UUID | None
     is_resource_required: bool
+    contract_template_id: UUID | None = None
 
 
 class ServiceResponse(ResponseModel):
@@ -34,6 +35,7 @@ class ServiceResponse(ResponseModel):
     duration_minutes: int
     price: Money
     is_resource_required: bool
+    contract_template_id: UUID | None
     is_archived: bool
 
 

@@ -16,6 +16,7 @@ from app.schemas.common import (
     RequestModel,
     ResponseModel,
 )
+from app.schemas.contracts import ContractDraft, NamedSignature
 from app.schemas.orders import LineResponse, TaxId
 
 
@@ -74,6 +75,7 @@ class CheckoutRequest(CheckoutTarget, IdempotentRequest):
 
     `order_version` and `expected_total` are what the user saw. The request is refused if either
     differs. An appointment that has an open order is paid by that order's `order_id`.
+    Paying needs a `signature` if the draft has a `contract`.
     """
 
     order_version: int = 0
@@ -81,6 +83,7 @@ class CheckoutRequest(CheckoutTarget, IdempotentRequest):
     discount: DiscountRequest | None = None
     expected_total: MoneyInput
     payment: PaymentRequest | None
+    signature: NamedSignature | None = None
 
 
 class DiscountResponse(ResponseModel):
@@ -104,6 +107,7 @@ class CheckoutDraft(ResponseModel):
     balances: list[BalanceSummary]
     preselected_balance_id: UUID | None
     minor_unit_digits: int
+    contract: ContractDraft | None
 
 
 class UnpaidVisit(AppointmentSummary):

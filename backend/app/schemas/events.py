@@ -13,6 +13,7 @@ class Topic(StrEnum):
     ACCOUNT = auto()
     EMPLOYEES = auto()
     PHOTOS = auto()
+    CONTRACTS = auto()
     CLOCK = auto()
     ATTENDANCE = auto()
     PAYROLL = auto()
@@ -28,6 +29,7 @@ class Topic(StrEnum):
 class EventType(StrEnum):
     ACCESS_CHANGED = "access.changed"
     PHOTO_CHANGED = "photo.changed"
+    CONTRACT_CHANGED = "contract.changed"
     PUNCH_CHANGED = "punch.changed"
     REQUEST_CHANGED = "request.changed"
     SETTLEMENT_CHANGED = "settlement.changed"
@@ -46,6 +48,7 @@ class EventType(StrEnum):
 EVENT_TOPICS = {
     EventType.ACCESS_CHANGED: Topic.ACCOUNT,
     EventType.PHOTO_CHANGED: Topic.PHOTOS,
+    EventType.CONTRACT_CHANGED: Topic.CONTRACTS,
     EventType.PUNCH_CHANGED: Topic.CLOCK,
     EventType.REQUEST_CHANGED: Topic.ATTENDANCE,
     EventType.SETTLEMENT_CHANGED: Topic.PAYROLL,
@@ -66,6 +69,7 @@ TOPIC_MODULES = {
     Topic.CLOCK: Module.ATTENDANCE,
     Topic.ATTENDANCE: Module.ATTENDANCE,
     Topic.PAYROLL: Module.PAYROLL,
+    Topic.CONTRACTS: Module.CONTRACTS,
     Topic.APPOINTMENTS: Module.APPOINTMENTS,
 }
 

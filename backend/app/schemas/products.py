@@ -14,6 +14,7 @@ class ProductRequest(RequestModel):
     use_count: int = Field(ge=1, le=1000)
     validity_days: int = Field(ge=1, le=3650)
     service_keys: list[UUID] = Field(max_length=200)
+    contract_template_id: UUID | None = None
 
 
 class ProductCreateRequest(ProductRequest):
@@ -29,6 +30,7 @@ class ProductResponse(ResponseModel):
     validity_days: int
     service_keys: list[UUID]
     service_names: list[str]
+    contract_template_id: UUID | None
     is_archived: bool
 
 

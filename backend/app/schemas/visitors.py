@@ -15,6 +15,7 @@ from app.schemas.common import (
     RequestModel,
     ResponseModel,
 )
+from app.schemas.contracts import ContractDraft, Signature
 
 
 class BookingSettingsRequest(RequestModel):
@@ -86,6 +87,12 @@ class VisitorSlots(ResponseModel):
     next_open_date: date | None = None
 
 
+class VisitorContract(ResponseModel):
+    """`draft` is null if the service requires no contract."""
+
+    draft: ContractDraft | None
+
+
 class VisitorBookingRequest(IdempotentRequest):
     """Without `staff_id`, the free staff member with the fewest bookings that day is assigned."""
 
@@ -94,6 +101,7 @@ class VisitorBookingRequest(IdempotentRequest):
     start_at: Instant
     name: Name
     phone: Name
+    signature: Signature | None = None
 
 
 class VisitorBooking(ResponseModel):

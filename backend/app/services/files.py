@@ -19,6 +19,7 @@ from app.services.queries import load_entity
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 64_000_000
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+IMAGE_DECODING_ERRORS = (OSError, SyntaxError, ValueError, Image.DecompressionBombError)
 
 
 @dataclass(frozen=True)
@@ -31,6 +32,10 @@ async def store_image(
     session: AsyncSession, upload: BinaryIO, *, max_side_length: int, is_public: bool
 ) -> UUID:
     content = await asyncio.to_thread(_reencode_image, upload, max_side_length)
+    return await store_webp(session, content, is_public=is_public)
+
+
+async def store_webp(session: AsyncSession, content: bytes, *, is_public: bool) -> UUID:
     stored_file = StoredFile(content=content, content_type="image/webp", is_public=is_public)
     session.add(stored_file)
     await session.flush()
@@ -59,7 +64,7 @@ def _reencode_image(upload: BinaryIO, max_side_length: int) -> bytes:
                 raise ValueError(f"size={source.size} exceeds {MAX_PIXEL_COUNT} pixels")
             source.thumbnail((max_side_length, max_side_length))
             image = ImageOps.exif_transpose(source).convert("RGBA")
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except IMAGE_DECODING_ERRORS as error:
         raise InvalidInputError(
             ErrorCode.INVALID_IMAGE, f"file is not a usable image: {error}", field="file"
         ) from error

@@ -10,7 +10,6 @@ from pydantic import ValidationError
 from app.api.dependencies import DatabaseSession
 from app.api.visitor_dependencies import BOOKING_LIMIT, REQUEST_LIMIT, BookingCodeAccess
 from app.errors import AppError, ErrorCode
-from app.schemas.visitors import VisitorBookingRequest
 from app.services.visitors.booking import create_visitor_booking
 from app.services.visitors.links import build_private_path
 from app.web.messages import describe_error, get_message
@@ -36,7 +35,7 @@ async def submit_booking(
     access: BookingCodeAccess,
 ) -> Response:
     try:
-        request = VisitorBookingRequest(**selection.model_dump(), **contact.model_dump())
+        request = contact.build_request(selection)
         # A refusal is answered with the form, so the transaction commits. The savepoint discards
         # what the refused attempt wrote.
         async with session.begin_nested():
@@ -47,8 +46,8 @@ async def submit_booking(
 
 
 def _build_refused_form(contact: ContactForm, error: ValidationError | AppError) -> FormState:
-    """Keep what was typed, under a new idempotency key."""
-    values = ContactForm(name=contact.name, phone=contact.phone)
+    """Keep what was typed and drawn, under a new idempotency key."""
+    values = ContactForm(**contact.model_dump(exclude={"idempotency_key"}))
     if isinstance(error, AppError):
         field = str(error.params.get("field", "form"))
         message = describe_error(error.code, **error.params)

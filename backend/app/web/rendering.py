@@ -17,6 +17,8 @@ CONTENT_SECURITY_POLICY = (
     "default-src 'none'; style-src 'self' 'nonce-{nonce}'; img-src 'self' data:; font-src 'self'; "
     "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
 )
+# The signature pad is the only script, and only a page that shows a contract may run it.
+SIGNATURE_PAGE_POLICY = CONTENT_SECURITY_POLICY + "; script-src 'nonce-{nonce}'"
 
 
 def build_qr_data_uri(text: str) -> str:
@@ -48,8 +50,9 @@ def render_page(
     template_name: str, status_code: int = HTTPStatus.OK, /, **values: object
 ) -> HTMLResponse:
     nonce = secrets.token_urlsafe()
+    policy = SIGNATURE_PAGE_POLICY if values.get("contract") else CONTENT_SECURITY_POLICY
     headers = {
-        "Content-Security-Policy": CONTENT_SECURITY_POLICY.format(nonce=nonce),
+        "Content-Security-Policy": policy.format(nonce=nonce),
         # Not `no-store`: Back must restore a form with its idempotency key.
         "Cache-Control": "private, no-cache",
         "Referrer-Policy": "no-referrer",

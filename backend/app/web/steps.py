@@ -14,9 +14,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.rules.local_time import get_local_date
 from app.schemas.common import Instant, LocalDate, RequestModel
-from app.schemas.visitors import VisitorCatalog, VisitorService, VisitorSlotsQuery
+from app.schemas.visitors import (
+    VisitorBookingRequest,
+    VisitorCatalog,
+    VisitorService,
+    VisitorSlotsQuery,
+)
 from app.services.visitors.access import VisitorAccess
 from app.services.visitors.catalog import get_visitor_catalog
+from app.services.visitors.contracts import find_visitor_draft
 from app.services.visitors.slots import list_visitor_slots
 from app.web.rendering import render_page
 
@@ -42,6 +48,16 @@ class ContactForm(RequestModel):
     idempotency_key: UUID = Field(default_factory=uuid4)
     name: str = ""
     phone: str = ""
+    contract_digest: str = ""
+    signature: str = ""
+
+    def build_request(self, selection: Selection) -> VisitorBookingRequest:
+        signature = {"digest": self.contract_digest, "image": self.signature}
+        return VisitorBookingRequest.model_validate(
+            selection.model_dump()
+            | self.model_dump()
+            | {"signature": signature if self.signature else None}
+        )
 
 
 @dataclass(frozen=True)
@@ -81,7 +97,11 @@ async def render_step(
                 await list_visitor_slots(session, access, build_query(date=start_date))
             ).start_times
         return render_page(
-            "details.html", form.status_code, **values, other_start_times=other_start_times
+            "details.html",
+            form.status_code,
+            **values,
+            other_start_times=other_start_times,
+            contract=await find_visitor_draft(session, access, service.id),
         )
 
     selected_date = min(

@@ -13,6 +13,7 @@ from dev.demo.availability import seed_availability
 from dev.demo.branches import seed_branches
 from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
+from dev.demo.contracts import seed_contracts
 from dev.demo.customers import seed_customers
 from dev.demo.notifications import seed_notifications
 from dev.demo.payroll import seed_payroll
@@ -40,6 +41,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
         seed_appointments,
         seed_visitor_bookings,
         seed_sales,
+        seed_contracts,
         seed_notifications,
     ):
         await seed_area(session, demo)

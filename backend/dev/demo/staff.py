@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.base import generate_id
 from app.models.organization import Employee, Role, RoleAssignment
+from app.rules.permissions import EmployeeStatus
 from app.services.auth.users import get_or_create_user_id
 from dev.demo.business import DemoBusiness
 
@@ -30,6 +31,7 @@ class DemoEmployee:
     is_bookable: bool = True
     clock_mode: int = 4
     login_label: str | None = None
+    is_onboarding: bool = False
 
     @property
     def username(self) -> str:
@@ -68,6 +70,7 @@ EMPLOYEES = [
     DemoEmployee("Ravi Shah", {"Old Town": "Manager"}),
     DemoEmployee("Yuna Lee", {"Garden Street": "Coach"}),
     DemoEmployee("Elise Moreau", {"Garden Street": "Coach"}),
+    DemoEmployee("Nina Park", {"Riverside": "Coach"}, login_label="New hire", is_onboarding=True),
 ]
 
 
@@ -95,8 +98,12 @@ async def seed_staff(session: AsyncSession, demo: DemoBusiness, owner_id: UUID) 
             clock_mode=profile.clock_mode,
         )
         session.add(employee)
-        demo.employees[profile.username] = employee
-        home_branch.home_staff.append(employee)
+        if profile.is_onboarding:
+            # The other seeders never see a new hire, who therefore gets no history.
+            employee.status, employee.hire_date = EmployeeStatus.ONBOARDING, demo.today
+        else:
+            demo.employees[profile.username] = employee
+            home_branch.home_staff.append(employee)
 
         for branch_name, role_name in profile.roles.items():
             branch = demo.branches[branch_name].branch

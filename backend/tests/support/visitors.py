@@ -49,6 +49,19 @@ class Visitor:
         return await self.client.post(f"/public/bookings/{booking['token']}/cancel")
 
 
+async def open_page(visitor, **params):
+    return await visitor.client.get(f"/book/{visitor.booking_code}", params=params)
+
+
+async def submit_form(visitor, time="10:00", **overrides):
+    return await visitor.client.post(
+        f"/book/{visitor.booking_code}",
+        params={"service_id": visitor.service.id, "start_at": get_instant(time).isoformat()},
+        data={"idempotency_key": uuid4(), "name": "Ivy Lin", "phone": "0900123456"} | overrides,
+        follow_redirects=True,
+    )
+
+
 async def list_stored_appointments(branch):
     statement = select(Appointment).where(Appointment.branch_id == branch.id)
     return await branch.server.fetch_all(statement.order_by(Appointment.id))

@@ -8,20 +8,12 @@ from app.rules.permissions import Module
 from tests.support.images import encode_image
 from tests.support.organization import disable_module
 from tests.support.server import get_body, get_instant
-from tests.support.visitors import list_stored_appointments, list_stored_customers
-
-
-async def open_page(visitor, **params):
-    return await visitor.client.get(f"/book/{visitor.booking_code}", params=params)
-
-
-async def submit_form(visitor, time="10:00", **overrides):
-    return await visitor.client.post(
-        f"/book/{visitor.booking_code}",
-        params={"service_id": visitor.service.id, "start_at": get_instant(time).isoformat()},
-        data={"idempotency_key": uuid4(), "name": "Ivy Lin", "phone": "0900123456"} | overrides,
-        follow_redirects=True,
-    )
+from tests.support.visitors import (
+    list_stored_appointments,
+    list_stored_customers,
+    open_page,
+    submit_form,
+)
 
 
 async def test_submitted_form_leads_to_the_private_link(visitor, branch):

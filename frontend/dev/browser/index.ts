@@ -4,6 +4,7 @@ import { printer } from './printer';
 import { pushNotifications } from './pushNotifications';
 import { scanner } from './scanner';
 import { sharing } from './sharing';
+import { SignaturePad } from './signaturePad';
 import { tokenStore } from './tokenStore';
 import { systemImagePicker } from '../../src/adapters/imagePicker';
 import type { Adapters } from '../../src/adapters/types';
@@ -15,6 +16,7 @@ export const browserAdapters: Adapters = {
   printer,
   scanner,
   sharing,
+  SignaturePad,
   tokenStore,
   pushNotifications,
 };

@@ -4,6 +4,7 @@ import { systemPrinter } from './printer';
 import { createPushNotifications } from './pushNotifications';
 import { cameraScanner } from './scanner';
 import { systemSharing } from './sharing';
+import { WebViewSignaturePad } from './signaturePad';
 import { secureTokenStore } from './tokenStore';
 import type { Adapters } from './types';
 
@@ -15,6 +16,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     printer: systemPrinter,
     scanner: cameraScanner,
     sharing: systemSharing,
+    SignaturePad: WebViewSignaturePad,
     tokenStore: secureTokenStore,
     pushNotifications: createPushNotifications(),
   };

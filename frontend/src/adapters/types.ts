@@ -1,5 +1,5 @@
 /** Interfaces to the device. An entry point chooses the implementations. */
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 import type { DeviceTokenRequest } from '../api/generated';
 
@@ -88,6 +88,20 @@ export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+export interface SignaturePadHandle {
+  clearSignature(): void;
+}
+
+/** Images are PNG data URIs. */
+export interface SignaturePadProps {
+  ref: Ref<SignaturePadHandle>;
+  /** Must not change while the pad is mounted. */
+  initialImage?: string;
+  onDrawingChange(isDrawing: boolean): void;
+  /** Called with the whole signature after each stroke. */
+  onChange(image: string): void;
+}
+
 export interface Adapters {
   clock: Clock;
   imagePicker: ImagePicker;
@@ -95,6 +109,8 @@ export interface Adapters {
   printer: Printer;
   scanner: Scanner;
   sharing: Sharing;
+  /** Fills its parent. */
+  SignaturePad: ComponentType<SignaturePadProps>;
   tokenStore: TokenStore;
   pushNotifications: PushNotifications;
   /** Rendered below the sign-in form. */

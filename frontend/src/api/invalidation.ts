@@ -17,6 +17,7 @@ const dependentTopics: Record<Topic, Topic[]> = {
   employees: ['account', 'appointments', 'attendance', 'clock', 'customers', 'home', 'payroll'],
   attendance: ['appointments', 'clock', 'home', 'payroll'],
   clock: ['attendance', 'home', 'payroll'],
+  contracts: [],
   photos: [],
   payroll: ['attendance', 'home'],
   home: [],

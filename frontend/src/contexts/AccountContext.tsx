@@ -13,7 +13,8 @@ interface Account {
   account: AccountResponse | undefined;
   /** Undefined until a branch is chosen, and again once the role there is lost. */
   currentMembership: Membership | undefined;
-  selectBranch(branchId: string): void;
+  /** Null returns to the branch picker. */
+  selectBranch(branchId: string | null): void;
 }
 
 const [AccountContext, useAccount] = createRequiredContext<Account>('AccountContext');

@@ -18,7 +18,9 @@ export function useDocumentActions(
 ) {
   const { t } = useTranslation();
   const { printer } = useAdapters();
-  const { brand, branch } = useBranch();
+  const currentBranch = useBranch();
+  const brand = { ...currentBranch.brand, ...issuer?.brand };
+  const branch = issuer?.branch ?? currentBranch.branch;
   const { showToast } = useFeedback();
 
   async function prepareDocument(): Promise<PrintableDocument> {
@@ -26,7 +28,7 @@ export function useDocumentActions(
     const logoDataUri =
       brand.logo_file_id &&
       (await fetchDataUri(`/public/files/${brand.logo_file_id}`).catch(() => null));
-    return buildDocument(await buildContent(), { brand, branch, logoDataUri, ...issuer });
+    return buildDocument(await buildContent(), { brand, branch, logoDataUri });
   }
 
   const printing = useMutation({

@@ -6,6 +6,7 @@ import { useSession } from '../contexts/SessionContext';
 import { appointmentRoutes } from './routes/appointments';
 import { attendanceRoutes } from './routes/attendance';
 import { catalogRoutes } from './routes/catalog';
+import { contractRoutes } from './routes/contracts';
 import { customerRoutes } from './routes/customers';
 import { notificationRoutes } from './routes/notifications';
 import { organizationRoutes } from './routes/organization';
@@ -19,6 +20,7 @@ import { Tabs } from './Tabs';
 import { BranchPickerScreen } from '../screens/auth/BranchPickerScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { OnboardingScreen } from '../screens/contracts/OnboardingScreen';
 import { BusinessSetupScreen } from '../screens/organization/SetupScreens';
 import { VisitorScanScreen } from '../screens/visitors/VisitorScanScreen';
 
@@ -28,6 +30,10 @@ function useIsSignedOut(): boolean {
 
 function useHasBranch(): boolean {
   return useAccount().currentMembership !== undefined;
+}
+
+function useIsActiveEmployee(): boolean {
+  return useAccount().currentMembership?.employee.status === 'active';
 }
 
 function useNeedsBranch(): boolean {
@@ -55,13 +61,14 @@ export const RootStack = createNativeStackNavigator({
       },
     },
     AtBranch: {
-      if: useHasBranch,
+      if: useIsActiveEmployee,
       screens: {
         Tabs,
         SwitchBranch: { screen: BranchPickerScreen, linking: 'switch-branch' },
         ...appointmentRoutes,
         ...attendanceRoutes,
         ...catalogRoutes,
+        ...contractRoutes,
         ...customerRoutes,
         ...notificationRoutes,
         ...organizationRoutes,
@@ -72,6 +79,8 @@ export const RootStack = createNativeStackNavigator({
         ...receptionRoutes,
       },
     },
+    // After `AtBranch`, so that it is the initial screen only for an onboarding employee.
+    NewHire: { if: useHasBranch, screens: { Onboarding: OnboardingScreen } },
     // Last, because the first available screen is the initial one.
     Public: { screens: visitorRoutes },
   },

@@ -1,4 +1,4 @@
-import { decodeScannedText } from './codes';
+import { decodeScannedText, encodeIdCard } from './codes';
 
 test.each([
   ['ABCDE23456', { kind: 'code', code: 'ABCDE23456' }],
@@ -14,4 +14,10 @@ test.each([
   ['', { kind: 'unknown' }],
 ])('decodes %j', (text, expectedContent) => {
   expect(decodeScannedText(text)).toEqual(expectedContent);
+});
+
+test('reads the employee id from an ID card', () => {
+  const employeeId = '01a1d2f0-7c3e-7b10-9a55-0123456789ab';
+
+  expect(decodeScannedText(encodeIdCard(employeeId))).toEqual({ kind: 'idCard', employeeId });
 });

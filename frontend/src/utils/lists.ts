@@ -17,3 +17,8 @@ export function groupByKey<Item>(
   }
   return groups;
 }
+
+export function moveItem<Item>(items: Item[], item: Item, newIndex: number): Item[] {
+  const otherItems = items.filter((otherItem) => otherItem !== item);
+  return [...otherItems.slice(0, newIndex), item, ...otherItems.slice(newIndex)];
+}

@@ -12,6 +12,7 @@ from app.schemas.catalog import RemovalResponse, ServiceRequest, ServiceResponse
 from app.services.catalog.categories import load_category
 from app.services.catalog.changes import delete_or_archive, record_catalog_change
 from app.services.context import BranchAccess, BranchContext
+from app.services.contracts.templates import load_customer_template
 from app.services.queries import load_entity
 from app.services.sales.covered_services import is_service_covered
 
@@ -71,4 +72,6 @@ async def _build_service_values(
 ) -> dict[str, Any]:
     if request.category_id is not None:
         await load_category(session, access, request.category_id)
+    if request.contract_template_id is not None:
+        await load_customer_template(session, access, request.contract_template_id)
     return {**request.model_dump(), "price": round_money(request.price, access.currency)}

@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
 from app.models.balances import Balance
+from app.models.contracts import SignedContract
 from app.models.customers import Customer
 from app.models.notifications import Notification
 from app.models.orders import Order
@@ -25,6 +26,7 @@ from app.services.appointments.announcements import announce_changes
 from app.services.audit import record_audit_entry
 from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_context
 from app.services.context import BranchAccess
+from app.services.contracts.customer_contracts import erase_customer_contracts
 from app.services.customers.profiles import (
     announce_customer_change,
     build_customer,
@@ -71,6 +73,9 @@ async def delete_customer(session: AsyncSession, access: BranchAccess, customer_
 
     has_sales_history = await _has_sales_history(session, customer.id)
     if not has_sales_history:
+        await session.exec(
+            delete(SignedContract).where(col(SignedContract.customer_id) == customer.id)
+        )
         await session.exec(delete(Order).where(col(Order.customer_id) == customer.id))
         await session.exec(delete(Appointment).where(col(Appointment.customer_id) == customer.id))
         await session.delete(customer)
@@ -86,6 +91,7 @@ async def erase_copied_details(session: AsyncSession, customer_id: UUID) -> None
         .where(col(Appointment.customer_id) == customer_id)
         .values(notes="", visitor_name=None, visitor_token=None, version=Appointment.version + 1)
     )
+    await erase_customer_contracts(session, customer_id)
     is_about_customer = col(Notification.customer_id) == customer_id
     queued_notification_id = col(OutboxEntry.payload)["notification_id"].astext.cast(Uuid)
     await session.exec(

@@ -11,6 +11,7 @@ from app.schemas.organization import AffectedAppointmentsResponse
 from app.services.appointments.affected import list_affected_appointments
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
+from app.services.contracts.activation import activate_finished_employees
 from app.services.events import publish_event
 from app.services.organization.business_hours import store_weekly_hours
 
@@ -37,6 +38,8 @@ async def switch_module(
 ) -> None:
     branch = await lock_branch_for_editing(session, access)
     branch.modules = {**branch.modules, module: is_enabled}
+    if module == Module.CONTRACTS:
+        await activate_finished_employees(session, access.organization_id)
     record_audit_entry(
         session,
         access,

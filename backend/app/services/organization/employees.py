@@ -18,6 +18,7 @@ from app.services.audit import record_audit_entry
 from app.services.auth.access import load_access_by_branch
 from app.services.auth.users import get_or_create_user_id
 from app.services.context import BranchAccess
+from app.services.contracts.activation import start_onboarding
 from app.services.events import publish_event
 from app.services.organization.roles import require_editable_employee, require_grantable_roles
 from app.services.queries import fetch_models, get_response_columns, has_matching_row, load_entity
@@ -127,6 +128,7 @@ async def _get_or_create_employee(
             is_bookable=request.is_bookable,
         )
         session.add(employee)
+        await start_onboarding(session, employee)
     return employee
 
 

@@ -17,6 +17,7 @@ from app.services.attendance.employments import EMPLOYMENTS_QUERY, Employment
 from app.services.audit import record_audit_entry
 from app.services.auth.access import load_access_by_branch
 from app.services.context import BranchAccess
+from app.services.contracts.activation import activate_finished_employees
 from app.services.events import publish_event
 from app.services.organization.employees import (
     build_branch_staff_filter,
@@ -53,6 +54,7 @@ async def update_employment(
         await _change_hire_date(session, access, employee, request.hire_date)
     if request.home_branch_id != employee.home_branch_id:
         await _change_home_branch(session, access, employee, request.home_branch_id)
+        await activate_finished_employees(session, access.organization_id)
 
     record_audit_entry(
         session,

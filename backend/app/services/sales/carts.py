@@ -29,6 +29,7 @@ from app.services.sales.balances import list_usable_balances
 from app.services.sales.order_lines import get_discount, list_lines
 from app.services.sales.order_scope import lock_order_with_appointment
 from app.services.sales.products import load_product
+from app.services.sales.sale_contracts import find_sale_contract
 
 
 @dataclass
@@ -69,6 +70,7 @@ async def get_checkout_draft(
         # A visitor who typed another name may not be the customer who owns the balances.
         if balances and appointment.visitor_name is None:
             preselected_balance_id = balances[0].id
+    contract = await find_sale_contract(session, access, order, main_line)
     return CheckoutDraft(
         kind=order.kind,
         order_id=cart.stored_order_id,
@@ -83,6 +85,7 @@ async def get_checkout_draft(
         balances=balances,
         preselected_balance_id=preselected_balance_id,
         minor_unit_digits=get_currency_precision(access.currency),
+        contract=contract.draft if contract else None,
     )
 
 

@@ -17,9 +17,11 @@ from app.rules.orders import PREPAID_TENDER_KINDS, OrderStatus
 from app.rules.permissions import Module, Permission
 from app.rules.pricing import NO_DISCOUNT, Discount, LineItem, validate_cash_received
 from app.schemas.checkout import CheckoutRequest, ExtraLineRequest, PaymentRequest
+from app.schemas.contracts import NamedSignature
 from app.schemas.orders import OrderDetail
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
+from app.services.contracts.signing import sign_contract
 from app.services.idempotency import claim_request
 from app.services.queries import load_entities
 from app.services.sales.announcements import announce_sales_change
@@ -28,6 +30,7 @@ from app.services.sales.invoices import store_invoice
 from app.services.sales.ledger import build_sold_balance, change_balance, lock_balance, open_balance
 from app.services.sales.order_detail import describe_order, get_order
 from app.services.sales.order_lines import get_discount, price_order, store_order
+from app.services.sales.sale_contracts import find_sale_contract
 from app.services.sales.visits import store_payment_status
 
 AUDITED_FIELDS = {"customer_id", "kind", "subtotal", "discount", "total", "tender"}
@@ -50,6 +53,8 @@ async def check_out_order(
     if payment:
         _mark_order_paid(access, order, payment)
     await store_order(session, order, order_lines)
+    if payment or request.signature:
+        await _sign_required_contract(session, access, cart, request.signature)
     action = AuditAction.ORDER_PAID if payment else AuditAction.ORDER_SAVED
     details = order.model_dump(include=AUDITED_FIELDS)
     record_audit_entry(session, access, action, order.id, **details)
@@ -119,6 +124,16 @@ async def _build_extra_lines(
                 price=f"{price:f}",
             )
     return lines
+
+
+async def _sign_required_contract(
+    session: AsyncSession, access: BranchAccess, cart: Cart, signature: NamedSignature | None
+) -> None:
+    order = cart.order
+    if contract := await find_sale_contract(session, access, order, cart.lines[0]):
+        await sign_contract(
+            session, access, contract, signature, customer_id=order.customer_id, order_id=order.id
+        )
 
 
 def _mark_order_paid(access: BranchAccess, order: Order, payment: PaymentRequest) -> None:

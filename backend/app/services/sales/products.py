@@ -16,6 +16,7 @@ from app.schemas.products import ProductCreateRequest, ProductRequest, ProductRe
 from app.services.audit import record_audit_entry
 from app.services.catalog.changes import delete_or_archive
 from app.services.context import BranchAccess, BranchContext
+from app.services.contracts.templates import load_customer_template
 from app.services.queries import fetch_models, get_response_columns, load_entity
 from app.services.sales.announcements import announce_sales_change
 from app.services.sales.covered_services import build_service_names_column, validate_service_keys
@@ -85,6 +86,8 @@ async def _build_product_values(
     session: AsyncSession, context: BranchContext, request: ProductRequest
 ) -> dict[str, Any]:
     await validate_service_keys(session, context, request.service_keys)
+    if request.contract_template_id is not None:
+        await load_customer_template(session, context, request.contract_template_id)
     return {**request.model_dump(), "price": round_money(request.price, context.currency)}
 
 

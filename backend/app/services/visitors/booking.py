@@ -21,6 +21,7 @@ from app.services.customers.profiles import build_customer
 from app.services.idempotency import claim_request
 from app.services.queries import fetch_rows
 from app.services.visitors.access import VisitorAccess
+from app.services.visitors.contracts import sign_required_contract
 from app.services.visitors.slots import reserve_slot
 
 TOKEN_BYTE_COUNT = 16
@@ -37,6 +38,7 @@ async def create_visitor_booking(
     service = await load_active_service(session, access, request.service_id)
     customer_id = await _match_or_create_customer(session, access, request.name, request.phone)
     await _require_count_below_limit(session, access, customer_id)
+    await sign_required_contract(session, access, service, request, customer_id)
     booking = await reserve_slot(session, access, service, request.staff_id, request.start_at)
 
     appointment = build_appointment(access, booking, service, customer_id)

@@ -306,6 +306,34 @@ main,
   font-weight: 500;
 }
 
+.contract-text {
+  white-space: pre-wrap;
+}
+
+.signature-header {
+  display: flex;
+  align-items: center;
+  margin-bottom: -8px;
+}
+
+.signature-header button {
+  min-width: 44px;
+  min-height: 44px;
+  border: 0;
+  background: none;
+  font-family: inherit;
+  cursor: pointer;
+}
+
+/* White in both color schemes, because the strokes are black. */
+#signature-pad {
+  width: 100%;
+  border: 1px solid var(--line);
+  border-radius: 14px;
+  background: #fff;
+  touch-action: none;
+}
+
 .month {
   position: relative;
   display: flex;

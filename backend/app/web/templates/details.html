@@ -35,6 +35,9 @@
   <input type="hidden" name="idempotency_key" value="{{ form.values.idempotency_key }}">
   {{ render_field("name", "text", "name") }}
   {{ render_field("phone", "tel", "tel", t("details.phone_hint", brand=access.brand.name)) }}
+  {% if contract %}
+  {% include "contract.html" %}
+  {% endif %}
   <button class="button">{{ t("details.submit", date=start_date | date("short"), time=start_time) }}</button>
   {% if other_start_times %}
   <h2>{{ t("details.other_times") }}</h2>

@@ -3,10 +3,12 @@
 from tests.api.access.table import Level, RecordId
 from tests.support.appointments import create_appointment
 from tests.support.catalog import create_resource, create_service
+from tests.support.contracts import create_template
 from tests.support.customers import create_customer
 from tests.support.organization import create_employee
 
 APPOINTMENT_ID = RecordId("appointment", Level.BRANCH, create_appointment)
+CONTRACT_TEMPLATE_ID = RecordId("contract_template", Level.BRAND, create_template)
 CUSTOMER_ID = RecordId("customer", Level.BRAND, create_customer)
 EMPLOYEE_ID = RecordId("employee", Level.BRANCH, create_employee)
 RESOURCE_ID = RecordId("resource", Level.BRANCH, create_resource)

@@ -5,7 +5,8 @@ import type { EmployeeAttendance } from '../../api/generated';
 import { spacing } from '../../theme';
 import { describeOpenItems, formatDayCount, formatHours } from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
-import { AppText, Avatar, Icon, Row, Stack, Touchable } from '../ui';
+import { EmployeeAvatar } from '../identity/EmployeeAvatar';
+import { AppText, Icon, Row, Stack, Touchable } from '../ui';
 
 interface EmployeeTotalsRowProps {
   employee: EmployeeAttendance;
@@ -38,7 +39,7 @@ export function EmployeeTotalsRow({
 
   const content = (
     <Row gap="md" style={styles.row}>
-      <Avatar name={employee.employee_name} />
+      <EmployeeAvatar employeeId={employee.employee_id} name={employee.employee_name} />
       <Stack isFlexible>
         <Row gap="sm" align="flex-start">
           <Stack isFlexible>

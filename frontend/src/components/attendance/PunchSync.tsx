@@ -9,7 +9,7 @@ import { usePunchSync } from '../../hooks/attendance/usePunchSync';
 export function PunchSync() {
   const { account, currentMembership } = useAccount();
   usePunchSync(account?.user_id);
-  return currentMembership ? <ClockPreloader /> : null;
+  return currentMembership?.employee.status === 'active' ? <ClockPreloader /> : null;
 }
 
 /** Keeps the clock loaded, so that it works offline even if its tab was never opened. */

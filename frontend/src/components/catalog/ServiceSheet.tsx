@@ -14,6 +14,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { FormSheet, MoneyField, SelectField, SwitchField, TextField } from '../form';
 import { RowGroup } from '../ui';
 import { DurationField } from './DurationField';
+import { RequiredContractField } from '../contracts/RequiredContractField';
 
 const NEW_SERVICE: ServiceRequest = {
   name: '',
@@ -21,6 +22,7 @@ const NEW_SERVICE: ServiceRequest = {
   price: '',
   category_id: null,
   is_resource_required: false,
+  contract_template_id: null,
 };
 
 interface ServiceSheetProps {
@@ -93,6 +95,11 @@ export function ServiceSheet({ service, categories, onClose }: ServiceSheetProps
           subtitle={t('catalog.services.needsResourceHint')}
         />
       </RowGroup>
+      <RequiredContractField
+        control={control}
+        name="contract_template_id"
+        label={t('contracts.requirement.service')}
+      />
     </FormSheet>
   );
 }

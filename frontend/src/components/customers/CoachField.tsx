@@ -6,7 +6,7 @@ import { listCoachesOptions } from '../../api/generated/@tanstack/react-query.ge
 import { useBranch } from '../../contexts/BranchContext';
 import type { CustomerForm } from '../../hooks/customers/useCustomerForm';
 import { SelectField } from '../form';
-import { Avatar } from '../ui';
+import { EmployeeAvatar } from '../identity/EmployeeAvatar';
 
 interface CoachFieldProps extends Pick<CustomerForm, 'control'> {
   customer?: CustomerDetail;
@@ -23,7 +23,7 @@ export function CoachField({ control, customer }: CoachFieldProps) {
   const coachOptions = Array.from(namesById, ([id, name]) => ({
     value: id,
     label: name,
-    leading: <Avatar name={name} />,
+    leading: <EmployeeAvatar employeeId={id} name={name} />,
   }));
 
   return (

@@ -21,6 +21,7 @@ export interface TextFieldProps<Values extends FieldValues>
   kind?: keyof typeof keyboardPresets;
   hint?: string;
   suffix?: string;
+  minHeight?: number;
   /** Puts the label beside the input, for a `RowGroup`. */
   isRow?: boolean;
   /** Converts typed text to the stored value. */
@@ -34,6 +35,7 @@ export function TextField<Values extends FieldValues>({
   kind = 'text',
   hint,
   suffix,
+  minHeight,
   isRow,
   parseText,
   ...inputProps
@@ -68,6 +70,7 @@ export function TextField<Values extends FieldValues>({
           styles.input,
           isRow && styles.rowInput,
           kind === 'multiline' && styles.multiline,
+          minHeight !== undefined && { minHeight },
           { color: colors.onSurface },
         ]}
         {...keyboardPresets[kind]}

@@ -75,10 +75,10 @@ export function EmployeePhotoField({ employeeId, name, size = 64 }: EmployeeAvat
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    right: -2,
-    bottom: -2,
-    width: 28,
-    height: 28,
+    right: -4,
+    bottom: -4,
+    width: 26,
+    height: 26,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

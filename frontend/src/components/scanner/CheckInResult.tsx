@@ -52,6 +52,14 @@ export function CheckInRefusal({ failure, onRetry }: { failure: Failure; onRetry
       const hintKey = hasPermission('appointments_all') ? 'unrecognizedHint' : 'ownCustomersHint';
       return <Banner tone="error" title={title} message={t(`checkIn.scanner.${hintKey}`)} />;
     }
+    case 'not_found':
+      return (
+        <Banner
+          tone="error"
+          title={t('errors.code_not_recognized')}
+          message={t('identity.card.unknown')}
+        />
+      );
     case 'already_checked_in':
     case 'check_in_too_early':
       return <Banner tone="warning" title={title} />;

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Fab, FAB_SIZE, type FabProps } from './Fab';
 import type { QueryState } from './QueryView';
 import { StaleDataBanner } from './StaleDataBanner';
+import { ScrollLockContext } from '../../contexts/ScrollLockContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing, useColors } from '../../theme';
 
@@ -38,6 +39,7 @@ export function Screen({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const refreshProps = usePullToRefresh(query?.refetch);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrollLocked, setIsScrollLocked] = useState(false);
 
   return (
     <View
@@ -57,10 +59,13 @@ export function Screen({
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + spacing.xl}
             keyboardShouldPersistTaps="handled"
+            scrollEnabled={!isScrollLocked}
             refreshControl={query && <RefreshControl {...refreshProps} />}
             contentContainerStyle={styles.scrollContainer}
           >
-            <View style={[styles.content, fab && styles.contentAboveFab]}>{children}</View>
+            <View style={[styles.content, fab && styles.contentAboveFab]}>
+              <ScrollLockContext value={setIsScrollLocked}>{children}</ScrollLockContext>
+            </View>
           </KeyboardAwareScrollView>
         ) : (
           children

@@ -25,6 +25,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { ScrollLockContext } from '../../contexts/ScrollLockContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { ANIMATION_DURATION_MS, radius, spacing, useColors } from '../../theme';
@@ -61,6 +62,7 @@ export function Sheet({
   const { dismissToast } = useFeedback();
   const sheetRef = useRef<BottomSheet>(null);
   const confirmDiscard = useDiscardGuard(hasUnsavedChanges);
+  const [isScrollLocked, setIsScrollLocked] = useState(false);
   // -1 while closed and 0 while open.
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -137,9 +139,10 @@ export function Sheet({
               {searchField && <View style={styles.pinned}>{searchField}</View>}
               <ScrollView
                 keyboardShouldPersistTaps="handled"
+                scrollEnabled={!isScrollLocked}
                 contentContainerStyle={styles.content}
               >
-                {children}
+                <ScrollLockContext value={setIsScrollLocked}>{children}</ScrollLockContext>
               </ScrollView>
               {footer && (
                 <Stack gap="sm" style={styles.pinned}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailsStep } from './DetailsStep';
 import { ServiceStep } from './ServiceStep';
 import { TimeStep } from './TimeStep';
+import { VisitorContract } from './VisitorContract';
 import { VisitorHeader } from './VisitorHeader';
 import type { VisitorCatalog, VisitorService } from '../../api/generated';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -27,10 +28,10 @@ export function BookingWizard({
 }) {
   const { t } = useTranslation();
   const exitScreen = useExitVisitorScreen();
-  const { form, control, submission } = useVisitorForm(bookingCode);
+  const [service, setService] = useState<VisitorService>();
+  const { form, control, submission, contract } = useVisitorForm(bookingCode, service?.id);
   const [staffId, startAt] = useWatch({ control, name: ['staff_id', 'start_at'] });
   const [step, setStep] = useState<Step>('service');
-  const [service, setService] = useState<VisitorService>();
   const [date, setDate] = useState(catalog.first_date);
   const stepIndex = STEPS.indexOf(step);
   const staffName = catalog.staff.find(({ id }) => id === staffId)?.name ?? t('visitors.anyStaff');
@@ -108,6 +109,7 @@ export function BookingWizard({
           onChangeTime={goBack}
         />
       )}
+      {step === 'details' && contract && <VisitorContract draft={contract} form={form} />}
     </Screen>
   );
 }

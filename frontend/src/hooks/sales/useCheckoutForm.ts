@@ -5,7 +5,12 @@ import { z } from 'zod';
 import type { CheckoutTarget } from './useCheckoutDraft';
 import { useStoreOrder } from './useOrder';
 import { type Failure, getFailure, isConnectionError } from '../../api/errors';
-import type { CheckoutDraft, OrderDetail, PaymentRequest } from '../../api/generated';
+import type {
+  CheckoutDraft,
+  NamedSignature,
+  OrderDetail,
+  PaymentRequest,
+} from '../../api/generated';
 import { checkOutOrderMutation } from '../../api/generated/@tanstack/react-query.gen';
 import {
   zDiscountRequest,
@@ -28,6 +33,7 @@ const checkoutSchema = z.object({
   should_issue_invoice: z.boolean(),
   buyer_tax_id: zInvoiceIssueRequest.shape.buyer_tax_id,
   is_paying_later: z.boolean(),
+  signature: z.custom<NamedSignature | null>(),
 });
 
 export interface CheckoutFormOptions {
@@ -54,6 +60,7 @@ export function useCheckoutForm({ target, draft, refetchDraft, onSaved }: Checko
       should_issue_invoice: true,
       buyer_tax_id: '',
       is_paying_later: false,
+      signature: null,
     },
     onSubmit: sendCheckout,
   });
@@ -64,6 +71,7 @@ export function useCheckoutForm({ target, draft, refetchDraft, onSaved }: Checko
   const canIssueInvoice = canUse('invoices_issue', 'invoices');
   const canRedeem = lines.length === 1 && values.discount === null;
   const balance = canRedeem ? draft.balances.find(({ id }) => id === values.balance_id) : undefined;
+  const signature = values.signature?.digest === draft.contract?.digest ? values.signature : null;
 
   function buildPayment(): PaymentRequest {
     if (balance) {
@@ -102,6 +110,7 @@ export function useCheckoutForm({ target, draft, refetchDraft, onSaved }: Checko
       discount: values.discount,
       expected_total: totals.total,
       payment: is_paying_later ? null : buildPayment(),
+      signature,
     };
     try {
       onSaved(await mutation.mutateAsync({ path, body }));
@@ -127,6 +136,8 @@ export function useCheckoutForm({ target, draft, refetchDraft, onSaved }: Checko
     totals,
     /** The selected program or ticket. Undefined means `values.money_tender`. */
     balance,
+    /** Null until the draft's contract, in its current text, has been signed. */
+    signature,
     canRedeem,
     canIssueInvoice,
     payNow: () => submitOrder(false),

@@ -1,22 +1,38 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
+import type { VisitorBookingRequest } from '../../api/generated';
 import {
   createVisitorBookingMutation,
   getVisitorBookingQueryKey,
+  getVisitorContractOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { zVisitorBookingRequest } from '../../api/generated/zod.gen';
+import { signatureSchema } from '../../utils/contracts/signatures';
 import { useAppForm } from '../useAppForm';
 import { useIdempotencyKey } from '../useIdempotencyKey';
 
+const bookingSchema = zVisitorBookingRequest.extend({ signature: signatureSchema });
+
 /** One form across all steps. `service_id` and `start_at` are empty until they are chosen. */
-export function useVisitorForm(bookingCode: string) {
+export function useVisitorForm(bookingCode: string, serviceId = '') {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const creation = useMutation(createVisitorBookingMutation());
-
-  return useAppForm({
-    schema: zVisitorBookingRequest,
+  const path = { booking_code: bookingCode };
+  const contractQuery = useQuery({
+    ...getVisitorContractOptions({ path, query: { service_id: serviceId } }),
+    enabled: serviceId !== '',
+  });
+  const contract = contractQuery.data?.draft;
+  const creation = useMutation({
+    ...createVisitorBookingMutation(),
+    // The refusal may be for a contract that has changed, or that never loaded.
+    onError: () => void contractQuery.refetch(),
+  });
+  const { form, control, submission } = useAppForm({
+    schema: bookingSchema,
     defaultValues: {
       idempotency_key: useIdempotencyKey(),
       service_id: '',
@@ -24,14 +40,22 @@ export function useVisitorForm(bookingCode: string) {
       start_at: '',
       name: '',
       phone: '',
+      signature: null,
     },
-    async onSubmit(body) {
-      const booking = await creation.mutateAsync({ path: { booking_code: bookingCode }, body });
-      const { token } = booking;
-      queryClient.setQueryData(getVisitorBookingQueryKey({ path: { token } }), booking);
-      navigation.dispatch(StackActions.replace('VisitorConfirmation', { token }));
-    },
+    onSubmit: sendBooking,
   });
+
+  async function sendBooking(body: VisitorBookingRequest): Promise<void> {
+    if (contract && body.signature?.digest !== contract.digest) {
+      return form.setError('root', { message: t('contracts.signing.missing') });
+    }
+    const booking = await creation.mutateAsync({ path, body });
+    const { token } = booking;
+    queryClient.setQueryData(getVisitorBookingQueryKey({ path: { token } }), booking);
+    navigation.dispatch(StackActions.replace('VisitorConfirmation', { token }));
+  }
+
+  return { form, control, submission, contract };
 }
 
 export type VisitorForm = ReturnType<typeof useVisitorForm>['form'];

@@ -5,6 +5,7 @@ import availability from './availability.json';
 import catalog from './catalog.json';
 import checkIn from './checkIn.json';
 import common from './common.json';
+import contracts from './contracts.json';
 import customers from './customers.json';
 import documents from './documents.json';
 import employment from './employment.json';
@@ -26,6 +27,7 @@ export const en = {
   catalog,
   checkIn,
   common,
+  contracts,
   customers,
   documents,
   employment,
@@ -47,6 +49,7 @@ export const en = {
     ...catalog.errors,
     ...checkIn.errors,
     ...common.errors,
+    ...contracts.errors,
     ...customers.errors,
     ...organization.errors,
     ...sales.errors,

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { CheckInRefusal, CheckInSuccess } from '../../components/scanner/CheckInResult';
+import { IdCardResult } from '../../components/scanner/IdCardResult';
 import { ScannerView } from '../../components/scanner/ScannerView';
 import { Banner } from '../../components/ui';
 import { useCheckInScan } from '../../hooks/scanner/useCheckInScan';
 
 export function CheckInScanScreen() {
   const { t } = useTranslation();
-  const { handleScan, retryScan, isChecking, appointment, failure } = useCheckInScan();
+  const { handleScan, retryScan, isChecking, appointment, idCard, failure } = useCheckInScan();
 
   return (
     <ScannerView
@@ -21,6 +22,7 @@ export function CheckInScanScreen() {
         <Banner tone="neutral" icon="hourglass-outline" title={t('checkIn.scanner.checking')} />
       )}
       {appointment && <CheckInSuccess appointment={appointment} />}
+      {idCard && <IdCardResult card={idCard} />}
       {failure && <CheckInRefusal failure={failure} onRetry={retryScan} />}
     </ScannerView>
   );

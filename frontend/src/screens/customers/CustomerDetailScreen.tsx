@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getCustomerOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { isCustomerQuery } from '../../api/queryKeys';
+import { CustomerContracts } from '../../components/contracts/CustomerContracts';
 import { CustomerHeader } from '../../components/customers/CustomerHeader';
 import { CustomerOrders } from '../../components/customers/CustomerOrders';
 import { CustomerOverview } from '../../components/customers/CustomerOverview';
@@ -25,7 +26,7 @@ import {
 import { useBranch } from '../../contexts/BranchContext';
 import { spacing } from '../../theme';
 
-type CustomerTab = 'overview' | 'visits' | 'orders';
+type CustomerTab = 'overview' | 'visits' | 'orders' | 'contracts';
 
 export function CustomerDetailScreen({ route }: StaticScreenProps<{ customerId: string }>) {
   const { customerId } = route.params;
@@ -57,6 +58,7 @@ export function CustomerDetailScreen({ route }: StaticScreenProps<{ customerId: 
       'overview',
       canUse('appointments_own', 'appointments') && 'visits',
       canUse('orders_checkout', 'checkout') && 'orders',
+      canUse('customers_own', 'contracts') && 'contracts',
     ] as const
   ).filter((name) => name !== false);
   const tab = tabs.includes(selectedTab) ? selectedTab : 'overview';
@@ -86,7 +88,7 @@ export function CustomerDetailScreen({ route }: StaticScreenProps<{ customerId: 
     <Screen
       header={<ScreenHeader action={editButton} />}
       query={{ ...query, refetch: refetchProfile }}
-      isScrollable={tab === 'overview'}
+      isScrollable={tab === 'overview' || tab === 'contracts'}
     >
       {tab === 'overview' && (
         <>
@@ -96,6 +98,12 @@ export function CustomerDetailScreen({ route }: StaticScreenProps<{ customerId: 
       )}
       {tab === 'visits' && <CustomerVisits {...listProps} />}
       {tab === 'orders' && <CustomerOrders {...listProps} />}
+      {tab === 'contracts' && (
+        <>
+          {profile}
+          <CustomerContracts customer={customer} />
+        </>
+      )}
       {isEditing && (
         <CustomerSheet customer={customer} onSaved={closeEditor} onClose={closeEditor} />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getEmployeeOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { EmployeePhotoField } from '../../components/identity/EmployeePhotoField';
+import { IdCardRow } from '../../components/identity/IdCardRow';
 import { EmploymentSection } from '../../components/organization/employee/EmploymentSection';
 import { ProfileSection } from '../../components/organization/employee/ProfileSection';
 import { PayTermsSection } from '../../components/payroll/PayTermsSection';
@@ -43,6 +44,9 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
                 </AppText>
               </Stack>
             </Row>
+            <RowGroup>
+              <IdCardRow employeeId={employee.id} />
+            </RowGroup>
             <ProfileSection employee={employee} />
             <EmploymentSection employee={employee} />
             {employee.home_branch_id === branch.id ? (

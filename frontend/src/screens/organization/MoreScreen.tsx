@@ -5,6 +5,7 @@ import { SETTINGS_PERMISSIONS } from './SettingsScreen';
 import { BranchHeader } from '../../components/app/BranchHeader';
 import { AttendanceMenu } from '../../components/attendance/AttendanceLinks';
 import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
+import { IdCardRow } from '../../components/identity/IdCardRow';
 import { AppText, ListRow, RowGroup, Screen } from '../../components/ui';
 import { BookingCodeRow } from '../../components/visitors/BookingCodeRow';
 import { useBranch } from '../../contexts/BranchContext';
@@ -29,6 +30,7 @@ export function MoreScreen() {
           />
         )}
         {hasModule('visitor_booking') && <BookingCodeRow />}
+        <IdCardRow />
         {SETTINGS_PERMISSIONS.some(hasPermission) && (
           <ListRow
             icon="settings-outline"

@@ -80,6 +80,13 @@ function BranchSettings() {
             onPress={() => navigation.navigate('LeaveTypes')}
           />
         )}
+        {hasModule('contracts') && (
+          <ListRow
+            icon="document-text-outline"
+            title={t('contracts.templates.title')}
+            onPress={() => navigation.navigate('Templates')}
+          />
+        )}
         {hasModule('visitor_booking') && <BookingCodeRow />}
       </RowGroup>
     </Section>

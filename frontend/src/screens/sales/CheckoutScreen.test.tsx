@@ -29,6 +29,7 @@ function buildDraft(price, overrides = {}) {
       balances: [],
       preselected_balance_id: null,
       minor_unit_digits: 2,
+      contract: null,
       ...overrides,
     },
   };

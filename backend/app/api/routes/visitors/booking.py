@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
@@ -13,10 +14,11 @@ from app.schemas.visitors import (
     VisitorBooking,
     VisitorBookingRequest,
     VisitorCatalog,
+    VisitorContract,
     VisitorSlots,
     VisitorSlotsQuery,
 )
-from app.services.visitors import booking, catalog, private_link, slots
+from app.services.visitors import booking, catalog, contracts, private_link, slots
 
 router = APIRouter(prefix="/public", dependencies=[REQUEST_LIMIT])
 
@@ -35,6 +37,13 @@ async def list_visitor_slots(
     access: BookingCodeAccess,
 ) -> VisitorSlots:
     return await slots.list_visitor_slots(session, access, query)
+
+
+@router.get("/branches/{booking_code}/contract")
+async def get_visitor_contract(
+    service_id: UUID, session: DatabaseSession, access: BookingCodeAccess
+) -> VisitorContract:
+    return VisitorContract(draft=await contracts.find_visitor_draft(session, access, service_id))
 
 
 @router.post("/branches/{booking_code}/bookings", dependencies=[BOOKING_LIMIT])

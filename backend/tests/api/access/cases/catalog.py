@@ -1,5 +1,5 @@
 from app.rules.permissions import Permission
-from tests.api.access.records import RESOURCE_ID, SERVICE_ID
+from tests.api.access.records import CONTRACT_TEMPLATE_ID, RESOURCE_ID, SERVICE_ID
 from tests.api.access.table import Audience, Level, RecordId, RouteCase
 from tests.support.catalog import create_category
 
@@ -13,6 +13,7 @@ SERVICE_BODY = {
     "duration_minutes": 60,
     "price": "1200",
     "category_id": CATEGORY_ID,
+    "contract_template_id": CONTRACT_TEMPLATE_ID,
     "is_resource_required": False,
 }
 

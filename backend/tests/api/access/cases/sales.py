@@ -3,7 +3,13 @@ from types import SimpleNamespace
 from uuid import uuid4
 
 from app.rules.permissions import Module, Permission, ReportGroup
-from tests.api.access.records import APPOINTMENT_ID, CUSTOMER_ID, EMPLOYEE_ID, SERVICE_ID
+from tests.api.access.records import (
+    APPOINTMENT_ID,
+    CONTRACT_TEMPLATE_ID,
+    CUSTOMER_ID,
+    EMPLOYEE_ID,
+    SERVICE_ID,
+)
 from tests.api.access.table import Audience, Level, RecordId, RouteCase
 from tests.support import sales
 from tests.support.catalog import create_service
@@ -43,6 +49,7 @@ PRODUCT_BODY = {
     "use_count": 10,
     "validity_days": 30,
     "service_keys": [SERVICE_KEY],
+    "contract_template_id": CONTRACT_TEMPLATE_ID,
 }
 
 define_order_case = partial(

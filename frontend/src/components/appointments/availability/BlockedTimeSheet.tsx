@@ -17,7 +17,8 @@ import {
   TextField,
   TimeField,
 } from '../../form';
-import { Avatar, Grid, RowGroup } from '../../ui';
+import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
+import { Grid, RowGroup } from '../../ui';
 import { AffectedAppointmentsSheet } from '../AffectedAppointmentsSheet';
 
 export function BlockedTimeSheet({ target, onClose }: BlockedTimeFormOptions) {
@@ -67,7 +68,7 @@ export function BlockedTimeSheet({ target, onClose }: BlockedTimeFormOptions) {
           options={staff.map(({ id, name }) => ({
             value: id,
             label: name,
-            leading: <Avatar name={name} />,
+            leading: <EmployeeAvatar employeeId={id} name={name} />,
           }))}
         />
       )}

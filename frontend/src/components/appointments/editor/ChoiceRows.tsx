@@ -14,6 +14,7 @@ import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { formatDuration } from '../../../utils/time';
 import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
+import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
 import { Avatar, EmptyState, ListRow, QueryView, type SelectOption } from '../../ui';
 
 type RowProps = Pick<AppointmentForm, 'control'>;
@@ -92,7 +93,11 @@ export function StaffRow({ control }: RowProps) {
       ({ id, service_ids }) =>
         id === field.value || !serviceId || !service_ids || service_ids.includes(serviceId),
     )
-    .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} /> }));
+    .map(({ id, name }) => ({
+      value: id,
+      label: name,
+      leading: <EmployeeAvatar employeeId={id} name={name} />,
+    }));
   const anyStaffOption = {
     value: null,
     label: t('appointments.editor.anyStaff'),

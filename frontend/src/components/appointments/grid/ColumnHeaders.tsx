@@ -6,7 +6,8 @@ import { spacing, useColors } from '../../../theme';
 import { GUTTER_WIDTH } from '../../../utils/appointments/gridGeometry';
 import type { GridColumn, GridLayout } from '../../../utils/appointments/gridLayout';
 import { getFirstName } from '../../../utils/names';
-import { AppText, Avatar, Icon, Touchable } from '../../ui';
+import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
+import { AppText, Icon, Touchable } from '../../ui';
 
 export type StaffColumn = GridColumn & { id: string };
 
@@ -53,7 +54,7 @@ export function ColumnHeaders({
           onPress={() => onPressStaff({ id, name })}
           style={style}
         >
-          <Avatar name={name} size={26} />
+          <EmployeeAvatar employeeId={id} name={name} size={26} />
           {label}
           <Icon name="chevron-down" size={12} color="onSurfaceVariant" />
         </Touchable>

@@ -9,16 +9,8 @@ import {
   type ScheduleFilter,
 } from '../../../utils/appointments/scheduleFilter';
 import { toggleItem } from '../../../utils/lists';
-import {
-  Avatar,
-  Chip,
-  ChoiceRow,
-  FilterSheetFooter,
-  Grid,
-  RowGroup,
-  Section,
-  Sheet,
-} from '../../ui';
+import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
+import { Chip, ChoiceRow, FilterSheetFooter, Grid, RowGroup, Section, Sheet } from '../../ui';
 
 interface ScheduleOptionsSheetProps {
   filter: ScheduleFilter;
@@ -88,7 +80,7 @@ export function ScheduleOptionsSheet({
                 key={id}
                 role="checkbox"
                 title={name}
-                leading={<Avatar name={name} size={32} />}
+                leading={<EmployeeAvatar employeeId={id} name={name} size={32} />}
                 isSelected={staff_ids.includes(id)}
                 onPress={() => onChangeFilter({ statuses, staff_ids: toggleItem(staff_ids, id) })}
               />

@@ -5,7 +5,8 @@ import type { ClockedInEmployee } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
 import { getFirstName } from '../../../utils/names';
 import { formatTime } from '../../../utils/time';
-import { AppText, Avatar, Card, Grid, Section, Stack } from '../../ui';
+import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
+import { AppText, Card, Grid, Section, Stack } from '../../ui';
 
 export function ClockedInSection({ employees }: { employees: ClockedInEmployee[] }) {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function ClockedInSection({ employees }: { employees: ClockedInEmployee[]
         aria-label={t('attendance.home.clockedInSince', { name, time })}
         align="center"
       >
-        <Avatar name={name} size={44} />
+        <EmployeeAvatar employeeId={id} name={name} size={44} />
         <AppText variant="small" weight="medium" numberOfLines={1}>
           {getFirstName(name)}
         </AppText>

@@ -5,7 +5,8 @@ import type { AttendanceRequestSummary, RequestKind, RequestStatus } from '../..
 import type { Tone } from '../../../theme';
 import { describeRequestPeriod, getRequestTitle } from '../../../utils/attendance/text';
 import { joinDetails } from '../../../utils/text';
-import { Avatar, type IconName, ListRow, StatusPill } from '../../ui';
+import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
+import { type IconName, ListRow, StatusPill } from '../../ui';
 
 export const requestIcons: Record<RequestKind, IconName> = {
   leave: 'sunny-outline',
@@ -40,7 +41,7 @@ export function RequestRow({ request, hasEmployee }: RequestRowProps) {
   const period = describeRequestPeriod(request);
   const content = hasEmployee
     ? {
-        leading: <Avatar name={request.employee_name} />,
+        leading: <EmployeeAvatar employeeId={request.employee_id} name={request.employee_name} />,
         title: request.employee_name,
         subtitle: joinDetails(title, period),
       }

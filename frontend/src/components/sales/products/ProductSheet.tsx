@@ -13,6 +13,7 @@ import { zProductRequest } from '../../../api/generated/zod.gen';
 import { useBranch } from '../../../contexts/BranchContext';
 import { useCatalogRemoval } from '../../../hooks/catalog/useCatalogRemoval';
 import { useAppForm } from '../../../hooks/useAppForm';
+import { RequiredContractField } from '../../contracts/RequiredContractField';
 import { FormSheet, MoneyField, TextField } from '../../form';
 import { AppText, Grid } from '../../ui';
 
@@ -29,7 +30,14 @@ function getFormValues(product: ProductResponse | undefined): z.input<typeof pro
         use_count: String(product.use_count),
         validity_days: String(product.validity_days),
       }
-    : { name: '', price: '', use_count: '10', validity_days: '90', service_keys: [] };
+    : {
+        name: '',
+        price: '',
+        use_count: '10',
+        validity_days: '90',
+        service_keys: [],
+        contract_template_id: null,
+      };
 }
 
 interface ProductSheetProps {
@@ -106,6 +114,11 @@ export function ProductSheet({ kind, product, onClose }: ProductSheetProps) {
         />
       </Grid>
       <CoveredServicesField control={control} name="service_keys" />
+      <RequiredContractField
+        control={control}
+        name="contract_template_id"
+        label={t('contracts.requirement.product')}
+      />
       {product && (
         <AppText variant="small" color="onSurfaceVariant">
           {t('prepaid.products.editHint')}

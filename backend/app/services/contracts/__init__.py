@@ -1,0 +1,1 @@
+"""Contract templates, signing and onboarding."""
