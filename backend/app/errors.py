@@ -40,6 +40,20 @@ class ErrorCode(StrEnum):
     BREAK_OUTSIDE_HOURS = auto()
     BREAKS_OVERLAP = auto()
 
+    # Employees and roles
+    EMPLOYEE_NUMBER_TAKEN = auto()
+    EMPLOYEE_EMAIL_TAKEN = auto()
+    EMPLOYEE_EMAIL_LOCKED = auto()
+    EMPLOYEE_HAS_LEFT = auto()
+    EMPLOYEE_STILL_EMPLOYED = auto()
+    HOME_BRANCH_ROLE_REQUIRED = auto()
+    LAST_DAY_BEFORE_HIRE_DATE = auto()
+    REHIRE_DATE_TOO_EARLY = auto()
+    OWN_DEPARTURE = auto()
+    DEFAULT_MERCHANT_NOT_REMOVABLE = auto()
+    ROLE_NAME_TAKEN = auto()
+    ROLE_IN_USE = auto()
+
     # Attendance
     PUNCH_OUT_OF_ORDER = auto()
     PUNCH_ALREADY_RECORDED = auto()

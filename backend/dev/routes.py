@@ -6,8 +6,7 @@ from fastapi import APIRouter
 
 from app.api.dependencies import AppRuntime, DatabaseSession, RequestTime
 from app.schemas.auth import SessionResponse, SignInCodeRequest
-from app.services.auth.sessions import create_session
-from app.services.auth.users import get_or_create_user_id
+from app.services.auth.sessions import start_session
 from dev.adapters import DevAdapters
 from dev.demo.seed import seed_demo_business
 from dev.demo.staff import DEFAULT_EMAIL_DOMAIN, DemoLogin, list_demo_logins
@@ -25,8 +24,9 @@ def create_dev_router(adapters: DevAdapters) -> APIRouter:
     async def sign_in_without_code(
         body: SignInCodeRequest, session: DatabaseSession, runtime: AppRuntime, now: RequestTime
     ) -> SessionResponse:
-        user_id = await get_or_create_user_id(session, body.email, now)
-        return SessionResponse(token=create_session(session, runtime.settings, user_id, now))
+        return SessionResponse(
+            token=await start_session(session, runtime.settings, body.email, now)
+        )
 
     @router.get("/sign-in-code")
     async def get_sign_in_code(email: str) -> str | None:

@@ -136,6 +136,7 @@ def require_permission(permission: Permission, module: Module | None = None) -> 
 
 
 SettingsAccess = Annotated[BranchAccess, require_permission(Permission.SETTINGS_EDIT)]
+EmployeesAccess = Annotated[BranchAccess, require_permission(Permission.EMPLOYEES_EDIT)]
 CheckoutAccess = Annotated[
     BranchAccess, require_permission(Permission.ORDERS_CHECKOUT, Module.CHECKOUT)
 ]

@@ -9,6 +9,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from app.adapters import Adapters
 from app.config import Settings
 from app.jobs.day_summaries import send_day_summaries
+from app.jobs.departures import complete_departures
 from app.jobs.outbox import drain_outbox
 from app.jobs.prepaid_visits import complete_prepaid_visits
 from app.services.runtime import Runtime, create_runtime
@@ -18,6 +19,7 @@ JobIntervals = Mapping[Job, timedelta]
 
 # Jobs that act on the time of `adapters.clock`. Each also runs when a worker starts.
 CLOCK_JOBS: JobIntervals = {
+    complete_departures: timedelta(minutes=1),
     complete_prepaid_visits: timedelta(minutes=1),
     send_day_summaries: timedelta(minutes=5),
 }

@@ -14,7 +14,11 @@ class AuditEntry(Entity, table=True):
     """Append-only: a trigger refuses UPDATE and DELETE."""
 
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "branch_id", "id"),)
+    __table_args__ = (
+        Index(None, "branch_id", "created_at", "id"),
+        Index(None, "branch_id", "action", "created_at"),
+        Index(None, "branch_id", "actor_id", "created_at"),
+    )
 
     branch_id: UUID = Field(foreign_key="branches.id")
     actor_id: UUID = Field(foreign_key="employees.id")

@@ -3,14 +3,18 @@ from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
-from app.models.base import Entity
+from app.models.base import Entity, create_enum_type
+from app.rules.languages import Language
 
 
 class User(Entity, table=True):
     __tablename__ = "users"
 
     email: str = Field(unique=True)
+    language: Language = Field(default=Language.ENGLISH, sa_type=create_enum_type(Language))
     created_at: datetime
+    # None while the address has only been invited.
+    first_signed_in_at: datetime | None = None
 
 
 class SignInCode(SQLModel, table=True):
@@ -30,5 +34,7 @@ class UserSession(Entity, table=True):
     __tablename__ = "user_sessions"
 
     user_id: UUID = Field(foreign_key="users.id", index=True)
+    device_name: str = ""
     created_at: datetime
+    last_used_at: datetime
     expires_at: datetime

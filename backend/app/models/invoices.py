@@ -31,6 +31,7 @@ class Invoice(Entity, table=True):
     brand_name: str
     branch_name: str
     branch_address: str
+    seller_tax_id: str = ""
     buyer_tax_id: str | None = None
     currency: str
     lines: list[dict[str, Any]] = Field(sa_type=JSONB)

@@ -37,6 +37,7 @@ class Brand(Entity, table=True):
     primary_color: str
     currency: str
     phone_region: str
+    is_setup_checklist_hidden: bool = False
 
 
 class Branch(Entity, table=True):
@@ -45,6 +46,7 @@ class Branch(Entity, table=True):
     brand_id: UUID = Field(foreign_key="brands.id", index=True)
     name: str
     address: str = ""
+    tax_id: str = ""
     is_head_office: bool = False
     timezone: str
     booking_code: str = Field(default_factory=generate_code, unique=True)
@@ -84,6 +86,8 @@ class Employee(Entity, table=True):
     photo_file_id: UUID | None = Field(default=None, foreign_key="stored_files.id")
     hire_date: date
     last_day: date | None = None
+    # One `EmploymentGap` for each rehire.
+    employment_gaps: list[dict[str, str]] = Field(default_factory=list, sa_type=JSONB)
     # Punches in a day: 4 or 6.
     clock_mode: int = 4
     status: EmployeeStatus = Field(

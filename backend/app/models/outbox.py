@@ -9,6 +9,7 @@ from app.models.base import Entity, create_enum_type
 
 
 class OutboxKind(StrEnum):
+    INVITATION = auto()
     PUSH = auto()
 
 

@@ -13,6 +13,7 @@ from uuid import UUID
 from pydantic import BaseModel
 
 from app.rules.attendance_requests import RequestKind
+from app.rules.employment import EmploymentGap, is_employment_date
 from app.rules.local_time import get_weekday, list_month_dates
 from app.rules.punches import (
     CLOSING_KINDS,
@@ -69,6 +70,7 @@ class MonthRecords:
     month: str
     hire_date: date
     last_day: date | None
+    employment_gaps: list[EmploymentGap] = field(default_factory=list)
     currency: str
     terms: MonthTerms = field(default_factory=DEFAULT_TERMS.model_copy)
     has_pay_terms: bool = False
@@ -77,7 +79,7 @@ class MonthRecords:
     pending_request_count: int = 0
 
     def is_employed_on(self, local_date: date) -> bool:
-        return self.hire_date <= local_date <= (self.last_day or date.max)
+        return is_employment_date(local_date, self.hire_date, self.last_day, self.employment_gaps)
 
     def list_working_dates(self) -> tuple[date, ...]:
         return _list_weekday_dates(self.month, tuple(self.terms.working_weekdays))

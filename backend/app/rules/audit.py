@@ -13,6 +13,17 @@ class AuditAction(StrEnum):
     EMPLOYEE_ADDED = auto()
     EMPLOYEE_UPDATED = auto()
     EMPLOYMENT_UPDATED = auto()
+    BRAND_UPDATED = auto()
+    BRANCH_UPDATED = auto()
+    SERVICES_COPIED = auto()
+    DEFAULT_MERCHANT_CHANGED = auto()
+    EMPLOYEE_ROLES_CHANGED = auto()
+    EMPLOYMENT_ENDED = auto()
+    DEPARTURE_CANCELLED = auto()
+    EMPLOYEE_REHIRED = auto()
+    ROLE_CREATED = auto()
+    ROLE_UPDATED = auto()
+    ROLE_DELETED = auto()
 
     # Attendance
     PUNCH_ADDED = auto()

@@ -38,6 +38,7 @@ class StaffCalendar:
     name: str
     weekly_hours: list[DayHours] | None = None
     service_ids: list[UUID] | None = None
+    last_day: date | None = None
     busy_periods: list[BusyPeriod] = field(default_factory=list)
     _period_cache: dict[date, list[BusyPeriod]] = field(default_factory=dict, init=False)
 
@@ -48,7 +49,9 @@ class StaffCalendar:
             periods = [period for period in self.busy_periods if period.interval.overlaps(day)]
             periods += [
                 BusyPeriod(BusyKind.NOT_WORKING, interval)
-                for interval in get_non_working_intervals(self.weekly_hours, local_date, timezone)
+                for interval in get_non_working_intervals(
+                    self.weekly_hours, self.last_day, local_date, timezone
+                )
             ]
             periods.sort(key=lambda period: BUSY_KIND_RANKS[period.kind])
             self._period_cache[local_date] = periods
@@ -107,9 +110,11 @@ class BranchCalendar:
 
 
 def get_non_working_intervals(
-    weekly_hours: list[DayHours] | None, local_date: date, timezone: ZoneInfo
+    weekly_hours: list[DayHours] | None, last_day: date | None, local_date: date, timezone: ZoneInfo
 ) -> list[Interval]:
-    """Return the parts of `local_date` outside an employee's own `weekly_hours`."""
+    """Return the parts of `local_date` outside an employee's `weekly_hours` or after `last_day`."""
+    if last_day is not None and local_date > last_day:
+        return [get_day_interval(local_date, timezone)]
     if weekly_hours is None:
         return []
     return subtract_intervals(

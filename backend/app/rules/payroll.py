@@ -102,7 +102,7 @@ def calculate_pay(records: MonthRecords, totals: AttendanceTotals) -> PayCalcula
 
 def _list_unpaid_periods(records: MonthRecords) -> list[UnpaidPeriod]:
     working_dates = records.list_working_dates()
-    last_day = records.last_day or date.max
+    dates_since_hire = [day for day in working_dates if day >= records.hire_date]
     periods = [
         UnpaidPeriod(
             DeductionKind.BEFORE_HIRE_DATE,
@@ -115,7 +115,7 @@ def _list_unpaid_periods(records: MonthRecords) -> list[UnpaidPeriod]:
         ),
         UnpaidPeriod(
             DeductionKind.AFTER_LAST_DAY,
-            {day: Fraction(1) for day in working_dates if day > last_day},
+            {day: Fraction(1) for day in dates_since_hire if not records.is_employed_on(day)},
         ),
     ]
     return [period for period in periods if period.day_shares]

@@ -71,6 +71,26 @@ IMPLIED_PERMISSIONS = {
 }
 
 
+# A module works only while the module that it maps to is enabled.
+REQUIRED_MODULES = {
+    Module.VISITOR_BOOKING: Module.APPOINTMENTS,
+    Module.INVOICES: Module.CHECKOUT,
+    Module.PROGRAMS: Module.CHECKOUT,
+    Module.TICKETS: Module.CHECKOUT,
+}
+
+# These reach the employees whose home branch is the branch where they are held.
+HOME_BRANCH_PERMISSIONS = frozenset(
+    {
+        Permission.PUNCHES_EDIT,
+        Permission.REQUESTS_APPROVE,
+        Permission.SALARIES_MANAGE,
+        Permission.SETTLEMENTS_LOCK,
+        Permission.SETTLEMENTS_UNLOCK,
+    }
+)
+
+
 def get_effective_permissions(granted_permissions: Iterable[str]) -> frozenset[Permission]:
     granted = {Permission(permission) for permission in granted_permissions}
     implied = {IMPLIED_PERMISSIONS[source] for source in granted & IMPLIED_PERMISSIONS.keys()}
@@ -78,8 +98,12 @@ def get_effective_permissions(granted_permissions: Iterable[str]) -> frozenset[P
 
 
 def get_enabled_modules(module_switches: Mapping[str, bool]) -> frozenset[Module]:
-    """A module without an entry in `module_switches` is enabled."""
-    return frozenset(module for module in Module if module_switches.get(module, True))
+    """A module without an entry in `module_switches` is switched on."""
+    switched_on = {module for module in Module if module_switches.get(module, True)}
+    unusable = {
+        module for module, required in REQUIRED_MODULES.items() if required not in switched_on
+    }
+    return frozenset(switched_on - unusable)
 
 
 @dataclass(frozen=True)

@@ -2,6 +2,7 @@ from app.schemas.appointments import AppointmentSummary
 from app.schemas.attendance import HomeAttendance
 from app.schemas.checkout import UnpaidVisitTotals
 from app.schemas.common import LocalDate, ResponseModel
+from app.schemas.organization import SetupChecklist
 
 
 class TodayAppointments(ResponseModel):
@@ -18,6 +19,7 @@ class HomeResponse(ResponseModel):
     """A section is null when its module is disabled or the caller lacks its permission."""
 
     date: LocalDate
+    setup_checklist: SetupChecklist | None = None
     unpaid_visits: UnpaidVisitTotals | None = None
     attendance: HomeAttendance | None = None
     unconfirmed_payslip_month: str | None = None

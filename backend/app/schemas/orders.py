@@ -70,6 +70,7 @@ class InvoiceResponse(ResponseModel):
     brand_name: str
     branch_name: str
     branch_address: str
+    seller_tax_id: str
     buyer_tax_id: str | None
     currency: str
     lines: list[LineResponse]

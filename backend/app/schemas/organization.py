@@ -8,9 +8,17 @@ from babel.numbers import is_currency
 from pydantic import AfterValidator, Field
 
 from app.rules.hours import DayHours, WeeklyHours
+from app.rules.permissions import Module
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.catalog import ServiceDetails
-from app.schemas.common import IdempotentRequest, Name, RequestModel, ResponseModel, ShortText
+from app.schemas.common import (
+    SINGLE_LINE_PATTERN,
+    IdempotentRequest,
+    Name,
+    RequestModel,
+    ResponseModel,
+    ShortText,
+)
 
 get_timezone_names = cache(available_timezones)
 
@@ -33,9 +41,12 @@ def validate_phone_region(phone_region: str) -> str:
     return phone_region
 
 
-class BrandDetails(RequestModel):
+class BrandUpdateRequest(RequestModel):
     name: Name
     primary_color: str = Field(pattern=r"^#[0-9A-Fa-f]{6}$")
+
+
+class BrandDetails(BrandUpdateRequest):
     currency: Annotated[str, Field(min_length=3), AfterValidator(validate_currency)]
     phone_region: Annotated[str, Field(min_length=2), AfterValidator(validate_phone_region)]
 
@@ -104,3 +115,49 @@ class AffectedAppointmentsResponse(ResponseModel):
 
 class ModuleSwitchRequest(RequestModel):
     is_enabled: bool
+
+
+class ModuleDependency(ResponseModel):
+    """`module` is disabled, whatever its own switch says, while `required_module` is."""
+
+    module: Module
+    required_module: Module
+
+
+class BranchProfileRequest(BranchDetails):
+    tax_id: str = Field(max_length=30, pattern=SINGLE_LINE_PATTERN)
+
+
+class BranchProfile(ResponseModel):
+    name: str
+    address: str
+    timezone: str
+    tax_id: str
+
+
+class SettingsCopyRequest(RequestModel):
+    target_branch_id: UUID
+    should_copy_services: bool
+    should_copy_hours: bool
+
+
+class SettingsCopyResponse(ResponseModel):
+    """`affected_appointment_count` counts the target's bookings that its new hours leave out."""
+
+    copied_service_count: int = 0
+    skipped_service_count: int = 0
+    is_resource_missing: bool = False
+    affected_appointment_count: int = 0
+
+
+class DefaultMerchantRequest(RequestModel):
+    employee_id: UUID
+
+
+class SetupChecklist(ResponseModel):
+    has_services: bool
+    has_hours: bool
+    has_logo: bool
+    has_address: bool
+    has_colleagues: bool
+    has_appointments: bool

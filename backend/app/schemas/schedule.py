@@ -20,6 +20,8 @@ class StaffMember(ResponseModel):
     name: str
     weekly_hours: list[DayHours] | None
     service_ids: list[UUID] | None
+    # For the conflict rule. Colleagues are not told that someone is leaving.
+    last_day: date | None = Field(default=None, exclude=True)
 
 
 class UnavailablePeriod(ResponseModel):

@@ -6,6 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from app.errors import ErrorCode, ForbiddenError
+from app.rules.languages import Language
 from app.rules.local_time import get_local_date
 from app.rules.permissions import EmployeeStatus, Module, Permission, ReportGroup
 
@@ -17,6 +18,7 @@ class UserAccess:
     session_id: UUID
     user_id: UUID
     email: str
+    language: Language
     now: datetime
 
 

@@ -13,6 +13,7 @@ from app.services.appointments.reads import build_start_filter, list_appointment
 from app.services.attendance.clock import list_clocked_in
 from app.services.attendance.request_reads import count_approvals
 from app.services.context import BranchAccess
+from app.services.organization.setup_checklist import find_setup_checklist
 from app.services.payroll.payslips import find_unconfirmed_month
 from app.services.sales.visits import summarize_unpaid_visits
 
@@ -21,6 +22,8 @@ UPCOMING_APPOINTMENT_COUNT = 6
 
 async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
     home = HomeResponse(date=access.today)
+    if access.is_default_merchant:
+        home.setup_checklist = await find_setup_checklist(session, access)
     if Module.ATTENDANCE in access.modules:
         home.attendance = HomeAttendance(
             clocked_in=await list_clocked_in(session, access),

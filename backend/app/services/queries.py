@@ -1,17 +1,20 @@
 """Query helpers shared by all services."""
 
 from collections.abc import Collection, Mapping, Sequence
+from datetime import date, datetime
 from typing import Any, TypeVar
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Executable, Row, Select
+from sqlalchemy import ColumnElement, Executable, Row, Select, SQLColumnExpression
 from sqlalchemy.orm import class_mapper
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
 from app.models.base import Entity
+from app.rules.local_time import get_day_interval
 
 EntityT = TypeVar("EntityT", bound=Entity)
 ModelT = TypeVar("ModelT", bound=BaseModel)
@@ -80,9 +83,17 @@ async def load_entities(
     model: type[EntityT],
     entity_ids: Collection[UUID],
     scope: ColumnElement[bool],
+    *,
+    for_update: bool = False,
 ) -> dict[UUID, EntityT]:
     """Load rows by id in one statement. Every id must be within `scope`."""
     statement = select(model).where(col(model.id).in_(entity_ids), scope)
+    if for_update:
+        statement = (
+            statement.order_by(col(model.id))
+            .with_for_update(key_share=True)
+            .execution_options(populate_existing=True)
+        )
     entities = {entity.id: entity for entity in await session.exec(statement)}
     for entity_id in entity_ids:
         if entity_id not in entities:
@@ -92,3 +103,18 @@ async def load_entities(
 
 async def has_matching_row(session: AsyncSession, *conditions: ColumnElement[bool]) -> bool:
     return bool(await fetch_rows(session, select(1).where(*conditions).limit(1)))
+
+
+def build_date_filters(
+    instant: SQLColumnExpression[datetime],
+    first_date: date | None,
+    last_date: date | None,
+    timezone: ZoneInfo,
+) -> list[ColumnElement[bool]]:
+    """Match instants from `first_date` through `last_date`. None leaves that end open."""
+    conditions = []
+    if first_date:
+        conditions.append(instant >= get_day_interval(first_date, timezone).start)
+    if last_date:
+        conditions.append(instant < get_day_interval(last_date, timezone).end)
+    return conditions

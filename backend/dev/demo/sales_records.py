@@ -195,6 +195,7 @@ class SalesRecords:
             "brand_name": brand.name,
             "branch_name": branch.name,
             "branch_address": branch.address,
+            "seller_tax_id": branch.tax_id,
             "currency": brand.currency,
         }
         orders = [order for order in self.orders if order.get("tender") in MONEY_TENDERS]

@@ -10,6 +10,7 @@ from app.services.auth.users import get_or_create_user_id
 from dev.demo.appointments import seed_appointments
 from dev.demo.attendance import seed_attendance
 from dev.demo.availability import seed_availability
+from dev.demo.back_office import seed_back_office
 from dev.demo.branches import seed_branches
 from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
@@ -43,6 +44,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
         seed_sales,
         seed_contracts,
         seed_notifications,
+        seed_back_office,
     ):
         await seed_area(session, demo)
         await session.flush()

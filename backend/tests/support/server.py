@@ -9,8 +9,7 @@ import httpx
 from fastapi import FastAPI
 from pydantic_core import to_jsonable_python
 
-from app.services.auth.sessions import create_session
-from app.services.auth.users import get_or_create_user_id
+from app.services.auth.sessions import start_session
 from dev.adapters import DevAdapters
 
 DEFAULT_DATE = "2027-03-02"
@@ -82,8 +81,7 @@ class Server:
 
     async def create_token(self, email):
         async with self.begin_transaction() as session:
-            user_id = await get_or_create_user_id(session, email, self.now)
-            return create_session(session, self.runtime.settings, user_id, self.now)
+            return await start_session(session, self.runtime.settings, email, self.now)
 
     def create_client(self, token=None, base_path=""):
         return ApiClient(

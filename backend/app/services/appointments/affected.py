@@ -25,7 +25,7 @@ async def list_affected_appointments(
     """Check the upcoming appointments of `staff_ids`, or of all bookable staff for None."""
     staff = await list_bookable_staff(session, access.branch_id, staff_ids)
     is_with_staff = col(Appointment.staff_id).in_([member.id for member in staff])
-    upcoming = await _list_upcoming_appointments(session, access, is_with_staff)
+    upcoming = await list_upcoming_appointments(session, access, is_with_staff)
     last_end_at = max((appointment.end_at for appointment in upcoming), default=access.now)
     calendar = await load_calendar(session, access, Interval(access.now, last_end_at), staff, [])
     # Stored appointments cannot overlap each other, and each would conflict with itself.
@@ -37,7 +37,7 @@ async def list_affected_appointments(
         affected_appointments=[
             appointment
             for appointment in upcoming
-            if find_conflict(calendar, _build_staff_booking(appointment))
+            if find_conflict(calendar, build_staff_booking(appointment))
         ]
     )
 
@@ -49,7 +49,7 @@ async def list_appointments_during(
     *conditions: ColumnElement[bool],
 ) -> AffectedAppointmentsResponse:
     """Return the upcoming appointments that overlap `interval`, which has become unavailable."""
-    appointments = await _list_upcoming_appointments(
+    appointments = await list_upcoming_appointments(
         session,
         access,
         col(Appointment.start_at) < interval.end,
@@ -59,7 +59,7 @@ async def list_appointments_during(
     return AffectedAppointmentsResponse(affected_appointments=appointments)
 
 
-async def _list_upcoming_appointments(
+async def list_upcoming_appointments(
     session: AsyncSession, access: BranchAccess, *conditions: ColumnElement[bool]
 ) -> list[AppointmentSummary]:
     return await list_appointment_summaries(
@@ -71,7 +71,8 @@ async def _list_upcoming_appointments(
     )
 
 
-def _build_staff_booking(appointment: AppointmentSummary) -> Booking:
+def build_staff_booking(appointment: AppointmentSummary | Appointment) -> Booking:
+    """Leave out the resource, which the appointment already holds."""
     return Booking(
         interval=Interval(appointment.start_at, appointment.end_at),
         service_id=appointment.service_id,

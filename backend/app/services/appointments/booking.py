@@ -75,7 +75,7 @@ async def update_appointment(
     appointment = await _lock_next_version(session, access, appointment_id, request.version)
     appointment.notes = request.notes
     if request.customer_id != appointment.customer_id:
-        _require_open_status(appointment)
+        require_open_status(appointment)
         appointment.customer_id = (await load_customer(session, access, request.customer_id)).id
 
     schedule_fields = {"service_id", "staff_id", "resource_id", "start_at"}
@@ -107,17 +107,21 @@ async def _lock_next_version(
     session: AsyncSession, access: BranchAccess, appointment_id: UUID, expected_version: int
 ) -> Appointment:
     appointment = await lock_appointment(session, access, appointment_id)
-    if appointment.version != expected_version:
-        raise ConflictError(
-            ErrorCode.STALE_VERSION,
-            f"appointment_id={appointment_id} has version={appointment.version}, "
-            f"not {expected_version}",
-        )
-    appointment.version += 1
+    advance_version(appointment, expected_version)
     return appointment
 
 
-def _require_open_status(appointment: Appointment) -> None:
+def advance_version(appointment: Appointment, expected_version: int) -> None:
+    if appointment.version != expected_version:
+        raise ConflictError(
+            ErrorCode.STALE_VERSION,
+            f"appointment_id={appointment.id} has version={appointment.version}, "
+            f"not {expected_version}",
+        )
+    appointment.version += 1
+
+
+def require_open_status(appointment: Appointment) -> None:
     if appointment.status not in OPEN_STATUSES:
         raise ConflictError(
             ErrorCode.APPOINTMENT_NOT_MOVABLE,
@@ -132,7 +136,7 @@ async def _reschedule_appointment(
     service_id: UUID,
     position: AppointmentPosition,
 ) -> None:
-    _require_open_status(appointment)
+    require_open_status(appointment)
     require_access_to_staff(access, position.staff_id)
     if service_id == appointment.service_id:
         service = await load_service(session, access, service_id)

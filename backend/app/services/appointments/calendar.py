@@ -113,7 +113,9 @@ async def _build_calendar(
         timezone=context.timezone,
         weekly_hours=await load_weekly_hours(session, context.branch_id),
         staff={
-            member.id: StaffCalendar(member.name, member.weekly_hours, member.service_ids)
+            member.id: StaffCalendar(
+                member.name, member.weekly_hours, member.service_ids, member.last_day
+            )
             for member in staff
         },
         resources={

@@ -59,7 +59,9 @@ async def get_day_schedule(
             end_at=interval.end,
         )
         for member in staff
-        for interval in get_non_working_intervals(member.weekly_hours, local_date, access.timezone)
+        for interval in get_non_working_intervals(
+            member.weekly_hours, member.last_day, local_date, access.timezone
+        )
     ]
     return DayScheduleResponse(
         hours=find_day_hours(weekly_hours, local_date),

@@ -18,7 +18,7 @@ from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.events import publish_event
 from app.services.organization.employees import build_branch_staff_filter
-from app.services.organization.roles import require_editable_employee
+from app.services.organization.guards import require_editable_employee
 from app.services.queries import load_entities, load_entity
 
 

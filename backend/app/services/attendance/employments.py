@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
 from app.models.organization import Branch, Brand, Employee
+from app.rules.employment import EmploymentGap, is_employment_date
 from app.rules.local_time import list_month_dates
 from app.rules.permissions import Permission
 from app.rules.punches import ClockMode
@@ -26,6 +27,7 @@ class Employment(BaseModel):
     employee_number: str
     hire_date: date
     last_day: date | None
+    employment_gaps: list[EmploymentGap]
     clock_mode: ClockMode
     home_branch_id: UUID
     home_branch_name: str
@@ -34,8 +36,10 @@ class Employment(BaseModel):
     currency: str
 
     def overlaps_month(self, month: str) -> bool:
-        dates = list_month_dates(month)
-        return self.hire_date <= dates[-1] and dates[0] <= (self.last_day or date.max)
+        return any(
+            is_employment_date(local_date, self.hire_date, self.last_day, self.employment_gaps)
+            for local_date in list_month_dates(month)
+        )
 
 
 IS_HOME_BRANCH = col(Branch.id) == Employee.home_branch_id
@@ -85,7 +89,8 @@ async def list_month_employments(
     )
     if for_update:
         statement = statement.with_for_update(key_share=True)
-    employments = await fetch_models(session, Employment, statement)
+    candidates = await fetch_models(session, Employment, statement)
+    employments = [employment for employment in candidates if employment.overlaps_month(month)]
     return sorted(employments, key=lambda employment: employment.name.casefold())
 
 

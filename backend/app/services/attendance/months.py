@@ -110,6 +110,7 @@ async def _load_records(
             month=month,
             hire_date=employment.hire_date,
             last_day=employment.last_day,
+            employment_gaps=employment.employment_gaps,
             currency=employment.currency,
         )
         for employment in employments

@@ -1,5 +1,7 @@
 from datetime import datetime
 
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,10 +18,17 @@ from app.services.auth.access import GRANTS_QUERY, build_branch_access, group_gr
 from app.services.context import UserAccess
 from app.services.queries import ResultRow, fetch_rows
 
+DefaultMerchant = aliased(Employee)
+
+DEFAULT_MERCHANT_NAME_QUERY = select(col(DefaultMerchant.name)).where(
+    col(DefaultMerchant.id) == Brand.default_merchant_id
+)
+
 MEMBERSHIPS_QUERY = GRANTS_QUERY.add_columns(
     col(Brand.name).label("brand_name"),
     col(Brand.logo_file_id),
     col(Brand.primary_color),
+    DEFAULT_MERCHANT_NAME_QUERY.label("default_merchant_name"),
     col(Branch.name).label("branch_name"),
     col(Branch.address),
     col(Employee.name).label("employee_name"),
@@ -37,6 +46,7 @@ async def get_account(
     return AccountResponse(
         user_id=user.user_id,
         email=user.email,
+        language=user.language,
         can_set_up_business=settings.allows_signup(user.email),
         memberships=memberships,
     )
@@ -72,5 +82,6 @@ def _build_membership(grants: list[ResultRow], now: datetime) -> Membership:
         report_groups=sorted(access.report_groups),
         modules=sorted(access.modules),
         is_default_merchant=access.is_default_merchant,
+        default_merchant_name=row.default_merchant_name,
         is_organization_creator=access.is_organization_creator,
     )

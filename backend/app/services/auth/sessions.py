@@ -6,22 +6,51 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.config import Settings
 from app.errors import UnauthenticatedError
 from app.models.auth import User, UserSession
+from app.rules.languages import Language
+from app.services.auth.users import get_or_create_user_id
 from app.services.channels import Channel, notify_channel
 from app.services.context import UserAccess
 
 SESSION_LIFETIME = timedelta(days=180)
+# `last_used_at` is written at most this often.
+LAST_USE_RESOLUTION = timedelta(minutes=5)
 TOKEN_ALGORITHM = "HS256"
 
 
-def create_session(session: AsyncSession, settings: Settings, user_id: UUID, now: datetime) -> str:
+async def start_session(
+    session: AsyncSession,
+    settings: Settings,
+    email: str,
+    now: datetime,
+    *,
+    device_name: str = "",
+    language: Language = Language.ENGLISH,
+) -> str:
+    """Sign `email` in and return the token. `language` applies to a first sign-in only."""
+    user = await session.get_one(User, await get_or_create_user_id(session, email, now))
+    if user.first_signed_in_at is None:
+        user.first_signed_in_at = now
+        user.language = language
+    return create_session(session, settings, user.id, now, device_name)
+
+
+def create_session(
+    session: AsyncSession, settings: Settings, user_id: UUID, now: datetime, device_name: str = ""
+) -> str:
     """Store a session for `user_id` and return its token."""
-    user_session = UserSession(user_id=user_id, created_at=now, expires_at=now + SESSION_LIFETIME)
+    user_session = UserSession(
+        user_id=user_id,
+        device_name=device_name,
+        created_at=now,
+        last_used_at=now,
+        expires_at=now + SESSION_LIFETIME,
+    )
     session.add(user_session)
     claims = {"sid": str(user_session.id)}
     return jwt.encode(claims, _load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
@@ -41,16 +70,22 @@ def decode_session_id(token: str, settings: Settings) -> UUID:
 
 
 async def load_user_access(session: AsyncSession, session_id: UUID, now: datetime) -> UserAccess:
+    """Also records the session's use, since every open app calls this with each heartbeat."""
     statement = (
-        select(User.id, User.email)
+        select(User.id, User.email, User.language, UserSession.last_used_at)
         .join(UserSession)
         .where(UserSession.id == session_id, UserSession.expires_at > now)
     )
     row = (await session.exec(statement)).first()
     if row is None:
         raise UnauthenticatedError(f"session_id={session_id} is revoked or expired")
-    user_id, email = row
-    return UserAccess(session_id=session_id, user_id=user_id, email=email, now=now)
+    user_id, email, language, last_used_at = row
+    if now - last_used_at >= LAST_USE_RESOLUTION:
+        is_current = col(UserSession.id) == session_id
+        await session.exec(update(UserSession).where(is_current).values(last_used_at=now))
+    return UserAccess(
+        session_id=session_id, user_id=user_id, email=email, language=Language(language), now=now
+    )
 
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:

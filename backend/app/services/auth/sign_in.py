@@ -13,8 +13,7 @@ from app.config import Settings
 from app.errors import ErrorCode, InvalidInputError, UnavailableError
 from app.models.auth import SignInCode
 from app.schemas.auth import SessionResponse, VerifyCodeRequest
-from app.services.auth.sessions import create_session
-from app.services.auth.users import get_or_create_user_id
+from app.services.auth.sessions import start_session
 from app.services.rate_limits import RateLimit
 
 logger = logging.getLogger(__name__)
@@ -77,8 +76,15 @@ async def redeem_sign_in_code(
         return None
 
     await session.delete(stored_code)
-    user_id = await get_or_create_user_id(session, request.email, now)
-    return SessionResponse(token=create_session(session, settings, user_id, now))
+    token = await start_session(
+        session,
+        settings,
+        request.email,
+        now,
+        device_name=request.device_name,
+        language=request.language,
+    )
+    return SessionResponse(token=token)
 
 
 def _hash_code(settings: Settings, email: str, code: str) -> str:

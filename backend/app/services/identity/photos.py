@@ -18,7 +18,7 @@ from app.services.context import BranchAccess
 from app.services.events import publish_event
 from app.services.files import FileContent, delete_files, get_file, store_image
 from app.services.identity.records import load_employee_record
-from app.services.organization.roles import require_editable_employee
+from app.services.organization.guards import require_editable_employee
 from app.services.queries import RowQuery, fetch_models
 
 PHOTO_SIDE_LENGTH = 400

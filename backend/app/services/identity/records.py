@@ -7,9 +7,9 @@ from app.models.organization import Employee
 from app.rules.permissions import Permission
 from app.services.context import BranchAccess
 from app.services.organization.employees import (
-    build_branch_staff_filter,
-    require_home_branch_permission,
+    build_employee_scope,
 )
+from app.services.organization.guards import load_editor
 from app.services.queries import load_entity
 
 
@@ -17,12 +17,9 @@ async def load_employee_record(
     session: AsyncSession, access: BranchAccess, employee_id: UUID, *, for_update: bool = False
 ) -> Employee:
     """Load the caller, or an employee of this branch whom they manage at the home branch."""
-    scope = (
-        (col(Employee.id) == access.employee_id)
-        | (col(Employee.home_branch_id) == access.branch_id)
-        | build_branch_staff_filter(access.branch_id)
-    )
+    scope = (col(Employee.id) == access.employee_id) | build_employee_scope(access)
     employee = await load_entity(session, Employee, employee_id, scope, for_update=for_update)
     if employee.id != access.employee_id:
-        await require_home_branch_permission(session, access, employee, Permission.EMPLOYEES_EDIT)
+        editor = await load_editor(session, access)
+        editor.require_home_branch_permission(employee, Permission.EMPLOYEES_EDIT)
     return employee

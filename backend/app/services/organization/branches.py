@@ -1,5 +1,8 @@
 """Changes to a branch's settings."""
 
+from dataclasses import replace
+from zoneinfo import ZoneInfo
+
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch
@@ -7,9 +10,13 @@ from app.rules.audit import AuditAction
 from app.rules.hours import DayHours
 from app.rules.permissions import Module
 from app.schemas.events import EventType
-from app.schemas.organization import AffectedAppointmentsResponse
+from app.schemas.organization import (
+    AffectedAppointmentsResponse,
+    BranchProfile,
+    BranchProfileRequest,
+)
 from app.services.appointments.affected import list_affected_appointments
-from app.services.audit import record_audit_entry
+from app.services.audit import apply_audited_update, record_audit_entry
 from app.services.context import BranchAccess
 from app.services.contracts.activation import activate_finished_employees
 from app.services.events import publish_event
@@ -19,6 +26,24 @@ from app.services.organization.business_hours import store_weekly_hours
 async def lock_branch_for_editing(session: AsyncSession, access: BranchAccess) -> Branch:
     access.protect_head_office_data()
     return await session.get_one(Branch, access.branch_id, with_for_update={"key_share": True})
+
+
+async def get_branch_profile(session: AsyncSession, access: BranchAccess) -> BranchProfile:
+    return BranchProfile.model_validate(await session.get_one(Branch, access.branch_id))
+
+
+async def update_branch_profile(
+    session: AsyncSession, access: BranchAccess, request: BranchProfileRequest
+) -> AffectedAppointmentsResponse:
+    """Appointments keep their instants, so a new time zone can put them outside the hours."""
+    branch = await lock_branch_for_editing(session, access)
+    apply_audited_update(session, access, AuditAction.BRANCH_UPDATED, branch, request)
+    await publish_event(session, EventType.ACCESS_CHANGED, branch.id)
+    if request.timezone == access.timezone.key:
+        return AffectedAppointmentsResponse(affected_appointments=[])
+    return await list_affected_appointments(
+        session, replace(access, timezone=ZoneInfo(request.timezone))
+    )
 
 
 async def update_business_hours(

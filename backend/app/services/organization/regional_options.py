@@ -9,6 +9,7 @@ import phonenumbers
 from babel import Locale
 from babel.numbers import get_territory_currencies
 
+from app.rules.languages import Language
 from app.schemas.organization import (
     CurrencyOption,
     RegionalOptionsResponse,
@@ -17,9 +18,9 @@ from app.schemas.organization import (
 )
 
 
-@lru_cache(maxsize=1)
-def get_regional_options(today: date) -> RegionalOptionsResponse:
-    locale = Locale("en")
+@lru_cache(maxsize=len(Language))
+def get_regional_options(today: date, language: Language) -> RegionalOptionsResponse:
+    locale = Locale.parse(language, sep="-")
     timezones_by_region = _read_timezones_by_region()
     regions = [
         RegionOption(
@@ -36,7 +37,9 @@ def get_regional_options(today: date) -> RegionalOptionsResponse:
         for code in {region.currency for region in regions}
     ]
     timezones = [
-        _build_timezone_option(name, today) for region in regions for name in region.timezones
+        _build_timezone_option(name, today, locale)
+        for region in regions
+        for name in region.timezones
     ]
     return RegionalOptionsResponse(
         regions=sorted(regions, key=lambda region: region.name),
@@ -55,10 +58,11 @@ def _read_timezones_by_region() -> dict[str, list[str]]:
     return timezones_by_region
 
 
-def _build_timezone_option(name: str, today: date) -> TimezoneOption:
+def _build_timezone_option(name: str, today: date, locale: Locale) -> TimezoneOption:
     offset = datetime.combine(today, time(12), UTC).astimezone(ZoneInfo(name)).strftime("%z")
     return TimezoneOption(
         name=name,
-        city=name.rpartition("/")[2].replace("_", " "),
+        city=locale.time_zones.get(name, {}).get("city")
+        or name.rpartition("/")[2].replace("_", " "),
         utc_offset=f"GMT{offset[:3]}:{offset[3:]}",
     )

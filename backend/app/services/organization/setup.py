@@ -26,7 +26,7 @@ from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess, UserAccess
 from app.services.idempotency import claim_request
 from app.services.organization.business_hours import store_weekly_hours
-from app.services.organization.employees import allocate_employee_number
+from app.services.organization.hiring import allocate_employee_number
 from app.services.organization.roles import build_default_roles
 
 

@@ -16,7 +16,7 @@ from app.schemas.payroll import PayTermsRequest, PayTermsResponse
 from app.services.attendance.employments import Employment, load_employment
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
-from app.services.organization.roles import require_editable_employee
+from app.services.organization.guards import require_editable_employee
 from app.services.payroll.month_lock import edit_period
 
 

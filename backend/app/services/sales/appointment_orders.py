@@ -1,7 +1,10 @@
 """What a change to an appointment does to its order. The caller locks the appointment."""
 
+from collections.abc import Collection
+from uuid import UUID
+
 from sqlalchemy import bindparam
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
@@ -26,6 +29,22 @@ async def lock_appointment_order(session: AsyncSession, appointment: Appointment
     return (await session.exec(APPOINTMENT_ORDER_QUERY, params=parameters)).first()
 
 
+async def lock_appointment_orders(
+    session: AsyncSession, appointment_ids: Collection[UUID]
+) -> dict[UUID, Order]:
+    """Return the orders that are not void, by appointment id."""
+    statement = (
+        select(Order)
+        .where(
+            col(Order.appointment_id).in_(list(appointment_ids)), Order.status != OrderStatus.VOID
+        )
+        .order_by(col(Order.id))
+        .with_for_update(key_share=True)
+    )
+    orders = await session.exec(statement)
+    return {order.appointment_id: order for order in orders if order.appointment_id}
+
+
 async def build_appointment_line(session: AsyncSession, appointment: Appointment) -> LineItem:
     service = await session.get_one(ServiceItem, appointment.service_id)
     return LineItem(service.name, appointment.price, service_id=service.id)
@@ -41,14 +60,16 @@ def mark_order_void(context: BranchContext, order: Order, reason: str | None) ->
 async def apply_cancellation(
     session: AsyncSession, context: BranchContext, appointment: Appointment
 ) -> None:
-    """Void an open order. A paid one refuses the cancellation."""
-    order = await lock_appointment_order(session, appointment)
-    if order is None:
-        return
+    if order := await lock_appointment_order(session, appointment):
+        cancel_order(context, order)
+
+
+def cancel_order(context: BranchContext, order: Order) -> None:
+    """Void the open order of a cancelled appointment. A paid one refuses the cancellation."""
     if order.status == OrderStatus.PAID:
         raise ConflictError(
             ErrorCode.PAID_APPOINTMENT_NOT_CANCELLABLE,
-            f"appointment_id={appointment.id} has the paid order_id={order.id}",
+            f"appointment_id={order.appointment_id} has the paid order_id={order.id}",
         )
     if order.status == OrderStatus.OPEN:
         mark_order_void(context, order, reason=None)

@@ -32,6 +32,7 @@ SELLER_QUERY: RowQuery = (
         col(Brand.name).label("brand_name"),
         col(Branch.name).label("branch_name"),
         col(Branch.address).label("branch_address"),
+        col(Branch.tax_id).label("seller_tax_id"),
         col(Brand.currency),
     )
     .join_from(Branch, Brand)

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.customers import Customer
 from app.models.orders import Order, OrderLine, Refund
 from app.models.organization import Employee
-from app.rules.local_time import get_date_range_interval, get_day_interval
+from app.rules.local_time import get_date_range_interval
 from app.rules.money import round_money
 from app.rules.orders import MONEY_TENDERS, ORDER_KIND_MODULES, OrderStatus
 from app.schemas.common import Instant, Page
@@ -25,7 +25,13 @@ from app.services.context import BranchAccess, BranchContext
 from app.services.customers.scope import load_customer
 from app.services.organization.employees import build_branch_staff_filter
 from app.services.pagination import SortKey, fetch_page
-from app.services.queries import fetch_models, fetch_rows, get_response_columns, load_entity
+from app.services.queries import (
+    build_date_filters,
+    fetch_models,
+    fetch_rows,
+    get_response_columns,
+    load_entity,
+)
 from app.services.sales.order_scope import build_order_scope
 from app.services.sales.products import load_product
 
@@ -114,10 +120,6 @@ async def _build_conditions(
     if query.product_id:
         product = await load_product(session, access, query.product_id)
         conditions.append(col(Order.product_id) == product.id)
-    if query.first_date:
-        first_day = get_day_interval(query.first_date, access.timezone)
-        conditions.append(col(Order.effective_at) >= first_day.start)
-    if query.last_date:
-        last_day = get_day_interval(query.last_date, access.timezone)
-        conditions.append(col(Order.effective_at) < last_day.end)
-    return conditions
+    return conditions + build_date_filters(
+        col(Order.effective_at), query.first_date, query.last_date, access.timezone
+    )

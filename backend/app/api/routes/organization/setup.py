@@ -16,7 +16,7 @@ router = APIRouter()
 
 @router.get("/regional-options")
 async def get_regional_options(user: SignedInUser) -> RegionalOptionsResponse:
-    return regional_options.get_regional_options(user.now.date())
+    return regional_options.get_regional_options(user.now.date(), user.language)
 
 
 @router.post("/organizations", tags=[Topic.ACCOUNT])

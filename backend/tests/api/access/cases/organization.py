@@ -1,17 +1,19 @@
+from app.models.auth import User
 from app.rules.permissions import Module, Permission
-from tests.api.access.records import EMPLOYEE_ID
 from tests.api.access.table import Audience, Level, RecordId, RouteCase
 from tests.support.images import encode_image
-from tests.support.organization import create_role
+from tests.support.organization import create_employee, create_role
 from tests.support.setup import build_setup_body
 
 ROLE_ID = RecordId("role", Level.BRAND, create_role)
-EMPLOYEE_BODY = {
-    "name": "Mia",
-    "email": "mia@example.com",
-    "is_bookable": True,
-    "role_ids": [ROLE_ID],
-}
+EMPLOYEE_BODY = {"name": "Mia", "email": "mia@example.com", "is_bookable": True}
+
+
+async def create_invitee(branch):
+    actor = await create_employee(branch)
+    await branch.server.update_row(User(id=actor.employee.user_id), first_signed_in_at=None)
+    return actor
+
 
 CASES = [
     RouteCase("get_regional_options", Audience.SIGNED_IN_USER),
@@ -28,13 +30,16 @@ CASES = [
         path={"module": Module.TICKETS},
         body={"is_enabled": False},
     ),
-    RouteCase("list_roles", Permission.EMPLOYEES_EDIT),
+    # Either `employees_edit` or `roles_edit` is enough: see test_roles.py.
+    RouteCase("list_roles", Audience.BRANCH_MEMBER),
     RouteCase("list_employees", Permission.EMPLOYEES_EDIT),
-    RouteCase("add_employee", Permission.EMPLOYEES_EDIT, body=EMPLOYEE_BODY),
+    RouteCase(
+        "add_employee", Permission.EMPLOYEES_EDIT, body=EMPLOYEE_BODY | {"role_ids": [ROLE_ID]}
+    ),
     RouteCase(
         "update_employee",
         Permission.EMPLOYEES_EDIT,
-        path={"employee_id": EMPLOYEE_ID},
-        body=EMPLOYEE_BODY,
+        path={"employee_id": RecordId("invitee", Level.BRANCH, create_invitee)},
+        body=EMPLOYEE_BODY | {"employee_number": "A1"},
     ),
 ]

@@ -1,0 +1,83 @@
+"""One employee's record, as the employee screen shows it."""
+
+from uuid import UUID
+
+from sqlalchemy import Date, cast, func, or_, select
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.appointments import Appointment
+from app.models.organization import Branch, Employee, Role, RoleAssignment
+from app.rules.appointment_status import AppointmentStatus
+from app.rules.employment import EmploymentGap
+from app.rules.permissions import Permission
+from app.schemas.employees import EmployeeBranch, EmployeeDetail, UncoveredBookings
+from app.services.auth.access import load_access_by_branch
+from app.services.context import BranchAccess
+from app.services.organization.employees import (
+    build_branch_staff_filter,
+    build_employee_scope,
+    list_employees,
+)
+from app.services.organization.guards import load_editor
+from app.services.queries import RowQuery, fetch_models, load_entity
+
+APPOINTMENT_DATE = cast(func.timezone(Branch.timezone, Appointment.start_at), Date)
+
+UNCOVERED_BOOKINGS_QUERY: RowQuery = (
+    select(
+        col(Branch.id).label("branch_id"),
+        col(Branch.name).label("branch_name"),
+        func.count().label("booking_count"),
+        func.min(APPOINTMENT_DATE).label("first_date"),
+    )
+    .join_from(Appointment, Branch)
+    .join(Employee, col(Employee.id) == Appointment.staff_id)
+    .where(
+        col(Appointment.status) == AppointmentStatus.BOOKED,
+        or_(col(Employee.last_day) < APPOINTMENT_DATE, ~build_branch_staff_filter(col(Branch.id))),
+    )
+    .group_by(col(Branch.id))
+    .order_by(col(Branch.name))
+)
+
+
+async def get_employee(
+    session: AsyncSession, access: BranchAccess, employee_id: UUID
+) -> EmployeeDetail:
+    employee = await load_entity(session, Employee, employee_id, build_employee_scope(access))
+    [summary] = await list_employees(session, access, col(Employee.id) == employee_id)
+    editor = await load_editor(session, access)
+    target_access = (await load_access_by_branch(session, employee_id, access.now)).values()
+    bookings_query = UNCOVERED_BOOKINGS_QUERY.where(
+        col(Appointment.staff_id) == employee_id, col(Appointment.start_at) >= access.now
+    )
+    return EmployeeDetail(
+        **summary.model_dump(),
+        branches=await list_employee_branches(session, employee),
+        employment_gaps=[EmploymentGap.model_validate(gap) for gap in employee.employment_gaps],
+        uncovered_bookings=await fetch_models(session, UncoveredBookings, bookings_query),
+        is_default_merchant=any(target.is_default_merchant for target in target_access),
+        is_editable=editor.has_permission(employee.home_branch_id, Permission.EMPLOYEES_EDIT)
+        and all(editor.includes_access(target) for target in target_access),
+    )
+
+
+async def list_employee_branches(session: AsyncSession, employee: Employee) -> list[EmployeeBranch]:
+    is_own_assignment = (col(RoleAssignment.branch_id) == Branch.id) & (
+        col(RoleAssignment.employee_id) == employee.id
+    )
+    statement = (
+        select(
+            col(Branch.id),
+            col(Branch.name),
+            func.array_remove(func.array_agg(col(Role.id)), None).label("role_ids"),
+            func.array_remove(func.array_agg(col(Role.name)), None).label("role_names"),
+        )
+        .outerjoin_from(Branch, RoleAssignment, is_own_assignment)
+        .outerjoin(Role, col(Role.id) == RoleAssignment.role_id)
+        .where(col(Role.id).is_not(None) | (col(Branch.id) == employee.home_branch_id))
+        .group_by(col(Branch.id))
+        .order_by(col(Branch.name))
+    )
+    return await fetch_models(session, EmployeeBranch, statement)
