@@ -17,6 +17,7 @@ import { PunchSync } from './components/attendance/PunchSync';
 import { AccountProvider, useAccount } from './contexts/AccountContext';
 import { AdaptersContext } from './contexts/AdaptersContext';
 import { SessionProvider } from './contexts/SessionContext';
+import { useLanguageSync } from './hooks/auth/useLanguageSync';
 import { useRealtimeUpdates } from './hooks/useRealtimeUpdates';
 import { AppNavigation } from './navigation/AppNavigation';
 import { fontAssets } from './theme';
@@ -56,8 +57,14 @@ export function App({ adapters }: { adapters: Adapters }) {
 
 function ThemedApp() {
   useRealtimeUpdates();
+  const isLanguageLoaded = useLanguageSync();
+  const brandColor = useAccount().currentMembership?.brand.primary_color;
+
+  if (!isLanguageLoaded) {
+    return null;
+  }
   return (
-    <BrandTheme brandColor={useAccount().currentMembership?.brand.primary_color}>
+    <BrandTheme brandColor={brandColor}>
       <FeedbackProvider>
         <StatusBar />
         <PunchSync />

@@ -49,10 +49,14 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
       const failure = getFailure(error);
       const field = failure.params.field as FieldPath<Input> | undefined;
       const isFormField = field && form.getValues(field) !== undefined;
-      form.setError(isFormField ? field : 'root', {
-        type: isConnectionError(error) ? 'connection' : 'server',
-        message: describeFailure(failure),
-      });
+      form.setError(
+        isFormField ? field : 'root',
+        {
+          type: isConnectionError(error) ? 'connection' : 'server',
+          message: describeFailure(failure),
+        },
+        { shouldFocus: true },
+      );
     }
   }
 

@@ -1,8 +1,12 @@
-import { format, parseISO } from 'date-fns';
+import { format, type Locale, parseISO } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+import { zhTW } from 'date-fns/locale/zh-TW';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
+import { zhHant } from './zh-Hant';
+import type { Language } from '../api/generated';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,21 +14,30 @@ declare module 'i18next' {
   }
 }
 
+const DATE_LOCALES: Record<Language, Locale> = { en: enUS, 'zh-Hant': zhTW };
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  fallbackLng: 'en',
+  resources: { en: { translation: en }, 'zh-Hant': { translation: zhHant } },
   initAsync: false,
   // React renders strings as text, so HTML escaping would show up as entities.
   interpolation: { escapeValue: false },
 });
 
+export function getLanguage(): Language {
+  return i18n.language as Language;
+}
+
 export type DateStyle = keyof typeof en.common.dateFormats;
 
 /** Formats a calendar date (`YYYY-MM-DD`). No time zone is involved. */
 export function formatDate(date: string, style: DateStyle): string {
-  return format(parseISO(date), i18n.t(`common.dateFormats.${style}`));
+  return format(parseISO(date), i18n.t(`common.dateFormats.${style}`), {
+    locale: DATE_LOCALES[getLanguage()],
+  });
 }
 
 // Lets a translation format a date parameter: "{{expires_on, localDate}}".

@@ -87,7 +87,7 @@ export function formatDateTime(
   style: DateStyle = 'short',
 ): string {
   const { date, minute } = getLocalTime(instant, timezone);
-  return `${formatDate(date, style)}, ${formatMinute(minute)}`;
+  return i18n.t('common.dateTime', { date: formatDate(date, style), time: formatMinute(minute) });
 }
 
 export function formatDuration(totalMinutes: number): string {

@@ -1,49 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildUploadOptions } from '../../api/client';
-import { uploadBrandLogoMutation } from '../../api/generated/@tanstack/react-query.gen';
-import { useAdapters } from '../../contexts/AdaptersContext';
+import { DefaultMerchantSheet } from './brand/DefaultMerchantSheet';
+import { SettingsCopySheet } from './SettingsCopySheet';
+import { useAccount } from '../../contexts/AccountContext';
 import { useBranch } from '../../contexts/BranchContext';
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { BrandLogo, ListRow, RowGroup, Section } from '../ui';
 
-/** The settings rows of the default merchant. */
+/** The settings rows that reach beyond the current branch. */
 export function BusinessSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { imagePicker } = useAdapters();
-  const { path, brand, is_organization_creator } = useBranch();
-  const { showError, showToast } = useFeedback();
-  const logoUpload = useMutation({
-    ...uploadBrandLogoMutation(),
-    onSuccess: () => showToast({ title: t('organization.setup.logoSaved') }),
-    onError: showError,
-  });
-
-  async function changeLogo(): Promise<void> {
-    const logo = await imagePicker.pickImage();
-    if (logo) {
-      logoUpload.mutate({ path, ...buildUploadOptions(logo) });
-    }
-  }
+  const { brand, branch, default_merchant_name, is_default_merchant, is_organization_creator } =
+    useBranch();
+  const [openSheet, setOpenSheet] = useState<'copy' | 'defaultMerchant'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const copyTargets = (useAccount().account?.memberships ?? []).filter(
+    (membership) =>
+      membership.brand.id === brand.id &&
+      membership.branch.id !== branch.id &&
+      membership.permissions.includes('settings_edit'),
+  );
 
   return (
     <Section title={t('organization.settings.business')}>
       <RowGroup>
         <ListRow
-          icon="image-outline"
-          title={t('organization.setup.changeLogo')}
+          icon="color-palette-outline"
+          title={t('business.brand.row')}
           trailing={<BrandLogo brand={brand} size={28} />}
-          isDisabled={logoUpload.isPending}
-          onPress={changeLogo}
+          onPress={() => navigation.navigate('Brand')}
         />
         <ListRow
-          icon="storefront-outline"
-          title={t('organization.settings.addBranch')}
-          onPress={() => navigation.navigate('AddBranch')}
+          icon="shield-checkmark-outline"
+          title={t('business.defaultMerchant.title')}
+          detail={default_merchant_name}
+          onPress={is_default_merchant ? () => setOpenSheet('defaultMerchant') : undefined}
         />
+        {copyTargets.length > 0 && (
+          <ListRow
+            icon="copy-outline"
+            title={t('business.copy.title')}
+            onPress={() => setOpenSheet('copy')}
+          />
+        )}
+        {is_default_merchant && (
+          <ListRow
+            icon="storefront-outline"
+            title={t('organization.settings.addBranch')}
+            onPress={() => navigation.navigate('AddBranch')}
+          />
+        )}
         {is_organization_creator && (
           <ListRow
             icon="sparkles-outline"
@@ -52,6 +60,13 @@ export function BusinessSettings() {
           />
         )}
       </RowGroup>
+      {openSheet === 'defaultMerchant' && <DefaultMerchantSheet onClose={closeSheet} />}
+      {openSheet === 'copy' && (
+        <SettingsCopySheet
+          targets={copyTargets.map((target) => target.branch)}
+          onClose={closeSheet}
+        />
+      )}
     </Section>
   );
 }

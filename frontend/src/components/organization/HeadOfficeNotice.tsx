@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useBranch } from '../../contexts/BranchContext';
 import { Banner } from '../ui';
 
-/** Explains why the current branch's profile, hours and modules cannot be changed, if so. */
+/** Explains why head-office data cannot be changed, and who can change it. */
 export function HeadOfficeNotice() {
   const { t } = useTranslation();
-  return useBranch().isHeadOfficeLocked ? (
+  const { brand, default_merchant_name } = useBranch();
+  return (
     <Banner
       tone="neutral"
       icon="lock-closed-outline"
-      title={t('auth.branches.headOffice')}
-      message={t('errors.default_merchant_required')}
+      title={t('business.headOffice.title')}
+      message={t('business.headOffice.message', { name: default_merchant_name, brand: brand.name })}
     />
-  ) : null;
+  );
 }

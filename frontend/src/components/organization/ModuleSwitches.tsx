@@ -1,9 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Module } from '../../api/generated';
 import {
   getAccountQueryKey,
+  listModuleDependenciesOptions,
   switchModuleMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../contexts/BranchContext';
@@ -13,19 +14,25 @@ import { HeadOfficeNotice } from './HeadOfficeNotice';
 
 export function ModuleSwitches() {
   const { t } = useTranslation();
+  const { path, isHeadOfficeLocked } = useBranch();
+  const { data: dependencies } = useQuery(listModuleDependenciesOptions({ path }));
   return (
     <Section title={t('organization.settings.modules')}>
-      <HeadOfficeNotice />
+      {isHeadOfficeLocked && <HeadOfficeNotice />}
       <RowGroup>
         {Object.values(Module).map((module) => (
-          <ModuleSwitch key={module} module={module} />
+          <ModuleSwitch
+            key={module}
+            module={module}
+            requiredModule={dependencies?.find((item) => item.module === module)?.required_module}
+          />
         ))}
       </RowGroup>
     </Section>
   );
 }
 
-function ModuleSwitch({ module }: { module: Module }) {
+function ModuleSwitch({ module, requiredModule }: { module: Module; requiredModule?: Module }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { path, hasModule, isHeadOfficeLocked } = useBranch();
@@ -35,13 +42,20 @@ function ModuleSwitch({ module }: { module: Module }) {
     onSuccess: () => queryClient.refetchQueries({ queryKey: getAccountQueryKey() }),
     onError: useFeedback().showError,
   });
+  const isBlocked = requiredModule !== undefined && !hasModule(requiredModule);
 
   return (
     <SwitchRow
       title={t(`organization.modules.${module}.name`)}
-      subtitle={t(`organization.modules.${module}.hint`)}
+      subtitle={
+        isBlocked
+          ? t('organization.settings.moduleRequires', {
+              module: t(`organization.modules.${requiredModule}.name`),
+            })
+          : t(`organization.modules.${module}.hint`)
+      }
       isOn={isPending ? variables.body.is_enabled : hasModule(module)}
-      isDisabled={isHeadOfficeLocked}
+      isDisabled={isHeadOfficeLocked || isBlocked}
       onChange={(isEnabled) =>
         mutate({ path: { ...path, module }, body: { is_enabled: isEnabled } })
       }

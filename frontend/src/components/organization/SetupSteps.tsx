@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RegionalOptionsResponse } from '../../api/generated';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import type { SetupKind, SetupValues } from '../../hooks/organization/useSetupForm';
-import { joinDetails } from '../../utils/text';
+import { buildTimezoneOptions } from '../../utils/organization/timezones';
 import { DurationField } from '../catalog/DurationField';
 import { MoneyField, SelectField, TextField } from '../form';
 import { BrandLogo, Grid, ListRow, RowGroup } from '../ui';
@@ -84,10 +84,6 @@ export function BrandStep({ kind, form: { control, setValue }, options }: SetupS
 
 export function BranchStep({ form: { control }, options }: SetupStepProps) {
   const { t } = useTranslation();
-  const timezoneOptions = options.timezones.map(({ name, city, utc_offset }) => {
-    const region = options.regions.find(({ timezones }) => timezones.includes(name));
-    return { value: name, label: city, description: joinDetails(region?.name, utc_offset) };
-  });
   return (
     <>
       <TextField
@@ -108,7 +104,7 @@ export function BranchStep({ form: { control }, options }: SetupStepProps) {
         control={control}
         name="branch.timezone"
         label={t('organization.setup.timezone')}
-        options={timezoneOptions}
+        options={buildTimezoneOptions(options)}
       />
     </>
   );

@@ -21,7 +21,8 @@ export function WeeklyHoursField<Values extends FieldValues>({
   control,
   name,
   owner = 'branch',
-}: FieldBinding<Values, DayHours[]> & { owner?: HoursOwner }) {
+  isReadOnly,
+}: FieldBinding<Values, DayHours[]> & { owner?: HoursOwner; isReadOnly?: boolean }) {
   const { field, fieldState } = useController({ control, name });
   const [editedWeekday, setEditedWeekday] = useState<number>();
   const weeklyHours: DayHours[] = field.value;
@@ -49,7 +50,7 @@ export function WeeklyHoursField<Values extends FieldValues>({
               subtitle={weeklyHours[index]?.breaks.map(formatBreak).join('\n')}
               errorMessage={getDayErrorMessage(dayErrors?.[index])}
               detail={formatDayHours(weeklyHours[index], owner)}
-              onPress={() => setEditedWeekday(weekday)}
+              onPress={isReadOnly ? undefined : () => setEditedWeekday(weekday)}
             />
           );
         })}

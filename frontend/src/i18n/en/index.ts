@@ -1,7 +1,10 @@
+import account from './account.json';
 import appointments from './appointments.json';
 import attendance from './attendance.json';
+import audit from './audit.json';
 import auth from './auth.json';
 import availability from './availability.json';
+import business from './business.json';
 import catalog from './catalog.json';
 import checkIn from './checkIn.json';
 import common from './common.json';
@@ -15,15 +18,20 @@ import notifications from './notifications.json';
 import organization from './organization.json';
 import payroll from './payroll.json';
 import prepaid from './prepaid.json';
+import reassignment from './reassignment.json';
+import roles from './roles.json';
 import sales from './sales.json';
 import schedule from './schedule.json';
 import visitors from './visitors.json';
 
 export const en = {
+  account,
   appointments,
   attendance,
+  audit,
   auth,
   availability,
+  business,
   catalog,
   checkIn,
   common,
@@ -36,6 +44,8 @@ export const en = {
   notifications,
   organization,
   prepaid,
+  reassignment,
+  roles,
   sales,
   payroll,
   schedule,
@@ -52,6 +62,8 @@ export const en = {
     ...contracts.errors,
     ...customers.errors,
     ...organization.errors,
+    ...employment.errors,
+    ...roles.errors,
     ...sales.errors,
     ...payroll.errors,
     ...schedule.errors,

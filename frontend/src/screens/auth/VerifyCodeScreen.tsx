@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,6 +23,7 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../contexts/SessionContext';
 import { useCountdown } from '../../hooks/auth/useCountdown';
+import { getLanguage } from '../../i18n';
 import { spacing } from '../../theme';
 import { padTwoDigits } from '../../utils/time';
 
@@ -52,7 +54,9 @@ export function VerifyCodeScreen({ route }: StaticScreenProps<{ email: string }>
     setCode(newCode);
     if (newCode.length === CODE_LENGTH && !verification.isPending) {
       resending.reset();
-      verification.mutate({ body: { email, code: newCode } });
+      verification.mutate({
+        body: { email, code: newCode, device_name: Constants.deviceName, language: getLanguage() },
+      });
     }
   }
 

@@ -7,8 +7,10 @@ import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BranchHeader } from '../../components/app/BranchHeader';
 import { AppointmentRow } from '../../components/appointments/AppointmentRow';
 import { ClockedInSection } from '../../components/attendance/home/ClockedInSection';
+import { GreetingCard } from '../../components/home/GreetingCard';
 import { HomeTiles } from '../../components/home/HomeTiles';
 import { NeedsYouSection } from '../../components/home/NeedsYouSection';
+import { SetupChecklistCard } from '../../components/home/SetupChecklistCard';
 import { TodayCard } from '../../components/home/TodayCard';
 import { BlockSkeleton, QueryView, RowGroup, Screen, Section } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
@@ -37,7 +39,12 @@ function HomeSections({ home }: { home: HomeResponse }) {
 
   return (
     <>
-      {home.appointments && <TodayCard date={home.date} appointments={home.appointments} />}
+      {home.setup_checklist && <SetupChecklistCard checklist={home.setup_checklist} />}
+      {home.appointments ? (
+        <TodayCard date={home.date} appointments={home.appointments} />
+      ) : (
+        <GreetingCard date={home.date} />
+      )}
       <HomeTiles />
       <NeedsYouSection home={home} />
       {home.attendance && <ClockedInSection employees={home.attendance.clocked_in} />}

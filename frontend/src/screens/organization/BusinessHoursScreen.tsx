@@ -12,7 +12,7 @@ import { AffectedAppointmentsSheet } from '../../components/appointments/Affecte
 import { FormScreen } from '../../components/form';
 import { HeadOfficeNotice } from '../../components/organization/HeadOfficeNotice';
 import { WeeklyHoursField } from '../../components/organization/WeeklyHoursField';
-import { PendingScreen, ScreenHeader } from '../../components/ui';
+import { PendingScreen, Screen, ScreenHeader } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useAvailabilityFeedback } from '../../hooks/appointments/useAvailabilityFeedback';
 import { useAppForm } from '../../hooks/useAppForm';
@@ -30,7 +30,7 @@ export function BusinessHoursScreen() {
 function BusinessHoursForm({ hours }: { hours: BusinessHoursResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { path } = useBranch();
+  const { path, isHeadOfficeLocked } = useBranch();
   const { affected, reportSaved } = useAvailabilityFeedback(navigation.goBack);
   const update = useMutation(updateBusinessHoursMutation());
   const { control, submission } = useAppForm({
@@ -41,13 +41,20 @@ function BusinessHoursForm({ hours }: { hours: BusinessHoursResponse }) {
     },
   });
 
+  if (isHeadOfficeLocked) {
+    return (
+      <Screen header={<ScreenHeader title={t('organization.hours.title')} />}>
+        <HeadOfficeNotice />
+        <WeeklyHoursField control={control} name="weekly_hours" isReadOnly />
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       header={<ScreenHeader title={t('organization.hours.title')} />}
       submission={submission}
       submitLabel={t('organization.hours.save')}
     >
-      <HeadOfficeNotice />
       <WeeklyHoursField control={control} name="weekly_hours" />
       <AffectedAppointmentsSheet result={affected} onClose={navigation.goBack} />
     </FormScreen>

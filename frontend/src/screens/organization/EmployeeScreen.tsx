@@ -3,10 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getEmployeeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { EmployeeAvatar } from '../../components/identity/EmployeeAvatar';
 import { EmployeePhotoField } from '../../components/identity/EmployeePhotoField';
 import { IdCardRow } from '../../components/identity/IdCardRow';
+import { BranchRolesSection } from '../../components/organization/employee/BranchRolesSection';
+import { DepartureActions } from '../../components/organization/employee/DepartureActions';
+import { EmployeeStatusPill } from '../../components/organization/employee/EmployeeStatusPill';
 import { EmploymentSection } from '../../components/organization/employee/EmploymentSection';
 import { ProfileSection } from '../../components/organization/employee/ProfileSection';
+import { UncoveredBookingRows } from '../../components/organization/employee/UncoveredBookingRows';
 import { PayTermsSection } from '../../components/payroll/PayTermsSection';
 import {
   AppText,
@@ -34,23 +39,36 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
         {(employee) => (
           <>
             <Row gap="lg">
-              <EmployeePhotoField employeeId={employee.id} name={employee.name} />
-              <Stack isFlexible>
+              {employee.is_editable ? (
+                <EmployeePhotoField employeeId={employee.id} name={employee.name} />
+              ) : (
+                <EmployeeAvatar employeeId={employee.id} name={employee.name} size={64} />
+              )}
+              <Stack isFlexible align="flex-start">
                 <AppText role="heading" variant="title">
                   {employee.name}
                 </AppText>
                 <AppText color="onSurfaceVariant">
                   {t('payroll.payslip.employeeNumber', { number: employee.employee_number })}
                 </AppText>
+                <EmployeeStatusPill employee={employee} />
               </Stack>
             </Row>
+            {!employee.is_editable && (
+              <Banner tone="neutral" icon="lock-closed-outline" title={t('employment.readOnly')} />
+            )}
+            <UncoveredBookingRows employee={employee} />
             <RowGroup>
               <IdCardRow employeeId={employee.id} />
             </RowGroup>
             <ProfileSection employee={employee} />
+            {employee.status !== 'left' && <BranchRolesSection employee={employee} />}
             <EmploymentSection employee={employee} />
             {employee.home_branch_id === branch.id ? (
-              <HomeBranchSections employeeId={employee.id} />
+              <>
+                <HomeBranchSections employeeId={employee.id} />
+                <DepartureActions employee={employee} />
+              </>
             ) : (
               <Banner tone="neutral" title={t('employment.managedAtHomeBranch')} />
             )}

@@ -4,45 +4,69 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EmployeeResponse } from '../../api/generated';
+import { listEmployeesOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { EmployeeAvatar } from '../../components/identity/EmployeeAvatar';
+import { EmployeeStatusPill } from '../../components/organization/employee/EmployeeStatusPill';
+import { InvitationSheet } from '../../components/organization/employee/InvitationSheet';
 import {
-  listEmployeesOptions,
-  listRolesOptions,
-} from '../../api/generated/@tanstack/react-query.gen';
-import { EmployeeSheet } from '../../components/organization/EmployeeSheet';
-import {
-  Avatar,
+  EmptyState,
   ListRow,
+  NoResults,
   QueryView,
-  RowGroup,
+  RowList,
   Screen,
   ScreenHeader,
-  StatusPill,
+  SearchField,
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
+import { joinDetails } from '../../utils/text';
 
 export function EmployeesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { path } = useBranch();
+  const { path, branch } = useBranch();
   const query = useQuery(listEmployeesOptions({ path }));
-  const rolesQuery = useQuery(listRolesOptions({ path }));
-  const [isAdding, setIsAdding] = useState(false);
+  const [search, setSearch] = useState('');
+  const [isInviting, setIsInviting] = useState(false);
+  const inviteAction = {
+    label: t('organization.employees.add'),
+    onPress: () => setIsInviting(true),
+  };
+
+  const matches = (query.data ?? []).filter(({ name, email, employee_number }) =>
+    `${name} ${email} ${employee_number}`.toLowerCase().includes(search.trim().toLowerCase()),
+  );
+  const sections = [
+    {
+      key: 'current',
+      title: branch.name,
+      items: matches.filter(({ status }) => status !== 'left'),
+    },
+    {
+      key: 'former',
+      title: t('employment.list.former'),
+      items: matches.filter(({ status }) => status === 'left'),
+    },
+  ];
+  const emptyState = search ? (
+    <NoResults search={search} />
+  ) : (
+    <EmptyState
+      illustration="people"
+      title={t('employment.list.emptyTitle')}
+      message={t('employment.list.emptyMessage')}
+      action={inviteAction}
+    />
+  );
 
   function renderEmployee(employee: EmployeeResponse) {
-    const { id, name, status, role_ids } = employee;
-    const roles = rolesQuery.data?.filter((role) => role_ids.includes(role.id));
     return (
       <ListRow
-        key={id}
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={roles?.map((role) => role.name).join(', ')}
-        trailing={
-          status !== 'active' && (
-            <StatusPill tone="warning" label={t(`organization.employees.status.${status}`)} />
-          )
-        }
-        onPress={() => navigation.navigate('Employee', { employeeId: id })}
+        leading={<EmployeeAvatar employeeId={employee.id} name={employee.name} />}
+        title={employee.name}
+        subtitle={joinDetails(employee.role_names.join(', '), employee.employee_number)}
+        trailing={<EmployeeStatusPill employee={employee} />}
+        onPress={() => navigation.navigate('Employee', { employeeId: employee.id })}
       />
     );
   }
@@ -50,13 +74,25 @@ export function EmployeesScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('organization.employees.title')} />}
-      fab={{ label: t('organization.employees.add'), onPress: () => setIsAdding(true) }}
+      fab={inviteAction}
       query={query}
+      isScrollable={false}
     >
-      <QueryView query={query}>
-        {(employees) => <RowGroup>{employees.map(renderEmployee)}</RowGroup>}
-      </QueryView>
-      {isAdding && <EmployeeSheet rolesQuery={rolesQuery} onClose={() => setIsAdding(false)} />}
+      <RowList
+        header={
+          <SearchField
+            placeholder={t('employment.list.search')}
+            value={search}
+            onChange={setSearch}
+          />
+        }
+        sections={sections.filter(({ items }) => items.length > 0)}
+        getKey={({ id }) => id}
+        renderRow={renderEmployee}
+        emptyState={<QueryView query={query}>{() => emptyState}</QueryView>}
+        refetch={query.refetch}
+      />
+      {isInviting && <InvitationSheet onClose={() => setIsInviting(false)} />}
     </Screen>
   );
 }

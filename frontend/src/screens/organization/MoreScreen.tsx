@@ -47,6 +47,11 @@ export function MoreScreen() {
       </RowGroup>
       <RowGroup>
         <SignedInUserRow />
+        <ListRow
+          icon="person-circle-outline"
+          title={t('account.title')}
+          onPress={() => navigation.navigate('Account')}
+        />
       </RowGroup>
     </Screen>
   );

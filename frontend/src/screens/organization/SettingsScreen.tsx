@@ -6,6 +6,7 @@ import type { Permission } from '../../api/generated';
 import { getBusinessHoursOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BusinessSettings } from '../../components/organization/BusinessSettings';
 import { ModuleSwitches } from '../../components/organization/ModuleSwitches';
+import { TEAM_PERMISSIONS, TeamSettings } from '../../components/organization/TeamSettings';
 import { ListRow, RowGroup, Screen, ScreenHeader, Section } from '../../components/ui';
 import { BookingCodeRow } from '../../components/visitors/BookingCodeRow';
 import { useBranch } from '../../contexts/BranchContext';
@@ -13,28 +14,17 @@ import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { summarizeWeeklyHours } from '../../utils/organization/weeklyHours';
 
 /** Each of these opens a section of the screen. */
-export const SETTINGS_PERMISSIONS: Permission[] = ['settings_edit', 'employees_edit'];
+export const SETTINGS_PERMISSIONS: Permission[] = ['settings_edit', ...TEAM_PERMISSIONS];
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { hasPermission, is_default_merchant } = useBranch();
+  const { hasPermission } = useBranch();
 
   return (
     <Screen header={<ScreenHeader title={t('organization.settings.title')} />}>
       {hasPermission('settings_edit') && <BranchSettings />}
-      {hasPermission('employees_edit') && (
-        <Section title={t('organization.settings.team')}>
-          <RowGroup>
-            <ListRow
-              icon="people-outline"
-              title={t('organization.employees.title')}
-              onPress={() => navigation.navigate('Employees')}
-            />
-          </RowGroup>
-        </Section>
-      )}
-      {is_default_merchant && <BusinessSettings />}
+      {TEAM_PERMISSIONS.some(hasPermission) && <TeamSettings />}
+      {hasPermission('settings_edit') && <BusinessSettings />}
       {hasPermission('settings_edit') && <ModuleSwitches />}
     </Screen>
   );
@@ -50,6 +40,11 @@ function BranchSettings() {
   return (
     <Section title={branch.name}>
       <RowGroup>
+        <ListRow
+          icon="location-outline"
+          title={t('business.branch.title')}
+          onPress={() => navigation.navigate('BranchProfile')}
+        />
         <ListRow
           icon="pricetags-outline"
           title={t('catalog.services.title')}

@@ -6,7 +6,7 @@ import { PendingScreen } from '../../components/ui';
 import type { SetupKind } from '../../hooks/organization/useSetupForm';
 
 function SetupScreen({ kind }: { kind: SetupKind }) {
-  const query = useQuery({ ...getRegionalOptionsOptions(), staleTime: Infinity });
+  const query = useQuery(getRegionalOptionsOptions());
   return query.data ? (
     <SetupWizard kind={kind} options={query.data} />
   ) : (

@@ -75,6 +75,7 @@ export function buildInvoiceDocument(
     ),
     renderFact(t('sales.paidWith'), tender && t(`sales.tenders.${tender}`)),
     renderFact(t('sales.invoice.taxId'), invoice.buyer_tax_id),
+    renderFact(t('business.branch.sellerTaxId'), invoice.seller_tax_id),
   ];
   const totals = [
     isPositiveAmount(invoice.discount) && [

@@ -61,6 +61,9 @@ export function InvoiceCard({ invoice, order }: { invoice: InvoiceResponse; orde
         </Row>
         <Divider bold />
         <Stack>
+          {invoice.seller_tax_id !== '' && (
+            <ValueRow label={t('business.branch.sellerTaxId')} value={invoice.seller_tax_id} />
+          )}
           <ValueRow label={t('sales.customer')} value={order.customer_name} />
           {invoice.buyer_tax_id && (
             <ValueRow label={t('sales.invoice.taxId')} value={invoice.buyer_tax_id} />

@@ -1,0 +1,72 @@
+import account from './account.json';
+import appointments from './appointments.json';
+import attendance from './attendance.json';
+import audit from './audit.json';
+import auth from './auth.json';
+import availability from './availability.json';
+import business from './business.json';
+import catalog from './catalog.json';
+import checkIn from './checkIn.json';
+import common from './common.json';
+import contracts from './contracts.json';
+import customers from './customers.json';
+import documents from './documents.json';
+import employment from './employment.json';
+import home from './home.json';
+import identity from './identity.json';
+import notifications from './notifications.json';
+import organization from './organization.json';
+import payroll from './payroll.json';
+import prepaid from './prepaid.json';
+import reassignment from './reassignment.json';
+import roles from './roles.json';
+import sales from './sales.json';
+import schedule from './schedule.json';
+import visitors from './visitors.json';
+
+/** A key that is missing here falls back to English. */
+export const zhHant = {
+  account,
+  appointments,
+  attendance,
+  audit,
+  auth,
+  availability,
+  business,
+  catalog,
+  checkIn,
+  common,
+  contracts,
+  customers,
+  documents,
+  employment,
+  home,
+  identity,
+  notifications,
+  organization,
+  payroll,
+  prepaid,
+  reassignment,
+  roles,
+  sales,
+  schedule,
+  visitors,
+  errors: {
+    ...appointments.errors,
+    ...attendance.errors,
+    ...auth.errors,
+    ...availability.errors,
+    ...catalog.errors,
+    ...checkIn.errors,
+    ...common.errors,
+    ...contracts.errors,
+    ...customers.errors,
+    ...employment.errors,
+    ...organization.errors,
+    ...payroll.errors,
+    ...roles.errors,
+    ...sales.errors,
+    ...schedule.errors,
+    ...visitors.errors,
+  },
+};

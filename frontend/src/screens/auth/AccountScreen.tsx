@@ -1,0 +1,99 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  listSignedInDevicesOptions,
+  updateLanguageMutation,
+} from '../../api/generated/@tanstack/react-query.gen';
+import { DeviceRow } from '../../components/auth/DeviceRow';
+import { LanguageSheet } from '../../components/auth/LanguageSheet';
+import { OwnNameSheet } from '../../components/auth/OwnNameSheet';
+import { EmployeePhotoField } from '../../components/identity/EmployeePhotoField';
+import {
+  AppText,
+  ListRow,
+  ListSkeleton,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Section,
+  Stack,
+} from '../../components/ui';
+import { useAccount } from '../../contexts/AccountContext';
+import { useBranch } from '../../contexts/BranchContext';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useSignOut } from '../../hooks/auth/useSignOut';
+import { getLanguage } from '../../i18n';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const { account } = useAccount();
+  const { employee } = useBranch();
+  const confirmSignOut = useSignOut();
+  const devicesQuery = useQuery(listSignedInDevicesOptions());
+  const languageUpdate = useMutation({
+    ...updateLanguageMutation(),
+    onError: useFeedback().showError,
+  });
+  const [openSheet, setOpenSheet] = useState<'name' | 'language'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  return (
+    <Screen header={<ScreenHeader title={t('account.title')} />} query={devicesQuery}>
+      <Stack align="center" gap="xs">
+        <EmployeePhotoField employeeId={employee.id} name={employee.name} size={88} />
+        <AppText role="heading" variant="title" align="center">
+          {employee.name}
+        </AppText>
+        <AppText color="onSurfaceVariant" align="center">
+          {account?.email}
+        </AppText>
+      </Stack>
+      <RowGroup>
+        <ListRow
+          icon="person-outline"
+          title={t('organization.employees.name')}
+          detail={employee.name}
+          onPress={() => setOpenSheet('name')}
+        />
+        <ListRow
+          icon="language-outline"
+          title={t('account.language')}
+          detail={LANGUAGE_NAMES[getLanguage()]}
+          isDisabled={languageUpdate.isPending}
+          onPress={() => setOpenSheet('language')}
+        />
+      </RowGroup>
+      <Section title={t('account.devices.title')}>
+        <QueryView query={devicesQuery} skeleton={<ListSkeleton rowCount={2} />}>
+          {(devices) => (
+            <RowGroup>
+              {devices.map((device) => (
+                <DeviceRow key={device.id} device={device} />
+              ))}
+            </RowGroup>
+          )}
+        </QueryView>
+      </Section>
+      <RowGroup>
+        <ListRow
+          icon="log-out-outline"
+          title={t('auth.signOut.action')}
+          titleColor="error"
+          hasChevron={false}
+          onPress={confirmSignOut}
+        />
+      </RowGroup>
+      {openSheet === 'name' && <OwnNameSheet onClose={closeSheet} />}
+      {openSheet === 'language' && (
+        <LanguageSheet
+          onSelect={(language) => languageUpdate.mutate({ body: { language } })}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
