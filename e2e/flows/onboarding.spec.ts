@@ -59,3 +59,14 @@ test('scanning an ID card shows its holder', async ({ phone, business: { owner }
   await expect(phone.getText('Jonas Berg')).toBeVisible();
   await expect(phone.getText('Current employee')).toBeVisible();
 });
+
+test('an oversized photo is refused with the size limit', async ({
+  phone,
+  business: { owner },
+}) => {
+  await phone.openApp(owner, `/id-cards/${owner.employeeId}`);
+
+  await addPhoto(phone, Buffer.alloc(11 * 1024 * 1024));
+
+  await expect(phone.getText(/Files can be up to 10 MB/)).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Actor } from './business';
@@ -36,11 +37,11 @@ export async function signOpenContract(phone: Phone): Promise<void> {
   await phone.page.locator('canvas').waitFor({ state: 'detached' });
 }
 
-export async function addPhoto(phone: Phone): Promise<void> {
+export async function addPhoto(phone: Phone, buffer = readFileSync(PHOTO_PATH)): Promise<void> {
   await phone.tapButton('Add a photo');
   const [fileChooser] = await Promise.all([
     phone.page.waitForEvent('filechooser'),
     phone.tapButton('Choose from library'),
   ]);
-  await fileChooser.setFiles(PHOTO_PATH);
+  await fileChooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
 }

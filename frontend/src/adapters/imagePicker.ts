@@ -23,9 +23,10 @@ function getPickedFile(result: ImagePickerResult): PickedFile | null {
   if (!asset) {
     return null;
   }
-  const { uri, file, fileName, mimeType } = asset;
+  const { uri, file, fileName, fileSize, mimeType } = asset;
   return {
     uri,
+    byteCount: fileSize,
     formPart: file ?? { uri, name: fileName ?? 'image', type: mimeType ?? 'image/jpeg' },
   };
 }

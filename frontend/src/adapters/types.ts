@@ -35,6 +35,8 @@ export interface PushNotifications {
 
 export interface PickedFile {
   uri: string;
+  /** Undefined when the platform does not report it. */
+  byteCount?: number;
   /** The value for `FormData.append`. React Native takes a file descriptor, not a Blob. */
   formPart: Blob | { uri: string; name: string; type: string };
 }

@@ -4,6 +4,9 @@ import { client } from './generated/client.gen';
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
 
+/** The server refuses a larger body before it has read it, which can look like a lost connection. */
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+
 export function configureApiClient(apiUrl: string): void {
   client.setConfig({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
 }

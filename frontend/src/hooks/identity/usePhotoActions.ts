@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { PickedFile } from '../../adapters/types';
-import { buildUploadOptions } from '../../api/client';
+import { buildUploadOptions, MAX_UPLOAD_BYTES } from '../../api/client';
 import {
   removeEmployeePhotoMutation,
   uploadEmployeePhotoMutation,
@@ -26,7 +26,9 @@ export function usePhotoActions(employeeId: string) {
   async function uploadFrom(openPicker: () => Promise<PickedFile | null>): Promise<void> {
     try {
       const photo = await openPicker();
-      if (photo) {
+      if (photo?.byteCount && photo.byteCount > MAX_UPLOAD_BYTES) {
+        showToast({ title: t('errors.request_too_large'), isError: true });
+      } else if (photo) {
         upload.mutate({ path, ...buildUploadOptions(photo) });
       }
     } catch {
