@@ -1,9 +1,42 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated, Literal
+from base64 import b64decode
+from typing import Annotated, Literal, Self
+from uuid import UUID
 
-from pydantic import Field, HttpUrl, SecretStr, field_validator
+from pydantic import BaseModel, Field, HttpUrl, Secret, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SIGNING_KEY_BYTES = 24
+
+
+class EmailCredential(BaseModel):
+    """Lets one organization email its customers through the server's SMTP account."""
+
+    type: Literal["email"]
+    organization_id: UUID
+
+
+class WebhookCredential(BaseModel):
+    """One organization's bridge to a social channel. `secret` is `whsec_` and a base64 key."""
+
+    type: Literal["webhook"]
+    organization_id: UUID
+    url: Secret[HttpUrl]
+    secret: SecretStr
+
+    @property
+    def signing_key(self) -> bytes:
+        return b64decode(self.secret.get_secret_value().removeprefix("whsec_"), validate=True)
+
+    @model_validator(mode="after")
+    def validate_signing_key(self) -> Self:
+        if len(self.signing_key) < MIN_SIGNING_KEY_BYTES:
+            raise ValueError(f"secret must encode at least {MIN_SIGNING_KEY_BYTES} bytes")
+        return self
+
+
+MessageCredential = Annotated[EmailCredential | WebhookCredential, Field(discriminator="type")]
 
 
 class Settings(BaseSettings):
@@ -13,6 +46,8 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: HttpUrl
     push_gateway_url: HttpUrl | None = None
+    # By `credential_ref`.
+    message_credentials: dict[str, MessageCredential] = {}
     signup_allowlist: Annotated[frozenset[str], NoDecode] = frozenset()
     # These identify the phone app that may open this server's booking links.
     application_id: str = "app.foyer.mobile"

@@ -82,6 +82,15 @@ class ErrorCode(StrEnum):
     INVALID_PHONE = auto()
     CUSTOMER_HAS_PAID_BOOKING = auto()
 
+    # Messaging
+    CREDENTIAL_NOT_CONFIGURED = auto()
+    NO_MESSAGE_CHANNEL = auto()
+    CUSTOMER_OPTED_OUT = auto()
+    CUSTOMER_HAS_NO_EMAIL = auto()
+
+    # Reports
+    MIXED_CURRENCIES = auto()
+
     # Availability
     PERIOD_END_BEFORE_START = auto()
     NO_STAFF_FREE_NOW = auto()

@@ -1,15 +1,18 @@
 """Routes for the one-tap test logins and for end-to-end tests."""
 
 import secrets
+from uuid import UUID
 
 from fastapi import APIRouter
 
+from app.adapters.messaging.channel import SendResult
 from app.api.dependencies import AppRuntime, DatabaseSession, RequestTime
 from app.schemas.auth import SessionResponse, SignInCodeRequest
 from app.services.auth.sessions import start_session
 from dev.adapters import DevAdapters
 from dev.demo.seed import seed_demo_business
 from dev.demo.staff import DEFAULT_EMAIL_DOMAIN, DemoLogin, list_demo_logins
+from dev.messaging import SentMessage
 from dev.push import SentPush
 
 
@@ -35,6 +38,15 @@ def create_dev_router(adapters: DevAdapters) -> APIRouter:
     @router.get("/pushes")
     async def list_sent_pushes(device_token: str) -> list[SentPush]:
         return adapters.push_sender.list_pushes(device_token)
+
+    @router.get("/customers/{customer_id}/messages")
+    async def list_sent_messages(customer_id: UUID) -> list[SentMessage]:
+        return adapters.message_channels.list_messages(customer_id)
+
+    @router.put("/customers/{customer_id}/send-result")
+    async def set_send_result(customer_id: UUID, body: SendResult) -> None:
+        """Set the result of every later message to the customer. An empty body means sent."""
+        adapters.message_channels.results_by_customer[customer_id] = body
 
     @router.post("/demo-businesses")
     async def create_demo_business(session: DatabaseSession, now: RequestTime) -> list[DemoLogin]:

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from app.adapters.clock import Clock
 from app.adapters.email import EmailSender
+from app.adapters.messaging.channel import MessageChannelProvider
 from app.adapters.push import PushSender
 
 
@@ -11,4 +12,5 @@ from app.adapters.push import PushSender
 class Adapters:
     clock: Clock
     email_sender: EmailSender
+    message_channels: MessageChannelProvider
     push_sender: PushSender

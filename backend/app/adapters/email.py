@@ -12,7 +12,11 @@ SEND_TIMEOUT_SECONDS = 10
 
 
 class EmailDeliveryError(Exception):
-    pass
+    """`reply_code` is the mail server's SMTP status, or None if it gave none."""
+
+    def __init__(self, message: str = "", reply_code: int | None = None) -> None:
+        super().__init__(message)
+        self.reply_code = reply_code
 
 
 class EmailSender(Protocol):
@@ -39,7 +43,8 @@ class SmtpEmailSender:
                     start_tls=settings.security == "starttls",
                 )
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise EmailDeliveryError(f"{type(error).__name__}: {error}") from error
+            message = f"{type(error).__name__}: {error}"
+            raise EmailDeliveryError(message, _find_reply_code(error)) from error
 
     def _build_message(self, recipient: str, subject: str, body: str) -> EmailMessage:
         _, sender_address = parseaddr(self._settings.sender)
@@ -51,3 +56,9 @@ class SmtpEmailSender:
         message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
         message.set_content(body)
         return message
+
+
+def _find_reply_code(error: Exception) -> int | None:
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return error.recipients[0].code
+    return error.code if isinstance(error, aiosmtplib.SMTPResponseException) else None

@@ -39,6 +39,8 @@ class Customer(Entity, table=True):
     notes: str = ""
     coach_id: UUID | None = Field(default=None, foreign_key="employees.id", index=True)
     version: int = 1
+    # The customer wants no message from any branch of the brand.
+    is_opted_out: bool = False
     # A deleted customer whose row stays, without details, because sales refer to it.
     is_anonymized: bool = False
     created_at: datetime

@@ -11,6 +11,7 @@ from app.models.base import Entity, create_enum_type
 class OutboxKind(StrEnum):
     INVITATION = auto()
     PUSH = auto()
+    MESSAGE = auto()
 
 
 class OutboxEntry(Entity, table=True):

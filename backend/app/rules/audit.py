@@ -57,6 +57,7 @@ class AuditAction(StrEnum):
 
     # Customers
     CUSTOMER_DELETED = auto()
+    MESSAGE_CHANNEL_CHANGED = auto()
 
     # Sales
     PRODUCT_CREATED = auto()

@@ -31,6 +31,7 @@ class NotificationKind(StrEnum):
     REQUEST_REJECTED = auto()
     REQUEST_CANCELLED = auto()
     SETTLEMENT_READY = auto()
+    MESSAGE_FAILED = auto()
 
 
 OWN_APPOINTMENTS = (Module.APPOINTMENTS, Permission.APPOINTMENTS_OWN)
@@ -55,6 +56,7 @@ KIND_REQUIREMENTS: dict[NotificationKind, tuple[Module, Permission | None]] = {
     NotificationKind.REQUEST_REJECTED: OWN_REQUESTS,
     NotificationKind.REQUEST_CANCELLED: OWN_REQUESTS,
     NotificationKind.SETTLEMENT_READY: (Module.PAYROLL, Permission.PAYSLIPS_OWN),
+    NotificationKind.MESSAGE_FAILED: (Module.MESSAGING, Permission.MESSAGES_SEND),
 }
 
 
@@ -65,6 +67,7 @@ class LinkTarget(StrEnum):
     SCHEDULE = auto()
     ATTENDANCE_REQUEST = auto()
     PAYSLIP = auto()
+    MESSAGE = auto()
 
 
 class DevicePlatform(StrEnum):

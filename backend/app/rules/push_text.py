@@ -49,6 +49,7 @@ PUSH_TEMPLATES = {
     NotificationKind.SETTLEMENT_READY: PushText(
         "Payslip to confirm", "Check your hours and pay for {month}"
     ),
+    NotificationKind.MESSAGE_FAILED: PushText("Message not sent", "{customer_name} didn’t get it"),
 }
 
 

@@ -63,6 +63,7 @@ class CustomerDetail(CustomerSummary):
     coach_id: UUID | None
     coach_name: str | None
     version: int
+    is_opted_out: bool
     is_anonymized: bool
     created_at: datetime
 

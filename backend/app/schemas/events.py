@@ -23,6 +23,8 @@ class Topic(StrEnum):
     APPOINTMENTS = auto()
     CUSTOMERS = auto()
     HOME = auto()
+    MESSAGING = auto()
+    REPORTS = auto()
     NOTIFICATIONS = auto()
 
 
@@ -37,6 +39,8 @@ class EventType(StrEnum):
     SALES_CHANGED = "sales.changed"
     AVAILABILITY_CHANGED = "availability.changed"
     CUSTOMER_CHANGED = "customer.changed"
+    MESSAGE_CHANGED = "message.changed"
+    MESSAGE_CHANNEL_CHANGED = "message_channel.changed"
     APPOINTMENT_CREATED = "appointment.created"
     APPOINTMENT_MOVED = "appointment.moved"
     APPOINTMENT_UPDATED = "appointment.updated"
@@ -56,6 +60,8 @@ EVENT_TOPICS = {
     EventType.SALES_CHANGED: Topic.SALES,
     EventType.AVAILABILITY_CHANGED: Topic.AVAILABILITY,
     EventType.CUSTOMER_CHANGED: Topic.CUSTOMERS,
+    EventType.MESSAGE_CHANGED: Topic.MESSAGING,
+    EventType.MESSAGE_CHANNEL_CHANGED: Topic.MESSAGING,
     EventType.APPOINTMENT_CREATED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_MOVED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_UPDATED: Topic.APPOINTMENTS,
@@ -70,6 +76,7 @@ TOPIC_MODULES = {
     Topic.ATTENDANCE: Module.ATTENDANCE,
     Topic.PAYROLL: Module.PAYROLL,
     Topic.CONTRACTS: Module.CONTRACTS,
+    Topic.MESSAGING: Module.MESSAGING,
     Topic.APPOINTMENTS: Module.APPOINTMENTS,
 }
 

@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 from pydantic import Field
 
 from app.errors import ErrorCode, ErrorParam
-from app.rules.appointment_status import AppointmentStatus
+from app.rules.appointment_status import AppointmentSource, AppointmentStatus
 from app.rules.availability import BusyKind
 from app.rules.conflicts import Conflict
 from app.rules.hours import DayHours
@@ -54,6 +54,8 @@ class AppointmentListQuery(ScheduleFilter, PageQuery):
 
     first_date: LocalDate
     last_date: LocalDate | None = None
+    source: AppointmentSource | None = None
+    service_id: UUID | None = None
 
 
 class MonthScheduleQuery(ScheduleFilter):

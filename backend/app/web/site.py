@@ -11,7 +11,7 @@ from starlette.exceptions import HTTPException
 
 from app.errors import AppError, ErrorCode, ErrorParam
 from app.services.visitors.links import SITE_PATH
-from app.web import app_links, booking_pages, private_pages
+from app.web import app_links, booking_pages, opt_out_pages, private_pages
 from app.web.messages import describe_error
 from app.web.rendering import render_page
 
@@ -24,6 +24,7 @@ def add_visitor_site(app: FastAPI) -> None:
     site.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     site.include_router(booking_pages.router)
     site.include_router(private_pages.router)
+    site.include_router(opt_out_pages.router)
     _add_error_pages(site)
 
     app.mount(SITE_PATH, site)

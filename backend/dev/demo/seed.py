@@ -16,6 +16,7 @@ from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
 from dev.demo.contracts import seed_contracts
 from dev.demo.customers import seed_customers
+from dev.demo.messaging import seed_messaging
 from dev.demo.notifications import seed_notifications
 from dev.demo.payroll import seed_payroll
 from dev.demo.sales import seed_sales
@@ -40,6 +41,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
         seed_payroll,
         seed_customers,
         seed_appointments,
+        seed_messaging,
         seed_visitor_bookings,
         seed_sales,
         seed_contracts,

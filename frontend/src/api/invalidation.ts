@@ -10,19 +10,21 @@ const MAX_BATCH_DELAY_MS = 1500;
 /** For a change to a topic, by a mutation or an event: the other topics that it outdates. */
 const dependentTopics: Record<Topic, Topic[]> = {
   account: Object.values(Topic),
-  appointments: ['customers', 'home', 'sales'],
+  appointments: ['customers', 'home', 'sales', 'reports'],
   availability: ['appointments'],
   catalog: ['appointments', 'home', 'sales'],
-  customers: ['appointments', 'home', 'sales'],
+  customers: ['appointments', 'home', 'sales', 'messaging'],
   employees: ['account', 'appointments', 'attendance', 'clock', 'customers', 'home', 'payroll'],
-  attendance: ['appointments', 'clock', 'home', 'payroll'],
-  clock: ['attendance', 'home', 'payroll'],
   contracts: [],
   photos: [],
+  attendance: ['appointments', 'clock', 'home', 'payroll', 'reports'],
+  clock: ['attendance', 'home', 'payroll', 'reports'],
   payroll: ['attendance', 'home'],
   home: [],
+  messaging: [],
   notifications: [],
-  sales: ['appointments', 'customers', 'home'],
+  reports: [],
+  sales: ['appointments', 'customers', 'home', 'reports'],
 };
 
 /** Without `branchId`, the change applies to every branch. */

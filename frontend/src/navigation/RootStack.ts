@@ -8,10 +8,12 @@ import { attendanceRoutes } from './routes/attendance';
 import { catalogRoutes } from './routes/catalog';
 import { contractRoutes } from './routes/contracts';
 import { customerRoutes } from './routes/customers';
+import { messagingRoutes } from './routes/messaging';
 import { notificationRoutes } from './routes/notifications';
 import { organizationRoutes } from './routes/organization';
 import { payrollRoutes } from './routes/payroll';
 import { prepaidRoutes } from './routes/prepaid';
+import { reportRoutes } from './routes/reports';
 import { salesRoutes } from './routes/sales';
 import { scheduleRoutes } from './routes/schedule';
 import { receptionRoutes, visitorRoutes } from './routes/visitors';
@@ -70,10 +72,12 @@ export const RootStack = createNativeStackNavigator({
         ...catalogRoutes,
         ...contractRoutes,
         ...customerRoutes,
+        ...messagingRoutes,
         ...notificationRoutes,
         ...organizationRoutes,
         ...payrollRoutes,
         ...prepaidRoutes,
+        ...reportRoutes,
         ...scheduleRoutes,
         ...salesRoutes,
         ...receptionRoutes,

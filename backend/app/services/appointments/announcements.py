@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy.orm.attributes import get_history
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
@@ -11,6 +12,9 @@ from app.schemas.events import EventType
 from app.services.appointments.staff_notifications import notify_reassignment, notify_staff
 from app.services.context import BranchContext
 from app.services.events import publish_event
+from app.services.messaging.appointment_messages import message_customers
+
+SCHEDULE_FIELDS = ("start_at", "staff_id", "service_id", "resource_id")
 
 
 async def announce_change(
@@ -21,6 +25,7 @@ async def announce_change(
     *,
     previous_staff_id: UUID | None = None,
 ) -> None:
+    concerns_customer = not _is_resource_change_only(appointment)
     await publish_event(
         session,
         event_type,
@@ -33,6 +38,8 @@ async def announce_change(
         await notify_reassignment(session, context, appointment, previous_staff_id)
     else:
         await notify_staff(session, context, event_type, [appointment])
+    if concerns_customer:
+        await message_customers(session, context, event_type, [appointment])
 
 
 async def announce_changes(
@@ -52,3 +59,12 @@ async def announce_changes(
         employee_ids={appointment.staff_id for appointment in appointments},
     )
     await notify_staff(session, context, event_type, appointments)
+    await message_customers(session, context, event_type, appointments)
+
+
+def _is_resource_change_only(appointment: Appointment) -> bool:
+    """Reads the unflushed changes of `appointment`, so call it before the next statement."""
+    changed_fields = [
+        name for name in SCHEDULE_FIELDS if get_history(appointment, name).has_changes()
+    ]
+    return changed_fields == ["resource_id"]

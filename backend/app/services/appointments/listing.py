@@ -4,7 +4,7 @@ from calendar import monthrange
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, bindparam, cast, func, select
+from sqlalchemy import ColumnElement, Date, bindparam, cast, exists, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -22,6 +22,7 @@ from app.services.appointments.reads import (
     build_appointment_scope,
     build_start_filter,
 )
+from app.services.catalog.service_items import load_service
 from app.services.context import BranchAccess
 from app.services.organization.business_hours import load_weekly_hours
 from app.services.organization.employees import build_branch_staff_filter
@@ -44,6 +45,11 @@ async def list_appointments(
     conditions.append(start_at >= get_day_interval(query.first_date, access.timezone).start)
     if query.last_date is not None:
         conditions.append(start_at < get_day_interval(query.last_date, access.timezone).end)
+    if query.source is not None:
+        conditions.append(col(Appointment.source) == query.source)
+    if query.service_id is not None:
+        service = await load_service(session, access, query.service_id)
+        conditions.append(col(Appointment.service_id) == service.id)
     statement = SUMMARY_QUERY.where(*conditions)
     return await fetch_page(session, AppointmentSummary, statement, START_SORT_KEY, query)
 
@@ -93,7 +99,11 @@ async def _build_conditions(
 ) -> list[ColumnElement[bool]]:
     conditions = [build_appointment_scope(access)]
     if schedule_filter.staff_ids:
-        is_at_branch = build_branch_staff_filter(access.branch_id)
+        # A report also names staff who no longer hold a role at the branch.
+        has_appointment = exists().where(
+            col(Appointment.staff_id) == Employee.id, col(Appointment.branch_id) == access.branch_id
+        )
+        is_at_branch = build_branch_staff_filter(access.branch_id) | has_appointment
         staff = await load_entities(session, Employee, schedule_filter.staff_ids, is_at_branch)
         conditions.append(col(Appointment.staff_id).in_(list(staff)))
     if schedule_filter.statuses:

@@ -13,6 +13,7 @@ from app.models.appointments import Appointment
 from app.models.balances import Balance
 from app.models.contracts import SignedContract
 from app.models.customers import Customer
+from app.models.messaging import Message
 from app.models.notifications import Notification
 from app.models.orders import Order
 from app.models.organization import Branch
@@ -62,7 +63,7 @@ async def preview_deletion(
 async def delete_customer(session: AsyncSession, access: BranchAccess, customer_id: UUID) -> None:
     customer = await _lock_customer_records(session, access, customer_id)
     # Announced first, while the coach and the appointments still define the audience.
-    await announce_customer_change(session, access, customer)
+    await announce_customer_change(session, access.branch_id, customer)
 
     replace_personal_fields(customer, build_customer(access, ANONYMIZED_NAME, phone=""))
     customer.coach_id = None
@@ -92,6 +93,7 @@ async def erase_copied_details(session: AsyncSession, customer_id: UUID) -> None
         .values(notes="", visitor_name=None, visitor_token=None, version=Appointment.version + 1)
     )
     await erase_customer_contracts(session, customer_id)
+    await session.exec(delete(Message).where(col(Message.customer_id) == customer_id))
     is_about_customer = col(Notification.customer_id) == customer_id
     queued_notification_id = col(OutboxEntry.payload)["notification_id"].astext.cast(Uuid)
     await session.exec(

@@ -7,7 +7,6 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode, NotFoundError
-from app.models.appointments import Appointment
 from app.models.customers import Customer
 from app.models.organization import Employee
 from app.rules.customer_details import normalize_phone, normalize_search_text
@@ -19,11 +18,15 @@ from app.schemas.customers import (
 )
 from app.schemas.events import EventType
 from app.services.context import BranchAccess, BranchContext
-from app.services.customers.scope import build_customer_scope, load_customer
+from app.services.customers.scope import (
+    build_customer_scope,
+    list_scope_employee_ids,
+    load_customer,
+)
 from app.services.events import publish_event
 from app.services.idempotency import claim_request
 from app.services.organization.employees import build_branch_staff_filter
-from app.services.queries import fetch_models, fetch_rows, get_response_columns, load_entity
+from app.services.queries import fetch_models, get_response_columns, load_entity
 
 PERSONAL_FIELDS = {"name", "search_name", "phone", "email", "notes"}
 
@@ -74,7 +77,7 @@ async def create_customer(
         if request.coach_id is not None:
             await _assign_coach(session, access, customer, request.coach_id)
         session.add(customer)
-        await announce_customer_change(session, access, customer)
+        await announce_customer_change(session, access.branch_id, customer)
     return await get_customer(session, access, claim.result_id)
 
 
@@ -92,28 +95,24 @@ async def update_customer(
     replace_personal_fields(
         customer, build_customer(access, request.name, request.phone, request.email, request.notes)
     )
-    await announce_customer_change(session, access, customer, previous_coach_id)
+    await announce_customer_change(session, access.branch_id, customer, previous_coach_id)
     return await get_customer(session, access, customer_id)
 
 
 async def announce_customer_change(
     session: AsyncSession,
-    access: BranchAccess,
+    branch_id: UUID,
     customer: Customer,
     previous_coach_id: UUID | None = None,
 ) -> None:
     """Send an event to everyone at the branch whose scope holds `customer`."""
-    staff_query = (
-        select(col(Appointment.staff_id))
-        .where(col(Appointment.customer_id) == customer.id)
-        .distinct()
-    )
-    employee_ids = {row.staff_id for row in await fetch_rows(session, staff_query)}
-    employee_ids.update(filter(None, [customer.coach_id, previous_coach_id]))
+    employee_ids = await list_scope_employee_ids(session, customer)
+    if previous_coach_id:
+        employee_ids.add(previous_coach_id)
     await publish_event(
         session,
         EventType.CUSTOMER_CHANGED,
-        access.branch_id,
+        branch_id,
         customer.id,
         permission=Permission.CUSTOMERS_ALL,
         employee_ids=employee_ids,

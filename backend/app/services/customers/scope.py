@@ -11,7 +11,7 @@ from app.models.appointments import Appointment
 from app.models.customers import Customer
 from app.rules.permissions import Permission
 from app.services.context import BranchAccess
-from app.services.queries import load_entity
+from app.services.queries import fetch_rows, load_entity
 
 # Aliased, so that the subqueries stay uncorrelated inside a query on the same tables.
 AssignedCustomer = aliased(Customer)
@@ -38,6 +38,17 @@ def build_customer_scope(access: BranchAccess) -> ColumnElement[bool]:
 
 def build_active_customer_scope(access: BranchAccess) -> ColumnElement[bool]:
     return build_customer_scope(access) & ~col(Customer.is_anonymized)
+
+
+async def list_scope_employee_ids(session: AsyncSession, customer: Customer) -> set[UUID]:
+    """Return the employees whose own customers include `customer`."""
+    staff_query = (
+        select(col(Appointment.staff_id))
+        .where(col(Appointment.customer_id) == customer.id)
+        .distinct()
+    )
+    staff_ids = {row.staff_id for row in await fetch_rows(session, staff_query)}
+    return staff_ids | {customer.coach_id} if customer.coach_id else staff_ids
 
 
 async def load_customer(

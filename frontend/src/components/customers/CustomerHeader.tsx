@@ -9,6 +9,7 @@ import { getFirstName } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
 import { joinDetails } from '../../utils/text';
 import { AppointmentEditorSheet } from '../appointments/editor/AppointmentEditorSheet';
+import { ComposeSheet } from '../messaging/ComposeSheet';
 import { SaleSheet } from '../sales/products/SaleSheet';
 import { ActionTiles, AppText, Avatar, Row, Stack } from '../ui';
 
@@ -22,7 +23,7 @@ export function CustomerHeader({
   const { brand, canUse } = useBranch();
   const { canSell } = usePrepaidAccess();
   const startCall = usePhoneCall();
-  const [openSheet, setOpenSheet] = useState<'booking' | 'sale'>();
+  const [openSheet, setOpenSheet] = useState<'booking' | 'sale' | 'message'>();
   const closeSheet = () => setOpenSheet(undefined);
   const details = joinDetails(
     phone && formatPhone(phone, brand.phone_region),
@@ -56,6 +57,11 @@ export function CustomerHeader({
             icon: 'pricetag-outline',
             onPress: () => setOpenSheet('sale'),
           },
+          canUse('messages_send', 'messaging') && {
+            label: t('messaging.compose.action'),
+            icon: 'chatbubble-outline',
+            onPress: () => setOpenSheet('message'),
+          },
           phone !== null && {
             label: t('customers.detail.call'),
             icon: 'call-outline',
@@ -71,6 +77,7 @@ export function CustomerHeader({
         />
       )}
       {openSheet === 'sale' && <SaleSheet customerId={id} onClose={closeSheet} />}
+      {openSheet === 'message' && <ComposeSheet customer={{ id, name }} onClose={closeSheet} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useBranch } from '../../contexts/BranchContext';
 import { useCustomerDeletion } from '../../hooks/customers/useCustomerDeletion';
 import { usePrepaidAccess } from '../../hooks/sales/usePrepaidAccess';
 import { formatDate, getLocalTime } from '../../utils/time';
+import { CustomerMessaging } from '../messaging/CustomerMessaging';
 import { CustomerBalances } from '../sales/balances/CustomerBalances';
 import { AppText, Card, RowGroup, Section, Stack, TextButton, ValueRow } from '../ui';
 
@@ -16,7 +17,7 @@ interface CustomerOverviewProps {
 
 export function CustomerOverview({ customer, onSeeAllVisits }: CustomerOverviewProps) {
   const { t } = useTranslation();
-  const { timezone, canUse, hasPermission } = useBranch();
+  const { timezone, canUse, hasModule, hasPermission } = useBranch();
   const { canReadBalances } = usePrepaidAccess();
   const deletion = useCustomerDeletion(customer);
   const createdDate = getLocalTime(customer.created_at, timezone).date;
@@ -47,6 +48,7 @@ export function CustomerOverview({ customer, onSeeAllVisits }: CustomerOverviewP
           />
         </RowGroup>
       </Section>
+      {hasModule('messaging') && <CustomerMessaging customer={customer} />}
       {hasPermission('customers_all') && (
         <Stack align="center">
           <TextButton

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBranch } from '../../contexts/BranchContext';
 import { usePrepaidAccess } from '../../hooks/sales/usePrepaidAccess';
+import { listReportGroups } from '../../utils/reports/access';
 import { AppointmentEditorSheet } from '../appointments/editor/AppointmentEditorSheet';
 import { WalkInSheet } from '../appointments/walkIn/WalkInSheet';
 import { ActionTiles } from '../ui';
@@ -14,6 +15,7 @@ export function HomeTiles() {
   const navigation = useNavigation();
   const { canUse, hasModule } = useBranch();
   const { canOpenScreen } = usePrepaidAccess();
+  const hasReports = listReportGroups(useBranch()).length > 0;
   const [isBooking, setIsBooking] = useState(false);
   const [isWalkInOpen, setIsWalkInOpen] = useState(false);
 
@@ -46,6 +48,11 @@ export function HomeTiles() {
             label: t('prepaid.program.title'),
             icon: 'ribbon-outline',
             onPress: () => navigation.navigate('Programs'),
+          },
+          hasReports && {
+            label: t('reports.title'),
+            icon: 'stats-chart-outline',
+            onPress: () => navigation.navigate('Reports'),
           },
         ]}
       />

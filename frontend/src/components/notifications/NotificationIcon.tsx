@@ -28,6 +28,7 @@ const kindAppearances: Record<NotificationKind, Appearance> = {
   request_rejected: { icon: 'close-circle-outline', tone: 'error' },
   request_cancelled: { icon: 'arrow-undo-outline', tone: 'error' },
   settlement_ready: { icon: 'wallet-outline', tone: 'primary' },
+  message_failed: { icon: 'chatbubble-ellipses-outline', tone: 'error' },
 };
 
 export function NotificationIcon({ kind }: { kind: NotificationKind }) {

@@ -14,11 +14,13 @@ import documents from './documents.json';
 import employment from './employment.json';
 import home from './home.json';
 import identity from './identity.json';
+import messaging from './messaging.json';
 import notifications from './notifications.json';
 import organization from './organization.json';
 import payroll from './payroll.json';
 import prepaid from './prepaid.json';
 import reassignment from './reassignment.json';
+import reports from './reports.json';
 import roles from './roles.json';
 import sales from './sales.json';
 import schedule from './schedule.json';
@@ -41,11 +43,13 @@ export const en = {
   employment,
   home,
   identity,
+  messaging,
   notifications,
   organization,
   prepaid,
   reassignment,
   roles,
+  reports,
   sales,
   payroll,
   schedule,
@@ -61,6 +65,8 @@ export const en = {
     ...common.errors,
     ...contracts.errors,
     ...customers.errors,
+    ...messaging.errors,
+    ...reports.errors,
     ...organization.errors,
     ...employment.errors,
     ...roles.errors,

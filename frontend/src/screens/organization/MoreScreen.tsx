@@ -6,14 +6,17 @@ import { BranchHeader } from '../../components/app/BranchHeader';
 import { AttendanceMenu } from '../../components/attendance/AttendanceLinks';
 import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
 import { IdCardRow } from '../../components/identity/IdCardRow';
+import { MessageLogRow } from '../../components/messaging/MessageLogRow';
 import { AppText, ListRow, RowGroup, Screen } from '../../components/ui';
 import { BookingCodeRow } from '../../components/visitors/BookingCodeRow';
 import { useBranch } from '../../contexts/BranchContext';
+import { listReportGroups } from '../../utils/reports/access';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { branch, hasModule, hasPermission } = useBranch();
+  const hasReports = listReportGroups(useBranch()).length > 0;
 
   return (
     <Screen header={<BranchHeader />}>
@@ -29,6 +32,14 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('Orders')}
           />
         )}
+        {hasReports && (
+          <ListRow
+            icon="stats-chart-outline"
+            title={t('reports.title')}
+            onPress={() => navigation.navigate('Reports')}
+          />
+        )}
+        {hasModule('messaging') && hasPermission('messages_send') && <MessageLogRow />}
         {hasModule('visitor_booking') && <BookingCodeRow />}
         <IdCardRow />
         {SETTINGS_PERMISSIONS.some(hasPermission) && (

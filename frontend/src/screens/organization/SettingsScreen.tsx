@@ -83,6 +83,13 @@ function BranchSettings() {
           />
         )}
         {hasModule('visitor_booking') && <BookingCodeRow />}
+        {hasModule('messaging') && (
+          <ListRow
+            icon="chatbubble-outline"
+            title={t('messaging.settings.title')}
+            onPress={() => navigation.navigate('ChannelSettings')}
+          />
+        )}
       </RowGroup>
     </Section>
   );

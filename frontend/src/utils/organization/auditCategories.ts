@@ -63,6 +63,7 @@ export const categoriesByAction: Record<AuditAction, AuditCategory> = {
   module_switched: 'settings',
   booking_code_regenerated: 'settings',
   booking_settings_changed: 'settings',
+  message_channel_changed: 'settings',
   staff_availability_changed: 'settings',
   closure_created: 'settings',
   closure_updated: 'settings',

@@ -74,6 +74,7 @@ const formatters: [DetailKey, Formatter][] = [
   ['name', formatText],
   ['title', formatText],
   ['number', formatText],
+  ['credential_ref', formatText],
   ['module', defineFormatter(zModule, (module) => t(`organization.modules.${module}.name`))],
   [
     'is_enabled',

@@ -6,7 +6,7 @@ from fastapi import Query
 
 from app.api.dependencies import DatabaseSession, ScheduleAccess, require_permission
 from app.api.routing import create_branch_router
-from app.rules.permissions import Permission
+from app.rules.permissions import Module, Permission
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.common import Page, ShortText
 from app.schemas.customers import (
@@ -20,9 +20,11 @@ from app.schemas.customers import (
     CustomerUpdateRequest,
 )
 from app.schemas.events import Topic
+from app.schemas.messaging import OptOutRequest
 from app.services.appointments.staff import list_bookable_staff
 from app.services.context import BranchAccess
 from app.services.customers import deletion, profiles, search, visits
+from app.services.messaging.opt_out import set_opt_out
 
 router = create_branch_router(Topic.CUSTOMERS)
 
@@ -72,6 +74,14 @@ async def update_customer(
     access: CustomersAccess,
 ) -> CustomerDetail:
     return await profiles.update_customer(session, access, customer_id, body)
+
+
+@router.put("/customers/{customer_id}/opt-out")
+async def set_customer_opt_out(
+    customer_id: UUID, body: OptOutRequest, session: DatabaseSession, access: CustomersAccess
+) -> CustomerDetail:
+    access.require_module(Module.MESSAGING)
+    return await set_opt_out(session, access, customer_id, is_opted_out=body.is_opted_out)
 
 
 @router.get("/customers/{customer_id}/appointments")

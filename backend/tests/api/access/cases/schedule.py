@@ -38,7 +38,8 @@ WALK_IN = {
 
 CASES = [
     define_case(
-        "list_appointments", query={"first_date": DEFAULT_DATE, "staff_ids": [EMPLOYEE_ID]}
+        "list_appointments",
+        query={"first_date": DEFAULT_DATE, "staff_ids": [EMPLOYEE_ID], "service_id": SERVICE_ID},
     ),
     define_case("get_month_schedule", query={"date": DEFAULT_DATE, "staff_ids": [EMPLOYEE_ID]}),
     define_case("preview_copies", query=COPY_OPTIONS),

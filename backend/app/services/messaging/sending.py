@@ -1,0 +1,120 @@
+"""The one way in which any area messages customers: `find_channel`, then `queue_messages`."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, bindparam, select
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.base import generate_id
+from app.models.customers import Customer
+from app.models.messaging import BranchChannel, Message
+from app.models.organization import Branch, Brand
+from app.models.outbox import OutboxKind
+from app.rules.message_text import MESSAGE_TEXTS
+from app.rules.messages import STAFF_SENT_KINDS, ChannelType, MessageKind
+from app.services.context import BranchContext
+from app.services.outbox import enqueue_entries
+from app.services.queries import ResultRow, RowQuery, fetch_rows
+
+RECIPIENTS_QUERY: RowQuery = (
+    select(
+        col(Customer.id),
+        col(Customer.name),
+        col(Brand.name).label("brand_name"),
+        col(Branch.name).label("branch_name"),
+    )
+    .join_from(Customer, Brand)
+    .join(Branch, col(Branch.brand_id) == Brand.id)
+    .where(
+        col(Customer.id).in_(bindparam("customer_ids")), col(Branch.id) == bindparam("branch_id")
+    )
+)
+
+
+@dataclass(frozen=True, kw_only=True)
+class MessageDraft:
+    """`params` fill the template of `kind` in `MESSAGE_TEXTS`."""
+
+    kind: MessageKind
+    customer_id: UUID
+    params: Mapping[str, str]
+    appointment_id: UUID | None = None
+    appointment_start_at: datetime | None = None
+    message_id: UUID = field(default_factory=generate_id)
+
+
+class MessagePayload(BaseModel):
+    """An outbox entry is obsolete once the message has a higher `manual_retry_count`."""
+
+    message_id: UUID
+    manual_retry_count: int
+
+
+def build_reachable_filter(channel: BranchChannel) -> ColumnElement[bool]:
+    """Match the customers who may be messaged through `channel`."""
+    accepts_messages = ~col(Customer.is_opted_out) & ~col(Customer.is_anonymized)
+    if channel.type == ChannelType.EMAIL:
+        return accepts_messages & col(Customer.email).is_not(None)
+    return accepts_messages
+
+
+async def queue_messages(
+    session: AsyncSession,
+    context: BranchContext,
+    channel: BranchChannel,
+    drafts: Sequence[MessageDraft],
+) -> list[Message]:
+    """Log messages in the caller's transaction, to be sent after its commit, and return them.
+
+    Drafts of a disabled kind or for an unreachable customer are left out. The number of
+    statements does not depend on the number of drafts.
+    """
+    enabled_drafts = [draft for draft in drafts if draft.kind not in channel.disabled_kinds]
+    if not enabled_drafts:
+        return []
+    parameters = {
+        "branch_id": context.branch_id,
+        "customer_ids": list({draft.customer_id for draft in enabled_drafts}),
+    }
+    statement = RECIPIENTS_QUERY.where(build_reachable_filter(channel))
+    recipients = {row.id: row for row in await fetch_rows(session, statement, parameters)}
+    messages = [
+        _build_message(context, channel, draft, recipients[draft.customer_id])
+        for draft in enabled_drafts
+        if draft.customer_id in recipients
+    ]
+    session.add_all(messages)
+    await enqueue_deliveries(session, messages)
+    return messages
+
+
+async def enqueue_deliveries(session: AsyncSession, messages: Sequence[Message]) -> None:
+    payloads = [
+        MessagePayload(message_id=message.id, manual_retry_count=message.manual_retry_count)
+        for message in messages
+    ]
+    await enqueue_entries(session, OutboxKind.MESSAGE, payloads)
+
+
+def _build_message(
+    context: BranchContext, channel: BranchChannel, draft: MessageDraft, recipient: ResultRow
+) -> Message:
+    business_name = MESSAGE_TEXTS.render_business_name(recipient.brand_name, recipient.branch_name)
+    params = {"customer_name": recipient.name, "business_name": business_name, **draft.params}
+    return Message(
+        id=draft.message_id,
+        branch_id=context.branch_id,
+        customer_id=draft.customer_id,
+        appointment_id=draft.appointment_id,
+        appointment_start_at=draft.appointment_start_at,
+        sender_id=context.actor_id if draft.kind in STAFF_SENT_KINDS else None,
+        kind=draft.kind,
+        channel_type=channel.type,
+        body=MESSAGE_TEXTS.render_body(draft.kind, params),
+        created_at=context.now,
+    )

@@ -1,0 +1,99 @@
+"""What each staff member's appointments earned, by the appointment's date and less refunds."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import case, select, true
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.appointments import Appointment
+from app.models.orders import Order
+from app.models.organization import Branch, Employee
+from app.rules.appointment_status import AppointmentStatus
+from app.rules.money import round_money
+from app.rules.orders import MONEY_TENDERS, PREPAID_TENDER_KINDS, OrderStatus
+from app.rules.reports import ReportPeriod, calculate_change_percent
+from app.schemas.reports import DayPerformance, NamedPerformance, PerformanceReport
+from app.services.queries import RowQuery
+from app.services.reports.appointments import (
+    APPOINTMENT_DIMENSIONS,
+    STATUS_MEASURES,
+    build_appointments_source,
+)
+from app.services.reports.breakdowns import (
+    NamedColumns,
+    Sums,
+    build_lookup,
+    fetch_breakdowns,
+    fetch_totals,
+    load_names,
+)
+from app.services.reports.scope import ReportScope
+
+ORDER = build_lookup(
+    select(col(Order.status), col(Order.tender), col(Order.total), col(Order.refunded_total))
+    .where(col(Order.appointment_id) == Appointment.id, col(Order.status) != OrderStatus.VOID)
+    .correlate(Appointment)
+)
+# Refunding a redemption restores the use and leaves `refunded_total` at 0.
+IS_REDEEMED = ORDER.c.tender.in_(list(PREPAID_TENDER_KINDS)) & (ORDER.c.status == OrderStatus.PAID)
+
+MEASURES: NamedColumns = {
+    "completed_count": STATUS_MEASURES[AppointmentStatus.COMPLETED],
+    "money": case((ORDER.c.tender.in_(MONEY_TENDERS), ORDER.c.total - ORDER.c.refunded_total)),
+    "prepaid": case((IS_REDEEMED, ORDER.c.total)),
+}
+
+
+async def build_performance_report(session: AsyncSession, scope: ReportScope) -> PerformanceReport:
+    currency = scope.require_single_currency()
+    source = _build_source(scope, scope.period)
+    breakdowns = await fetch_breakdowns(session, source, MEASURES, APPOINTMENT_DIMENSIONS)
+    sums_by = breakdowns.by_dimension
+    figures = _build_figures(breakdowns.totals, currency)
+    previous_totals = await fetch_totals(
+        session, _build_source(scope, scope.previous_period), MEASURES
+    )
+    previous_figures = _build_figures(previous_totals, currency)
+    return PerformanceReport(
+        period=scope.period,
+        previous_period=scope.previous_period,
+        change_percent=calculate_change_percent(figures["total"], previous_figures["total"]),
+        currency=currency,
+        **figures,
+        by_day=[
+            DayPerformance(date=day, **_build_figures(sums_by["day"][day], currency))
+            for day in scope.period.list_dates()
+        ],
+        by_staff=await _build_named_rows(session, Employee, sums_by["staff"], currency),
+        by_branch=await _build_named_rows(session, Branch, sums_by["branch"], currency),
+    )
+
+
+def _build_source(scope: ReportScope, period: ReportPeriod) -> RowQuery:
+    return build_appointments_source(scope, period).outerjoin(ORDER, true())
+
+
+def _build_figures(sums: Sums, currency: str) -> dict[str, Any]:
+    """Return the fields of `PerformanceFigures`."""
+    money, prepaid = round_money(sums["money"], currency), round_money(sums["prepaid"], currency)
+    return {
+        "completed_count": int(sums["completed_count"]),
+        "money": money,
+        "prepaid": prepaid,
+        "total": money + prepaid,
+    }
+
+
+async def _build_named_rows(
+    session: AsyncSession,
+    model: type[Branch | Employee],
+    sums_by_id: dict[UUID, Sums],
+    currency: str,
+) -> list[NamedPerformance]:
+    rows = [
+        NamedPerformance(id=row_id, name=name, **_build_figures(sums_by_id[row_id], currency))
+        for row_id, name in await load_names(session, model, sums_by_id)
+    ]
+    return sorted(rows, key=lambda row: (row.total, row.completed_count), reverse=True)
