@@ -33,6 +33,7 @@ from app.services.appointments.staff import list_bookable_staff
 from app.services.appointments.staff_notifications import notify_staff
 from app.services.context import BranchAccess
 from app.services.events import publish_event
+from app.services.messaging.appointment_messages import message_customers
 from app.services.organization.employees import build_branch_staff_filter, build_organization_filter
 from app.services.queries import build_date_filters, load_entities, load_entity
 from app.services.sales.appointment_orders import cancel_order, lock_appointment_orders
@@ -190,5 +191,6 @@ async def _assign_staff(
         permission=Permission.APPOINTMENTS_ALL,
         employee_ids=previous_staff_ids | staff_ids,
     )
-    # To their new staff these are new bookings. Customers keep their times, so get no message.
+    # To their new staff these are new bookings.
     await notify_staff(session, access, EventType.APPOINTMENT_CREATED, reassigned)
+    await message_customers(session, access, EventType.APPOINTMENT_MOVED, reassigned)
