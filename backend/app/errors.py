@@ -114,6 +114,19 @@ class ErrorCode(StrEnum):
     APPOINTMENT_NOT_STARTED = auto()
     APPOINTMENT_NOT_MOVABLE = auto()
 
+    # Classes
+    SERVICE_IS_CLASS = auto()
+    SERVICE_IS_NOT_CLASS = auto()
+    SERVICE_HAS_UPCOMING_CLASSES = auto()
+    CLASS_FULL = auto()
+    CLASS_CANCELLED = auto()
+    CLASS_COMPLETED = auto()
+    CLASS_HAS_PAID_SEAT = auto()
+    CAPACITY_BELOW_BOOKED_COUNT = auto()
+    SEAT_ALREADY_BOOKED = auto()
+    SEAT_NOT_MOVABLE = auto()
+    ALREADY_ON_WAITLIST = auto()
+
     # Orders
     PRICE_CHANGED = auto()
     ORDER_CHANGED = auto()

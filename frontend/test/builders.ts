@@ -48,6 +48,7 @@ export function buildAppointment(
     staff_id: 'mia',
     staff_name: 'Mia Wong',
     resource_id: null,
+    class_session_id: null,
     start_at: `2027-03-02T${startTime}:00+08:00`,
     end_at: `2027-03-02T${endTime}:00+08:00`,
     status: 'booked',

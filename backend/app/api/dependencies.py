@@ -140,6 +140,9 @@ EmployeesAccess = Annotated[BranchAccess, require_permission(Permission.EMPLOYEE
 CheckoutAccess = Annotated[
     BranchAccess, require_permission(Permission.ORDERS_CHECKOUT, Module.CHECKOUT)
 ]
+CancelAccess = Annotated[
+    BranchAccess, require_permission(Permission.APPOINTMENTS_CANCEL, Module.APPOINTMENTS)
+]
 ScheduleAccess = Annotated[
     BranchAccess, require_permission(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS)
 ]

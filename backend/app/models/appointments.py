@@ -36,11 +36,15 @@ class Appointment(Entity, table=True):
             postgresql_where=IS_PAYMENT_OUTSTANDING,
         ),
         Index("ix_appointments_prepaid", "end_at", postgresql_where=IS_PREPAID_AND_CHECKED_IN),
+        Index(None, "class_session_id", postgresql_where=text("class_session_id IS NOT NULL")),
         CheckConstraint("start_at < end_at", name="start_before_end"),
+        CheckConstraint(
+            "class_session_id IS NULL OR resource_id IS NULL", name="seat_without_resource"
+        ),
         ExcludeConstraint(
             ("staff_id", "="),
             (text("tstzrange(start_at, end_at)"), "&&"),
-            where=text("status NOT IN ('cancelled', 'no_show')"),
+            where=text("status NOT IN ('cancelled', 'no_show') AND class_session_id IS NULL"),
             name="ex_appointments_staff_overlap",
         ),
     )
@@ -50,6 +54,8 @@ class Appointment(Entity, table=True):
     service_id: UUID = Field(foreign_key="service_items.id", index=True)
     staff_id: UUID = Field(foreign_key="employees.id")
     resource_id: UUID | None = Field(default=None, foreign_key="resources.id", index=True)
+    # Set for a seat in a class, which mirrors its session's service, staff member and time.
+    class_session_id: UUID | None = Field(default=None, foreign_key="class_sessions.id")
     start_at: datetime
     end_at: datetime
     status: AppointmentStatus = Field(

@@ -31,6 +31,8 @@ class ServiceItem(Entity, table=True):
     duration_minutes: int
     price: Decimal
     is_resource_required: bool = False
+    # Set for a class: the capacity proposed for its new sessions.
+    class_capacity: int | None = None
     contract_template_id: UUID | None = Field(default=None, foreign_key="contract_templates.id")
     is_archived: bool = False
 

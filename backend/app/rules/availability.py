@@ -12,7 +12,10 @@ from app.rules.local_time import get_day_interval
 
 
 class BusyKind(StrEnum):
-    """Where periods overlap, a conflict names the kind that is listed first."""
+    """Where periods overlap, a conflict names the kind that is listed first.
+
+    A class session counts as one appointment.
+    """
 
     BRANCH_CLOSURE = auto()
     NOT_WORKING = auto()
@@ -72,7 +75,7 @@ class ResourceCalendar:
 
 @dataclass(frozen=True, slots=True)
 class Booking:
-    """The time, staff member and resource that an appointment would occupy."""
+    """The time, staff member and resource that an appointment or a class would occupy."""
 
     interval: Interval
     service_id: UUID

@@ -69,6 +69,11 @@ MESSAGE_TEXTS = MessageTexts(
             "Hi {customer_name}, see you soon at {business_name}:\n{appointments}\n"
             "Your check-in code is {check_in_code}.",
         ),
+        MessageKind.WAITLIST_PROMOTION: MessageTemplate(
+            "A seat opened up at {business_name}",
+            "Hi {customer_name}, a seat opened up at {business_name} and it’s yours:\n"
+            "{appointments}\nYour check-in code is {check_in_code}.",
+        ),
         MessageKind.MANUAL: MessageTemplate("A message from {business_name}", "{text}"),
         MessageKind.TEST: MessageTemplate(
             "A test message from {business_name}",

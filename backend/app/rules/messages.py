@@ -16,6 +16,7 @@ class MessageKind(StrEnum):
     MOVE = auto()
     CANCELLATION = auto()
     REMINDER = auto()
+    WAITLIST_PROMOTION = auto()
     MANUAL = auto()
     TEST = auto()
 

@@ -23,6 +23,10 @@ class NotificationKind(StrEnum):
     APPOINTMENT_CANCELLED = auto()
     APPOINTMENT_RESTORED = auto()
     APPOINTMENT_CHECKED_IN = auto()
+    CLASS_SCHEDULED = auto()
+    CLASS_MOVED = auto()
+    CLASS_REASSIGNED = auto()
+    CLASS_CANCELLED = auto()
     DAY_SUMMARY = auto()
     LEAVE_REQUESTED = auto()
     OVERTIME_REQUESTED = auto()
@@ -48,6 +52,10 @@ KIND_REQUIREMENTS: dict[NotificationKind, tuple[Module, Permission | None]] = {
     NotificationKind.APPOINTMENT_CANCELLED: OWN_APPOINTMENTS,
     NotificationKind.APPOINTMENT_RESTORED: OWN_APPOINTMENTS,
     NotificationKind.APPOINTMENT_CHECKED_IN: OWN_APPOINTMENTS,
+    NotificationKind.CLASS_SCHEDULED: OWN_APPOINTMENTS,
+    NotificationKind.CLASS_MOVED: OWN_APPOINTMENTS,
+    NotificationKind.CLASS_REASSIGNED: OWN_APPOINTMENTS,
+    NotificationKind.CLASS_CANCELLED: OWN_APPOINTMENTS,
     NotificationKind.DAY_SUMMARY: (Module.APPOINTMENTS, None),
     NotificationKind.LEAVE_REQUESTED: APPROVALS,
     NotificationKind.OVERTIME_REQUESTED: APPROVALS,

@@ -17,6 +17,7 @@ LOCALE = "en"
 DATE_PATTERN = "EEE d MMM"
 MONTH_PATTERN = "MMMM y"
 APPOINTMENT_BODY = "{customer_name} · {service_name} · {date}, {time}"
+CLASS_BODY = "{service_name} · {date}, {time}"
 REQUEST_BODY = "{employee_name} · {date}"
 DECISION_BODY = "Your request for {date}"
 
@@ -35,6 +36,10 @@ PUSH_TEMPLATES = {
     NotificationKind.APPOINTMENT_CANCELLED: PushText("Booking cancelled", APPOINTMENT_BODY),
     NotificationKind.APPOINTMENT_RESTORED: PushText("Booking restored", APPOINTMENT_BODY),
     NotificationKind.APPOINTMENT_CHECKED_IN: PushText("Customer checked in", APPOINTMENT_BODY),
+    NotificationKind.CLASS_SCHEDULED: PushText("New class to teach", CLASS_BODY),
+    NotificationKind.CLASS_MOVED: PushText("Class moved", "{service_name} · now {date}, {time}"),
+    NotificationKind.CLASS_REASSIGNED: PushText("Class moved to a colleague", CLASS_BODY),
+    NotificationKind.CLASS_CANCELLED: PushText("Class cancelled", CLASS_BODY),
     NotificationKind.DAY_SUMMARY: PushText(
         "Summary for {date}",
         "{completed_count} done · {open_count} still open · {no_show_count} no-show · "

@@ -57,6 +57,7 @@ class AppointmentSummary(ResponseModel):
     staff_id: UUID
     staff_name: str
     resource_id: UUID | None
+    class_session_id: UUID | None
     start_at: datetime
     end_at: datetime
     status: AppointmentStatus

@@ -8,6 +8,7 @@ from app.rules.attendance_requests import RequestKind, RequestStatus
 from app.rules.local_time import MINUTES_PER_DAY
 from app.rules.punches import ClockMode, PunchKind
 from app.schemas.appointments import AppointmentSummary
+from app.schemas.classes import ClassSessionSummary
 from app.schemas.common import (
     IdempotentRequest,
     LocalDate,
@@ -100,6 +101,7 @@ class AttendanceRequestDetail(AttendanceRequestSummary):
     is_locked: bool = False
     can_decide: bool = False
     affected_appointments: list[AppointmentSummary] = Field(default_factory=list)
+    affected_class_sessions: list[ClassSessionSummary] = Field(default_factory=list)
     other_appointment_count: int = 0
 
 

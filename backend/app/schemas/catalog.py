@@ -1,9 +1,12 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from app.rules.local_time import MINUTES_PER_DAY
 from app.schemas.common import Money, MoneyInput, Name, RequestModel, ResponseModel
+
+ClassCapacity = Annotated[int, Field(ge=1, le=200)]
 
 
 class CategoryRequest(RequestModel):
@@ -24,6 +27,7 @@ class ServiceDetails(RequestModel):
 class ServiceRequest(ServiceDetails):
     category_id: UUID | None
     is_resource_required: bool
+    class_capacity: ClassCapacity | None = None
     contract_template_id: UUID | None = None
 
 
@@ -35,6 +39,7 @@ class ServiceResponse(ResponseModel):
     duration_minutes: int
     price: Money
     is_resource_required: bool
+    class_capacity: int | None
     contract_template_id: UUID | None
     is_archived: bool
 

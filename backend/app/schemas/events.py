@@ -45,6 +45,8 @@ class EventType(StrEnum):
     APPOINTMENT_MOVED = "appointment.moved"
     APPOINTMENT_UPDATED = "appointment.updated"
     APPOINTMENT_STATUS_CHANGED = "appointment.status_changed"
+    CLASS_SESSION_CHANGED = "class_session.changed"
+    WAITLIST_PROMOTED = "waitlist.promoted"
     NOTIFICATION_CREATED = "notification.created"
     NOTIFICATION_READ = "notification.read"
 
@@ -66,6 +68,8 @@ EVENT_TOPICS = {
     EventType.APPOINTMENT_MOVED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_UPDATED: Topic.APPOINTMENTS,
     EventType.APPOINTMENT_STATUS_CHANGED: Topic.APPOINTMENTS,
+    EventType.CLASS_SESSION_CHANGED: Topic.APPOINTMENTS,
+    EventType.WAITLIST_PROMOTED: Topic.APPOINTMENTS,
     EventType.NOTIFICATION_CREATED: Topic.NOTIFICATIONS,
     EventType.NOTIFICATION_READ: Topic.NOTIFICATIONS,
 }

@@ -11,6 +11,7 @@ from app.rules.hours import DayHours, WeeklyHours
 from app.rules.permissions import Module
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.catalog import ServiceDetails
+from app.schemas.classes import ClassSessionSummary
 from app.schemas.common import (
     SINGLE_LINE_PATTERN,
     IdempotentRequest,
@@ -108,9 +109,14 @@ class BusinessHoursResponse(ResponseModel):
 
 
 class AffectedAppointmentsResponse(ResponseModel):
-    """Upcoming appointments that were kept, although a change made their time unavailable."""
+    """Upcoming bookings that were kept, although a change made their time unavailable."""
 
     affected_appointments: list[AppointmentSummary]
+    affected_class_sessions: list[ClassSessionSummary] = Field(default_factory=list)
+
+    @property
+    def total_count(self) -> int:
+        return len(self.affected_appointments) + len(self.affected_class_sessions)
 
 
 class ModuleSwitchRequest(RequestModel):

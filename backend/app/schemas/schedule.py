@@ -10,7 +10,8 @@ from app.rules.availability import BusyKind
 from app.rules.conflicts import Conflict
 from app.rules.hours import DayHours
 from app.schemas.appointments import AppointmentSummary
-from app.schemas.common import LocalDate, PageQuery, RequestModel, ResponseModel
+from app.schemas.classes import ClassSessionSummary
+from app.schemas.common import LocalDate, Page, PageQuery, RequestModel, ResponseModel
 
 
 class StaffMember(ResponseModel):
@@ -36,24 +37,34 @@ class UnavailablePeriod(ResponseModel):
 
 
 class DayScheduleResponse(ResponseModel):
+    """`appointments` omits the seats of `class_sessions`."""
+
     hours: DayHours | None
     staff: list[StaffMember]
     appointments: list[AppointmentSummary]
+    class_sessions: list[ClassSessionSummary]
     unavailable_periods: list[UnavailablePeriod]
 
 
 class ScheduleFilter(RequestModel):
-    """An empty list does not filter."""
+    """An empty list does not filter. A class matches each status that one of its seats has."""
 
     staff_ids: list[UUID] = Field(default=[], max_length=100)
     statuses: list[AppointmentStatus] = Field(default=[], max_length=len(AppointmentStatus))
 
 
-class AppointmentListQuery(ScheduleFilter, PageQuery):
+class ScheduleListQuery(ScheduleFilter, PageQuery):
     """Both dates are included. Without `last_date` the list has no end."""
 
     first_date: LocalDate
     last_date: LocalDate | None = None
+
+
+class ScheduleEntryPage(Page[AppointmentSummary | ClassSessionSummary]):
+    """Individual appointments and class sessions, in start order."""
+
+
+class AppointmentListQuery(ScheduleListQuery):
     source: AppointmentSource | None = None
     service_id: UUID | None = None
 
@@ -65,10 +76,11 @@ class MonthScheduleQuery(ScheduleFilter):
 
 
 class MonthDay(ResponseModel):
-    """`appointment_count` includes cancelled appointments only if the filter names that status."""
+    """The counts omit seats, and omit cancellations unless the filter names that status."""
 
     date: date
     appointment_count: int
+    class_count: int
     is_closed: bool
 
 
@@ -86,13 +98,14 @@ def describe_conflict(conflict: Conflict | None, timezone: ZoneInfo) -> Conflict
 
 
 class OpenSlotsQuery(RequestModel):
-    """`appointment_id` names an appointment being edited, whose own time counts as free."""
+    """`appointment_id` or `class_session_id` names the edited record, whose time counts as free."""
 
     date: LocalDate
     service_id: UUID
     staff_id: UUID | None = None
     resource_id: UUID | None = None
     appointment_id: UUID | None = None
+    class_session_id: UUID | None = None
 
 
 class OpenSlotResponse(ResponseModel):

@@ -1,6 +1,7 @@
 """Visitor booking. The `Visitor…` responses need no login, so each lists its own fields."""
 
 from datetime import date, datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -53,6 +54,7 @@ class VisitorService(ResponseModel):
     name: str
     duration_minutes: int
     price: Money
+    is_class: bool
     staff_ids: list[UUID]
 
 
@@ -80,10 +82,21 @@ class VisitorSlotsQuery(RequestModel):
     staff_id: UUID | None = None
 
 
-class VisitorSlots(ResponseModel):
-    """`next_open_date` is only searched for when `start_times` is empty."""
+class VisitorClassSession(ResponseModel):
+    id: UUID
+    start_at: datetime
+    staff_name: str
+    free_seat_count: int
 
-    start_times: list[datetime]
+
+class VisitorSlots(ResponseModel):
+    """A class has `class_sessions` in place of `start_times`.
+
+    `next_open_date` is only searched for when both are empty.
+    """
+
+    start_times: list[datetime] = Field(default_factory=list)
+    class_sessions: list[VisitorClassSession] = Field(default_factory=list)
     next_open_date: date | None = None
 
 
@@ -94,18 +107,26 @@ class VisitorContract(ResponseModel):
 
 
 class VisitorBookingRequest(IdempotentRequest):
-    """Without `staff_id`, the free staff member with the fewest bookings that day is assigned."""
+    """Without `staff_id`, the free staff member with the fewest bookings that day is assigned.
+
+    A class requires `class_session_id`. `should_join_waitlist` applies only if it is full.
+    """
 
     service_id: UUID
     staff_id: UUID | None
     start_at: Instant
+    class_session_id: UUID | None = None
+    should_join_waitlist: bool = False
     name: Name
     phone: Name
     signature: Signature | None = None
 
 
 class VisitorBooking(ResponseModel):
-    """`url` is the private link, and `token` the secret in it."""
+    """`url` is the private link, and `token` the secret in it.
+
+    A waitlist entry has no `check_in_code`. `waitlist_position` counts from 1.
+    """
 
     token: str
     url: str
@@ -117,7 +138,8 @@ class VisitorBooking(ResponseModel):
     start_at: datetime
     end_at: datetime
     price: Money
-    status: AppointmentStatus
-    check_in_code: str
+    status: AppointmentStatus | Literal["waitlisted"]
+    check_in_code: str | None = None
+    waitlist_position: int | None = None
     has_ended: bool
     can_cancel: bool

@@ -7,7 +7,17 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Executable, Row, Select, SQLColumnExpression
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    cast,
+    null,
+    union_all,
+)
 from sqlalchemy.orm import class_mapper
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -29,6 +39,20 @@ def get_response_columns(
     """Return the columns of `table_model` that `response_model` has a field for."""
     columns = class_mapper(table_model).columns
     return [column for column in columns if column.name in response_model.model_fields]
+
+
+def build_padded_union(*queries: RowQuery) -> Subquery:
+    """UNION ALL `queries` by column name, with NULL for each column that a query lacks."""
+    null_columns = {
+        name: cast(null(), column.type).label(name)
+        for query in queries
+        for name, column in query.selected_columns.items()
+    }
+    padded_queries = []
+    for query in queries:
+        columns = {**null_columns, **dict(query.selected_columns.items())}
+        padded_queries.append(query.with_only_columns(*columns.values()))
+    return union_all(*padded_queries).subquery()
 
 
 async def fetch_rows(

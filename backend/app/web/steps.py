@@ -18,6 +18,7 @@ from app.schemas.visitors import (
     VisitorBookingRequest,
     VisitorCatalog,
     VisitorService,
+    VisitorSlots,
     VisitorSlotsQuery,
 )
 from app.services.visitors.access import VisitorAccess
@@ -35,6 +36,7 @@ class Selection(RequestModel):
     staff_id: UUID | None = None
     date: LocalDate | None = None
     start_at: Instant | None = None
+    class_session_id: UUID | None = None
 
     def build_link(self, **changes: object) -> str:
         """Return the relative address of this selection with `changes` applied."""
@@ -50,6 +52,7 @@ class ContactForm(RequestModel):
     phone: str = ""
     contract_digest: str = ""
     signature: str = ""
+    should_join_waitlist: bool = False
 
     def build_request(self, selection: Selection) -> VisitorBookingRequest:
         signature = {"digest": self.contract_digest, "image": self.signature}
@@ -89,18 +92,19 @@ async def render_step(
     build_query = partial(VisitorSlotsQuery, service_id=service.id, staff_id=selection.staff_id)
 
     if selection.start_at is not None:
-        other_start_times = []
-        if form.is_slot_unavailable:
-            # Offered within the form, because going back a step would lose what was typed.
+        day_slots = VisitorSlots()
+        if form.is_slot_unavailable or service.is_class:
             start_date = get_local_date(selection.start_at, access.timezone)
-            other_start_times = (
-                await list_visitor_slots(session, access, build_query(date=start_date))
-            ).start_times
+            day_slots = await list_visitor_slots(session, access, build_query(date=start_date))
+        sessions_by_id = {offered.id: offered for offered in day_slots.class_sessions}
         return render_page(
             "details.html",
             form.status_code,
             **values,
-            other_start_times=other_start_times,
+            class_session=selection.class_session_id
+            and sessions_by_id.get(selection.class_session_id),
+            # Offered within the form, because going back a step would lose what was typed.
+            other_slots=day_slots if form.is_slot_unavailable else VisitorSlots(),
             contract=await find_visitor_draft(session, access, service.id),
         )
 
@@ -116,6 +120,7 @@ async def render_step(
         week_dates=_list_week_dates(selected_date),
         one_week=timedelta(weeks=1),
         start_times_by_period=_group_by_period(slots.start_times, access.timezone),
+        class_sessions=slots.class_sessions,
         next_open_date=slots.next_open_date,
     )
 

@@ -1,82 +1,132 @@
 """Finds the bookings that a change of hours, services or closures has left in conflict."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col
+from sqlalchemy import ColumnElement, func
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
+from app.models.classes import ClassSession
 from app.rules.appointment_status import AppointmentStatus
-from app.rules.availability import Booking, BusyKind
+from app.rules.availability import Booking, BranchCalendar, BusyKind
 from app.rules.conflicts import find_conflict
 from app.rules.intervals import Interval
 from app.schemas.appointments import AppointmentSummary
+from app.schemas.classes import ClassSessionSummary
 from app.schemas.organization import AffectedAppointmentsResponse
 from app.services.appointments.calendar import load_calendar
-from app.services.appointments.reads import list_appointment_summaries
+from app.services.appointments.reads import (
+    IS_INDIVIDUAL,
+    ScheduledModel,
+    list_appointment_summaries,
+)
 from app.services.appointments.staff import list_bookable_staff
+from app.services.classes.reads import list_class_summaries
 from app.services.context import BranchAccess
+
+PENDING_FILTERS: dict[ScheduledModel, ColumnElement[bool]] = {
+    Appointment: IS_INDIVIDUAL & (col(Appointment.status) == AppointmentStatus.BOOKED),
+    ClassSession: ~col(ClassSession.is_cancelled),
+}
 
 
 async def list_affected_appointments(
     session: AsyncSession, access: BranchAccess, staff_ids: list[UUID] | None = None
 ) -> AffectedAppointmentsResponse:
-    """Check the upcoming appointments of `staff_ids`, or of all bookable staff for None."""
+    """Check the upcoming bookings of `staff_ids`, or of all bookable staff for None."""
     staff = await list_bookable_staff(session, access.branch_id, staff_ids)
-    is_with_staff = col(Appointment.staff_id).in_([member.id for member in staff])
-    upcoming = await list_upcoming_appointments(session, access, is_with_staff)
-    last_end_at = max((appointment.end_at for appointment in upcoming), default=access.now)
+    bookable_ids = [member.id for member in staff]
+    appointments = await list_upcoming_appointments(
+        session, access, col(Appointment.staff_id).in_(bookable_ids)
+    )
+    class_sessions = await list_upcoming_class_sessions(
+        session, access, col(ClassSession.staff_id).in_(bookable_ids)
+    )
+    records: list[AppointmentSummary | ClassSessionSummary] = [*appointments, *class_sessions]
+    last_end_at = max((record.end_at for record in records), default=access.now)
     calendar = await load_calendar(session, access, Interval(access.now, last_end_at), staff, [])
-    # Stored appointments cannot overlap each other, and each would conflict with itself.
+    affected_ids = find_conflicting_ids(calendar, records)
+    return AffectedAppointmentsResponse(
+        affected_appointments=[record for record in appointments if record.id in affected_ids],
+        affected_class_sessions=[record for record in class_sessions if record.id in affected_ids],
+    )
+
+
+def find_conflicting_ids(
+    calendar: BranchCalendar, records: Sequence[AppointmentSummary | ClassSessionSummary]
+) -> set[UUID]:
+    """Return the ids of the stored `records` whose time is unavailable. Changes `calendar`."""
+    # Stored bookings cannot overlap each other, and each would conflict with itself.
     for member in calendar.staff.values():
         member.busy_periods = [
             period for period in member.busy_periods if period.kind != BusyKind.APPOINTMENT
         ]
-    return AffectedAppointmentsResponse(
-        affected_appointments=[
-            appointment
-            for appointment in upcoming
-            if find_conflict(calendar, build_staff_booking(appointment))
-        ]
-    )
+    return {record.id for record in records if find_conflict(calendar, build_staff_booking(record))}
 
 
 async def list_appointments_during(
-    session: AsyncSession,
-    access: BranchAccess,
-    interval: Interval,
-    *conditions: ColumnElement[bool],
+    session: AsyncSession, access: BranchAccess, interval: Interval, staff_id: UUID | None = None
 ) -> AffectedAppointmentsResponse:
-    """Return the upcoming appointments that overlap `interval`, which has become unavailable."""
-    appointments = await list_upcoming_appointments(
-        session,
-        access,
-        col(Appointment.start_at) < interval.end,
-        col(Appointment.end_at) > interval.start,
-        *conditions,
+    """Return the upcoming appointments and classes of `staff_id`, or of all, in `interval`."""
+    return AffectedAppointmentsResponse(
+        affected_appointments=await list_upcoming_appointments(
+            session, access, _build_overlap_filter(Appointment, interval, staff_id)
+        ),
+        affected_class_sessions=await list_upcoming_class_sessions(
+            session, access, _build_overlap_filter(ClassSession, interval, staff_id)
+        ),
     )
-    return AffectedAppointmentsResponse(affected_appointments=appointments)
+
+
+async def count_bookings_during(
+    session: AsyncSession, access: BranchAccess, interval: Interval, staff_id: UUID
+) -> int:
+    """Count what `list_appointments_during` lists, at every branch and in any caller's scope."""
+    total_count = 0
+    for model in PENDING_FILTERS:
+        statement = select(func.count()).where(
+            _build_upcoming_filter(model, access), _build_overlap_filter(model, interval, staff_id)
+        )
+        total_count += (await session.exec(statement)).one()
+    return total_count
 
 
 async def list_upcoming_appointments(
     session: AsyncSession, access: BranchAccess, *conditions: ColumnElement[bool]
 ) -> list[AppointmentSummary]:
-    return await list_appointment_summaries(
-        session,
-        access,
-        col(Appointment.start_at) >= access.now,
-        col(Appointment.status) == AppointmentStatus.BOOKED,
-        *conditions,
-    )
+    """Omits seats, which change only together with their class session."""
+    is_upcoming = _build_upcoming_filter(Appointment, access)
+    return await list_appointment_summaries(session, access, is_upcoming, *conditions)
 
 
-def build_staff_booking(appointment: AppointmentSummary | Appointment) -> Booking:
-    """Leave out the resource, which the appointment already holds."""
+async def list_upcoming_class_sessions(
+    session: AsyncSession, access: BranchAccess, *conditions: ColumnElement[bool]
+) -> list[ClassSessionSummary]:
+    is_upcoming = _build_upcoming_filter(ClassSession, access)
+    return await list_class_summaries(session, access, is_upcoming, *conditions)
+
+
+def build_staff_booking(
+    record: AppointmentSummary | Appointment | ClassSessionSummary | ClassSession,
+) -> Booking:
+    """Leave out the resource, which `record` already holds."""
     return Booking(
-        interval=Interval(appointment.start_at, appointment.end_at),
-        service_id=appointment.service_id,
-        staff_id=appointment.staff_id,
+        interval=Interval(record.start_at, record.end_at),
+        service_id=record.service_id,
+        staff_id=record.staff_id,
         resource_id=None,
         is_resource_required=False,
     )
+
+
+def _build_upcoming_filter(model: ScheduledModel, access: BranchAccess) -> ColumnElement[bool]:
+    return PENDING_FILTERS[model] & (col(model.start_at) >= access.now)
+
+
+def _build_overlap_filter(
+    model: ScheduledModel, interval: Interval, staff_id: UUID | None
+) -> ColumnElement[bool]:
+    overlaps = (col(model.start_at) < interval.end) & (col(model.end_at) > interval.start)
+    return overlaps if staff_id is None else overlaps & (col(model.staff_id) == staff_id)

@@ -6,7 +6,6 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, InvalidInputError
-from app.models.appointments import Appointment
 from app.models.availability import BlockedTime
 from app.models.organization import Employee
 from app.rules.intervals import Interval
@@ -96,5 +95,4 @@ async def _list_blocked_appointments(
     session: AsyncSession, access: BranchAccess, request: BlockedTimeRequest
 ) -> AffectedAppointmentsResponse:
     interval = Interval(request.start_at, request.end_at)
-    is_with_staff = col(Appointment.staff_id) == request.staff_id
-    return await list_appointments_during(session, access, interval, is_with_staff)
+    return await list_appointments_during(session, access, interval, request.staff_id)

@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
 from app.models.catalog import ServiceItem
+from app.models.classes import ClassSession
 from app.rules.appointment_status import OPEN_STATUSES
 from app.rules.availability import Booking
 from app.rules.intervals import Interval
@@ -23,7 +24,7 @@ from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_change
 from app.services.appointments.reads import get_appointment, lock_appointment
 from app.services.appointments.reservation import build_appointment, reserve_booking
-from app.services.catalog.service_items import load_active_service, load_service
+from app.services.catalog.service_items import load_individual_service, load_service
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
 from app.services.idempotency import claim_request
@@ -42,7 +43,7 @@ async def create_appointment(
     claim = await claim_request(session, access.branch_id, request, access.now)
     if not claim.is_repeat:
         customer = await load_customer(session, access, request.customer_id)
-        service = await load_active_service(session, access, request.service_id)
+        service = await load_individual_service(session, access, request.service_id)
         booking = build_booking(service, request.staff_id, request.start_at, request.resource_id)
         booking = await reserve_booking(session, access, booking)
 
@@ -76,6 +77,7 @@ async def update_appointment(
     appointment.notes = request.notes
     if request.customer_id != appointment.customer_id:
         require_open_status(appointment)
+        require_individual_appointment(appointment)
         appointment.customer_id = (await load_customer(session, access, request.customer_id)).id
 
     schedule_fields = {"service_id", "staff_id", "resource_id", "start_at"}
@@ -90,10 +92,12 @@ async def update_appointment(
 
 
 def build_rebooking(
-    appointment: Appointment, service: ServiceItem, position: AppointmentPosition | Appointment
+    record: Appointment | ClassSession,
+    service: ServiceItem,
+    position: AppointmentPosition | Appointment,
 ) -> Booking:
-    """Place `appointment` at `position`, with the duration that it was booked with."""
-    duration = appointment.end_at - appointment.start_at
+    """Place `record` at `position`, with the duration that it was booked with."""
+    duration = record.end_at - record.start_at
     return Booking(
         interval=Interval(position.start_at, position.start_at + duration),
         service_id=service.id,
@@ -111,14 +115,23 @@ async def _lock_next_version(
     return appointment
 
 
-def advance_version(appointment: Appointment, expected_version: int) -> None:
-    if appointment.version != expected_version:
+def advance_version(record: Appointment | ClassSession, expected_version: int) -> None:
+    if record.version != expected_version:
         raise ConflictError(
             ErrorCode.STALE_VERSION,
-            f"appointment_id={appointment.id} has version={appointment.version}, "
+            f"{type(record).__name__} id={record.id} has version={record.version}, "
             f"not {expected_version}",
         )
-    appointment.version += 1
+    record.version += 1
+
+
+def require_individual_appointment(appointment: Appointment) -> None:
+    if appointment.class_session_id is not None:
+        raise ConflictError(
+            ErrorCode.SEAT_NOT_MOVABLE,
+            f"appointment_id={appointment.id} is a seat of "
+            f"class_session_id={appointment.class_session_id}",
+        )
 
 
 def require_open_status(appointment: Appointment) -> None:
@@ -137,15 +150,16 @@ async def _reschedule_appointment(
     position: AppointmentPosition,
 ) -> None:
     require_open_status(appointment)
+    require_individual_appointment(appointment)
     require_access_to_staff(access, position.staff_id)
     if service_id == appointment.service_id:
         service = await load_service(session, access, service_id)
         booking = build_rebooking(appointment, service, position)
     else:
-        service = await load_active_service(session, access, service_id)
+        service = await load_individual_service(session, access, service_id)
         booking = build_booking(service, position.staff_id, position.start_at, position.resource_id)
         appointment.price = service.price
-    booking = await reserve_booking(session, access, booking, ignored_appointment_id=appointment.id)
+    booking = await reserve_booking(session, access, booking, ignored_record_id=appointment.id)
 
     previous_staff_id = appointment.staff_id
     appointment.service_id = booking.service_id

@@ -29,10 +29,12 @@ from sqlmodel.sql.sqltypes import UTCDateTime
 from app.models.appointments import Appointment
 from app.models.attendance import AttendanceRequest
 from app.models.availability import BlockedTime, BranchClosure
+from app.models.classes import ClassSession
 from app.rules.appointment_status import RELEASED_STATUSES
 from app.rules.attendance_requests import RequestStatus
 from app.rules.availability import BusyKind
 from app.rules.intervals import Interval
+from app.services.appointments.reads import IS_INDIVIDUAL, ScheduledModel
 from app.services.context import BranchContext
 from app.services.queries import ResultRow, RowQuery, fetch_rows
 
@@ -75,31 +77,43 @@ def _build_local_midnight(local_date: Expression) -> ColumnElement[datetime]:
     return func.timezone(TIMEZONE, cast(local_date, DateTime), type_=UTCDateTime)
 
 
-OCCUPYING_APPOINTMENT_FILTERS = (
-    col(Appointment.start_at) > RANGE_START - MAX_APPOINTMENT_DURATION,
-    *(col(Appointment.status) != status for status in RELEASED_STATUSES),
-)
+# A seat occupies nothing, because its class session does.
+OCCUPANCY_FILTERS: dict[ScheduledModel, list[ColumnElement[bool]]] = {
+    Appointment: [
+        col(Appointment.start_at) > RANGE_START - MAX_APPOINTMENT_DURATION,
+        IS_INDIVIDUAL,
+        *(col(Appointment.status) != status for status in RELEASED_STATUSES),
+    ],
+    ClassSession: [
+        col(ClassSession.start_at) > RANGE_START - MAX_APPOINTMENT_DURATION,
+        ~col(ClassSession.is_cancelled),
+    ],
+}
 
-BRANCH_APPOINTMENTS = _select_busy_times(
-    BusyKind.APPOINTMENT,
-    col(Appointment.start_at),
-    col(Appointment.end_at),
-    staff_id=col(Appointment.staff_id),
-    resource_id=col(Appointment.resource_id),
-    record_id=col(Appointment.id),
-).where(col(Appointment.branch_id) == BRANCH_ID, *OCCUPYING_APPOINTMENT_FILTERS)
+BRANCH_BOOKING_SOURCES = [
+    _select_busy_times(
+        BusyKind.APPOINTMENT,
+        col(model.start_at),
+        col(model.end_at),
+        staff_id=col(model.staff_id),
+        resource_id=col(model.resource_id),
+        record_id=col(model.id),
+    ).where(col(model.branch_id) == BRANCH_ID, *filters)
+    for model, filters in OCCUPANCY_FILTERS.items()
+]
 
-UNAVAILABLE_TIME_SOURCES = (
+OTHER_BRANCH_BOOKING_SOURCES = [
     _select_busy_times(
         BusyKind.OTHER_BRANCH_APPOINTMENT,
-        col(Appointment.start_at),
-        col(Appointment.end_at),
-        staff_id=col(Appointment.staff_id),
-    ).where(
-        col(Appointment.staff_id) == any_(STAFF_IDS),
-        col(Appointment.branch_id) != BRANCH_ID,
-        *OCCUPYING_APPOINTMENT_FILTERS,
-    ),
+        col(model.start_at),
+        col(model.end_at),
+        staff_id=col(model.staff_id),
+    ).where(col(model.staff_id) == any_(STAFF_IDS), col(model.branch_id) != BRANCH_ID, *filters)
+    for model, filters in OCCUPANCY_FILTERS.items()
+]
+
+UNAVAILABLE_TIME_SOURCES = (
+    *OTHER_BRANCH_BOOKING_SOURCES,
     _select_busy_times(
         BusyKind.BLOCKED_TIME,
         col(BlockedTime.start_at),
@@ -128,7 +142,7 @@ UNAVAILABLE_TIME_SOURCES = (
 )
 
 UNAVAILABLE_TIMES_QUERY = union_all(*UNAVAILABLE_TIME_SOURCES)
-BUSY_TIMES_QUERY = union_all(BRANCH_APPOINTMENTS, *UNAVAILABLE_TIME_SOURCES)
+BUSY_TIMES_QUERY = union_all(*BRANCH_BOOKING_SOURCES, *UNAVAILABLE_TIME_SOURCES)
 
 
 def build_overlap_query(intervals: list[Interval]) -> RowQuery:
@@ -146,7 +160,7 @@ async def fetch_busy_times(
     interval: Interval,
     staff_ids: list[UUID],
 ) -> Sequence[ResultRow]:
-    """Run `BUSY_TIMES_QUERY`, or `UNAVAILABLE_TIMES_QUERY` to omit the branch's appointments."""
+    """Run `BUSY_TIMES_QUERY`, or `UNAVAILABLE_TIMES_QUERY` to omit the branch's bookings."""
     parameters = {
         "branch_id": context.branch_id,
         "staff_ids": staff_ids,

@@ -71,7 +71,7 @@ async def load_calendar(
     staff: list[StaffMember],
     resources: list[ResourceResponse],
     *,
-    ignored_appointment_id: UUID | None = None,
+    ignored_record_id: UUID | None = None,
 ) -> BranchCalendar:
     """Load what occupies `staff` and `resources` within `interval`.
 
@@ -80,8 +80,8 @@ async def load_calendar(
     """
     staff_ids = [member.id for member in staff]
     busy_rows = await fetch_busy_times(session, context, BUSY_TIMES_QUERY, interval, staff_ids)
-    if ignored_appointment_id is not None:
-        busy_rows = [row for row in busy_rows if row.record_id != ignored_appointment_id]
+    if ignored_record_id is not None:
+        busy_rows = [row for row in busy_rows if row.record_id != ignored_record_id]
     return await _build_calendar(session, context, staff, resources, busy_rows)
 
 

@@ -3,13 +3,12 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode
 from app.models.appointments import Appointment
-from app.models.catalog import Resource, ServiceItem
+from app.models.catalog import ServiceItem
 from app.rules.availability import Booking, BranchCalendar
 from app.rules.conflicts import Conflict, assign_resource, find_conflict
 from app.rules.copies import list_copy_start_times
@@ -25,10 +24,8 @@ from app.schemas.copies import (
 from app.schemas.events import EventType
 from app.schemas.schedule import describe_conflict
 from app.services.appointments.announcements import announce_changes
-from app.services.appointments.calendar import list_resources, load_sparse_calendar
 from app.services.appointments.reads import build_appointment_scope, list_appointment_summaries
-from app.services.appointments.reservation import build_appointment
-from app.services.appointments.staff import list_bookable_staff
+from app.services.appointments.reservation import build_appointment, load_target_calendar
 from app.services.context import BranchAccess
 from app.services.idempotency import claim_request
 from app.services.queries import load_entities
@@ -46,7 +43,8 @@ async def preview_copies(
     session: AsyncSession, access: BranchAccess, options: CopyOptions
 ) -> CopyPreviewResponse:
     candidates = await _list_candidates(session, access, options)
-    calendar = await _load_target_calendar(session, access, candidates, for_update=False)
+    bookings = [candidate.booking for candidate in candidates]
+    calendar = await load_target_calendar(session, access, bookings, for_update=False)
     _mark_conflicts(calendar, candidates)
     is_source = col(Appointment.id).in_(options.appointment_ids)
     return CopyPreviewResponse(
@@ -110,32 +108,14 @@ async def _list_candidates(
     return candidates
 
 
-async def _load_target_calendar(
-    session: AsyncSession,
-    access: BranchAccess,
-    candidates: list[CopyCandidate],
-    *,
-    for_update: bool,
-) -> BranchCalendar:
-    bookings = [candidate.booking for candidate in candidates]
-    staff_ids = list({booking.staff_id for booking in bookings})
-    staff = await list_bookable_staff(session, access.branch_id, staff_ids, for_update=for_update)
-
-    resource_ids = {booking.resource_id for booking in bookings if booking.resource_id}
-    is_needed: ColumnElement[bool] = col(Resource.id).in_(resource_ids)
-    if any(booking.is_resource_required and not booking.resource_id for booking in bookings):
-        is_needed |= ~col(Resource.is_archived)
-    resources = await list_resources(session, access, is_needed, for_update=for_update)
-
-    intervals = [booking.interval for booking in bookings]
-    return await load_sparse_calendar(session, access, intervals, staff, resources)
-
-
 def _mark_conflicts(calendar: BranchCalendar, candidates: list[CopyCandidate]) -> None:
     """Set each candidate's `conflict`. One without a conflict occupies its time for the rest."""
     for candidate in candidates:
         if candidate.service.is_archived:
             candidate.conflict = Conflict(ErrorCode.SERVICE_ARCHIVED, candidate.service.name)
+            continue
+        if candidate.source.class_session_id or candidate.service.class_capacity:
+            candidate.conflict = Conflict(ErrorCode.SERVICE_IS_CLASS, candidate.service.name)
             continue
         candidate.booking = assign_resource(calendar, candidate.booking)
         candidate.conflict = find_conflict(calendar, candidate.booking)
@@ -148,7 +128,8 @@ async def _create_copies(
 ) -> set[UUID]:
     """Store the candidates that have no conflict, and return their ids."""
     candidates = list(candidates_by_id.values())
-    calendar = await _load_target_calendar(session, access, candidates, for_update=True)
+    bookings = [candidate.booking for candidate in candidates]
+    calendar = await load_target_calendar(session, access, bookings, for_update=True)
     _mark_conflicts(calendar, candidates)
     copies = [
         _build_copy(access, copy_id, candidate)

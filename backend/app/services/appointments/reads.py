@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import NotFoundError
 from app.models.appointments import Appointment
 from app.models.catalog import Resource, ServiceItem
+from app.models.classes import ClassSession
 from app.models.customers import Customer
 from app.models.orders import Order
 from app.models.organization import Employee
@@ -21,8 +22,12 @@ from app.schemas.appointments import AppointmentDetail, AppointmentSummary
 from app.services.context import BranchAccess
 from app.services.queries import fetch_models, get_response_columns, load_entity
 
+ScheduledModel = type[Appointment] | type[ClassSession]
+
 Creator = aliased(Employee)
 Visit = aliased(Appointment)
+
+IS_INDIVIDUAL = col(Appointment.class_session_id).is_(None)
 
 SUMMARY_QUERY = (
     select(
@@ -69,15 +74,21 @@ def get_own_staff_id(access: BranchAccess) -> UUID | None:
     return None if Permission.APPOINTMENTS_ALL in access.permissions else access.employee_id
 
 
-def build_appointment_scope(access: BranchAccess) -> ColumnElement[bool]:
-    is_at_branch = col(Appointment.branch_id) == access.branch_id
+def build_schedule_scope(access: BranchAccess, model: ScheduledModel) -> ColumnElement[bool]:
+    is_at_branch = col(model.branch_id) == access.branch_id
     if own_staff_id := get_own_staff_id(access):
-        return is_at_branch & (col(Appointment.staff_id) == own_staff_id)
+        return is_at_branch & (col(model.staff_id) == own_staff_id)
     return is_at_branch
 
 
-def build_start_filter(interval: Interval) -> ColumnElement[bool]:
-    start_at = col(Appointment.start_at)
+def build_appointment_scope(access: BranchAccess) -> ColumnElement[bool]:
+    return build_schedule_scope(access, Appointment)
+
+
+def build_start_filter(
+    interval: Interval, model: ScheduledModel = Appointment
+) -> ColumnElement[bool]:
+    start_at = col(model.start_at)
     return (start_at >= interval.start) & (start_at < interval.end)
 
 

@@ -2,14 +2,21 @@
 
 from datetime import date, timedelta
 
+from sqlalchemy import bindparam, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
+from app.models.appointments import Appointment
+from app.models.classes import ClassSession
 from app.rules.availability import BusyKind, get_non_working_intervals
 from app.rules.hours import find_day_hours
+from app.rules.intervals import Interval
 from app.rules.local_time import get_day_interval
 from app.rules.slots import find_open_slots
+from app.schemas.appointments import AppointmentSummary
 from app.schemas.catalog import ServiceResponse
+from app.schemas.classes import ClassSessionSummary
 from app.schemas.schedule import (
     DayScheduleResponse,
     OpenSlotResponse,
@@ -21,16 +28,28 @@ from app.services.appointments.booking import require_access_to_staff
 from app.services.appointments.busy_times import UNAVAILABLE_TIMES_QUERY, fetch_busy_times
 from app.services.appointments.calendar import list_candidate_resources, load_calendar
 from app.services.appointments.reads import (
-    build_start_filter,
+    IS_INDIVIDUAL,
+    SUMMARY_QUERY,
     get_appointment,
     get_own_staff_id,
-    list_appointment_summaries,
 )
 from app.services.appointments.staff import list_bookable_staff
 from app.services.catalog.service_items import load_service
+from app.services.classes.reads import CLASS_SUMMARY_QUERY, load_class_session
 from app.services.context import BranchAccess
 from app.services.organization.business_hours import load_weekly_hours
-from app.services.queries import build_models
+from app.services.queries import build_models, build_padded_union, fetch_rows
+
+# One statement for both, which keeps the day schedule within five.
+ENTRIES = build_padded_union(
+    SUMMARY_QUERY.where(col(Appointment.branch_id) == bindparam("branch_id"), IS_INDIVIDUAL),
+    CLASS_SUMMARY_QUERY.where(col(ClassSession.branch_id) == bindparam("branch_id")),
+)
+DAY_ENTRIES_QUERY = (
+    select(ENTRIES)
+    .where(ENTRIES.c.start_at >= bindparam("day_start"), ENTRIES.c.start_at < bindparam("day_end"))
+    .order_by(ENTRIES.c.start_at, ENTRIES.c.id)
+)
 
 
 async def list_visible_staff(
@@ -47,7 +66,7 @@ async def get_day_schedule(
     day = get_day_interval(local_date, access.timezone)
     weekly_hours = await load_weekly_hours(session, access.branch_id)
     staff = await list_visible_staff(session, access)
-    appointments = await list_appointment_summaries(session, access, build_start_filter(day))
+    appointments, class_sessions = await _list_day_entries(session, access, day)
     unavailable_rows = await fetch_busy_times(
         session, access, UNAVAILABLE_TIMES_QUERY, day, [member.id for member in staff]
     )
@@ -67,6 +86,7 @@ async def get_day_schedule(
         hours=find_day_hours(weekly_hours, local_date),
         staff=staff,
         appointments=appointments,
+        class_sessions=class_sessions,
         unavailable_periods=non_working_periods + build_models(UnavailablePeriod, unavailable_rows),
     )
 
@@ -85,8 +105,9 @@ async def list_open_slots(
         session, access, query.resource_id, is_resource_required=service.is_resource_required
     )
     day = get_day_interval(query.date, access.timezone)
+    edited_id = query.appointment_id or query.class_session_id
     calendar = await load_calendar(
-        session, access, day, staff, resources, ignored_appointment_id=query.appointment_id
+        session, access, day, staff, resources, ignored_record_id=edited_id
     )
 
     slot_interval = timedelta(minutes=access.slot_interval_minutes)
@@ -98,14 +119,30 @@ async def list_open_slots(
     ]
 
 
+async def _list_day_entries(
+    session: AsyncSession, access: BranchAccess, day: Interval
+) -> tuple[list[AppointmentSummary], list[ClassSessionSummary]]:
+    statement = DAY_ENTRIES_QUERY
+    if own_staff_id := get_own_staff_id(access):
+        statement = statement.where(ENTRIES.c.staff_id == own_staff_id)
+    parameters = {"branch_id": access.branch_id, "day_start": day.start, "day_end": day.end}
+    rows = await fetch_rows(session, statement, parameters)
+    return (
+        build_models(AppointmentSummary, [row for row in rows if row.customer_id is not None]),
+        build_models(ClassSessionSummary, [row for row in rows if row.customer_id is None]),
+    )
+
+
 async def _load_slot_service(
     session: AsyncSession, access: BranchAccess, query: OpenSlotsQuery
 ) -> ServiceResponse:
-    """Load the service, with the duration that an edited appointment was booked with."""
+    """Load the service, with the duration that an edited appointment or class was booked with."""
     service = ServiceResponse.model_validate(await load_service(session, access, query.service_id))
+    edited: AppointmentSummary | ClassSession | None = None
     if query.appointment_id is not None:
-        appointment = await get_appointment(session, access, query.appointment_id)
-        if appointment.service_id == service.id:
-            duration = appointment.end_at - appointment.start_at
-            service.duration_minutes = duration // timedelta(minutes=1)
+        edited = await get_appointment(session, access, query.appointment_id)
+    elif query.class_session_id is not None:
+        edited = await load_class_session(session, access, query.class_session_id)
+    if edited is not None and edited.service_id == service.id:
+        service.duration_minutes = (edited.end_at - edited.start_at) // timedelta(minutes=1)
     return service

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -68,7 +69,7 @@ async def notify_reassignment(
         booking_draft,
         kind=NotificationKind.APPOINTMENT_REASSIGNED,
         # The appointment itself may now be outside the previous staff member's scope.
-        link=_build_schedule_link(context, summary),
+        link=build_schedule_link(context, summary.start_at),
         employee_ids=[previous_staff_id],
     )
     await send_notifications(session, context, [booking_draft, reassignment_draft])
@@ -82,7 +83,7 @@ def _choose_kind(
             return NotificationKind.APPOINTMENT_CHECKED_IN
         case EventType.APPOINTMENT_CREATED if context.actor_id is None:
             return NotificationKind.APPOINTMENT_BOOKED_BY_VISITOR
-        case EventType.APPOINTMENT_CREATED:
+        case EventType.APPOINTMENT_CREATED | EventType.WAITLIST_PROMOTED:
             return NotificationKind.APPOINTMENT_BOOKED
         case EventType.APPOINTMENT_MOVED:
             return NotificationKind.APPOINTMENT_MOVED
@@ -102,7 +103,7 @@ def _build_draft(
     names = {"customer_name": summary.customer_name, "service_name": summary.service_name}
     return NotificationDraft(
         kind=kind,
-        params={**names, **_describe_start(context, summary)},
+        params={**names, **describe_start(context, summary.start_at)},
         link=NotificationLink(target=LinkTarget.APPOINTMENT, record_id=summary.id),
         employee_ids=[summary.staff_id],
         customer_id=summary.customer_id,
@@ -115,19 +116,19 @@ def _build_batch_draft(
     earliest = summaries[0]
     return NotificationDraft(
         kind=NotificationKind.APPOINTMENT_BATCH_BOOKED,
-        params={"appointment_count": len(summaries), **_describe_start(context, earliest)},
-        link=_build_schedule_link(context, earliest),
+        params={"appointment_count": len(summaries), **describe_start(context, earliest.start_at)},
+        link=build_schedule_link(context, earliest.start_at),
         employee_ids=[earliest.staff_id],
     )
 
 
-def _build_schedule_link(context: BranchContext, summary: AppointmentSummary) -> NotificationLink:
-    local_date = get_local_date(summary.start_at, context.timezone)
+def build_schedule_link(context: BranchContext, start_at: datetime) -> NotificationLink:
+    local_date = get_local_date(start_at, context.timezone)
     return NotificationLink(target=LinkTarget.SCHEDULE, date=local_date)
 
 
-def _describe_start(context: BranchContext, summary: AppointmentSummary) -> NotificationParams:
+def describe_start(context: BranchContext, start_at: datetime) -> NotificationParams:
     return {
-        "date": get_local_date(summary.start_at, context.timezone).isoformat(),
-        "time": format_local_time(summary.start_at, context.timezone),
+        "date": get_local_date(start_at, context.timezone).isoformat(),
+        "time": format_local_time(start_at, context.timezone),
     }

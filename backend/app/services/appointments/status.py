@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
@@ -18,6 +19,9 @@ from app.services.appointments.booking import build_rebooking
 from app.services.appointments.reads import get_appointment, lock_appointment
 from app.services.appointments.reservation import reserve_booking
 from app.services.catalog.service_items import load_service
+from app.services.classes.locks import lock_seat_session
+from app.services.classes.seats import reserve_seat
+from app.services.classes.waitlist import promote_waitlist
 from app.services.context import BranchAccess, BranchContext
 from app.services.sales.appointment_orders import apply_cancellation
 
@@ -25,15 +29,22 @@ from app.services.sales.appointment_orders import apply_cancellation
 async def change_status(
     session: AsyncSession, access: BranchAccess, appointment_id: UUID, new_status: AppointmentStatus
 ) -> AppointmentDetail:
+    class_session = await lock_seat_session(session, access, col(Appointment.id) == appointment_id)
     appointment = await lock_appointment(session, access, appointment_id)
     validate_status_change(appointment.status, new_status, appointment.start_at, access.now)
     if appointment.status == AppointmentStatus.CANCELLED:
         access.require_permission(Permission.APPOINTMENTS_CANCEL)
     if appointment.status in RELEASED_STATUSES:
-        service = await load_service(session, access, appointment.service_id)
-        await reserve_booking(session, access, build_rebooking(appointment, service, appointment))
+        if class_session is None:
+            service = await load_service(session, access, appointment.service_id)
+            booking = build_rebooking(appointment, service, appointment)
+            await reserve_booking(session, access, booking)
+        else:
+            await reserve_seat(session, class_session, appointment.customer_id)
 
     await store_status(session, access, appointment, new_status)
+    if class_session is not None:
+        await promote_waitlist(session, access, class_session)
     return await get_appointment(session, access, appointment.id)
 
 

@@ -24,7 +24,7 @@ from app.services.appointments.calendar import list_candidate_resources, load_ca
 from app.services.appointments.reads import get_appointment
 from app.services.appointments.reservation import build_appointment, reserve_booking
 from app.services.appointments.schedule import list_visible_staff
-from app.services.catalog.service_items import load_active_service
+from app.services.catalog.service_items import load_individual_service
 from app.services.context import BranchAccess
 from app.services.customers.profiles import build_customer
 from app.services.customers.scope import load_customer
@@ -34,7 +34,7 @@ from app.services.idempotency import claim_request
 async def list_walk_in_staff(
     session: AsyncSession, access: BranchAccess, service_id: UUID
 ) -> list[WalkInStaffMember]:
-    service = await load_active_service(session, access, service_id)
+    service = await load_individual_service(session, access, service_id)
     calendar = await _load_today_calendar(session, access, service, for_update=False)
     members = []
     for staff_id, staff in calendar.staff.items():
@@ -54,7 +54,7 @@ async def create_walk_in(
     claim = await claim_request(session, access.branch_id, request, access.now)
     if not claim.is_repeat:
         customer = await _get_or_create_customer(session, access, request)
-        service = await load_active_service(session, access, request.service_id)
+        service = await load_individual_service(session, access, request.service_id)
         if request.staff_id is None:
             booking = await _reserve_least_booked_staff(session, access, service)
         else:

@@ -9,10 +9,8 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
-from app.models.appointments import Appointment
 from app.models.attendance import AttendanceRequest, Punch
 from app.models.organization import Branch, Employee
-from app.rules.appointment_status import AppointmentStatus
 from app.rules.attendance_requests import ACTIVE_STATUSES, RequestStatus
 from app.rules.intervals import Interval
 from app.rules.permissions import Module, Permission
@@ -23,7 +21,7 @@ from app.schemas.attendance_requests import (
     BranchApprovalCount,
 )
 from app.schemas.common import Page, PageQuery
-from app.services.appointments.affected import list_appointments_during
+from app.services.appointments.affected import count_bookings_during, list_appointments_during
 from app.services.attendance.employments import IS_HOME_BRANCH, require_read_permission
 from app.services.auth.access import load_access_by_branch
 from app.services.context import BranchAccess
@@ -166,16 +164,12 @@ def _build_approver_scope(access: BranchAccess) -> ColumnElement[bool]:
 async def _add_affected_appointments(
     session: AsyncSession, access: BranchAccess, detail: AttendanceRequestDetail, interval: Interval
 ) -> None:
-    is_with_employee = col(Appointment.staff_id) == detail.employee_id
-    if access.can_use(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS):
-        visible = await list_appointments_during(session, access, interval, is_with_employee)
-        detail.affected_appointments = visible.affected_appointments
-    count_query = select(func.count()).where(
-        is_with_employee,
-        col(Appointment.status) == AppointmentStatus.BOOKED,
-        col(Appointment.start_at) >= access.now,
-        col(Appointment.start_at) < interval.end,
-        col(Appointment.end_at) > interval.start,
+    employee_id = detail.employee_id
+    detail.other_appointment_count = await count_bookings_during(
+        session, access, interval, employee_id
     )
-    [(total_count,)] = await fetch_rows(session, count_query)
-    detail.other_appointment_count = total_count - len(detail.affected_appointments)
+    if access.can_use(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS):
+        visible = await list_appointments_during(session, access, interval, employee_id)
+        detail.affected_appointments = visible.affected_appointments
+        detail.affected_class_sessions = visible.affected_class_sessions
+        detail.other_appointment_count -= visible.total_count

@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
 from app.models.catalog import ServiceItem
+from app.models.classes import ClassSession
 from app.rules.audit import AuditAction
 from app.rules.money import round_money
 from app.schemas.catalog import RemovalResponse, ServiceRequest, ServiceResponse
@@ -13,7 +14,7 @@ from app.services.catalog.categories import load_category
 from app.services.catalog.changes import delete_or_archive, record_catalog_change
 from app.services.context import BranchAccess, BranchContext
 from app.services.contracts.templates import load_customer_template
-from app.services.queries import load_entity
+from app.services.queries import has_matching_row, load_entity
 from app.services.sales.covered_services import is_service_covered
 
 
@@ -35,6 +36,20 @@ async def load_active_service(
     return service
 
 
+async def load_individual_service(
+    session: AsyncSession, context: BranchContext, service_id: UUID
+) -> ServiceItem:
+    """Load an active service that is not a class."""
+    service = await load_active_service(session, context, service_id)
+    if service.class_capacity is not None:
+        raise ConflictError(
+            ErrorCode.SERVICE_IS_CLASS,
+            f"service_id={service_id} can only be booked through a class session",
+            name=service.name,
+        )
+    return service
+
+
 async def create_service(
     session: AsyncSession, access: BranchAccess, request: ServiceRequest
 ) -> ServiceResponse:
@@ -50,6 +65,8 @@ async def update_service(
 ) -> ServiceResponse:
     """Saving an archived service restores it. Existing appointments keep their time and price."""
     service = await load_service(session, access, service_id)
+    if service.class_capacity is not None and request.class_capacity is None:
+        await _require_no_upcoming_classes(session, access, service_id)
     service.sqlmodel_update(await _build_service_values(session, access, request))
     service.is_archived = False
     await record_catalog_change(session, access, AuditAction.SERVICE_UPDATED, service)
@@ -65,6 +82,21 @@ async def remove_service(
         service.is_archived = True
         return RemovalResponse(is_archived=True)
     return await delete_or_archive(session, service)
+
+
+async def _require_no_upcoming_classes(
+    session: AsyncSession, access: BranchAccess, service_id: UUID
+) -> None:
+    if await has_matching_row(
+        session,
+        col(ClassSession.service_id) == service_id,
+        col(ClassSession.start_at) > access.now,
+        ~col(ClassSession.is_cancelled),
+    ):
+        raise ConflictError(
+            ErrorCode.SERVICE_HAS_UPCOMING_CLASSES,
+            f"class_capacity is required while service_id={service_id} has upcoming sessions",
+        )
 
 
 async def _build_service_values(

@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
 from app.models.balances import Balance
+from app.models.classes import ClassSession, WaitlistEntry
 from app.models.contracts import SignedContract
 from app.models.customers import Customer
 from app.models.messaging import Message
@@ -26,6 +27,8 @@ from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_changes
 from app.services.audit import record_audit_entry
 from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_context
+from app.services.classes.locks import lock_customer_sessions
+from app.services.classes.waitlist import promote_waitlist
 from app.services.context import BranchAccess
 from app.services.contracts.customer_contracts import erase_customer_contracts
 from app.services.customers.profiles import (
@@ -92,6 +95,7 @@ async def erase_copied_details(session: AsyncSession, customer_id: UUID) -> None
         .where(col(Appointment.customer_id) == customer_id)
         .values(notes="", visitor_name=None, visitor_token=None, version=Appointment.version + 1)
     )
+    await session.exec(delete(WaitlistEntry).where(col(WaitlistEntry.customer_id) == customer_id))
     await erase_customer_contracts(session, customer_id)
     await session.exec(delete(Message).where(col(Message.customer_id) == customer_id))
     is_about_customer = col(Notification.customer_id) == customer_id
@@ -108,6 +112,7 @@ async def _lock_customer_records(
     session: AsyncSession, access: BranchAccess, customer_id: UUID
 ) -> Customer:
     await load_customer(session, access, customer_id)
+    await lock_customer_sessions(session, [customer_id], access.now)
     # FOR UPDATE on the customer waits for any sale that is inserting a row for them. It comes
     # last, because such a sale may already hold the appointment's or the order's lock.
     for statement in (
@@ -162,12 +167,13 @@ async def _announce_cancellations(
         session, BRANCH_CONTEXT_QUERY.where(col(Branch.id).in_(branch_ids))
     ):
         is_current_branch = row.branch_id == access.branch_id
-        await announce_changes(
-            session,
-            access if is_current_branch else build_branch_context(row, access.now),
-            EventType.APPOINTMENT_STATUS_CHANGED,
-            [booking for booking in bookings if booking.branch_id == row.branch_id],
-        )
+        context = access if is_current_branch else build_branch_context(row, access.now)
+        cancelled = [booking for booking in bookings if booking.branch_id == row.branch_id]
+        await announce_changes(session, context, EventType.APPOINTMENT_STATUS_CHANGED, cancelled)
+        for booking in cancelled:
+            if booking.class_session_id is not None:
+                class_session = await session.get_one(ClassSession, booking.class_session_id)
+                await promote_waitlist(session, context, class_session)
 
 
 async def _void_undelivered_orders(

@@ -30,6 +30,7 @@ MESSAGE_KINDS = {
     (EventType.APPOINTMENT_MOVED, AppointmentStatus.BOOKED): MessageKind.MOVE,
     (EventType.APPOINTMENT_STATUS_CHANGED, AppointmentStatus.BOOKED): MessageKind.BOOKING,
     (EventType.APPOINTMENT_STATUS_CHANGED, AppointmentStatus.CANCELLED): MessageKind.CANCELLATION,
+    (EventType.WAITLIST_PROMOTED, AppointmentStatus.BOOKED): MessageKind.WAITLIST_PROMOTION,
 }
 
 

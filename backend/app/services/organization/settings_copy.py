@@ -37,7 +37,7 @@ async def copy_settings(
     if request.should_copy_hours:
         weekly_hours = await load_weekly_hours(session, access.branch_id)
         result = await update_business_hours(session, target, weekly_hours)
-        response.affected_appointment_count = len(result.affected_appointments)
+        response.affected_appointment_count = result.total_count
     return response
 
 

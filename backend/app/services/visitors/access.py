@@ -3,11 +3,13 @@
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
+from sqlalchemy import bindparam, select, union_all
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, UnrecognizedCodeError
 from app.models.appointments import Appointment
+from app.models.classes import ClassSession, WaitlistEntry
 from app.models.organization import Branch, Brand
 from app.rules.codes import normalize_code
 from app.rules.permissions import Module
@@ -29,6 +31,14 @@ BRANCH_QUERY = BRANCH_CONTEXT_QUERY.add_columns(
     col(Brand.logo_file_id),
     col(Brand.primary_color),
 )
+
+TOKEN_BRANCH_IDS = union_all(
+    select(col(Appointment.branch_id)).where(col(Appointment.visitor_token) == bindparam("token")),
+    select(col(ClassSession.branch_id))
+    .join(WaitlistEntry)
+    .where(col(WaitlistEntry.visitor_token) == bindparam("token")),
+)
+TOKEN_BRANCH_QUERY = BRANCH_QUERY.where(col(Branch.id).in_(TOKEN_BRANCH_IDS))
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -61,13 +71,10 @@ async def load_access_by_code(
 
 async def load_access_by_token(session: AsyncSession, token: str, now: datetime) -> VisitorAccess:
     """A private link outlives the visitor booking module, because its appointment does."""
-    statement = BRANCH_QUERY.join(Appointment, col(Appointment.branch_id) == Branch.id).where(
-        col(Appointment.visitor_token) == token
-    )
-    rows = await fetch_rows(session, statement)
+    rows = await fetch_rows(session, TOKEN_BRANCH_QUERY, {"token": token})
     if not rows:
         raise UnrecognizedCodeError(
-            ErrorCode.BOOKING_LINK_NOT_RECOGNIZED, "token matches no appointment"
+            ErrorCode.BOOKING_LINK_NOT_RECOGNIZED, "token matches no appointment or waitlist entry"
         )
     access = _build_access(rows[0], now)
     access.require_module(Module.APPOINTMENTS)

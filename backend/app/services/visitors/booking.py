@@ -1,4 +1,4 @@
-"""Creating an appointment for a visitor, from the app and from the web page alike."""
+"""Booking a time or a class for a visitor, from the app and from the web page alike."""
 
 import secrets
 from uuid import UUID
@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
+from app.models.classes import ClassSession, WaitlistEntry
 from app.models.customers import Customer
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus
 from app.rules.visitors import MAX_FUTURE_BOOKING_COUNT
@@ -17,10 +18,13 @@ from app.schemas.visitors import VisitorBookingRequest
 from app.services.appointments.announcements import announce_change
 from app.services.appointments.reservation import build_appointment
 from app.services.catalog.service_items import load_active_service
+from app.services.classes.enrollment import store_enrollment
+from app.services.classes.reads import IS_WAITING
 from app.services.customers.profiles import build_customer
 from app.services.idempotency import claim_request
 from app.services.queries import fetch_rows
 from app.services.visitors.access import VisitorAccess
+from app.services.visitors.classes import lock_offered_session
 from app.services.visitors.contracts import sign_required_contract
 from app.services.visitors.slots import reserve_slot
 
@@ -33,22 +37,45 @@ async def create_visitor_booking(
     """Return the token of the booking's private link."""
     claim = await claim_request(session, access.branch_id, request, access.now)
     if claim.is_repeat:
+        if stored_entry := await session.get(WaitlistEntry, claim.result_id):
+            return str(stored_entry.visitor_token)
         return str((await session.get_one(Appointment, claim.result_id)).visitor_token)
 
     service = await load_active_service(session, access, request.service_id)
     customer_id = await _match_or_create_customer(session, access, request.name, request.phone)
     await _require_count_below_limit(session, access, customer_id)
     await sign_required_contract(session, access, service, request, customer_id)
-    booking = await reserve_slot(session, access, service, request.staff_id, request.start_at)
+    token = secrets.token_hex(TOKEN_BYTE_COUNT)
 
+    if service.class_capacity is not None:
+        class_session = await lock_offered_session(session, access, request)
+        entry = WaitlistEntry(
+            id=claim.result_id,
+            class_session_id=class_session.id,
+            customer_id=customer_id,
+            visitor_name=request.name,
+            visitor_token=token,
+            created_at=access.now,
+        )
+        await store_enrollment(
+            session,
+            access,
+            class_session,
+            service,
+            entry,
+            should_join_waitlist=request.should_join_waitlist,
+        )
+        return token
+
+    booking = await reserve_slot(session, access, service, request.staff_id, request.start_at)
     appointment = build_appointment(access, booking, service, customer_id)
     appointment.id = claim.result_id
     appointment.source = AppointmentSource.VISITOR
     appointment.visitor_name = request.name
-    appointment.visitor_token = secrets.token_hex(TOKEN_BYTE_COUNT)
+    appointment.visitor_token = token
     session.add(appointment)
     await announce_change(session, access, EventType.APPOINTMENT_CREATED, appointment)
-    return appointment.visitor_token
+    return token
 
 
 async def _match_or_create_customer(
@@ -77,13 +104,23 @@ async def _match_or_create_customer(
 async def _require_count_below_limit(
     session: AsyncSession, access: VisitorAccess, customer_id: UUID
 ) -> None:
-    statement = select(func.count()).where(
+    """Waitlist entries count too, because a promotion turns each into a booking."""
+    booking_count = select(func.count()).where(
         Appointment.customer_id == customer_id,
         Appointment.branch_id == access.branch_id,
         Appointment.source == AppointmentSource.VISITOR,
         Appointment.status == AppointmentStatus.BOOKED,
         Appointment.start_at > access.now,
     )
+    entry_count = select(func.count()).where(
+        WaitlistEntry.customer_id == customer_id,
+        col(WaitlistEntry.created_by_id).is_(None),
+        IS_WAITING,
+        ClassSession.id == WaitlistEntry.class_session_id,
+        ClassSession.branch_id == access.branch_id,
+        ClassSession.start_at > access.now,
+    )
+    statement = select(booking_count.scalar_subquery() + entry_count.scalar_subquery())
     if (await session.exec(statement)).one() >= MAX_FUTURE_BOOKING_COUNT:
         raise ConflictError(
             ErrorCode.VISITOR_LIMIT_REACHED,

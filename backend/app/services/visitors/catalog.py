@@ -23,7 +23,11 @@ async def get_visitor_catalog(session: AsyncSession, access: VisitorAccess) -> V
         ]
         if staff_ids and not service.is_archived:
             services_by_category[service.category_id].append(
-                VisitorService(**service.model_dump(), staff_ids=staff_ids)
+                VisitorService(
+                    **service.model_dump(),
+                    is_class=service.class_capacity is not None,
+                    staff_ids=staff_ids,
+                )
             )
 
     category_names = [

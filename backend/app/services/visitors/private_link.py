@@ -9,7 +9,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.config import Settings
-from app.errors import ConflictError, ErrorCode
+from app.errors import ConflictError, ErrorCode, UnrecognizedCodeError
 from app.models.appointments import Appointment
 from app.models.catalog import ServiceItem
 from app.models.organization import Employee
@@ -17,9 +17,12 @@ from app.rules.appointment_status import AppointmentStatus
 from app.rules.visitors import can_visitor_cancel
 from app.schemas.visitors import VisitorBooking
 from app.services.appointments.status import store_status
+from app.services.classes.locks import lock_seat_session
+from app.services.classes.waitlist import promote_waitlist
 from app.services.queries import fetch_rows, get_response_columns
 from app.services.visitors.access import VisitorAccess
 from app.services.visitors.links import build_private_url
+from app.services.visitors.waitlist import find_entry_fields, withdraw_visitor_entry
 
 # The customer is not joined: a visitor sees only the name that they typed.
 BOOKING_QUERY = (
@@ -38,23 +41,30 @@ BOOKING_QUERY = (
 async def get_visitor_booking(
     session: AsyncSession, settings: Settings, access: VisitorAccess, token: str
 ) -> VisitorBooking:
-    [row] = await fetch_rows(session, BOOKING_QUERY, {"token": token})
+    # The entry is read first, because a concurrent promotion replaces it with an appointment.
+    fields = await find_entry_fields(session, token)
+    if fields is None:
+        [row] = await fetch_rows(session, BOOKING_QUERY, {"token": token})
+        can_cancel = can_visitor_cancel(row.status, row.payment_status, row.start_at, access.now)
+        fields = {**row._asdict(), "can_cancel": can_cancel}
     return VisitorBooking(
-        **row._asdict(),
+        **fields,
         token=token,
         url=build_private_url(settings, token),
         brand=access.brand,
         branch=access.branch,
-        has_ended=row.end_at <= access.now,
-        can_cancel=can_visitor_cancel(row.status, row.payment_status, row.start_at, access.now),
+        has_ended=fields["end_at"] <= access.now,
     )
 
 
 async def cancel_visitor_booking(session: AsyncSession, access: VisitorAccess, token: str) -> None:
     """Cancelling twice succeeds, so that a retry after a lost response does too."""
-    statement = select(Appointment).where(Appointment.visitor_token == token)
-    appointment = (await session.exec(statement.with_for_update(key_share=True))).one()
-    if appointment.status == AppointmentStatus.CANCELLED:
+    await withdraw_visitor_entry(session, access, token)
+    has_token = col(Appointment.visitor_token) == token
+    class_session = await lock_seat_session(session, access, has_token)
+    statement = select(Appointment).where(has_token).with_for_update(key_share=True)
+    appointment = (await session.exec(statement)).first()
+    if appointment is None or appointment.status == AppointmentStatus.CANCELLED:
         return
     if not can_visitor_cancel(
         appointment.status, appointment.payment_status, appointment.start_at, access.now
@@ -64,10 +74,16 @@ async def cancel_visitor_booking(session: AsyncSession, access: VisitorAccess, t
             f"cannot cancel with status={appointment.status} and start_at={appointment.start_at}",
         )
     await store_status(session, access, appointment, AppointmentStatus.CANCELLED)
+    if class_session is not None:
+        await promote_waitlist(session, access, class_session)
 
 
 def build_calendar_file(booking: VisitorBooking, now: datetime) -> bytes:
     """Return `booking` as an iCalendar file."""
+    if booking.check_in_code is None:
+        raise UnrecognizedCodeError(
+            ErrorCode.BOOKING_LINK_NOT_RECOGNIZED, "a waitlist entry has no calendar file"
+        )
     location_parts = [booking.brand.name, booking.branch.name, booking.branch.address]
     event = Event()
     event.add("uid", f"{booking.check_in_code}@foyer")

@@ -17,6 +17,7 @@ from app.services.appointments.calendar import list_candidate_resources, load_ca
 from app.services.appointments.staff import list_bookable_staff
 from app.services.catalog.service_items import load_active_service
 from app.services.visitors.access import VisitorAccess
+from app.services.visitors.classes import list_visitor_classes
 
 # How far past a full day the next open day is searched for.
 LOOKAHEAD_DAY_COUNT = 7
@@ -26,6 +27,8 @@ async def list_visitor_slots(
     session: AsyncSession, access: VisitorAccess, query: VisitorSlotsQuery
 ) -> VisitorSlots:
     service = await load_active_service(session, access, query.service_id)
+    if service.class_capacity is not None:
+        return await list_visitor_classes(session, access, query)
     day = get_day_interval(query.date, access.timezone)
     calendar = await _load_calendar(session, access, service, query.staff_id, day)
     if slots := _find_slots(access, calendar, service, query.date):

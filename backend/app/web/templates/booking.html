@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% set state = "ended" if booking.status == "booked" and booking.has_ended else booking.status %}
+{% set state = "ended" if booking.status in ("booked", "waitlisted") and booking.has_ended else booking.status %}
 
 {% block title %}{{ t("booking.title." ~ state) }}{% endblock %}
 
@@ -15,6 +15,11 @@
   <img src="{{ booking.check_in_code | qr_data_uri }}" width="200" height="200" alt="{{ t('booking.code') }}">
   <figcaption><strong>{{ booking.check_in_code | code }}</strong><small>{{ t("booking.code_hint") }}</small></figcaption>
 </figure>
+{% elif state == "waitlisted" %}
+<p class="card stack">
+  <strong>{{ t("waitlist.position", position=booking.waitlist_position) }}</strong>
+  <span class="muted">{{ t("waitlist.hint") }}</span>
+</p>
 {% endif %}
 
 <dl class="card rows">
@@ -25,19 +30,22 @@
 
 {% if state == "booked" %}
 <a class="button" href="/public/bookings/{{ booking.token }}/booking.ics">{{ t("booking.add_to_calendar") }}</a>
+{% endif %}
+{% if state in ("booked", "waitlisted") %}
+{% set text_prefix = "booking." if state == "booked" else "waitlist." %}
 {% if booking.can_cancel %}
 <details class="cancellation">
-  <summary class="button">{{ t("booking.cancel") }}</summary>
+  <summary class="button">{{ t(text_prefix ~ "cancel") }}</summary>
   <form class="card stack" method="post" action="{{ booking.token | private_path }}/cancel">
-    <p>{{ t("booking.cancel_message") }}</p>
-    <button class="button destructive">{{ t("booking.cancel_confirm") }}</button>
+    <p>{{ t(text_prefix ~ "cancel_message") }}</p>
+    <button class="button destructive">{{ t(text_prefix ~ "cancel_confirm") }}</button>
   </form>
 </details>
 {% endif %}
 <h2>{{ t("booking.link_title") }}</h2>
 <p class="card stack">
   <a class="action" href="{{ booking.url }}">{{ booking.url }}</a>
-  <small>{{ t("booking.link_hint") }}</small>
+  <small>{{ t(text_prefix ~ "link_hint") }}</small>
 </p>
 {% elif state != "checked_in" %}
 <p class="muted">{{ t("booking.book_again") }}</p>

@@ -23,10 +23,10 @@
 {% set start_time = selection.start_at | local_time(access.timezone) %}
 <div class="card rows">
   <div class="row">{{ describe_service(service, access.currency) }}</div>
-  <a class="row" href="{{ selection.build_link(date=start_date, start_at=None) }}">
+  <a class="row" href="{{ selection.build_link(date=start_date, start_at=None, class_session_id=None) }}">
     <span class="grow">
       {{ start_date | date("long") }}, {{ start_time }}
-      <small>{{ describe_staff(staff, selection.staff_id) }}</small>
+      <small>{{ class_session.staff_name if class_session else describe_staff(service, staff, selection.staff_id) }}</small>
     </span>
     <span class="action">{{ t("change") }}</span>
   </a>
@@ -38,12 +38,21 @@
   {% if contract %}
   {% include "contract.html" %}
   {% endif %}
+  {% if class_session and class_session.free_seat_count == 0 %}
+  <input type="hidden" name="should_join_waitlist" value="true">
+  <p class="muted">{{ t("waitlist.hint") }}</p>
+  <button class="button">{{ t("waitlist.join") }}</button>
+  {% else %}
   <button class="button">{{ t("details.submit", date=start_date | date("short"), time=start_time) }}</button>
-  {% if other_start_times %}
+  {% endif %}
+  {% if other_slots.start_times or other_slots.class_sessions %}
   <h2>{{ t("details.other_times") }}</h2>
   <div class="chips">
-    {% for start_at in other_start_times %}
+    {% for start_at in other_slots.start_times %}
     <button formaction="{{ selection.build_link(start_at=start_at) }}">{{ start_at | local_time(access.timezone) }}</button>
+    {% endfor %}
+    {% for other in other_slots.class_sessions %}
+    <button formaction="{{ selection.build_link(start_at=other.start_at, class_session_id=other.id) }}">{{ other.start_at | local_time(access.timezone) }}</button>
     {% endfor %}
   </div>
   {% endif %}

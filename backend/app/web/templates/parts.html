@@ -1,12 +1,12 @@
 {% macro describe_service(service, currency) %}
 <span class="grow">
   {{ service.name }}
-  <small>{{ service.duration_minutes | duration }} · {{ service.price | money(currency) }}</small>
+  <small>{{ t("class.label") ~ " · " if service.is_class else "" }}{{ service.duration_minutes | duration }} · {{ service.price | money(currency) }}</small>
 </span>
 {% endmacro %}
 
-{% macro describe_staff(staff, staff_id) %}
-<span class="grow">{{ staff[staff_id].name if staff_id else t("any_staff") }}</span>
+{% macro describe_staff(service, staff, staff_id) %}
+<span class="grow">{{ staff[staff_id].name if staff_id else t("class.any_coach" if service.is_class else "any_staff") }}</span>
 {% endmacro %}
 
 {% macro draw_calendar() %}

@@ -12,13 +12,13 @@
   </a>
   <details>
     <summary class="row">
-      {{ describe_staff(staff, selection.staff_id) }}
+      {{ describe_staff(service, staff, selection.staff_id) }}
       <span class="action">{{ t("change" if selection.staff_id else "choose") }}</span>
     </summary>
     <div class="chips staff">
       {% for staff_id in [None] + staff | list %}
       <a href="{{ selection.build_link(staff_id=staff_id) }}" aria-current="{{ (staff_id == selection.staff_id) | lower }}">
-        {{ describe_staff(staff, staff_id) }}
+        {{ describe_staff(service, staff, staff_id) }}
       </a>
       {% endfor %}
     </div>
@@ -58,6 +58,24 @@
   {% endfor %}
 </nav>
 
+{% if class_sessions %}
+<div class="card rows">
+  {% for class_session in class_sessions %}
+  <a class="row" href="{{ selection.build_link(date=selected_date, start_at=class_session.start_at, class_session_id=class_session.id) }}">
+    <span class="grow">
+      {{ class_session.start_at | local_time(access.timezone) }}
+      <small>{{ class_session.staff_name }}</small>
+    </span>
+    {% if class_session.free_seat_count == 0 %}
+    <span class="muted">{{ t("class.full") }}</span>
+    {% else %}
+    <span class="action">{{ t("class.last_seat" if class_session.free_seat_count == 1 else "class.free_seats", count=class_session.free_seat_count) }}</span>
+    {% endif %}
+    <span class="chevron"></span>
+  </a>
+  {% endfor %}
+</div>
+{% elif start_times_by_period %}
 {% for period, start_times in start_times_by_period.items() %}
 <h2>{{ t("time." ~ period) }}</h2>
 <div class="chips">
@@ -65,13 +83,14 @@
   <a href="{{ selection.build_link(date=selected_date, start_at=start_at) }}">{{ start_at | local_time(access.timezone) }}</a>
   {% endfor %}
 </div>
+{% endfor %}
 {% else %}
 <div class="empty">
   {{ draw_calendar() }}
-  <p><strong>{{ t("time.empty_title") }}</strong><br><span class="muted">{{ t("time.empty_message") }}</span></p>
+  <p><strong>{{ t("class.empty_title" if service.is_class else "time.empty_title") }}</strong><br><span class="muted">{{ t("time.empty_message") }}</span></p>
   {% if next_open_date %}
   <a class="button" href="{{ selection.build_link(date=next_open_date) }}">{{ t("time.next_open_date", date=next_open_date | date("short")) }}</a>
   {% endif %}
 </div>
-{% endfor %}
+{% endif %}
 {% endblock %}

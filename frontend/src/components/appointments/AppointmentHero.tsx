@@ -7,6 +7,7 @@ import { usePhoneCall } from '../../hooks/customers/usePhoneCall';
 import { useSessionsLeftText } from '../../hooks/sales/useCustomerBalances';
 import { joinDetails } from '../../utils/text';
 import { HeroPerson, IconButton } from '../ui';
+import { AppointmentStatusPill } from './AppointmentRow';
 import { TimeHero } from './TimeHero';
 
 export function AppointmentHero({ appointment }: { appointment: AppointmentDetail }) {
@@ -41,6 +42,12 @@ export function AppointmentHero({ appointment }: { appointment: AppointmentDetai
   );
 
   return (
-    <TimeHero appointment={appointment} timezone={timezone} currency={currency} footer={customer} />
+    <TimeHero
+      appointment={appointment}
+      timezone={timezone}
+      currency={currency}
+      badge={<AppointmentStatusPill status={appointment.status} />}
+      footer={customer}
+    />
   );
 }

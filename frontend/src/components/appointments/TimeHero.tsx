@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { AppointmentStatusPill } from './AppointmentRow';
 import type { AppointmentDetail } from '../../api/generated';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
@@ -8,21 +7,18 @@ import { formatDate, formatMinute, formatTime, getLocalTime } from '../../utils/
 import { AppText, HeroCard, Stack } from '../ui';
 
 interface TimeHeroProps {
-  appointment: Pick<AppointmentDetail, 'start_at' | 'end_at' | 'status' | 'service_name' | 'price'>;
+  appointment: Pick<AppointmentDetail, 'start_at' | 'end_at' | 'service_name' | 'price'>;
   timezone: string;
   currency: string;
+  badge: ReactNode;
   footer?: ReactNode;
 }
 
-/** An appointment's date, time, status and service, for staff and for visitors. */
-export function TimeHero({ appointment, timezone, currency, footer }: TimeHeroProps) {
+/** The date, time and service of an appointment or a class, for staff and for visitors. */
+export function TimeHero({ appointment, timezone, currency, badge, footer }: TimeHeroProps) {
   const start = getLocalTime(appointment.start_at, timezone);
   return (
-    <HeroCard
-      label={formatDate(start.date, 'long')}
-      badge={<AppointmentStatusPill status={appointment.status} />}
-      footer={footer}
-    >
+    <HeroCard label={formatDate(start.date, 'long')} badge={badge} footer={footer}>
       <Stack>
         <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.15}>
           {formatMinute(start.minute)}–{formatTime(appointment.end_at, timezone)}

@@ -13,7 +13,13 @@ import { useShareText } from '../../hooks/useShareText';
 import { toggleItem } from '../../utils/lists';
 import { Banner, ChoiceRow, EmptyState, RowGroup, Section, SwitchRow } from '../ui';
 
-const AUTOMATIC_KINDS = ['booking', 'move', 'cancellation', 'reminder'] as const;
+const AUTOMATIC_KINDS = [
+  'booking',
+  'move',
+  'cancellation',
+  'reminder',
+  'waitlist_promotion',
+] as const;
 
 /** The branch's channel and its automatic messages. Each choice saves at once. */
 export function ChannelSettings({ settings }: { settings: ChannelSettingsResponse }) {

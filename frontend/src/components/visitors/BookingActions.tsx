@@ -17,6 +17,8 @@ export function BookingActions({ booking }: { booking: VisitorBooking }) {
   const queryClient = useQueryClient();
   const { confirmAction, showError } = useFeedback();
   const shareText = useShareText();
+  const isWaitlisted = booking.status === 'waitlisted';
+  const textGroup = isWaitlisted ? 'waitlist' : 'booking';
   const request = { path: { token: booking.token } };
   const cancellation = useMutation({
     ...cancelVisitorBookingMutation(),
@@ -27,10 +29,10 @@ export function BookingActions({ booking }: { booking: VisitorBooking }) {
 
   async function cancelBooking(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('visitors.booking.cancelTitle'),
-      message: t('visitors.booking.cancelMessage'),
-      confirmLabel: t('visitors.booking.cancelConfirm'),
-      cancelLabel: t('visitors.booking.keep'),
+      title: t(`visitors.${textGroup}.cancelTitle`),
+      message: t(`visitors.${textGroup}.cancelMessage`),
+      confirmLabel: t(`visitors.${textGroup}.cancelConfirm`),
+      cancelLabel: t(`visitors.${textGroup}.keep`),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -42,7 +44,7 @@ export function BookingActions({ booking }: { booking: VisitorBooking }) {
     <>
       <ActionTiles
         actions={[
-          {
+          !isWaitlisted && {
             label: t('visitors.booking.addToCalendar'),
             icon: 'calendar-outline',
             // The browser hands the file to the calendar. The iOS share sheet does not offer that.
@@ -56,12 +58,12 @@ export function BookingActions({ booking }: { booking: VisitorBooking }) {
         ]}
       />
       <AppText variant="small" color="onSurfaceVariant" align="center">
-        {t('visitors.booking.linkHint')}
+        {t(`visitors.${textGroup}.linkHint`)}
       </AppText>
       {booking.can_cancel && (
         <Button
           variant="destructive"
-          label={t('visitors.booking.cancel')}
+          label={t(`visitors.${textGroup}.cancel`)}
           isLoading={cancellation.isPending}
           onPress={cancelBooking}
         />

@@ -15,12 +15,16 @@ export function VisitorEntry() {
   return (
     <Section title={t('visitors.entry.title')}>
       <RowGroup>
-        {bookings.map(({ token, brand, branch, service_name, start_at }) => (
+        {bookings.map(({ token, brand, branch, service_name, start_at, status }) => (
           <ListRow
             key={token}
             leading={<BrandLogo brand={brand} size={36} />}
             title={formatDateTime(start_at, branch.timezone)}
-            subtitle={joinDetails(service_name, branch.name)}
+            subtitle={joinDetails(
+              status === 'waitlisted' && t('classes.waitlist.title'),
+              service_name,
+              branch.name,
+            )}
             onPress={() => navigation.navigate('VisitorConfirmation', { token })}
           />
         ))}

@@ -17,7 +17,7 @@ async function loadBookings(): Promise<VisitorBooking[]> {
 }
 
 function isUpcoming(booking: VisitorBooking, now: Date): boolean {
-  return booking.status === 'booked' && new Date(booking.end_at) > now;
+  return ['booked', 'waitlisted'].includes(booking.status) && new Date(booking.end_at) > now;
 }
 
 async function storeBooking(booking: VisitorBooking, now: Date): Promise<void> {

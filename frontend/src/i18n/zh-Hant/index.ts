@@ -7,6 +7,7 @@ import availability from './availability.json';
 import business from './business.json';
 import catalog from './catalog.json';
 import checkIn from './checkIn.json';
+import classes from './classes.json';
 import common from './common.json';
 import contracts from './contracts.json';
 import customers from './customers.json';
@@ -37,6 +38,7 @@ export const zhHant = {
   business,
   catalog,
   checkIn,
+  classes,
   common,
   contracts,
   customers,
@@ -62,6 +64,7 @@ export const zhHant = {
     ...availability.errors,
     ...catalog.errors,
     ...checkIn.errors,
+    ...classes.errors,
     ...common.errors,
     ...contracts.errors,
     ...customers.errors,

@@ -6,8 +6,17 @@ import { isConnectionError } from '../../api/errors';
 import type { VisitorBooking } from '../../api/generated';
 import { getVisitorBookingOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BrandTheme } from '../../components/app/BrandTheme';
+import { AppointmentStatusPill } from '../../components/appointments/AppointmentRow';
 import { TimeHero } from '../../components/appointments/TimeHero';
-import { AppText, QrCodeCard, RowGroup, Screen, ValueRow } from '../../components/ui';
+import {
+  AppText,
+  Banner,
+  QrCodeCard,
+  RowGroup,
+  Screen,
+  StatusPill,
+  ValueRow,
+} from '../../components/ui';
 import { BookingActions } from '../../components/visitors/BookingActions';
 import { VisitorHeader } from '../../components/visitors/VisitorHeader';
 import { VisitorPendingScreen } from '../../components/visitors/VisitorPendingScreen';
@@ -42,15 +51,36 @@ export function VisitorConfirmationScreen({ route }: StaticScreenProps<{ token: 
 function BookingSummary({ booking }: { booking: VisitorBooking }) {
   const { t } = useTranslation();
   const { brand, branch, status, check_in_code: code } = booking;
-  const state = status === 'booked' && booking.has_ended ? 'ended' : status;
+  const isPending = status === 'booked' || status === 'waitlisted';
+  const isUpcoming = isPending && !booking.has_ended;
+  const state = isPending && booking.has_ended ? 'ended' : status;
+  const badge =
+    status === 'waitlisted' ? (
+      <StatusPill tone="warning" label={t('visitors.waitlist.status')} />
+    ) : (
+      <AppointmentStatusPill status={status} />
+    );
 
   return (
     <>
       <AppText role="heading" variant="title">
         {t(`visitors.booking.title.${state}`)}
       </AppText>
-      <TimeHero appointment={booking} timezone={branch.timezone} currency={brand.currency} />
-      {state === 'booked' && (
+      <TimeHero
+        appointment={booking}
+        timezone={branch.timezone}
+        currency={brand.currency}
+        badge={badge}
+      />
+      {state === 'waitlisted' && (
+        <Banner
+          tone="warning"
+          icon="hourglass-outline"
+          title={t('classes.visitor.position', { position: booking.waitlist_position })}
+          message={t('classes.visitor.waitlistHint')}
+        />
+      )}
+      {state === 'booked' && code !== null && (
         <QrCodeCard
           text={code}
           code={code}
@@ -64,8 +94,8 @@ function BookingSummary({ booking }: { booking: VisitorBooking }) {
         <ValueRow label={t('visitors.booking.staff')} value={booking.staff_name} />
         <ValueRow label={t('visitors.booking.address')} value={branch.address || branch.name} />
       </RowGroup>
-      {state === 'booked' && <BookingActions booking={booking} />}
-      {state !== 'booked' && state !== 'checked_in' && (
+      {isUpcoming && <BookingActions booking={booking} />}
+      {!isUpcoming && state !== 'checked_in' && (
         <AppText color="onSurfaceVariant">{t('visitors.booking.bookAgain')}</AppText>
       )}
     </>

@@ -1,10 +1,8 @@
-from typing import Annotated
 from uuid import UUID
 
-from app.api.dependencies import DatabaseSession, ScheduleAccess, require_permission
+from app.api.dependencies import CancelAccess, DatabaseSession, ScheduleAccess
 from app.api.routing import create_branch_router
 from app.rules.appointment_status import AppointmentStatus
-from app.rules.permissions import Module, Permission
 from app.schemas.appointments import (
     AppointmentCreateRequest,
     AppointmentDetail,
@@ -14,13 +12,8 @@ from app.schemas.appointments import (
 from app.schemas.events import Topic
 from app.services.appointments import booking, reads
 from app.services.appointments.status import change_status
-from app.services.context import BranchAccess
 
 router = create_branch_router(Topic.APPOINTMENTS, "/appointments")
-
-CancelAccess = Annotated[
-    BranchAccess, require_permission(Permission.APPOINTMENTS_CANCEL, Module.APPOINTMENTS)
-]
 
 
 @router.post("")

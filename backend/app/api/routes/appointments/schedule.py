@@ -14,6 +14,8 @@ from app.schemas.schedule import (
     MonthScheduleQuery,
     OpenSlotResponse,
     OpenSlotsQuery,
+    ScheduleEntryPage,
+    ScheduleListQuery,
     StaffMember,
 )
 from app.services.appointments import listing, schedule
@@ -33,6 +35,13 @@ async def get_month_schedule(
     query: Annotated[MonthScheduleQuery, Query()], session: DatabaseSession, access: ScheduleAccess
 ) -> list[MonthDay]:
     return await listing.get_month_schedule(session, access, query)
+
+
+@router.get("/schedule/entries")
+async def list_schedule_entries(
+    query: Annotated[ScheduleListQuery, Query()], session: DatabaseSession, access: ScheduleAccess
+) -> ScheduleEntryPage:
+    return await listing.list_schedule_entries(session, access, query)
 
 
 @router.get("/appointments")

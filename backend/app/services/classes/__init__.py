@@ -1,0 +1,1 @@
+"""Group classes. A seat is the appointment of one attendee."""

@@ -1,0 +1,56 @@
+"""What follows every change to a class session, in the same transaction."""
+
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.catalog import ServiceItem
+from app.models.classes import ClassSession
+from app.rules.notifications import NotificationKind
+from app.rules.permissions import Permission
+from app.schemas.events import EventType
+from app.services.appointments.staff_notifications import build_schedule_link, describe_start
+from app.services.context import BranchContext
+from app.services.events import publish_event
+from app.services.notifications.sending import NotificationDraft, send_notifications
+from app.services.queries import load_entities
+
+
+async def publish_class_change(
+    session: AsyncSession, context: BranchContext, staff_ids: Iterable[UUID]
+) -> None:
+    await publish_event(
+        session,
+        EventType.CLASS_SESSION_CHANGED,
+        context.branch_id,
+        permission=Permission.APPOINTMENTS_ALL,
+        employee_ids=staff_ids,
+    )
+
+
+async def announce_to_coaches(
+    session: AsyncSession,
+    context: BranchContext,
+    kind: NotificationKind,
+    class_sessions: Sequence[ClassSession],
+) -> None:
+    """Publish the change, and send each session's current coach a notification of `kind`."""
+    await publish_class_change(session, context, {record.staff_id for record in class_sessions})
+    service_ids = {record.service_id for record in class_sessions}
+    is_branch_service = col(ServiceItem.branch_id) == context.branch_id
+    services = await load_entities(session, ServiceItem, service_ids, is_branch_service)
+    drafts = [
+        NotificationDraft(
+            kind=kind,
+            params={
+                "service_name": services[record.service_id].name,
+                **describe_start(context, record.start_at),
+            },
+            link=build_schedule_link(context, record.start_at),
+            employee_ids=[record.staff_id],
+        )
+        for record in class_sessions
+    ]
+    await send_notifications(session, context, drafts)
