@@ -82,6 +82,17 @@ class ErrorCode(StrEnum):
     INVALID_PHONE = auto()
     CUSTOMER_HAS_PAID_BOOKING = auto()
 
+    # Import and export
+    IMPORT_FORMAT_UNSUPPORTED = auto()
+    IMPORT_FILE_EMPTY = auto()
+    IMPORT_TOO_MANY_ROWS = auto()
+    IMPORT_WORKBOOK_TOO_LARGE = auto()
+    IMPORT_UNBALANCED_QUOTE = auto()
+    IMPORT_NAME_COLUMN_REQUIRED = auto()
+    IMPORT_DATE_ORDER_REQUIRED = auto()
+    IMPORT_HAS_INVALID_ROWS = auto()
+    EXPORT_TOO_MANY_ROWS = auto()
+
     # Messaging
     CREDENTIAL_NOT_CONFIGURED = auto()
     NO_MESSAGE_CHANNEL = auto()

@@ -49,6 +49,9 @@ class Balance(Entity, table=True):
     # Null unless a sale created the balance.
     order_id: UUID | None = Field(default=None, foreign_key="orders.id", unique=True)
     transferred_from_id: UUID | None = Field(default=None, foreign_key="balances.id", index=True)
+    # Null unless an import created the balance: the keys of its records in the file.
+    import_customer_key: str | None = None
+    import_balance_key: str | None = None
     name: str
     service_keys: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
     uses_total: int

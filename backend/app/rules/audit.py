@@ -71,6 +71,14 @@ class AuditAction(StrEnum):
     INVOICE_VOIDED = auto()
     TICKET_TRANSFERRED = auto()
 
+    # Import and export
+    DATA_IMPORTED = auto()
+    CUSTOMERS_EXPORTED = auto()
+    ORDERS_EXPORTED = auto()
+    ATTENDANCE_EXPORTED = auto()
+    PAYROLL_EXPORTED = auto()
+    REPORT_EXPORTED = auto()
+
     # Catalog
     SERVICE_CREATED = auto()
     SERVICE_UPDATED = auto()

@@ -24,6 +24,7 @@ class BalanceState(StrEnum):
 
 
 class LedgerReason(StrEnum):
+    IMPORT = auto()
     SALE = auto()
     SALE_VOIDED = auto()
     SALE_REFUNDED = auto()

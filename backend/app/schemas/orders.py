@@ -22,7 +22,7 @@ Reason = Annotated[str, Field(min_length=1, max_length=200, pattern=SINGLE_LINE_
 TaxId = Annotated[str, Field(max_length=32, pattern=SINGLE_LINE_PATTERN)]
 
 
-class OrderListQuery(PageQuery):
+class OrderFilter(RequestModel):
     """The dates are inclusive. An order's date is the day it was paid, or else opened."""
 
     kind: OrderKind | None = None
@@ -33,6 +33,10 @@ class OrderListQuery(PageQuery):
     product_id: UUID | None = None
     first_date: LocalDate | None = None
     last_date: LocalDate | None = None
+
+
+class OrderListQuery(OrderFilter, PageQuery):
+    pass
 
 
 class RevenueQuery(RequestModel):

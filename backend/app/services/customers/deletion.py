@@ -96,6 +96,11 @@ async def erase_copied_details(session: AsyncSession, customer_id: UUID) -> None
         .values(notes="", visitor_name=None, visitor_token=None, version=Appointment.version + 1)
     )
     await session.exec(delete(WaitlistEntry).where(col(WaitlistEntry.customer_id) == customer_id))
+    await session.exec(
+        update(Balance)
+        .where(col(Balance.customer_id) == customer_id)
+        .values(import_customer_key=None)
+    )
     await erase_customer_contracts(session, customer_id)
     await session.exec(delete(Message).where(col(Message.customer_id) == customer_id))
     is_about_customer = col(Notification.customer_id) == customer_id

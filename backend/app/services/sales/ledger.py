@@ -72,17 +72,24 @@ async def open_balance(
     session: AsyncSession, access: BranchAccess, balance: Balance, reason: LedgerReason
 ) -> None:
     """Store a new, empty `balance` and credit its `uses_total`."""
-    session.add(balance)
+    await open_balances(session, access, [balance], reason)
+
+
+async def open_balances(
+    session: AsyncSession, access: BranchAccess, balances: list[Balance], reason: LedgerReason
+) -> None:
+    session.add_all(balances)
     await session.flush()
-    change_balance(
-        session,
-        access,
-        balance,
-        balance.uses_total,
-        reason,
-        order_id=balance.order_id,
-        counterpart_balance_id=balance.transferred_from_id,
-    )
+    for balance in balances:
+        change_balance(
+            session,
+            access,
+            balance,
+            balance.uses_total,
+            reason,
+            order_id=balance.order_id,
+            counterpart_balance_id=balance.transferred_from_id,
+        )
 
 
 def build_sold_balance(context: BranchContext, order: Order, product_line: OrderLine) -> Balance:

@@ -15,6 +15,7 @@ from app.rules.money import round_money
 from app.rules.orders import MONEY_TENDERS, ORDER_KIND_MODULES, OrderStatus
 from app.schemas.common import Instant, Page
 from app.schemas.orders import (
+    OrderFilter,
     OrderListQuery,
     OrderStaffOption,
     OrderSummary,
@@ -54,7 +55,7 @@ SUMMARY_QUERY = select(
 async def list_orders(
     session: AsyncSession, access: BranchAccess, query: OrderListQuery
 ) -> Page[OrderSummary]:
-    conditions = await _build_conditions(session, access, query)
+    conditions = await build_order_conditions(session, access, query)
     statement = SUMMARY_QUERY.where(build_order_scope(access), *conditions)
     return await fetch_page(session, OrderSummary, statement, NEWEST_FIRST, query)
 
@@ -100,8 +101,8 @@ def _build_staff_scope(context: BranchContext) -> ColumnElement[bool]:
     return is_in_organization & (build_branch_staff_filter(context.branch_id) | has_order)
 
 
-async def _build_conditions(
-    session: AsyncSession, access: BranchAccess, query: OrderListQuery
+async def build_order_conditions(
+    session: AsyncSession, access: BranchAccess, query: OrderFilter
 ) -> list[ColumnElement[bool]]:
     conditions = []
     if query.kind:

@@ -1,0 +1,106 @@
+"""Writes sheets as an XLSX file. The type of a value decides the type of its cell."""
+
+import json
+from collections.abc import Iterable, Mapping, Sequence
+from datetime import date, datetime, time
+from decimal import Decimal
+from enum import StrEnum
+from io import BytesIO
+from pathlib import Path
+from typing import Any, NamedTuple
+from zoneinfo import ZoneInfo
+
+from xlsxwriter import Workbook
+from xlsxwriter.worksheet import Worksheet
+
+from app.rules.languages import Language
+
+# For each language: the text of `sheets`, `columns` and enum `values`, by key.
+LABELS: dict[Language, dict[str, dict[str, str]]] = {
+    language: json.loads((Path(__file__).parent / "locales" / f"{language}.json").read_bytes())
+    for language in Language
+}
+
+NUMBER_FORMATS = {
+    Decimal: "#,##0.00#",
+    float: "0.00",
+    date: "yyyy-mm-dd",
+    datetime: "yyyy-mm-dd hh:mm",
+    time: "hh:mm",
+}
+HEADER_FORMAT = {"bold": True, "bottom": 1, "text_wrap": True, "valign": "top"}
+DEFAULT_COLUMN_WIDTH = 18
+COLUMN_WIDTHS = {
+    "name": 26,
+    "full_name": 26,
+    "email": 30,
+    "notes": 40,
+    "items": 32,
+    "customer_id": 38,
+}
+
+
+class Sheet(NamedTuple):
+    """`key` and `column_keys` name labels. Each row has a value for every column key.
+
+    A column whose key ends in `_minutes` is written in hours.
+    """
+
+    key: str
+    column_keys: Sequence[str]
+    rows: Iterable[Mapping[str, Any]]
+
+
+class WorkbookWriter:
+    def __init__(self, language: Language, timezone: ZoneInfo) -> None:
+        self._labels = LABELS[language]
+        self._timezone = timezone
+        self._output = BytesIO()
+        self._workbook = Workbook(self._output, {"constant_memory": True, "remove_timezone": True})
+        self._header_format = self._workbook.add_format(HEADER_FORMAT)
+        self._formats = {
+            value_type: self._workbook.add_format({"num_format": number_format})
+            for value_type, number_format in NUMBER_FORMATS.items()
+        }
+
+    def write_workbook(self, sheets: Iterable[Sheet]) -> bytes:
+        with self._workbook:
+            for sheet in sheets:
+                self._write_sheet(sheet)
+        return self._output.getvalue()
+
+    def _write_sheet(self, sheet: Sheet) -> None:
+        worksheet = self._workbook.add_worksheet(self._labels["sheets"][sheet.key])
+        worksheet.freeze_panes(1, 0)
+        for index, key in enumerate(sheet.column_keys):
+            worksheet.set_column(index, index, COLUMN_WIDTHS.get(key, DEFAULT_COLUMN_WIDTH))
+            worksheet.write_string(0, index, self._labels["columns"][key], self._header_format)
+        for row_index, row in enumerate(sheet.rows, start=1):
+            for column_index, key in enumerate(sheet.column_keys):
+                value = self._convert_value(key, row[key])
+                if isinstance(value, str):
+                    _write_text(worksheet, row_index, column_index, value)
+                elif value is not None:
+                    worksheet.write(row_index, column_index, value, self._formats.get(type(value)))
+
+    def _convert_value(self, column_key: str, value: object) -> object:
+        match value:
+            case StrEnum():
+                return self._labels["values"][value]
+            case bool():
+                return self._labels["values"]["yes" if value else "no"]
+            case datetime():
+                return value.astimezone(self._timezone)
+            case int() if column_key.endswith("_minutes"):
+                return value / 60
+            case _:
+                return value
+
+
+def _write_text(worksheet: Worksheet, row_index: int, column_index: int, text: str) -> None:
+    """Write a text cell. `Worksheet.write` would turn some text into a formula or a link."""
+    if text.startswith("<r>") and text.endswith("</r>"):
+        # XlsxWriter takes such a string for its own markup and leaves it unescaped.
+        worksheet.write_rich_string(row_index, column_index, text[0], text[1], text[2:])
+    elif text:
+        worksheet.write_string(row_index, column_index, text)
