@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Download, type Locator, type Page } from '@playwright/test';
 
 import { generateClientAddress, type TestClock } from './api';
 import type { Actor } from './business';
@@ -115,6 +115,15 @@ export class Phone {
       this.tapButton(buttonName),
     ]);
     return output;
+  }
+
+  /** Taps a button that shares a file. */
+  async downloadFile(buttonName: string | RegExp): Promise<Download> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tapButton(buttonName),
+    ]);
+    return download;
   }
 
   private async applyRequestHeaders(): Promise<void> {

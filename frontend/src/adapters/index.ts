@@ -1,3 +1,4 @@
+import { systemDocumentPicker } from './documentPicker';
 import { systemImagePicker } from './imagePicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { systemPrinter } from './printer';
@@ -11,6 +12,7 @@ import type { Adapters } from './types';
 export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     clock: { getNow: () => new Date() },
+    documentPicker: systemDocumentPicker,
     imagePicker: systemImagePicker,
     networkMonitor: createNetworkMonitor(apiUrl),
     printer: systemPrinter,

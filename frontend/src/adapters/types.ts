@@ -41,6 +41,15 @@ export interface PickedFile {
   formPart: Blob | { uri: string; name: string; type: string };
 }
 
+export interface PickedDocument extends PickedFile {
+  name: string;
+}
+
+export interface DocumentPicker {
+  /** Resolves to null when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+}
+
 export interface ImagePicker {
   /** Resolves to null when the user cancels. */
   pickImage(): Promise<PickedFile | null>;
@@ -106,6 +115,7 @@ export interface SignaturePadProps {
 
 export interface Adapters {
   clock: Clock;
+  documentPicker: DocumentPicker;
   imagePicker: ImagePicker;
   networkMonitor: NetworkMonitor;
   printer: Printer;

@@ -1,8 +1,10 @@
+import { type AxiosRequestConfig, HttpStatusCode } from 'axios';
+
 import type { PickedFile } from '../adapters/types';
 import { client } from './generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 60_000;
+const FILE_TIMEOUT_MS = 120_000;
 
 /** The server refuses a larger body before it has read it, which can look like a lost connection. */
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
@@ -40,6 +42,23 @@ export function buildUploadOptions(file: PickedFile) {
     },
     // Without it, axios on Android labels the form as URL-encoded and the upload fails.
     headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: FILE_TIMEOUT_MS,
   };
 }
+
+/** Returns undefined for a body that is not JSON, such as a proxy's error page. */
+function parseErrorBody(body: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(new Uint8Array(body)));
+  } catch {
+    return undefined;
+  }
+}
+
+/** The request options of a route that returns a file. A refusal still arrives parsed. */
+export const DOWNLOAD_OPTIONS = {
+  responseType: 'arraybuffer',
+  timeout: FILE_TIMEOUT_MS,
+  transformResponse: (body: ArrayBuffer, _headers, status) =>
+    status === HttpStatusCode.Ok ? body : parseErrorBody(body),
+} satisfies AxiosRequestConfig;

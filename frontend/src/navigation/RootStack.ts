@@ -8,6 +8,7 @@ import { attendanceRoutes } from './routes/attendance';
 import { catalogRoutes } from './routes/catalog';
 import { contractRoutes } from './routes/contracts';
 import { customerRoutes } from './routes/customers';
+import { importRoutes } from './routes/imports';
 import { messagingRoutes } from './routes/messaging';
 import { notificationRoutes } from './routes/notifications';
 import { organizationRoutes } from './routes/organization';
@@ -72,6 +73,7 @@ export const RootStack = createNativeStackNavigator({
         ...catalogRoutes,
         ...contractRoutes,
         ...customerRoutes,
+        ...importRoutes,
         ...messagingRoutes,
         ...notificationRoutes,
         ...organizationRoutes,

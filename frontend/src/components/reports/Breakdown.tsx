@@ -2,7 +2,17 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import { EmployeeAvatar } from '../identity/EmployeeAvatar';
-import { AppText, Icon, ProgressBar, Row, RowGroup, Section, Stack, Touchable } from '../ui';
+import {
+  AppText,
+  Icon,
+  ProgressBar,
+  Row,
+  RowGroup,
+  Section,
+  Stack,
+  type TextButtonProps,
+  Touchable,
+} from '../ui';
 
 /** `size` only sets the length of the row's bar. */
 export interface RowFigure {
@@ -22,10 +32,11 @@ interface BreakdownProps {
   rows: BreakdownRow[];
   /** For rows that are employees. */
   hasAvatars?: boolean;
+  action?: TextButtonProps;
 }
 
 /** Rows with bars that are scaled to the largest of them. */
-export function Breakdown({ title, rows, hasAvatars }: BreakdownProps) {
+export function Breakdown({ title, rows, hasAvatars, action }: BreakdownProps) {
   const maxSize = Math.max(...rows.map(({ size }) => size));
 
   function renderRow({ id, name, size, valueText, details, onPress }: BreakdownRow) {
@@ -64,7 +75,7 @@ export function Breakdown({ title, rows, hasAvatars }: BreakdownProps) {
     return null;
   }
   return (
-    <Section title={title}>
+    <Section title={title} action={action}>
       <RowGroup>{rows.map(renderRow)}</RowGroup>
     </Section>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Breakdown, type RowFigure } from './Breakdown';
+import { useReportExport } from '../../hooks/exports/useReportExport';
 import type { ReportSelection } from '../../hooks/reports/useReportSelection';
 
 interface TeamBreakdownsProps<Row> {
@@ -18,6 +19,7 @@ export function TeamBreakdowns<Row extends { id: string; name: string }>({
   getStaffLink,
 }: TeamBreakdownsProps<Row>) {
   const { t } = useTranslation();
+  const exportAction = useReportExport(selection);
   return (
     <>
       {selection.scope.branchIds && (
@@ -33,6 +35,7 @@ export function TeamBreakdowns<Row extends { id: string; name: string }>({
       <Breakdown
         title={t('reports.byStaff')}
         hasAvatars
+        action={exportAction}
         rows={report.by_staff.map((row) => ({
           ...row,
           ...getFigure(row),

@@ -13,8 +13,10 @@ import contracts from './contracts.json';
 import customers from './customers.json';
 import documents from './documents.json';
 import employment from './employment.json';
+import exportText from './exports.json';
 import home from './home.json';
 import identity from './identity.json';
+import imports from './imports.json';
 import messaging from './messaging.json';
 import notifications from './notifications.json';
 import organization from './organization.json';
@@ -43,8 +45,10 @@ export const en = {
   customers,
   documents,
   employment,
+  exports: exportText,
   home,
   identity,
+  imports,
   messaging,
   notifications,
   organization,
@@ -68,6 +72,8 @@ export const en = {
     ...common.errors,
     ...contracts.errors,
     ...customers.errors,
+    ...exportText.errors,
+    ...imports.errors,
     ...messaging.errors,
     ...reports.errors,
     ...organization.errors,

@@ -13,8 +13,10 @@ import contracts from './contracts.json';
 import customers from './customers.json';
 import documents from './documents.json';
 import employment from './employment.json';
+import exportText from './exports.json';
 import home from './home.json';
 import identity from './identity.json';
+import imports from './imports.json';
 import messaging from './messaging.json';
 import notifications from './notifications.json';
 import organization from './organization.json';
@@ -44,8 +46,10 @@ export const zhHant = {
   customers,
   documents,
   employment,
+  exports: exportText,
   home,
   identity,
+  imports,
   messaging,
   notifications,
   organization,
@@ -69,6 +73,8 @@ export const zhHant = {
     ...contracts.errors,
     ...customers.errors,
     ...employment.errors,
+    ...exportText.errors,
+    ...imports.errors,
     ...messaging.errors,
     ...organization.errors,
     ...payroll.errors,

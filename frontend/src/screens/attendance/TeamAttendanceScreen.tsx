@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listTeamAttendanceOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { EmployeeTotalsRow } from '../../components/attendance/EmployeeTotalsRow';
+import { AttendanceExportButton } from '../../components/exports/ExportButtons';
 import {
   EmptyState,
   MonthStepper,
@@ -27,7 +28,12 @@ export function TeamAttendanceScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('attendance.team.title')} />}
+      header={
+        <ScreenHeader
+          title={t('attendance.team.title')}
+          action={items.length > 0 && <AttendanceExportButton month={month} />}
+        />
+      }
       query={query}
       isScrollable={false}
     >

@@ -8,11 +8,14 @@ import { listCustomersInfiniteOptions } from '../../api/generated/@tanstack/reac
 import { BranchHeader } from '../../components/app/BranchHeader';
 import { CustomerListRow } from '../../components/customers/CustomerListRow';
 import { CustomerSheet } from '../../components/customers/CustomerSheet';
+import { CustomersExportButton } from '../../components/exports/ExportButtons';
+import { ImportButton } from '../../components/imports/ImportButton';
 import {
   AppText,
   EmptyState,
   NoResults,
   PagedList,
+  Row,
   Screen,
   SearchField,
   SegmentedControl,
@@ -59,9 +62,15 @@ export function CustomersScreen() {
   return (
     <Screen header={<BranchHeader />} fab={addAction} query={query} isScrollable={false}>
       <Stack gap="md" style={styles.controls}>
-        <AppText role="heading" variant="title">
-          {t(canSeeAll ? 'customers.title' : 'customers.list.own.label')}
-        </AppText>
+        <Row gap="lg">
+          <Stack isFlexible>
+            <AppText role="heading" variant="title">
+              {t(canSeeAll ? 'customers.title' : 'customers.list.own.label')}
+            </AppText>
+          </Stack>
+          <ImportButton />
+          <CustomersExportButton isOwn={isOwnSelected} />
+        </Row>
         <SearchField
           placeholder={t('customers.picker.search')}
           value={searchText}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { BranchSettlementResponse, EmployeeSettlement } from '../../api/generated';
 import { getBranchSettlementOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { EmployeeTotalsRow } from '../../components/attendance/EmployeeTotalsRow';
+import { PayrollExportButton } from '../../components/exports/ExportButtons';
 import { SettlementActions } from '../../components/payroll/SettlementActions';
 import {
   AppText,
@@ -53,7 +54,12 @@ export function SettlementScreen({ route }: StaticScreenProps<{ month?: string }
 
   return (
     <Screen
-      header={<ScreenHeader title={t('payroll.settlement.title')} />}
+      header={
+        <ScreenHeader
+          title={t('payroll.settlement.title')}
+          action={settlement && <PayrollExportButton month={month} />}
+        />
+      }
       footer={settlement && <SettlementActions month={month} employees={settlement.employees} />}
       query={query}
       isScrollable={false}

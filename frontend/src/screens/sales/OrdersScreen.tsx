@@ -8,6 +8,7 @@ import {
   listOrdersInfiniteOptions,
   listOrderStaffOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
+import { OrdersExportButton } from '../../components/exports/ExportButtons';
 import { OrderRow } from '../../components/sales/OrderRow';
 import { OrderFilterSheet } from '../../components/sales/orders/OrderFilterSheet';
 import { RevenueCard } from '../../components/sales/orders/RevenueCard';
@@ -16,6 +17,7 @@ import {
   FilterBar,
   IconButton,
   PagedList,
+  Row,
   Screen,
   ScreenHeader,
 } from '../../components/ui';
@@ -58,17 +60,20 @@ export function OrdersScreen({ route }: StaticScreenProps<OrderFilter | undefine
     dateRange && formatDateRange(dateRange),
   );
   const clearFilter = () => setFilter({});
-  const filterButton = (
-    <IconButton
-      icon="options-outline"
-      label={t('sales.filter.title')}
-      onPress={() => setIsFiltering(true)}
-    />
+  const headerActions = (
+    <Row>
+      <OrdersExportButton filter={filter} />
+      <IconButton
+        icon="options-outline"
+        label={t('sales.filter.title')}
+        onPress={() => setIsFiltering(true)}
+      />
+    </Row>
   );
 
   return (
     <Screen
-      header={<ScreenHeader title={t('sales.orders.title')} action={filterButton} />}
+      header={<ScreenHeader title={t('sales.orders.title')} action={headerActions} />}
       query={query}
       isScrollable={false}
     >

@@ -54,6 +54,13 @@ export const categoriesByAction: Record<AuditAction, AuditCategory> = {
 
   customer_deleted: 'customers',
 
+  data_imported: 'customers',
+  customers_exported: 'customers',
+  orders_exported: 'sales',
+  report_exported: 'sales',
+  attendance_exported: 'attendance',
+  payroll_exported: 'pay',
+
   brand_created: 'settings',
   brand_updated: 'settings',
   brand_logo_changed: 'settings',
