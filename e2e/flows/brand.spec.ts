@@ -48,3 +48,21 @@ test('handing the brand over makes the head office’s profile read-only', async
   await expect(phone.getText(/^Only Mia Wong, the default merchant/)).toBeVisible();
   await expect(phone.getText('24536806')).toBeVisible();
 });
+
+test('a logo can be added and removed again', async ({ phone, page, business }) => {
+  const logo = page.getByRole('img', { name: 'Northside' }).last();
+  await phone.openApp(business.owner, '/settings/brand');
+  const fileChooser = page.waitForEvent('filechooser');
+  await phone.tapButton('Add a logo');
+  await (await fileChooser).setFiles('frontend/assets/icon.png');
+  await phone.tapButton('Save for every branch');
+  await expect(phone.getText('Brand saved')).toBeVisible();
+  await expect(logo).toBeVisible();
+
+  await phone.openApp(business.owner, '/settings/brand');
+  await phone.tapButton('Remove logo');
+  await phone.tapButton('Save for every branch');
+
+  await expect(phone.getText('Brand saved')).toBeVisible();
+  await expect(logo).toBeHidden();
+});

@@ -1,3 +1,4 @@
+import { generateEmail } from '../support/api';
 import { addBranch, addEmployee, bookAppointment } from '../support/business';
 import { expect, test } from '../support/fixtures';
 
@@ -112,4 +113,39 @@ test('a changed employee number is in the audit log', async ({ phone, business }
   await phone.selectOption('Team');
 
   await expect(phone.getButton('Edited an employee’s profile')).toContainText('0001 → A-1');
+});
+
+test('an invitation can be sent again', async ({ phone, business: { owner } }) => {
+  const [role] = await owner.api.get('/roles');
+  const email = generateEmail();
+  const { id } = await owner.api.post('/employees', {
+    name: 'Jonas Berg',
+    email,
+    is_bookable: true,
+    role_ids: [role.id],
+  });
+  await phone.openApp(owner, `/settings/employees/${id}`);
+
+  await phone.tapButton('Send the invitation again');
+
+  await expect(phone.getText(`Invitation on its way to ${email}`)).toBeVisible();
+});
+
+test('a cancelled departure leaves the customers with their new coach', async ({
+  phone,
+  business: { owner },
+}) => {
+  const jonas = await addEmployee(owner, 'Jonas Berg', 'Coach');
+  const customer = await jonas.api.post('/customers', { name: 'Hana Sato', phone: '' });
+  await phone.openApp(owner, `/settings/employees/${jonas.employeeId}`);
+  await phone.tapButton('End employment');
+  await phone.tapButton('1 customer goes to');
+  await phone.selectOption('Alex Chen');
+  await phone.tapButton('End employment on 2 Mar');
+  await phone.tapButton(/^End employment$/);
+
+  await phone.tapButton('Keep them employed');
+
+  await expect(phone.getText('Jonas Berg is staying')).toBeVisible();
+  expect((await owner.api.get(`/customers/${customer.id}`)).coach_id).toBe(owner.employeeId);
 });
