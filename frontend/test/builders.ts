@@ -1,6 +1,7 @@
 import {
   type AppointmentSummary,
   type BalanceSummary,
+  type ClassSessionSummary,
   type Membership,
   Module,
   Permission,
@@ -55,6 +56,28 @@ export function buildAppointment(
     source: 'staff',
     version: 1,
     visitor_name: null,
+    ...overrides,
+  };
+}
+
+export function buildClassSession(
+  overrides: Partial<ClassSessionSummary> = {},
+): ClassSessionSummary {
+  return {
+    id: 'class',
+    service_id: 'pilates',
+    service_name: 'Mat Pilates',
+    staff_id: 'mia',
+    staff_name: 'Mia Wong',
+    resource_id: null,
+    start_at: '2027-03-02T10:00:00+08:00',
+    end_at: '2027-03-02T11:00:00+08:00',
+    capacity: 12,
+    booked_count: 0,
+    waitlist_count: 0,
+    seat_statuses: [],
+    is_cancelled: false,
+    version: 1,
     ...overrides,
   };
 }

@@ -72,6 +72,7 @@ class LinkTarget(StrEnum):
     """What a notification opens. The app maps each to a screen."""
 
     APPOINTMENT = auto()
+    CLASS_SESSION = auto()
     SCHEDULE = auto()
     ATTENDANCE_REQUEST = auto()
     PAYSLIP = auto()

@@ -38,12 +38,13 @@ def _book_day(
 ) -> list[Appointment]:
     """Try random bookings for each coach, and keep those that the conflict rule accepts."""
     random = demo.random
-    calendar = _build_empty_calendar(demo_branch)
+    calendar = build_empty_calendar(demo_branch)
+    services = [service for service in demo_branch.services if service.class_capacity is None]
     appointments = []
     for staff_id in calendar.staff:
         regulars = [customer for customer in demo_branch.customers if customer.coach_id == staff_id]
         for customer in random.sample(regulars, attempt_count):
-            service = random.choice(demo_branch.services)
+            service = random.choice(services)
             start_at = get_instant(local_date, random.randrange(9, 18) * 60, DEMO_TIMEZONE)
             booking = assign_resource(calendar, build_booking(service, staff_id, start_at))
             if find_conflict(calendar, booking):
@@ -59,7 +60,7 @@ def _book_day(
                     resource_id=booking.resource_id,
                     start_at=start_at,
                     end_at=booking.interval.end,
-                    status=_choose_status(demo, booking.interval),
+                    status=choose_status(demo, booking.interval),
                     source=AppointmentSource.VISITOR if is_visitor else AppointmentSource.STAFF,
                     price=service.price,
                     notes=random.choice(NOTES),
@@ -70,7 +71,7 @@ def _book_day(
     return appointments
 
 
-def _build_empty_calendar(demo_branch: DemoBranch) -> BranchCalendar:
+def build_empty_calendar(demo_branch: DemoBranch) -> BranchCalendar:
     return BranchCalendar(
         timezone=DEMO_TIMEZONE,
         weekly_hours=demo_branch.weekly_hours,
@@ -85,7 +86,7 @@ def _build_empty_calendar(demo_branch: DemoBranch) -> BranchCalendar:
     )
 
 
-def _choose_status(demo: DemoBusiness, interval: Interval) -> AppointmentStatus:
+def choose_status(demo: DemoBusiness, interval: Interval) -> AppointmentStatus:
     if interval.start > demo.now:
         return AppointmentStatus.BOOKED
     if interval.end > demo.now:

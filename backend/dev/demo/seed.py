@@ -14,6 +14,7 @@ from dev.demo.back_office import seed_back_office
 from dev.demo.branches import seed_branches
 from dev.demo.business import DemoBusiness
 from dev.demo.catalog import seed_catalog
+from dev.demo.classes import seed_classes
 from dev.demo.contracts import seed_contracts
 from dev.demo.customers import seed_customers
 from dev.demo.messaging import seed_messaging
@@ -40,6 +41,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
         seed_attendance,
         seed_payroll,
         seed_customers,
+        seed_classes,
         seed_appointments,
         seed_messaging,
         seed_visitor_bookings,

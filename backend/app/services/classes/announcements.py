@@ -8,9 +8,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.catalog import ServiceItem
 from app.models.classes import ClassSession
-from app.rules.notifications import NotificationKind
+from app.rules.notifications import LinkTarget, NotificationKind
 from app.rules.permissions import Permission
 from app.schemas.events import EventType
+from app.schemas.notifications import NotificationLink
 from app.services.appointments.staff_notifications import build_schedule_link, describe_start
 from app.services.context import BranchContext
 from app.services.events import publish_event
@@ -48,9 +49,18 @@ async def announce_to_coaches(
                 "service_name": services[record.service_id].name,
                 **describe_start(context, record.start_at),
             },
-            link=build_schedule_link(context, record.start_at),
+            link=_build_link(context, kind, record),
             employee_ids=[record.staff_id],
         )
         for record in class_sessions
     ]
     await send_notifications(session, context, drafts)
+
+
+def _build_link(
+    context: BranchContext, kind: NotificationKind, class_session: ClassSession
+) -> NotificationLink:
+    if kind == NotificationKind.CLASS_REASSIGNED:
+        # The session itself may now be outside the previous coach's scope.
+        return build_schedule_link(context, class_session.start_at)
+    return NotificationLink(target=LinkTarget.CLASS_SESSION, record_id=class_session.id)

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { AppointmentStatus, AppointmentSummary } from '../../api/generated';
-import { useBranch } from '../../contexts/BranchContext';
 import type { Tone } from '../../theme';
 import { formatAttendeeName } from '../../utils/appointments/checkIn';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
-import { formatDate, formatMinute, getLocalTime } from '../../utils/time';
-import { AppText, ChoiceRow, ListRow, Stack, StatusPill } from '../ui';
+import { ChoiceRow, ListRow, StatusPill } from '../ui';
+import { RowTime } from './RowTime';
 
 const statusTones: Record<AppointmentStatus, Tone> = {
   booked: 'primary',
@@ -29,19 +28,9 @@ interface AppointmentRowProps {
   hasDate?: boolean;
 }
 
-function useRowContent({ appointment, hasDate }: AppointmentRowProps) {
-  const { date, minute } = getLocalTime(appointment.start_at, useBranch().timezone);
+function getRowContent({ appointment, hasDate }: AppointmentRowProps) {
   return {
-    leading: (
-      <Stack>
-        <AppText weight="semiBold">{formatMinute(minute)}</AppText>
-        {hasDate && (
-          <AppText variant="small" color="onSurfaceVariant">
-            {formatDate(date, 'dayMonth')}
-          </AppText>
-        )}
-      </Stack>
-    ),
+    leading: <RowTime startAt={appointment.start_at} hasDate={hasDate} />,
     title: formatAttendeeName(appointment),
     subtitle: joinDetails(appointment.service_name, getFirstName(appointment.staff_name)),
   };
@@ -49,7 +38,7 @@ function useRowContent({ appointment, hasDate }: AppointmentRowProps) {
 
 export function AppointmentRow({ appointment, hasDate }: AppointmentRowProps) {
   const navigation = useNavigation();
-  const content = useRowContent({ appointment, hasDate });
+  const content = getRowContent({ appointment, hasDate });
   return (
     <ListRow
       {...content}
@@ -73,7 +62,7 @@ export function SelectableAppointmentRow({
   ...choiceProps
 }: SelectableAppointmentRowProps) {
   const { t } = useTranslation();
-  const content = useRowContent({ appointment });
+  const content = getRowContent({ appointment });
   const { status } = appointment;
   const subtitle = joinDetails(
     content.subtitle,

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { CategoryResponse, ServiceRequest, ServiceResponse } from '../../api/generated';
@@ -14,6 +15,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { FormSheet, MoneyField, SelectField, SwitchField, TextField } from '../form';
 import { RowGroup } from '../ui';
 import { DurationField } from './DurationField';
+import { ClassCapacityFields } from '../classes/ClassCapacityFields';
 import { RequiredContractField } from '../contracts/RequiredContractField';
 
 const NEW_SERVICE: ServiceRequest = {
@@ -22,6 +24,7 @@ const NEW_SERVICE: ServiceRequest = {
   price: '',
   category_id: null,
   is_resource_required: false,
+  class_capacity: null,
   contract_template_id: null,
 };
 
@@ -49,6 +52,7 @@ export function ServiceSheet({ service, categories, onClose }: ServiceSheetProps
       onClose();
     },
   });
+  const { field: capacityField } = useController({ control, name: 'class_capacity' });
 
   const saveLabel = t(service?.is_archived ? 'catalog.restore' : 'common.actions.save');
   const removeAction = service?.is_archived === false && {
@@ -95,6 +99,10 @@ export function ServiceSheet({ service, categories, onClose }: ServiceSheetProps
           subtitle={t('catalog.services.needsResourceHint')}
         />
       </RowGroup>
+      <ClassCapacityFields
+        capacity={capacityField.value ?? null}
+        onChange={capacityField.onChange}
+      />
       <RequiredContractField
         control={control}
         name="contract_template_id"

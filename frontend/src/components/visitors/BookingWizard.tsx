@@ -3,18 +3,19 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DetailsStep } from './DetailsStep';
+import { getAnyStaffLabel } from './SelectionRows';
 import { ServiceStep } from './ServiceStep';
 import { TimeStep } from './TimeStep';
 import { VisitorContract } from './VisitorContract';
 import { VisitorHeader } from './VisitorHeader';
-import type { VisitorCatalog, VisitorService } from '../../api/generated';
+import type { VisitorCatalog, VisitorClassSession, VisitorService } from '../../api/generated';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useExitVisitorScreen } from '../../hooks/visitors/useExitVisitorScreen';
 import { useVisitorForm } from '../../hooks/visitors/useVisitorForm';
 import { formatDateTime } from '../../utils/time';
 import { SubmitButton } from '../form';
-import { AppText, Button, Screen } from '../ui';
+import { AppText, Banner, Button, Screen } from '../ui';
 
 const STEPS = ['service', 'time', 'details'] as const;
 type Step = (typeof STEPS)[number];
@@ -30,11 +31,16 @@ export function BookingWizard({
   const exitScreen = useExitVisitorScreen();
   const [service, setService] = useState<VisitorService>();
   const { form, control, submission, contract } = useVisitorForm(bookingCode, service?.id);
-  const [staffId, startAt] = useWatch({ control, name: ['staff_id', 'start_at'] });
+  const [staffId, startAt, shouldJoinWaitlist] = useWatch({
+    control,
+    name: ['staff_id', 'start_at', 'should_join_waitlist'],
+  });
+  const [classSession, setClassSession] = useState<VisitorClassSession>();
   const [step, setStep] = useState<Step>('service');
   const [date, setDate] = useState(catalog.first_date);
   const stepIndex = STEPS.indexOf(step);
-  const staffName = catalog.staff.find(({ id }) => id === staffId)?.name ?? t('visitors.anyStaff');
+  const staffName =
+    catalog.staff.find(({ id }) => id === staffId)?.name ?? getAnyStaffLabel(service);
 
   function goBack(): void {
     const previousStep = STEPS[stepIndex - 1];
@@ -50,7 +56,15 @@ export function BookingWizard({
   useHardwareBack(goBack);
   useDiscardGuard(submission.hasUnsavedChanges);
 
+  function selectClass(selected: VisitorClassSession | undefined): void {
+    setClassSession(selected);
+    form.setValue('class_session_id', selected?.id ?? null);
+    form.setValue('start_at', selected?.start_at ?? '');
+    form.setValue('should_join_waitlist', selected?.free_seat_count === 0);
+  }
+
   function selectService(newService: VisitorService): void {
+    selectClass(undefined);
     setService(newService);
     form.setValue('service_id', newService.id);
     if (staffId && !newService.staff_ids.includes(staffId)) {
@@ -65,7 +79,12 @@ export function BookingWizard({
     }
     const when = formatDateTime(startAt, catalog.branch.timezone);
     return step === 'details' ? (
-      <SubmitButton submission={submission} submitLabel={t('visitors.details.submit', { when })} />
+      <SubmitButton
+        submission={submission}
+        submitLabel={
+          shouldJoinWaitlist ? t('classes.visitor.join') : t('visitors.details.submit', { when })
+        }
+      />
     ) : (
       <Button label={t('visitors.time.continue', { when })} onPress={() => setStep('details')} />
     );
@@ -96,14 +115,23 @@ export function BookingWizard({
           form={form}
           date={date}
           onSelectDate={setDate}
+          onSelectClass={selectClass}
           onChangeService={goBack}
+        />
+      )}
+      {step === 'details' && shouldJoinWaitlist && (
+        <Banner
+          tone="warning"
+          icon="hourglass-outline"
+          title={t('classes.visitor.fullTitle')}
+          message={t('classes.visitor.waitlistHint')}
         />
       )}
       {step === 'details' && service && startAt !== '' && (
         <DetailsStep
           catalog={catalog}
           service={service}
-          staffName={staffName}
+          staffName={classSession?.staff_name ?? staffName}
           startAt={startAt}
           form={form}
           onChangeTime={goBack}

@@ -8,6 +8,7 @@ import { Chip, EmptyState, Grid, Section } from '../ui';
 interface SlotPickerProps {
   slots: VisitorSlots;
   timezone: string;
+  emptyTitle: string;
   selectedStartAt: string;
   onSelectTime(startAt: string): void;
   onSelectDate(date: string): void;
@@ -16,6 +17,7 @@ interface SlotPickerProps {
 export function SlotPicker({
   slots,
   timezone,
+  emptyTitle,
   selectedStartAt,
   onSelectTime,
   onSelectDate,
@@ -33,7 +35,7 @@ export function SlotPicker({
     return (
       <EmptyState
         illustration="calendar"
-        title={t('visitors.time.emptyTitle')}
+        title={emptyTitle}
         message={t('visitors.time.emptyMessage')}
         action={action}
       />

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChangeableRow, describeService } from './SelectionRows';
+import { ClassSessionPicker } from './ClassSessionPicker';
+import { ChangeableRow, describeService, getAnyStaffLabel } from './SelectionRows';
 import { SlotPicker } from './SlotPicker';
-import type { VisitorCatalog, VisitorService } from '../../api/generated';
+import type { VisitorCatalog, VisitorClassSession, VisitorService } from '../../api/generated';
 import { listVisitorSlotsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import type { VisitorForm } from '../../hooks/visitors/useVisitorForm';
 import {
@@ -29,6 +30,7 @@ interface TimeStepProps {
   form: VisitorForm;
   date: string;
   onSelectDate(date: string): void;
+  onSelectClass(classSession: VisitorClassSession): void;
   onChangeService(): void;
 }
 
@@ -40,10 +42,14 @@ export function TimeStep({
   form: { control, setValue },
   date,
   onSelectDate,
+  onSelectClass,
   onChangeService,
 }: TimeStepProps) {
   const { t } = useTranslation();
-  const [staffId, startAt] = useWatch({ control, name: ['staff_id', 'start_at'] });
+  const [staffId, startAt, classSessionId] = useWatch({
+    control,
+    name: ['staff_id', 'start_at', 'class_session_id'],
+  });
   const [isChoosingStaff, setIsChoosingStaff] = useState(false);
   const query = useQuery({
     ...listVisitorSlotsOptions({
@@ -71,7 +77,7 @@ export function TimeStep({
     isDateDisabled: (day) => day < catalog.first_date || day > catalog.last_date,
   };
   const staffOptions: SelectOption<string | null>[] = [
-    { value: null, label: t('visitors.anyStaff') },
+    { value: null, label: getAnyStaffLabel(service) },
     ...catalog.staff
       .filter(({ id }) => service.staff_ids.includes(id))
       .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} /> })),
@@ -95,15 +101,27 @@ export function TimeStep({
         <DayStrip {...dateSelection} />
       </Stack>
       <QueryView query={query} skeleton={<BlockSkeleton heights={[44, 44, 44]} />}>
-        {(slots) => (
-          <SlotPicker
-            slots={slots}
-            timezone={catalog.branch.timezone}
-            selectedStartAt={startAt}
-            onSelectTime={(newStartAt) => setValue('start_at', newStartAt)}
-            onSelectDate={selectDate}
-          />
-        )}
+        {(slots) =>
+          slots.class_sessions.length > 0 ? (
+            <ClassSessionPicker
+              classSessions={slots.class_sessions}
+              timezone={catalog.branch.timezone}
+              selectedId={startAt === '' ? null : classSessionId}
+              onSelect={onSelectClass}
+            />
+          ) : (
+            <SlotPicker
+              slots={slots}
+              timezone={catalog.branch.timezone}
+              emptyTitle={t(
+                service.is_class ? 'classes.visitor.emptyTitle' : 'visitors.time.emptyTitle',
+              )}
+              selectedStartAt={startAt}
+              onSelectTime={(newStartAt) => setValue('start_at', newStartAt)}
+              onSelectDate={selectDate}
+            />
+          )
+        }
       </QueryView>
       {isChoosingStaff && (
         <SelectSheet

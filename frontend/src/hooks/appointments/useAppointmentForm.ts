@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
+import { buildEmptySlot, requireChoice, slotSchema } from './slotSchema';
 import type { AppointmentDetail } from '../../api/generated';
 import {
   createAppointmentMutation,
@@ -11,30 +12,15 @@ import {
 import { zAppointmentCreateRequest } from '../../api/generated/zod.gen';
 import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { i18n } from '../../i18n';
 import { formatDateTime, getInstant, getLocalTime } from '../../utils/time';
 import { useAppForm } from '../useAppForm';
 import { useIdempotencyKey } from '../useIdempotencyKey';
 import { useToday } from '../useNow';
 
-/** A choice that starts out as null and must be made before saving. */
-function requireChoice<Value>(choice: 'customer' | 'service' | 'staff' | 'time') {
-  return z.custom<Value | null>().pipe(
-    z.custom<Value>((value) => value !== null, {
-      error: () => i18n.t(`appointments.editor.${choice}Required`),
-    }),
-  );
-}
-
-const appointmentSchema = zAppointmentCreateRequest
-  .pick({ resource_id: true, notes: true })
-  .extend({
-    customer: requireChoice<{ id: string; name: string }>('customer'),
-    service_id: requireChoice<string>('service'),
-    staff_id: requireChoice<string>('staff'),
-    date: z.string(),
-    minute: requireChoice<number>('time'),
-  });
+const appointmentSchema = slotSchema.extend({
+  customer: requireChoice<{ id: string; name: string }>('customer'),
+  notes: zAppointmentCreateRequest.shape.notes,
+});
 
 export type AppointmentValues = z.input<typeof appointmentSchema>;
 
@@ -73,15 +59,7 @@ export function useAppointmentForm({ appointment, draft, onClose }: AppointmentF
   // Kept as it was when the form opened: a refetched version would hide a colleague's change.
   const [original] = useState(appointment);
 
-  const emptyValues = {
-    customer: null,
-    service_id: null,
-    staff_id: null,
-    resource_id: null,
-    date: today,
-    minute: null,
-    notes: '',
-  };
+  const emptyValues = { ...buildEmptySlot(today), customer: null, notes: '' };
 
   return useAppForm({
     schema: appointmentSchema,

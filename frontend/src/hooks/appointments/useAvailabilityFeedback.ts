@@ -12,7 +12,7 @@ export function useAvailabilityFeedback(onDone: () => void) {
   const [affected, setAffected] = useState<AffectedAppointmentsResponse>();
 
   function reportSaved(result: AffectedAppointmentsResponse, toastTitle: string): void {
-    if (result.affected_appointments.length > 0) {
+    if (result.affected_appointments.length + result.affected_class_sessions.length > 0) {
       setAffected(result);
     } else {
       showToast({ title: toastTitle });

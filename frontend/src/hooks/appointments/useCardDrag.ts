@@ -14,7 +14,7 @@ import {
   snapToGrid,
 } from '../../utils/appointments/gridGeometry';
 import type { GridCard } from '../../utils/appointments/gridLayout';
-import { isOpenStatus } from '../../utils/appointments/status';
+import { isOpenEntry } from '../../utils/appointments/scheduleEntry';
 
 export const LIFT_DELAY_MS = 300;
 /** A card that is lifted and released within this distance stays where it was. */
@@ -41,11 +41,11 @@ export function useCardDrag(
   // Relative to the viewport.
   const pointer = useSharedValue({ x: 0, y: 0, hasMoved: false });
   // Where the pointer holds the card, relative to the card.
-  const grip = useSharedValue<{ appointmentId: string; x: number; y: number } | null>(null);
+  const grip = useSharedValue<{ entryId: string; x: number; y: number } | null>(null);
 
   const movableAreas = cards
-    .filter(({ appointment }) => isOpenStatus(appointment.status))
-    .map((card) => ({ ...getCardRectangle(geometry, card), appointmentId: card.appointment.id }));
+    .filter(({ entry }) => isOpenEntry(entry))
+    .map((card) => ({ ...getCardRectangle(geometry, card), entryId: card.entry.id }));
 
   function getDragPosition(): DragPosition | null {
     'worklet';
@@ -57,16 +57,15 @@ export function useCardDrag(
     );
   }
 
-  const findCard = (appointmentId?: string) =>
-    cards.find(({ appointment }) => appointment.id === appointmentId);
+  const findCard = (entryId?: string) => cards.find(({ entry }) => entry.id === entryId);
 
-  function liftCard(appointmentId: string): void {
+  function liftCard(entryId: string): void {
     void impactAsync(ImpactFeedbackStyle.Medium);
-    setLiftedId(appointmentId);
+    setLiftedId(entryId);
   }
 
-  function releaseCard(appointmentId: string, position: GridPosition | null): void {
-    const card = findCard(appointmentId);
+  function releaseCard(entryId: string, position: GridPosition | null): void {
+    const card = findCard(entryId);
     setLiftedId(undefined);
     if (
       card &&
@@ -86,11 +85,11 @@ export function useCardDrag(
       if (area) {
         pointer.set({ x: event.x - GUTTER_WIDTH, y: event.y, hasMoved: false });
         grip.set({
-          appointmentId: area.appointmentId,
+          entryId: area.entryId,
           x: x % geometry.columnWidth,
           y: y - area.top,
         });
-        scheduleOnRN(liftCard, area.appointmentId);
+        scheduleOnRN(liftCard, area.entryId);
       }
     })
     .onUpdate(({ x, y, translationX, translationY }) => {
@@ -99,11 +98,11 @@ export function useCardDrag(
       pointer.set({ x: x - GUTTER_WIDTH, y, hasMoved });
     })
     .onEnd((_event, isCompleted) => {
-      const appointmentId = grip.get()?.appointmentId;
-      if (appointmentId) {
+      const entryId = grip.get()?.entryId;
+      if (entryId) {
         scheduleOnRN(
           releaseCard,
-          appointmentId,
+          entryId,
           isCompleted && pointer.get().hasMoved ? getDragPosition() : null,
         );
         grip.set(null);

@@ -4,34 +4,40 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errors';
-import type { AppointmentSummary, DayScheduleResponse } from '../../api/generated';
+import type { DayScheduleResponse } from '../../api/generated';
 import {
   getDayScheduleOptions,
   moveAppointmentMutation,
+  updateClassSessionMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
+import {
+  describeEntry,
+  isClassSession,
+  type ScheduleEntry,
+} from '../../utils/appointments/scheduleEntry';
 import { formatTime } from '../../utils/time';
 
-export type AppointmentPosition = Pick<AppointmentSummary, 'start_at' | 'staff_id' | 'resource_id'>;
+export type EntryPosition = Pick<ScheduleEntry, 'start_at' | 'staff_id' | 'resource_id'>;
 
-function replaceAppointment(
-  schedule: DayScheduleResponse,
-  replacement: AppointmentSummary,
-): DayScheduleResponse {
-  const appointments = schedule.appointments
-    .map((appointment) => (appointment.id === replacement.id ? replacement : appointment))
-    .sort((first, second) => Date.parse(first.start_at) - Date.parse(second.start_at));
-  return { ...schedule, appointments };
+function replaceById<Entry extends ScheduleEntry>(entries: Entry[], replacement: Entry): Entry[] {
+  return entries.map((entry) => (entry.id === replacement.id ? replacement : entry));
+}
+
+function replaceEntry(schedule: DayScheduleResponse, entry: ScheduleEntry): DayScheduleResponse {
+  return isClassSession(entry)
+    ? { ...schedule, class_sessions: replaceById(schedule.class_sessions, entry) }
+    : { ...schedule, appointments: replaceById(schedule.appointments, entry) };
 }
 
 function applyPosition(
-  appointment: AppointmentSummary,
-  { start_at, staff_id, resource_id }: AppointmentPosition,
-): AppointmentSummary {
-  const durationMs = Date.parse(appointment.end_at) - Date.parse(appointment.start_at);
+  entry: ScheduleEntry,
+  { start_at, staff_id, resource_id }: EntryPosition,
+): ScheduleEntry {
+  const durationMs = Date.parse(entry.end_at) - Date.parse(entry.start_at);
   const end_at = new Date(Date.parse(start_at) + durationMs).toISOString();
-  return { ...appointment, start_at, end_at, staff_id, resource_id };
+  return { ...entry, start_at, end_at, staff_id, resource_id };
 }
 
 /** A day's schedule. A move shows at once, and is taken back if the server refuses it. */
@@ -42,41 +48,43 @@ export function useDaySchedule(date: string) {
   const { showToast } = useFeedback();
   const options = getDayScheduleOptions({ path, query: { date } });
   const query = useQuery(options);
-  const { mutateAsync: sendMove } = useMutation(moveAppointmentMutation());
-  const [unsavedAppointment, setUnsavedAppointment] = useState<AppointmentSummary>();
+  const appointmentMove = useMutation(moveAppointmentMutation());
+  const classUpdate = useMutation(updateClassSessionMutation());
+  const [unsavedEntry, setUnsavedEntry] = useState<ScheduleEntry>();
 
   const schedule = useMemo(
-    () =>
-      query.data && unsavedAppointment
-        ? replaceAppointment(query.data, unsavedAppointment)
-        : query.data,
-    [query.data, unsavedAppointment],
+    () => (query.data && unsavedEntry ? replaceEntry(query.data, unsavedEntry) : query.data),
+    [query.data, unsavedEntry],
   );
 
-  async function moveAppointment(
-    appointment: AppointmentSummary,
-    position: AppointmentPosition,
+  function saveEntry(entry: ScheduleEntry): Promise<ScheduleEntry> {
+    const { id, version, start_at, staff_id, resource_id } = entry;
+    const body = { version, start_at, staff_id, resource_id };
+    return isClassSession(entry)
+      ? classUpdate.mutateAsync({
+          path: { ...path, class_session_id: id },
+          body: { ...body, capacity: entry.capacity },
+        })
+      : appointmentMove.mutateAsync({ path: { ...path, appointment_id: id }, body });
+  }
+
+  async function moveEntry(
+    entry: ScheduleEntry,
+    position: EntryPosition,
     isUndo = false,
   ): Promise<void> {
-    const movedAppointment = applyPosition(appointment, position);
-    const { id, version, start_at, staff_id, resource_id, customer_name } = movedAppointment;
-    const time = formatTime(start_at, timezone);
-    setUnsavedAppointment(movedAppointment);
+    const movedEntry = applyPosition(entry, position);
+    const time = formatTime(position.start_at, timezone);
+    setUnsavedEntry(movedEntry);
     try {
-      const saved = await sendMove({
-        path: { ...path, appointment_id: id },
-        body: { version, start_at, staff_id, resource_id },
-      });
-      queryClient.setQueryData(
-        options.queryKey,
-        (cached) => cached && replaceAppointment(cached, saved),
-      );
+      const saved = await saveEntry(movedEntry);
+      queryClient.setQueryData(options.queryKey, (cached) => cached && replaceEntry(cached, saved));
       const undoAction = {
         label: t('common.actions.undo'),
-        onPress: () => moveAppointment(saved, appointment, true),
+        onPress: () => moveEntry(saved, entry, true),
       };
       showToast({
-        title: t('appointments.move.done', { name: customer_name, time }),
+        title: t('appointments.move.done', { name: describeEntry(entry).title, time }),
         action: isUndo ? undefined : undoAction,
       });
     } catch (error) {
@@ -87,8 +95,8 @@ export function useDaySchedule(date: string) {
         message: getErrorMessage(error),
       });
     }
-    setUnsavedAppointment(undefined);
+    setUnsavedEntry(undefined);
   }
 
-  return { query: { ...query, data: schedule }, moveAppointment };
+  return { query: { ...query, data: schedule }, moveEntry };
 }

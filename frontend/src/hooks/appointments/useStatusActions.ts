@@ -73,6 +73,21 @@ export function useStatusActions(appointmentId: string) {
     }
   }
 
+  /** Asks first and offers no Undo, because the waitlist may take the seat at once. */
+  async function cancelSeat(name: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('classes.roster.removeTitle', { name }),
+      message: t('classes.roster.removeMessage'),
+      confirmLabel: t('common.actions.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      cancellation.mutate(request, {
+        onSuccess: () => showToast({ title: t('classes.roster.removed', { name }) }),
+      });
+    }
+  }
+
   return {
     isPending: [cancellation, noShow, completion, restoration, checkIn, checkInUndo].some(
       ({ isPending }) => isPending,
@@ -87,6 +102,7 @@ export function useStatusActions(appointmentId: string) {
       }),
     checkInAppointment: () => checkIn.mutate(request),
     undoCheckIn,
+    cancelSeat,
     completeAppointment,
     restoreAppointment,
   };

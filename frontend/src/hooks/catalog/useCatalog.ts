@@ -1,8 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { CatalogResponse } from '../../api/generated';
+import type { CatalogResponse, ServiceResponse } from '../../api/generated';
 import { getCatalogOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../contexts/BranchContext';
+
+export function isClassService(service: ServiceResponse): boolean {
+  return Boolean(service.class_capacity);
+}
 
 function addActiveItems(catalog: CatalogResponse) {
   return {

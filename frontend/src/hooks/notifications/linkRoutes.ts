@@ -11,6 +11,10 @@ const routeBuilders: Record<LinkTarget, (link: NotificationLink) => RootRoute> =
     name: 'AttendanceRequest',
     params: { requestId: record_id! },
   }),
+  class_session: ({ record_id }) => ({
+    name: 'ClassRoster',
+    params: { classSessionId: record_id! },
+  }),
   message: ({ record_id }) => ({ name: 'MessageDetail', params: { messageId: record_id! } }),
   payslip: ({ date }) => ({ name: 'Payslip', params: { month: getMonth(date!) } }),
   schedule: ({ date }) => ({

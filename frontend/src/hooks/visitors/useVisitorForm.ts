@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { getFailure } from '../../api/errors';
 import type { VisitorBookingRequest } from '../../api/generated';
 import {
   createVisitorBookingMutation,
@@ -26,11 +27,7 @@ export function useVisitorForm(bookingCode: string, serviceId = '') {
     enabled: serviceId !== '',
   });
   const contract = contractQuery.data?.draft;
-  const creation = useMutation({
-    ...createVisitorBookingMutation(),
-    // The refusal may be for a contract that has changed, or that never loaded.
-    onError: () => void contractQuery.refetch(),
-  });
+  const creation = useMutation({ ...createVisitorBookingMutation(), onError: handleRefusal });
   const { form, control, submission } = useAppForm({
     schema: bookingSchema,
     defaultValues: {
@@ -38,12 +35,22 @@ export function useVisitorForm(bookingCode: string, serviceId = '') {
       service_id: '',
       staff_id: null,
       start_at: '',
+      class_session_id: null,
+      should_join_waitlist: false,
       name: '',
       phone: '',
       signature: null,
     },
     onSubmit: sendBooking,
   });
+
+  function handleRefusal(error: unknown): void {
+    // The refusal may be for a contract that has changed, or that never loaded.
+    void contractQuery.refetch();
+    if (getFailure(error).code === 'class_full') {
+      form.setValue('should_join_waitlist', true);
+    }
+  }
 
   async function sendBooking(body: VisitorBookingRequest): Promise<void> {
     if (contract && body.signature?.digest !== contract.digest) {

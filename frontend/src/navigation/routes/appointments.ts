@@ -1,4 +1,5 @@
 import { AppointmentDetailScreen } from '../../screens/appointments/AppointmentDetailScreen';
+import { ClassRosterScreen } from '../../screens/classes/ClassRosterScreen';
 import { requireAccess } from '../screenLayouts';
 
 const layout = requireAccess({ module: 'appointments', permissions: ['appointments_own'] });
@@ -9,4 +10,5 @@ export const appointmentRoutes = {
     linking: 'appointments/:appointmentId',
     layout,
   },
+  ClassRoster: { screen: ClassRosterScreen, linking: 'classes/:classSessionId', layout },
 };

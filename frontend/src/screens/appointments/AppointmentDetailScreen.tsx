@@ -51,7 +51,8 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
     );
   }
 
-  const { status } = appointment;
+  const { status, class_session_id: classSessionId } = appointment;
+  const isSeat = classSessionId !== null;
   const isOpen = isOpenStatus(status);
   const isOverdue = status === 'booked' && now >= new Date(appointment.start_at);
   const canCancel = hasPermission('appointments_cancel');
@@ -110,12 +111,18 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
       <AppointmentFacts appointment={appointment} />
       <ActionTiles
         actions={[
-          isOpen && {
-            label: t('appointments.detail.move'),
-            icon: 'swap-horizontal-outline',
-            onPress: () => setEditorMode('move'),
+          isSeat && {
+            label: t('classes.roster.open'),
+            icon: 'people-outline',
+            onPress: () => navigation.navigate('ClassRoster', { classSessionId }, { pop: true }),
           },
-          {
+          isOpen &&
+            !isSeat && {
+              label: t('appointments.detail.move'),
+              icon: 'swap-horizontal-outline',
+              onPress: () => setEditorMode('move'),
+            },
+          !isSeat && {
             label: t('schedule.copy.action'),
             icon: 'copy-outline',
             onPress: () =>
@@ -142,7 +149,9 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
             canCancel && {
               label: t('appointments.detail.cancel'),
               icon: 'close-circle-outline',
-              onPress: actions.cancelAppointment,
+              onPress: isSeat
+                ? () => actions.cancelSeat(appointment.customer_name)
+                : actions.cancelAppointment,
             },
         ]}
       />

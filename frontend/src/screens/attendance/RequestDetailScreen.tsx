@@ -10,6 +10,7 @@ import {
   RequestActions,
 } from '../../components/attendance/requests/RequestActions';
 import { RequestStatusPill } from '../../components/attendance/requests/RequestRow';
+import { ClassSessionRow } from '../../components/classes/ClassSessionRow';
 import {
   AppText,
   Banner,
@@ -134,8 +135,9 @@ function RequestFacts({ request }: { request: AttendanceRequestDetail }) {
 
 function AffectedAppointments({ request }: { request: AttendanceRequestDetail }) {
   const { t } = useTranslation();
-  const { affected_appointments, other_appointment_count } = request;
-  const count = affected_appointments.length + other_appointment_count;
+  const { affected_appointments, affected_class_sessions, other_appointment_count } = request;
+  const count =
+    affected_appointments.length + affected_class_sessions.length + other_appointment_count;
 
   if (count === 0) {
     return null;
@@ -144,6 +146,9 @@ function AffectedAppointments({ request }: { request: AttendanceRequestDetail })
     <Section title={t('attendance.requests.affected', { count })}>
       <Banner tone="warning" title={t('attendance.requests.affectedHint')} />
       <RowGroup>
+        {affected_class_sessions.map((classSession) => (
+          <ClassSessionRow key={classSession.id} classSession={classSession} hasDate />
+        ))}
         {affected_appointments.map((appointment) => (
           <AppointmentRow key={appointment.id} appointment={appointment} hasDate />
         ))}

@@ -121,6 +121,8 @@ function ServiceRows({ services, onSelect }: ServiceRowsProps) {
           title={service.name}
           subtitle={joinDetails(
             formatDuration(service.duration_minutes),
+            service.class_capacity !== null &&
+              t('classes.service.summary', { capacity: service.class_capacity }),
             service.is_resource_required && t('catalog.services.needsResourceShort'),
           )}
           value={formatMoney(service.price, currency)}

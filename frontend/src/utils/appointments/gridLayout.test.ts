@@ -1,5 +1,5 @@
 import { buildGridLayout, findBlock } from './gridLayout';
-import { buildAppointment } from '../../../test/builders';
+import { buildAppointment, buildClassSession } from '../../../test/builders';
 
 function buildPeriod(kind, startTime, endTime) {
   const { staff_id, start_at, end_at } = buildAppointment(startTime, endTime);
@@ -16,6 +16,7 @@ function buildLayout(scheduleOverrides, mode = 'staff') {
     },
     staff: [{ id: 'mia', name: 'Mia Wong' }],
     appointments: [],
+    class_sessions: [],
     unavailable_periods: [],
     ...scheduleOverrides,
   };
@@ -41,6 +42,20 @@ test('overlapping cards share a column and a later card has it alone', () => {
     [0, 2],
     [1, 2],
     [0, 1],
+  ]);
+});
+
+test('a class shares a resource column with an appointment that it overlaps', () => {
+  const appointments = [buildAppointment('10:30', '11:30')];
+
+  const { cards } = buildLayout(
+    { appointments, class_sessions: [buildClassSession()] },
+    'resource',
+  );
+
+  expect(cards.map((card) => [card.entry.service_name, card.laneIndex])).toEqual([
+    ['Mat Pilates', 0],
+    ['Personal training', 1],
   ]);
 });
 

@@ -1,12 +1,8 @@
 /** Turns a day's schedule into the columns, cards and blocks of the time grid. */
 import { type GridBlock, stackBlocks } from './gridBlocks';
 import { clipRanges, getMinuteRange, hasOverlap, type MinuteRange } from './minuteRange';
-import type {
-  AppointmentSummary,
-  DayHours,
-  DayScheduleResponse,
-  ResourceResponse,
-} from '../../api/generated';
+import { listEntries, type ScheduleEntry } from './scheduleEntry';
+import type { DayHours, DayScheduleResponse, ResourceResponse } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { MINUTES_PER_DAY } from '../time';
 
@@ -23,7 +19,7 @@ export interface GridColumn {
 }
 
 export interface GridCard extends MinuteRange {
-  appointment: AppointmentSummary;
+  entry: ScheduleEntry;
   columnIndex: number;
   /** Cards that overlap share their column's width. */
   laneIndex: number;
@@ -47,20 +43,16 @@ interface GridInput {
 
 export function buildGridLayout(input: GridInput): GridLayout {
   const { schedule, mode } = input;
-  const { appointments } = schedule;
+  const entries = listEntries(schedule);
   const columns =
     mode === 'staff'
-      ? buildStaffColumns(schedule)
-      : buildResourceColumns(input.resources, appointments);
+      ? buildStaffColumns(schedule, entries)
+      : buildResourceColumns(input.resources, entries);
   const cards = columns.flatMap((column, columnIndex) =>
     assignLanes(
-      appointments
-        .filter((appointment) => appointment[`${mode}_id`] === column.id)
-        .map((appointment) => ({
-          appointment,
-          columnIndex,
-          ...getMinuteRange(appointment, input),
-        })),
+      entries
+        .filter((entry) => entry[`${mode}_id`] === column.id)
+        .map((entry) => ({ entry, columnIndex, ...getMinuteRange(entry, input) })),
     ),
   );
   const periodBlocks = buildPeriodBlocks(input, columns);
@@ -85,9 +77,9 @@ export function findBlock(
 }
 
 /** Staff who no longer take bookings keep a column while they have appointments that day. */
-function buildStaffColumns({ staff, appointments }: DayScheduleResponse): GridColumn[] {
+function buildStaffColumns({ staff }: DayScheduleResponse, entries: ScheduleEntry[]): GridColumn[] {
   const names = new Map(staff.map(({ id, name }) => [id, name]));
-  for (const { staff_id, staff_name } of appointments) {
+  for (const { staff_id, staff_name } of entries) {
     names.set(staff_id, names.get(staff_id) ?? staff_name);
   }
   return Array.from(names, ([id, name]) => ({ id, name }));
@@ -95,9 +87,9 @@ function buildStaffColumns({ staff, appointments }: DayScheduleResponse): GridCo
 
 function buildResourceColumns(
   resources: ResourceResponse[],
-  appointments: AppointmentSummary[],
+  entries: ScheduleEntry[],
 ): GridColumn[] {
-  const usedIds = new Set(appointments.map((appointment) => appointment.resource_id));
+  const usedIds = new Set(entries.map((entry) => entry.resource_id));
   return [
     ...resources.filter((resource) => !resource.is_archived || usedIds.has(resource.id)),
     { id: null, name: i18n.t('appointments.editor.noResource') },

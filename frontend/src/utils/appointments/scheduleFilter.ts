@@ -11,7 +11,10 @@ export function isFilterActive({ staff_ids, statuses }: ScheduleFilter): boolean
   return staff_ids.length > 0 || statuses.length > 0;
 }
 
-/** Cancelled appointments occupy no time, so they are kept only if the filter names that status. */
+/**
+ * Cancelled entries occupy no time, so they are kept only if the filter names that status.
+ * A class also matches each status that one of its seats has.
+ */
 export function filterSchedule(
   schedule: DayScheduleResponse,
   { staff_ids, statuses }: ScheduleFilter,
@@ -24,6 +27,13 @@ export function filterSchedule(
       ({ staff_id, status }) =>
         includesStaff(staff_id) &&
         (statuses.length === 0 ? status !== 'cancelled' : statuses.includes(status)),
+    ),
+    class_sessions: schedule.class_sessions.filter(
+      ({ staff_id, is_cancelled, seat_statuses }) =>
+        includesStaff(staff_id) &&
+        (is_cancelled
+          ? statuses.includes('cancelled')
+          : statuses.length === 0 || statuses.some((status) => seat_statuses.includes(status))),
     ),
   };
 }

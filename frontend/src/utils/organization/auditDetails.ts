@@ -127,6 +127,7 @@ const formatters: [DetailKey, Formatter][] = [
   ['slot_interval_minutes', formatMinutes],
   ['booking_window_days', formatText],
   ['capacity', formatText],
+  ['class_capacity', formatText],
   ['use_count', formatText],
   ['validity_days', formatText],
   ['paid_percent', defineFormatter(z.number(), (percent) => `${percent}%`)],

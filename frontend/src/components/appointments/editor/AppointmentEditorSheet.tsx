@@ -1,19 +1,19 @@
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CustomerRow, ResourceRow, ServiceRow, StaffRow } from './ChoiceRows';
-import { OpenTimes } from './OpenTimes';
+import { StartTimeFields } from './StartTimeFields';
 import {
   type AppointmentFormOptions,
   useAppointmentForm,
 } from '../../../hooks/appointments/useAppointmentForm';
-import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useToday } from '../../../hooks/useNow';
+import { isClassService, useCatalog } from '../../../hooks/catalog/useCatalog';
 import { isOpenStatus } from '../../../utils/appointments/status';
 import { formatDate, formatMinute } from '../../../utils/time';
+import { ClassEditorSheet } from '../../classes/ClassEditorSheet';
 import { FormSheet, TextField } from '../../form';
-import { DayStrip, MonthButton, Row, RowGroup, Stack, TextButton } from '../../ui';
+import { RowGroup, TextButton } from '../../ui';
 import { BlockedTimeSheet } from '../availability/BlockedTimeSheet';
 
 /** `move` shows only the staff member, the resource and the time. */
@@ -27,15 +27,20 @@ export function AppointmentEditorSheet({
   const { t } = useTranslation();
   const catalog = useCatalog().data;
   const { form, control, submission } = useAppointmentForm(formOptions);
-  const { field: dateField } = useController({ control, name: 'date' });
-  const [minute, staff_id, customer] = useWatch({
+  const [date, minute, staff_id, resource_id, customer] = useWatch({
     control,
-    name: ['minute', 'staff_id', 'customer'],
+    name: ['date', 'minute', 'staff_id', 'resource_id', 'customer'],
   });
   const [isBlockingTime, setIsBlockingTime] = useState(false);
+  const [isSchedulingClass, setIsSchedulingClass] = useState(false);
   const [isAddingNote, setIsAddingNote] = useState(false);
-  const isSchedulable = !appointment || isOpenStatus(appointment.status);
-  const dateSelection = { date: dateField.value, today: useToday(), onChange: dateField.onChange };
+  const isSchedulable =
+    !appointment || (isOpenStatus(appointment.status) && appointment.class_session_id === null);
+  const canScheduleClass = customer === null && catalog?.activeServices.some(isClassService);
+  const blockTimeAction = {
+    label: t('availability.blockedTime.insteadOfBooking'),
+    onPress: () => setIsBlockingTime(true),
+  };
 
   function getSubmitLabel(): string {
     if (mode === 'edit') {
@@ -44,7 +49,7 @@ export function AppointmentEditorSheet({
     if (minute === null) {
       return t('appointments.editor.book');
     }
-    const when = `${formatDate(dateField.value, 'short')}, ${formatMinute(minute)}`;
+    const when = `${formatDate(date, 'short')}, ${formatMinute(minute)}`;
     return t(mode === 'move' ? 'appointments.editor.moveTo' : 'appointments.editor.bookAt', {
       when,
     });
@@ -68,9 +73,10 @@ export function AppointmentEditorSheet({
     );
 
   if (isBlockingTime) {
-    return (
-      <BlockedTimeSheet target={{ staff_id, date: dateField.value, minute }} onClose={onClose} />
-    );
+    return <BlockedTimeSheet target={{ staff_id, date, minute }} onClose={onClose} />;
+  }
+  if (isSchedulingClass) {
+    return <ClassEditorSheet draft={{ staff_id, resource_id, date, minute }} onClose={onClose} />;
   }
   return (
     <FormSheet
@@ -79,31 +85,26 @@ export function AppointmentEditorSheet({
       submitLabel={getSubmitLabel()}
       onClose={onClose}
     >
+      {canScheduleClass && (
+        <TextButton
+          icon="people-outline"
+          label={t('classes.editor.insteadOfBooking')}
+          onPress={() => setIsSchedulingClass(true)}
+        />
+      )}
       {isSchedulable && (
-        <>
+        <FormProvider {...form}>
           <RowGroup>
             {mode !== 'move' && <CustomerRow control={control} />}
-            {mode !== 'move' && <ServiceRow control={control} />}
-            <StaffRow control={control} />
-            {catalog && catalog.resources.length > 0 && (
-              <ResourceRow control={control} catalog={catalog} />
-            )}
+            {mode !== 'move' && <ServiceRow />}
+            <StaffRow />
+            {catalog && catalog.resources.length > 0 && <ResourceRow catalog={catalog} />}
           </RowGroup>
-          <Stack>
-            <Row justify="space-between">
-              <MonthButton {...dateSelection} />
-              {customer === null && (
-                <TextButton
-                  label={t('availability.blockedTime.insteadOfBooking')}
-                  isSmall
-                  onPress={() => setIsBlockingTime(true)}
-                />
-              )}
-            </Row>
-            <DayStrip {...dateSelection} />
-          </Stack>
-          <OpenTimes form={form} appointmentId={appointment?.id} />
-        </>
+          <StartTimeFields
+            action={customer === null ? blockTimeAction : undefined}
+            editedRecord={{ appointment_id: appointment?.id }}
+          />
+        </FormProvider>
       )}
       {mode !== 'move' && notesControl}
     </FormSheet>

@@ -1,14 +1,15 @@
-/** The rows of the appointment editor: who, what, with whom and where. */
+/** The editors' rows. All but `CustomerRow` read `SlotValues` from a `FormProvider`. */
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RowIcon, SelectRow } from './SelectRow';
 import type { ServiceResponse } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
+import type { SlotValues } from '../../../hooks/appointments/slotSchema';
 import type { AppointmentForm } from '../../../hooks/appointments/useAppointmentForm';
 import { useBookableStaff } from '../../../hooks/appointments/useBookableStaff';
-import { type Catalog, useCatalog } from '../../../hooks/catalog/useCatalog';
+import { type Catalog, isClassService, useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useSessionsLeftText } from '../../../hooks/sales/useCustomerBalances';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
@@ -17,9 +18,7 @@ import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
 import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
 import { Avatar, EmptyState, ListRow, QueryView, type SelectOption } from '../../ui';
 
-type RowProps = Pick<AppointmentForm, 'control'>;
-
-export function CustomerRow({ control }: RowProps) {
+export function CustomerRow({ control }: Pick<AppointmentForm, 'control'>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'customer' });
   const [isOpen, setIsOpen] = useState(false);
@@ -63,28 +62,47 @@ export function NoServices() {
   );
 }
 
-export function ServiceRow({ control }: RowProps) {
+interface ServiceRowProps {
+  /** Lists the classes in place of the individual services. */
+  isClass?: boolean;
+  onSelect?(service: ServiceResponse): void;
+}
+
+export function ServiceRow({ isClass = false, onSelect }: ServiceRowProps) {
+  const { control } = useFormContext<SlotValues>();
   const { t } = useTranslation();
   const { currency } = useBranch();
   const { field, fieldState } = useController({ control, name: 'service_id' });
   const query = useCatalog();
   const services =
-    query.data?.services.filter(({ id, is_archived }) => !is_archived || id === field.value) ?? [];
+    query.data?.services.filter(
+      (service) =>
+        service.id === field.value || (!service.is_archived && isClassService(service) === isClass),
+    ) ?? [];
+
+  function selectService(serviceId: string | null): void {
+    field.onChange(serviceId);
+    const service = services.find(({ id }) => id === serviceId);
+    if (service) {
+      onSelect?.(service);
+    }
+  }
 
   return (
     <SelectRow
       icon="pricetag-outline"
-      title={t('appointments.editor.chooseService')}
+      title={t(isClass ? 'classes.editor.chooseClass' : 'appointments.editor.chooseService')}
       value={field.value}
       errorMessage={fieldState.error?.message}
-      onSelect={field.onChange}
+      onSelect={selectService}
       options={services.map((service) => buildServiceOption(service, currency))}
       emptyState={<QueryView query={query}>{() => <NoServices />}</QueryView>}
     />
   );
 }
 
-export function StaffRow({ control }: RowProps) {
+export function StaffRow() {
+  const { control } = useFormContext<SlotValues>();
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'staff_id' });
   const serviceId = useWatch({ control, name: 'service_id' });
@@ -116,7 +134,8 @@ export function StaffRow({ control }: RowProps) {
   );
 }
 
-export function ResourceRow({ control, catalog }: RowProps & { catalog: Catalog }) {
+export function ResourceRow({ catalog }: { catalog: Catalog }) {
+  const { control } = useFormContext<SlotValues>();
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'resource_id' });
   const serviceId = useWatch({ control, name: 'service_id' });

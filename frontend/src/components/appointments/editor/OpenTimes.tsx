@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { OpenSlotResponse } from '../../../api/generated';
+import type { ListOpenSlotsData, OpenSlotResponse } from '../../../api/generated';
 import { listOpenSlotsOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../../contexts/BranchContext';
-import type { AppointmentForm } from '../../../hooks/appointments/useAppointmentForm';
+import type { SlotValues } from '../../../hooks/appointments/slotSchema';
 import { useNow } from '../../../hooks/useNow';
 import { formatMinute, getLocalTime } from '../../../utils/time';
 import { AppText, BlockSkeleton, Chip, Grid, QueryView, Section, TimePickerSheet } from '../../ui';
@@ -15,13 +15,13 @@ import { AppText, BlockSkeleton, Chip, Grid, QueryView, Section, TimePickerSheet
 const RECENT_SLOT_MINUTES = 15;
 const DEFAULT_MINUTE = 9 * 60;
 
-interface OpenTimesProps {
-  form: AppointmentForm;
-  /** The appointment being edited, whose own time counts as open. */
-  appointmentId?: string;
+export interface OpenTimesProps {
+  /** The appointment or class being edited, whose own time counts as open. */
+  editedRecord: Pick<ListOpenSlotsData['query'], 'appointment_id' | 'class_session_id'>;
 }
 
-export function OpenTimes({ form: { control, setValue }, appointmentId }: OpenTimesProps) {
+export function OpenTimes({ editedRecord }: OpenTimesProps) {
+  const { control, setValue } = useFormContext<SlotValues>();
   const { t } = useTranslation();
   const { path, timezone } = useBranch();
   const now = getLocalTime(useNow(), timezone);
@@ -39,7 +39,7 @@ export function OpenTimes({ form: { control, setValue }, appointmentId }: OpenTi
         service_id: service_id ?? '',
         staff_id,
         resource_id,
-        appointment_id: appointmentId,
+        ...editedRecord,
       },
     }),
     enabled: service_id !== null,

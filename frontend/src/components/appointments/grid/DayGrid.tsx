@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 
 import { AppointmentCard } from './AppointmentCard';
 import { BlockButtons } from './BlockButtons';
+import { ClassCard } from './ClassCard';
 import { ColumnHeaders, type StaffColumn } from './ColumnHeaders';
 import { GridBackground } from './GridBackground';
 import { LiftedCard } from './LiftedCard';
@@ -24,6 +25,7 @@ import {
   snapToGrid,
 } from '../../../utils/appointments/gridGeometry';
 import type { GridCard, GridLayout } from '../../../utils/appointments/gridLayout';
+import { isClassSession } from '../../../utils/appointments/scheduleEntry';
 import { FAB_SIZE } from '../../ui';
 
 /** How much of the past shows above the now line when the grid opens. */
@@ -90,6 +92,28 @@ export function DayGrid({
       onPressEmptyTime(snapToGrid(geometry, x, y - (SNAP_MINUTES * PIXELS_PER_MINUTE) / 2)),
     );
 
+  function renderCard(card: GridCard) {
+    const { entry } = card;
+    const cardProps = {
+      startMinute: card.startMinute,
+      isLifted: card === liftedCard,
+      ...getCardRectangle(geometry, card),
+    };
+    return isClassSession(entry) ? (
+      <ClassCard key={entry.id} classSession={entry} {...cardProps} />
+    ) : (
+      <AppointmentCard
+        key={entry.id}
+        appointmentId={entry.id}
+        customerName={entry.customer_name}
+        serviceName={entry.service_name}
+        status={entry.status}
+        source={entry.source}
+        {...cardProps}
+      />
+    );
+  }
+
   return (
     <View style={styles.fill}>
       <ColumnHeaders
@@ -129,19 +153,7 @@ export function DayGrid({
                 </GestureDetector>
                 <BlockButtons blocks={blocks} geometry={geometry} onPressPeriod={onPressPeriod} />
                 {isNowVisible && <NowLine range={geometry} nowMinute={nowMinute} />}
-                {cards.map((card) => (
-                  <AppointmentCard
-                    key={card.appointment.id}
-                    appointmentId={card.appointment.id}
-                    customerName={card.appointment.customer_name}
-                    serviceName={card.appointment.service_name}
-                    status={card.appointment.status}
-                    source={card.appointment.source}
-                    startMinute={card.startMinute}
-                    isLifted={card === liftedCard}
-                    {...getCardRectangle(geometry, card)}
-                  />
-                ))}
+                {cards.map(renderCard)}
                 {liftedCard && (
                   <LiftedCard
                     card={liftedCard}

@@ -19,6 +19,7 @@ import {
   type GridPosition,
 } from '../../../utils/appointments/gridGeometry';
 import { findBlock, type GridCard, type GridLayout } from '../../../utils/appointments/gridLayout';
+import { describeEntry } from '../../../utils/appointments/scheduleEntry';
 import { formatMinuteRange } from '../../../utils/time';
 
 interface LiftedCardProps {
@@ -75,7 +76,7 @@ export function LiftedCard({ card, layout, geometry, dragPosition }: LiftedCardP
   const block = findBlock(layout, target.columnIndex, range);
   const tone = block ? 'error' : 'primary';
   const { height } = getCardRectangle(geometry, card);
-  const { customer_name, service_name } = card.appointment;
+  const { title, subtitle } = describeEntry(card.entry);
 
   return (
     <Animated.View
@@ -90,8 +91,8 @@ export function LiftedCard({ card, layout, geometry, dragPosition }: LiftedCardP
         {...toneColors[tone]}
         lines={[
           formatMinuteRange(range.startMinute, range.endMinute),
-          customer_name,
-          block ? t(`appointments.blocks.${block.kind}`) : service_name,
+          title,
+          block ? t(`appointments.blocks.${block.kind}`) : subtitle,
         ]}
         icon={block && 'ban-outline'}
         height={height}

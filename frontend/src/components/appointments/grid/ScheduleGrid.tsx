@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayGrid, type DayGridProps } from './DayGrid';
-import type { AppointmentSummary, DayScheduleResponse } from '../../../api/generated';
+import type { DayScheduleResponse } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
 import type { AppointmentDraft } from '../../../hooks/appointments/useAppointmentForm';
-import type { AppointmentPosition } from '../../../hooks/appointments/useDaySchedule';
+import type { EntryPosition } from '../../../hooks/appointments/useDaySchedule';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useNow } from '../../../hooks/useNow';
 import { type GridPosition, SNAP_MINUTES } from '../../../utils/appointments/gridGeometry';
@@ -15,6 +15,7 @@ import {
   findBlock,
   type GridCard,
 } from '../../../utils/appointments/gridLayout';
+import type { ScheduleEntry } from '../../../utils/appointments/scheduleEntry';
 import { filterSchedule, type ScheduleFilter } from '../../../utils/appointments/scheduleFilter';
 import { getInstant, getLocalTime } from '../../../utils/time';
 import { EmptyState } from '../../ui';
@@ -25,7 +26,7 @@ interface ScheduleGridProps extends Pick<DayGridProps, 'onPressStaff' | 'onPress
   filter: ScheduleFilter;
   mode: ColumnMode;
   onBook(draft: AppointmentDraft): void;
-  onMove(appointment: AppointmentSummary, position: AppointmentPosition): void;
+  onMove(entry: ScheduleEntry, position: EntryPosition): void;
 }
 
 /** Shows a day on the grid, and translates grid positions to staff, resources and times. */
@@ -67,9 +68,9 @@ export function ScheduleGrid({
     }
   }
 
-  function moveCard({ appointment }: GridCard, { columnIndex, minute }: GridPosition): void {
-    onMove(appointment, {
-      ...appointment,
+  function moveCard({ entry }: GridCard, { columnIndex, minute }: GridPosition): void {
+    onMove(entry, {
+      ...entry,
       ...getColumnValues(columnIndex),
       start_at: getInstant(date, minute, timezone),
     });

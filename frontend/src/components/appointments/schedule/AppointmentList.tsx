@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppointmentSummary } from '../../../api/generated';
-import { listAppointmentsInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
+import { listScheduleEntriesInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../../contexts/BranchContext';
 import type { CopySelection } from '../../../hooks/appointments/useCopySelection';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { isClassSession, type ScheduleEntry } from '../../../utils/appointments/scheduleEntry';
 import type { ScheduleFilter } from '../../../utils/appointments/scheduleFilter';
 import { groupByKey } from '../../../utils/lists';
 import { getLocalTime } from '../../../utils/time';
+import { ClassSessionRow } from '../../classes/ClassSessionRow';
 import { PagedList, type RowSection, StaleDataBanner, type TextButtonProps } from '../../ui';
 import { AppointmentRow, SelectableAppointmentRow } from '../AppointmentRow';
 
@@ -23,7 +24,7 @@ interface AppointmentListProps {
   emptyState: ReactElement;
 }
 
-/** Appointments in time order, one card for each day. They can be selected for copying. */
+/** Appointments and classes, one card for each day. Appointments can be selected for copying. */
 export function AppointmentList({
   firstDate,
   lastDate,
@@ -35,16 +36,20 @@ export function AppointmentList({
   const { t } = useTranslation();
   const { path, timezone } = useBranch();
   const query = usePagedQuery(
-    listAppointmentsInfiniteOptions({
+    listScheduleEntriesInfiniteOptions({
       path,
       query: { ...filter, first_date: firstDate, last_date: lastDate },
     }),
   );
 
   function getDayAction(
-    appointments: AppointmentSummary[],
+    entries: ScheduleEntry[],
     isFullyLoaded: boolean,
   ): TextButtonProps | undefined {
+    const appointments = entries.flatMap((entry) => (isClassSession(entry) ? [] : [entry]));
+    if (appointments.length === 0) {
+      return undefined;
+    }
     if (!selection.isActive) {
       return { label: t('schedule.selection.start'), onPress: selection.start };
     }
@@ -54,8 +59,8 @@ export function AppointmentList({
       : undefined;
   }
 
-  function buildSections(appointments: AppointmentSummary[]): RowSection<AppointmentSummary>[] {
-    const days = groupByKey(appointments, ({ start_at }) => getLocalTime(start_at, timezone).date);
+  function buildSections(entries: ScheduleEntry[]): RowSection<ScheduleEntry>[] {
+    const days = groupByKey(entries, ({ start_at }) => getLocalTime(start_at, timezone).date);
     return Array.from(days, ([date, items], index) => ({
       key: date,
       title: getDayTitle(date),
@@ -64,15 +69,18 @@ export function AppointmentList({
     }));
   }
 
-  function renderRow(appointment: AppointmentSummary) {
+  function renderRow(entry: ScheduleEntry) {
+    if (isClassSession(entry)) {
+      return <ClassSessionRow classSession={entry} isDisabled={selection.isActive} />;
+    }
     return selection.isActive ? (
       <SelectableAppointmentRow
-        appointment={appointment}
-        isSelected={selection.ids.includes(appointment.id)}
-        onPress={() => selection.toggleId(appointment.id)}
+        appointment={entry}
+        isSelected={selection.ids.includes(entry.id)}
+        onPress={() => selection.toggleId(entry.id)}
       />
     ) : (
-      <AppointmentRow appointment={appointment} />
+      <AppointmentRow appointment={entry} />
     );
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppointmentList } from './AppointmentList';
+import type { MonthDay } from '../../../api/generated';
 import { getMonthScheduleOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../../contexts/BranchContext';
 import type { CopySelection } from '../../../hooks/appointments/useCopySelection';
@@ -32,13 +33,18 @@ export function CalendarView({ dateSelection, filter, selection, onBook }: Calen
     getMonthScheduleOptions({ path, query: { ...filter, date: `${month}-01` } }),
   );
   const daysByDate = new Map(days.map((day) => [day.date, day]));
-  const peakCount = Math.max(1, ...days.map((day) => day.appointment_count));
+  const peakCount = Math.max(1, ...days.map(countEntries));
 
   function describeDate(dayDate: string): string {
     const day = daysByDate.get(dayDate);
+    if (!day) {
+      return '';
+    }
+    const hasOnlyClasses = day.class_count > 0 && day.appointment_count === 0;
     return joinDetails(
-      day?.is_closed && t('appointments.blocks.closed'),
-      day && t('schedule.calendar.count', { count: day.appointment_count }),
+      day.is_closed && t('appointments.blocks.closed'),
+      !hasOnlyClasses && t('schedule.calendar.count', { count: day.appointment_count }),
+      day.class_count > 0 && t('classes.count', { count: day.class_count }),
     );
   }
 
@@ -50,10 +56,7 @@ export function CalendarView({ dateSelection, filter, selection, onBook }: Calen
         describeDate={describeDate}
         isDateMuted={(day) => daysByDate.get(day)?.is_closed ?? false}
         renderMarker={(day) => (
-          <LoadBar
-            load={(daysByDate.get(day)?.appointment_count ?? 0) / peakCount}
-            isSelected={day === date}
-          />
+          <LoadBar load={countEntries(daysByDate.get(day)) / peakCount} isSelected={day === date} />
         )}
       />
     </SwipeArea>
@@ -81,6 +84,10 @@ export function CalendarView({ dateSelection, filter, selection, onBook }: Calen
       emptyState={emptyState}
     />
   );
+}
+
+function countEntries(day: MonthDay | undefined): number {
+  return day ? day.appointment_count + day.class_count : 0;
 }
 
 /** `load` is the day's count as a fraction of the month's highest. */

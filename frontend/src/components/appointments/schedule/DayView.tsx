@@ -27,7 +27,7 @@ interface DayViewProps {
 /** The time grid of one date, with the editors that its staff headers and blocks open. */
 export function DayView({ date, filter, mode, onBook }: DayViewProps) {
   const navigation = useNavigation();
-  const { query, moveAppointment } = useDaySchedule(date);
+  const { query, moveEntry } = useDaySchedule(date);
   const [pressedStaff, setPressedStaff] = useState<StaffColumn>();
   const [editedPeriod, setEditedPeriod] = useState<UnavailablePeriod>();
 
@@ -57,7 +57,7 @@ export function DayView({ date, filter, mode, onBook }: DayViewProps) {
             filter={filter}
             mode={mode}
             onBook={onBook}
-            onMove={moveAppointment}
+            onMove={moveEntry}
             onPressStaff={setPressedStaff}
             onPressPeriod={editPeriod}
           />

@@ -5,7 +5,7 @@ import { WalkInCustomerField } from './WalkInCustomerField';
 import { WalkInStaffField } from './WalkInStaffField';
 import { useBranch } from '../../../contexts/BranchContext';
 import { useWalkInForm } from '../../../hooks/appointments/useWalkInForm';
-import { type Catalog, useCatalog } from '../../../hooks/catalog/useCatalog';
+import { type Catalog, isClassService, useCatalog } from '../../../hooks/catalog/useCatalog';
 import { ChipField, FormSheet, SelectField } from '../../form';
 import { BlockSkeleton, QueryView } from '../../ui';
 import { buildServiceOption, NoServices } from '../editor/ChoiceRows';
@@ -21,14 +21,15 @@ export function WalkInSheet({ onClose }: { onClose(): void }) {
   const serviceId = useWatch({ control, name: 'service_id' });
 
   function renderServiceField({ activeServices }: Catalog) {
-    if (activeServices.length === 0) {
+    const services = activeServices.filter((service) => !isClassService(service));
+    if (services.length === 0) {
       return <NoServices />;
     }
     const fieldProps = {
       label: t('schedule.walkIn.service'),
-      options: activeServices.map((service) => buildServiceOption(service, currency)),
+      options: services.map((service) => buildServiceOption(service, currency)),
     };
-    return activeServices.length > MAX_SERVICE_CHIP_COUNT ? (
+    return services.length > MAX_SERVICE_CHIP_COUNT ? (
       <SelectField control={control} name="service_id" {...fieldProps} />
     ) : (
       <ChipField control={control} name="service_id" {...fieldProps} />

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClassSessionDetail } from '../../api/generated';
+import { useRosterActions } from '../../hooks/classes/useRosterActions';
+import { isClassFull } from '../../utils/classes/classState';
+import { CustomerPickerSheet } from '../customers/CustomerPickerSheet';
+import { Button } from '../ui';
+
+/** Gives a customer a seat, or a waitlist entry once the class is full. */
+export function EnrollmentButton({ classSession }: { classSession: ClassSessionDetail }) {
+  const { t } = useTranslation();
+  const { enrollCustomer, isPending } = useRosterActions(classSession);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const label = t(isClassFull(classSession) ? 'classes.waitlist.add' : 'classes.roster.add');
+  return (
+    <>
+      <Button
+        icon="person-add-outline"
+        label={label}
+        isLoading={isPending}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <CustomerPickerSheet
+          title={label}
+          onSelect={enrollCustomer}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
