@@ -81,6 +81,8 @@ class ErrorCode(StrEnum):
     # Customers
     INVALID_PHONE = auto()
     CUSTOMER_HAS_PAID_BOOKING = auto()
+    MERGE_WITH_SAME_CUSTOMER = auto()
+    MERGE_WITH_SHARED_CLASS = auto()
 
     # Import and export
     IMPORT_FORMAT_UNSUPPORTED = auto()
@@ -162,6 +164,18 @@ class ErrorCode(StrEnum):
     SERVICE_NOT_COVERED = auto()
     PREPAID_TENDER_NOT_ALLOWED = auto()
     TRANSFER_TO_SAME_CUSTOMER = auto()
+    PROGRAM_SUSPENDED = auto()
+    PROGRAM_NOT_SUSPENDED = auto()
+    SUSPENSION_START_OUT_OF_RANGE = auto()
+    SUSPENSION_TOO_LONG = auto()
+    EXPIRY_NOT_LATER = auto()
+    ADJUSTMENT_BELOW_ZERO = auto()
+    BALANCE_NOT_ADJUSTABLE = auto()
+
+    # Cash reconciliation
+    EXPECTED_CASH_CHANGED = auto()
+    VARIANCE_NOTE_REQUIRED = auto()
+    BUSINESS_DATE_IN_FUTURE = auto()
 
     # Invoices
     INVOICE_ALREADY_ISSUED = auto()

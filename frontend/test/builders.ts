@@ -95,6 +95,8 @@ export function buildBalance(overrides: Partial<BalanceSummary> = {}): BalanceSu
     uses_total: 5,
     uses_left: 4,
     expires_on: '2027-05-31',
+    suspension_first_date: null,
+    suspension_last_date: null,
     state: 'active',
     ...overrides,
   };

@@ -59,7 +59,11 @@ class Balance(Entity, table=True):
     uses_left: int = 0
     # What was paid for `uses_total` uses.
     value: Decimal
+    # Includes the days of a suspension from the moment that it is recorded.
     expires_on: date
+    # The latest suspension, which may be over or not have started. Both dates are included.
+    suspension_first_date: date | None = None
+    suspension_last_date: date | None = None
     created_at: datetime
 
 
@@ -74,8 +78,13 @@ class LedgerEntry(Entity, table=True):
     actor_id: UUID = Field(foreign_key="employees.id")
     reason: LedgerReason = Field(sa_type=create_enum_type(LedgerReason))
     use_change: int
-    # After the change.
+    # The balance's values after the change. The dates are null in rows older than their columns.
     uses_left: int
+    expires_on: date | None = None
+    suspension_first_date: date | None = None
+    suspension_last_date: date | None = None
+    # The explanation that the actor typed for a manual change.
+    note: str | None = None
     order_id: UUID | None = Field(default=None, foreign_key="orders.id", index=True)
     # The other side of a transfer.
     counterpart_balance_id: UUID | None = Field(default=None, foreign_key="balances.id")

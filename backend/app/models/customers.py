@@ -43,4 +43,8 @@ class Customer(Entity, table=True):
     is_opted_out: bool = False
     # A deleted customer whose row stays, without details, because sales refer to it.
     is_anonymized: bool = False
+    # Set on the anonymized row of a merged duplicate, to which audit entries still refer.
+    merged_into_id: UUID | None = Field(
+        default=None, foreign_key="customers.id", ondelete="CASCADE", index=True
+    )
     created_at: datetime

@@ -57,6 +57,7 @@ class AuditAction(StrEnum):
 
     # Customers
     CUSTOMER_DELETED = auto()
+    CUSTOMERS_MERGED = auto()
     MESSAGE_CHANNEL_CHANGED = auto()
 
     # Sales
@@ -70,6 +71,11 @@ class AuditAction(StrEnum):
     INVOICE_ISSUED = auto()
     INVOICE_VOIDED = auto()
     TICKET_TRANSFERRED = auto()
+    PROGRAM_SUSPENDED = auto()
+    SUSPENSION_ENDED = auto()
+    EXPIRY_EXTENDED = auto()
+    BALANCE_ADJUSTED = auto()
+    CASH_RECONCILED = auto()
 
     # Import and export
     DATA_IMPORTED = auto()

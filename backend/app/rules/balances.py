@@ -19,6 +19,7 @@ class PrepaidKind(StrEnum):
 class BalanceState(StrEnum):
     ACTIVE = auto()
     EXPIRING = auto()
+    SUSPENDED = auto()
     USED_UP = auto()
     EXPIRED = auto()
 
@@ -31,6 +32,10 @@ class LedgerReason(StrEnum):
     REDEMPTION = auto()
     REDEMPTION_VOIDED = auto()
     REDEMPTION_REFUNDED = auto()
+    ADJUSTMENT = auto()
+    EXPIRY_EXTENSION = auto()
+    SUSPENSION = auto()
+    SUSPENSION_ENDED = auto()
     TRANSFER_IN = auto()
     TRANSFER_OUT = auto()
 
@@ -38,6 +43,15 @@ class LedgerReason(StrEnum):
 PREPAID_MODULES = {PrepaidKind.PROGRAM: Module.PROGRAMS, PrepaidKind.TICKET: Module.TICKETS}
 
 USABLE_STATES = frozenset({BalanceState.ACTIVE, BalanceState.EXPIRING})
+OUTSTANDING_STATES = USABLE_STATES | {BalanceState.SUSPENDED}
+
+# After one of these the balance's value was paid back or moved, so no adjustment may revive it.
+FINAL_REASONS = frozenset(
+    {LedgerReason.SALE_VOIDED, LedgerReason.SALE_REFUNDED, LedgerReason.TRANSFER_OUT}
+)
+
+# A usable balance is low when it has been used and has at most this many uses left.
+LOW_USE_COUNT = 2
 
 # A balance is `expiring` when its last day is at most this far from today.
 EXPIRY_WARNING_PERIOD = timedelta(days=14)

@@ -12,6 +12,7 @@ class Permission(StrEnum):
     APPOINTMENTS_CANCEL = auto()
     CUSTOMERS_OWN = auto()
     CUSTOMERS_ALL = auto()
+    CUSTOMERS_MERGE = auto()
     MESSAGES_SEND = auto()
     ORDERS_CHECKOUT = auto()
     ORDERS_SELL = auto()
@@ -19,6 +20,7 @@ class Permission(StrEnum):
     ORDERS_VOID = auto()
     ORDERS_REFUND = auto()
     INVOICES_ISSUE = auto()
+    CASH_RECONCILE = auto()
     TICKETS_TRANSFER = auto()
     BALANCES_ADJUST = auto()
     PROGRAMS_EDIT = auto()
@@ -133,6 +135,7 @@ FRONT_DESK_ROLE = RoleTemplate(
         Permission.CUSTOMERS_ALL,
         Permission.ORDERS_CHECKOUT,
         Permission.INVOICES_ISSUE,
+        Permission.CASH_RECONCILE,
         Permission.ORDERS_SELL,
         Permission.TICKETS_TRANSFER,
         Permission.MESSAGES_SEND,
@@ -146,6 +149,7 @@ MANAGER_ROLE = RoleTemplate(
         Permission.ORDERS_VOID,
         Permission.ORDERS_REFUND,
         Permission.BALANCES_ADJUST,
+        Permission.CUSTOMERS_MERGE,
         Permission.PROGRAMS_EDIT,
         Permission.REQUESTS_APPROVE,
         Permission.PUNCHES_EDIT,

@@ -8,12 +8,16 @@ from app.schemas.common import IdempotentRequest, PageQuery, ResponseModel
 
 
 class BalanceListQuery(PageQuery):
-    """Without `kind`, the list holds the kinds whose module is enabled."""
+    """Without `kind`, the list holds the kinds whose module is enabled.
+
+    `is_low` keeps the usable balances that are nearly used up.
+    """
 
     kind: PrepaidKind | None = None
     states: list[BalanceState] = Field(default=[], max_length=len(BalanceState))
     customer_id: UUID | None = None
     product_id: UUID | None = None
+    is_low: bool = False
 
 
 class TicketTransferRequest(IdempotentRequest):
@@ -34,6 +38,8 @@ class BalanceSummary(ResponseModel):
     uses_total: int
     uses_left: int
     expires_on: date
+    suspension_first_date: date | None
+    suspension_last_date: date | None
     state: BalanceState
 
 
@@ -44,6 +50,10 @@ class LedgerEntryResponse(ResponseModel):
     reason: LedgerReason
     use_change: int
     uses_left: int
+    expires_on: date | None
+    suspension_first_date: date | None
+    suspension_last_date: date | None
+    note: str | None
     actor_name: str
     branch_name: str
     order_id: UUID | None
@@ -55,3 +65,4 @@ class BalanceDetail(BalanceSummary):
     """`ledger` starts with the newest entry."""
 
     ledger: list[LedgerEntryResponse]
+    is_adjustable: bool

@@ -65,6 +65,7 @@ class CustomerDetail(CustomerSummary):
     version: int
     is_opted_out: bool
     is_anonymized: bool
+    merged_into_id: UUID | None
     created_at: datetime
 
 

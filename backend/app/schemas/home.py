@@ -21,6 +21,7 @@ class HomeResponse(ResponseModel):
     date: LocalDate
     setup_checklist: SetupChecklist | None = None
     unpaid_visits: UnpaidVisitTotals | None = None
+    is_cash_reconciliation_due: bool = False
     attendance: HomeAttendance | None = None
     unconfirmed_payslip_month: str | None = None
     appointments: TodayAppointments | None = None

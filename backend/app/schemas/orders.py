@@ -149,3 +149,8 @@ class RevenueTotals(ResponseModel):
     taken: Money
     refunded: Money
     revenue: Money
+
+
+class TenderTotals(RevenueTotals):
+    tender: Tender
+    payment_count: int

@@ -15,6 +15,7 @@ from app.services.attendance.request_reads import count_approvals
 from app.services.context import BranchAccess
 from app.services.organization.setup_checklist import find_setup_checklist
 from app.services.payroll.payslips import find_unconfirmed_month
+from app.services.sales.cash_reconciliations import is_reconciliation_due
 from app.services.sales.visits import summarize_unpaid_visits
 
 UPCOMING_APPOINTMENT_COUNT = 6
@@ -35,6 +36,8 @@ async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
         home.appointments = await _summarize_today(session, access)
         if access.can_use(Permission.ORDERS_CHECKOUT, Module.CHECKOUT):
             home.unpaid_visits = await summarize_unpaid_visits(session, access)
+    if access.can_use(Permission.CASH_RECONCILE, Module.CHECKOUT):
+        home.is_cash_reconciliation_due = await is_reconciliation_due(session, access)
     return home
 
 

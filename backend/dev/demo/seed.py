@@ -21,6 +21,7 @@ from dev.demo.messaging import seed_messaging
 from dev.demo.notifications import seed_notifications
 from dev.demo.payroll import seed_payroll
 from dev.demo.sales import seed_sales
+from dev.demo.sales_operations import seed_sales_operations
 from dev.demo.staff import OWNER, seed_staff
 from dev.demo.visitors import seed_visitor_bookings
 
@@ -46,6 +47,7 @@ async def seed_demo_business(session: AsyncSession, email_domain: str, now: date
         seed_messaging,
         seed_visitor_bookings,
         seed_sales,
+        seed_sales_operations,
         seed_contracts,
         seed_notifications,
         seed_back_office,

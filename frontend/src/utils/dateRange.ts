@@ -1,3 +1,5 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+
 import { formatDate } from './time';
 
 /** Both dates are included. */
@@ -10,6 +12,10 @@ export interface DateRange {
 export function changeFirstDate({ first_date, last_date }: DateRange, date: string): DateRange {
   const keepsLastDate = first_date < last_date && date <= last_date;
   return { first_date: date, last_date: keepsLastDate ? last_date : date };
+}
+
+export function countDays({ first_date, last_date }: DateRange): number {
+  return differenceInCalendarDays(parseISO(last_date), parseISO(first_date)) + 1;
 }
 
 export function formatDateRange({ first_date, last_date }: DateRange): string {

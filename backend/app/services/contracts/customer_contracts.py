@@ -14,7 +14,7 @@ from app.services.context import BranchAccess
 from app.services.contracts.drafts import build_draft
 from app.services.contracts.signing import PendingContract, sign_contract
 from app.services.contracts.templates import load_customer_template
-from app.services.customers.scope import load_customer
+from app.services.customers.scope import load_customer, load_unlocked_customer
 from app.services.files import delete_files
 from app.services.idempotency import claim_request
 
@@ -22,7 +22,7 @@ from app.services.idempotency import claim_request
 async def get_customer_draft(
     session: AsyncSession, access: BranchAccess, customer_id: UUID, template_id: UUID
 ) -> ContractDraft:
-    customer = await load_customer(session, access, customer_id)
+    customer = await load_unlocked_customer(session, access, customer_id)
     return (await _prepare_contract(session, access, customer, template_id)).draft
 
 

@@ -13,7 +13,7 @@ from app.rules.permissions import Permission
 from app.schemas.contracts import ContractDetail, ContractSummary
 from app.services.context import BranchAccess
 from app.services.contracts.signature_images import build_data_uri
-from app.services.customers.scope import load_customer
+from app.services.customers.scope import load_unlocked_customer
 from app.services.files import FileContent
 from app.services.identity.records import load_employee_record
 from app.services.queries import fetch_models, get_response_columns, load_entity
@@ -25,7 +25,7 @@ async def list_customer_contracts(
     session: AsyncSession, access: BranchAccess, customer_id: UUID
 ) -> list[ContractSummary]:
     """Return the contracts from every branch, newest first."""
-    customer = await load_customer(session, access, customer_id)
+    customer = await load_unlocked_customer(session, access, customer_id)
     statement = SUMMARIES_QUERY.where(col(SignedContract.customer_id) == customer.id)
     return await fetch_models(
         session, ContractSummary, statement.order_by(col(SignedContract.id).desc())
@@ -47,7 +47,7 @@ async def get_contract(
     contract = await load_entity(session, SignedContract, contract_id, _build_signer_filter(access))
     # Whoever may open the signer's record may read the contract. An erased one has no such record.
     if contract.customer_id:
-        await load_customer(session, access, contract.customer_id)
+        await load_unlocked_customer(session, access, contract.customer_id)
     if contract.employee_id:
         await load_employee_record(session, access, contract.employee_id)
 

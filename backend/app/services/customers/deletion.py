@@ -13,7 +13,6 @@ from app.models.appointments import Appointment
 from app.models.balances import Balance
 from app.models.classes import ClassSession, WaitlistEntry
 from app.models.contracts import SignedContract
-from app.models.customers import Customer
 from app.models.messaging import Message
 from app.models.notifications import Notification
 from app.models.orders import Order
@@ -31,24 +30,20 @@ from app.services.classes.locks import lock_customer_sessions
 from app.services.classes.waitlist import promote_waitlist
 from app.services.context import BranchAccess
 from app.services.contracts.customer_contracts import erase_customer_contracts
-from app.services.customers.profiles import (
-    announce_customer_change,
-    build_customer,
-    replace_personal_fields,
-)
-from app.services.customers.scope import load_customer
+from app.services.customers.profiles import announce_customer_change
+from app.services.customers.removal import anonymize_customer, lock_customer_records
+from app.services.customers.scope import load_unlocked_customer
 from app.services.queries import fetch_rows, has_matching_row
 from app.services.sales.appointment_orders import mark_order_void
 from app.services.sales.balances import list_balance_summaries
 
-ANONYMIZED_NAME = "Deleted customer"
 VOID_REASON = "The customer was deleted"
 
 
 async def preview_deletion(
     session: AsyncSession, access: BranchAccess, customer_id: UUID
 ) -> CustomerDeletionPreview:
-    customer = await load_customer(session, access, customer_id)
+    customer = await load_unlocked_customer(session, access, customer_id)
     count_query = select(func.count()).where(_build_future_bookings_filter(customer.id, access.now))
     return CustomerDeletionPreview(
         will_anonymize=await _has_sales_history(session, customer.id),
@@ -64,13 +59,11 @@ async def preview_deletion(
 
 
 async def delete_customer(session: AsyncSession, access: BranchAccess, customer_id: UUID) -> None:
-    customer = await _lock_customer_records(session, access, customer_id)
+    [customer] = await lock_customer_records(session, access, [customer_id])
     # Announced first, while the coach and the appointments still define the audience.
     await announce_customer_change(session, access.branch_id, customer)
 
-    replace_personal_fields(customer, build_customer(access, ANONYMIZED_NAME, phone=""))
-    customer.coach_id = None
-    customer.is_anonymized = True
+    anonymize_customer(access, customer)
     await erase_copied_details(session, customer.id)
     cancelled_ids = await _cancel_future_bookings(session, access, customer.id)
     await _void_undelivered_orders(session, access, customer.id, cancelled_ids)
@@ -111,22 +104,6 @@ async def erase_copied_details(session: AsyncSession, customer_id: UUID) -> None
         )
     )
     await session.exec(delete(Notification).where(is_about_customer))
-
-
-async def _lock_customer_records(
-    session: AsyncSession, access: BranchAccess, customer_id: UUID
-) -> Customer:
-    await load_customer(session, access, customer_id)
-    await lock_customer_sessions(session, [customer_id], access.now)
-    # FOR UPDATE on the customer waits for any sale that is inserting a row for them. It comes
-    # last, because such a sale may already hold the appointment's or the order's lock.
-    for statement in (
-        select(Appointment.id).where(Appointment.customer_id == customer_id),
-        select(Order.id).where(Order.customer_id == customer_id),
-        select(Customer.id).where(Customer.id == customer_id),
-    ):
-        await session.exec(statement.order_by("id").with_for_update())
-    return await load_customer(session, access, customer_id, for_update=True)
 
 
 async def _has_sales_history(session: AsyncSession, customer_id: UUID) -> bool:

@@ -5,8 +5,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import col
+from sqlmodel import select as select_entities
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.errors import NotFoundError
 from app.models.appointments import Appointment
 from app.models.customers import Customer
 from app.rules.permissions import Permission
@@ -54,5 +56,31 @@ async def list_scope_employee_ids(session: AsyncSession, customer: Customer) -> 
 async def load_customer(
     session: AsyncSession, access: BranchAccess, customer_id: UUID, *, for_update: bool = False
 ) -> Customer:
-    scope = build_active_customer_scope(access)
-    return await load_entity(session, Customer, customer_id, scope, for_update=for_update)
+    """Load a customer for a write. They cannot be deleted or merged until the commit."""
+    if for_update:
+        scope = build_active_customer_scope(access)
+        return await load_entity(session, Customer, customer_id, scope, for_update=True)
+    return (await load_customers(session, access, {customer_id}))[customer_id]
+
+
+async def load_customers(
+    session: AsyncSession, access: BranchAccess, customer_ids: set[UUID]
+) -> dict[UUID, Customer]:
+    """Takes FOR KEY SHARE, which excludes a deletion or a merge and no other writer."""
+    statement = (
+        select_entities(Customer)
+        .where(col(Customer.id).in_(customer_ids), build_active_customer_scope(access))
+        .order_by(col(Customer.id))
+        .with_for_update(read=True, key_share=True)
+    )
+    customers = {customer.id: customer for customer in await session.exec(statement)}
+    if missing_ids := customer_ids - customers.keys():
+        raise NotFoundError("Customer", min(missing_ids))
+    return customers
+
+
+async def load_unlocked_customer(
+    session: AsyncSession, access: BranchAccess, customer_id: UUID
+) -> Customer:
+    """Load a customer for a read, since taking a row lock is itself a write."""
+    return await load_entity(session, Customer, customer_id, build_active_customer_scope(access))

@@ -13,7 +13,7 @@ from app.schemas.customers import AppointmentSubset, CustomerAppointmentsQuery
 from app.services.appointments.listing import START_SORT_KEY
 from app.services.appointments.reads import SUMMARY_QUERY, build_appointment_scope
 from app.services.context import BranchAccess
-from app.services.customers.scope import load_customer
+from app.services.customers.scope import load_unlocked_customer
 from app.services.pagination import SortKey, fetch_page
 
 LATEST_FIRST_SORT_KEY = SortKey(START_SORT_KEY.columns, tuple[Instant, UUID], is_descending=True)
@@ -22,7 +22,7 @@ LATEST_FIRST_SORT_KEY = SortKey(START_SORT_KEY.columns, tuple[Instant, UUID], is
 async def list_customer_appointments(
     session: AsyncSession, access: BranchAccess, customer_id: UUID, query: CustomerAppointmentsQuery
 ) -> Page[AppointmentSummary]:
-    customer = await load_customer(session, access, customer_id)
+    customer = await load_unlocked_customer(session, access, customer_id)
     statement = SUMMARY_QUERY.where(
         col(Appointment.customer_id) == customer.id, build_appointment_scope(access)
     )

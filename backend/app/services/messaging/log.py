@@ -14,7 +14,7 @@ from app.rules.permissions import Permission
 from app.schemas.common import Instant, Page
 from app.schemas.messaging import MessageListQuery, MessageResponse
 from app.services.context import BranchAccess
-from app.services.customers.scope import build_customer_scope, load_customer
+from app.services.customers.scope import build_customer_scope, load_unlocked_customer
 from app.services.pagination import SortKey, fetch_page
 from app.services.queries import fetch_models, get_response_columns
 
@@ -47,7 +47,7 @@ async def list_messages(
     if query.status:
         statement = statement.where(col(Message.status) == query.status)
     if query.customer_id:
-        customer = await load_customer(session, access, query.customer_id)
+        customer = await load_unlocked_customer(session, access, query.customer_id)
         statement = statement.where(col(Message.customer_id) == customer.id)
     return await fetch_page(session, MessageResponse, statement, NEWEST_FIRST, query)
 

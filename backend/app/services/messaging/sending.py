@@ -33,6 +33,9 @@ RECIPIENTS_QUERY: RowQuery = (
     .where(
         col(Customer.id).in_(bindparam("customer_ids")), col(Branch.id) == bindparam("branch_id")
     )
+    # The lock leaves out a customer whom a concurrent transaction deletes or merges.
+    .order_by(col(Customer.id))
+    .with_for_update(read=True, key_share=True, of=Customer)
 )
 
 

@@ -15,7 +15,7 @@ from app.schemas.messaging import (
     Reachability,
 )
 from app.services.context import BranchAccess
-from app.services.customers.scope import load_customer
+from app.services.customers.scope import load_customer, load_unlocked_customer
 from app.services.idempotency import claim_request
 from app.services.messaging.channel_settings import find_channel
 from app.services.messaging.log import build_message_scope, get_message
@@ -26,7 +26,7 @@ from app.services.queries import load_entity
 async def get_reachability(
     session: AsyncSession, access: BranchAccess, customer_id: UUID
 ) -> Reachability:
-    customer = await load_customer(session, access, customer_id)
+    customer = await load_unlocked_customer(session, access, customer_id)
     try:
         channel = await _require_channel_to(session, access, customer)
     except ConflictError as refusal:
@@ -53,7 +53,7 @@ async def retry_message(
     scope = build_message_scope(access)
     message = await load_entity(session, Message, message_id, scope, for_update=True)
     if message.status == MessageStatus.FAILED:
-        customer = await load_customer(session, access, message.customer_id)
+        customer = await load_unlocked_customer(session, access, message.customer_id)
         await _require_channel_to(session, access, customer)
         message.status = MessageStatus.QUEUED
         message.failure_reason = None

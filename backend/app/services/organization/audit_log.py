@@ -3,7 +3,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -114,9 +115,16 @@ async def _add_customer_names(
         for id_key, name_key in CUSTOMER_NAME_KEYS.items()
         if entry.details.get(id_key)
     ]
-    statement = select(col(Customer.id), col(Customer.name)).where(
-        col(Customer.id).in_({customer_id for _, _, customer_id in references}),
-        build_active_customer_scope(access),
+    # An entry about a merged duplicate takes the name of the customer that was kept.
+    referenced = aliased(Customer)
+    current_id = func.coalesce(col(referenced.merged_into_id), col(referenced.id))
+    statement = (
+        select(col(referenced.id), col(Customer.name))
+        .join_from(referenced, Customer, col(Customer.id) == current_id)
+        .where(
+            col(referenced.id).in_({customer_id for _, _, customer_id in references}),
+            build_active_customer_scope(access),
+        )
     )
     names = {row.id: row.name for row in await fetch_rows(session, statement)}
     for entry, name_key, customer_id in references:

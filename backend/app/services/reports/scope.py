@@ -52,7 +52,7 @@ class ReportScope:
 async def load_report_scope(
     session: AsyncSession, access: BranchAccess, group: ReportGroup, query: ReportQuery
 ) -> ReportScope:
-    _require_report_access(access, group)
+    require_report_access(access, group)
     branches = [access]
     if query.branch_ids:
         access_by_branch = await load_access_by_branch(session, access.employee_id, access.now)
@@ -60,13 +60,13 @@ async def load_report_scope(
             raise NotFoundError("Branch", min(unknown_ids))
         branches = [access_by_branch[branch_id] for branch_id in sorted(set(query.branch_ids))]
         for branch_access in branches:
-            _require_report_access(branch_access, group)
+            require_report_access(branch_access, group)
 
     latest_today = max(branch_access.today for branch_access in branches)
     return ReportScope(branches, *get_report_periods(query.month, latest_today))
 
 
-def _require_report_access(access: BranchAccess, group: ReportGroup) -> None:
+def require_report_access(access: BranchAccess, group: ReportGroup) -> None:
     access.require_module(Module.REPORTS)
     access.require_module(REPORT_MODULES[group])
     access.require_report_group(group)

@@ -1,10 +1,11 @@
 """Reading customers' programs and tickets within the caller's scope."""
 
+from collections.abc import Set
 from datetime import date
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, or_, select
+from sqlalchemy import ColumnElement, case, literal, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,6 +15,9 @@ from app.models.customers import Customer
 from app.models.organization import Branch, Employee
 from app.rules.balances import (
     EXPIRY_WARNING_PERIOD,
+    FINAL_REASONS,
+    LOW_USE_COUNT,
+    OUTSTANDING_STATES,
     PREPAID_MODULES,
     USABLE_STATES,
     BalanceState,
@@ -29,7 +33,7 @@ from app.services.context import BranchAccess, BranchContext
 from app.services.customers.scope import (
     build_active_customer_scope,
     build_customer_scope,
-    load_customer,
+    load_unlocked_customer,
 )
 from app.services.pagination import SortKey, fetch_page
 from app.services.queries import RowQuery, fetch_models, get_response_columns
@@ -44,25 +48,26 @@ LATEST_EXPIRY_FIRST = SortKey(EXPIRY_COLUMNS, tuple[date, UUID], is_descending=T
 async def list_balances(
     session: AsyncSession, access: BranchAccess, query: BalanceListQuery
 ) -> Page[BalanceSummary]:
-    """A list of only usable states starts with the earliest expiry, any other with the latest."""
-    conditions = [_build_enabled_kinds_filter(access), build_active_customer_scope(access)]
+    """Outstanding balances start with the earliest expiry, any other list with the latest."""
+    conditions = [build_balance_scope(access)]
     if query.kind:
         access.require_module(PREPAID_MODULES[query.kind])
         conditions.append(col(Balance.kind) == query.kind)
     if query.customer_id:
-        customer = await load_customer(session, access, query.customer_id)
+        customer = await load_unlocked_customer(session, access, query.customer_id)
         conditions.append(col(Balance.customer_id) == customer.id)
     if query.product_id:
         product = await load_product(session, access, query.product_id)
         conditions.append(col(Balance.product_id) == product.id)
     states = frozenset(query.states or BalanceState)
     if query.states:
-        conditions.append(_build_states_filter(states, access.today))
+        conditions.append(build_states_filter(states, access.today))
+    if query.is_low:
+        conditions.append(build_low_filter(access.today))
 
-    statement = _build_summary_query(access.today).where(
-        col(Balance.brand_id) == access.brand_id, *conditions
-    )
-    sort_key = EARLIEST_EXPIRY_FIRST if states <= USABLE_STATES else LATEST_EXPIRY_FIRST
+    statement = _build_summary_query(access.today).where(*conditions)
+    is_outstanding = query.is_low or states <= OUTSTANDING_STATES
+    sort_key = EARLIEST_EXPIRY_FIRST if is_outstanding else LATEST_EXPIRY_FIRST
     return await fetch_page(session, BalanceSummary, statement, sort_key, query)
 
 
@@ -74,7 +79,7 @@ async def list_usable_balances(
         context,
         col(Balance.customer_id) == customer_id,
         _build_enabled_kinds_filter(context),
-        _build_states_filter(USABLE_STATES, context.today),
+        build_states_filter(USABLE_STATES, context.today),
     )
 
 
@@ -97,7 +102,32 @@ async def get_balance(
     [summary] = summaries
     access.require_module(PREPAID_MODULES[summary.kind])
     ledger = await _list_ledger_entries(session, access, balance_id)
-    return BalanceDetail(**summary.model_dump(), ledger=ledger)
+    is_adjustable = FINAL_REASONS.isdisjoint(entry.reason for entry in ledger)
+    return BalanceDetail(**summary.model_dump(), ledger=ledger, is_adjustable=is_adjustable)
+
+
+def build_balance_scope(access: BranchAccess) -> ColumnElement[bool]:
+    """Match the balances that the caller may list, in a query that joins their customers."""
+    return (
+        (col(Balance.brand_id) == access.brand_id)
+        & _build_enabled_kinds_filter(access)
+        & build_active_customer_scope(access)
+    )
+
+
+def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement[bool]:
+    conditions = _build_state_conditions(today)
+    is_in_states = or_(*(conditions[state] for state in sorted(states)))
+    if states <= OUTSTANDING_STATES:
+        # Implied by the states, but it lets the index scan start after the expired balances.
+        return is_in_states & (col(Balance.expires_on) >= today)
+    return is_in_states
+
+
+def build_low_filter(today: date) -> ColumnElement[bool]:
+    uses_left = col(Balance.uses_left)
+    is_usable = build_states_filter(USABLE_STATES, today)
+    return is_usable & (uses_left <= LOW_USE_COUNT) & (uses_left < Balance.uses_total)
 
 
 async def _list_ledger_entries(
@@ -111,6 +141,10 @@ async def _list_ledger_entries(
             col(LedgerEntry.reason),
             col(LedgerEntry.use_change),
             col(LedgerEntry.uses_left),
+            col(LedgerEntry.expires_on),
+            col(LedgerEntry.suspension_first_date),
+            col(LedgerEntry.suspension_last_date),
+            col(LedgerEntry.note),
             col(LedgerEntry.created_at),
             case((is_at_branch, col(LedgerEntry.order_id))).label("order_id"),
             col(Employee.name).label("actor_name"),
@@ -135,21 +169,18 @@ def _build_enabled_kinds_filter(context: BranchContext) -> ColumnElement[bool]:
 def _build_state_conditions(today: date) -> dict[BalanceState, ColumnElement[bool]]:
     has_uses, expires_on = col(Balance.uses_left) > 0, col(Balance.expires_on)
     last_warning_date = today + EXPIRY_WARNING_PERIOD
+    # Null for a balance without a suspension.
+    is_suspended = literal(today).between(
+        col(Balance.suspension_first_date), col(Balance.suspension_last_date)
+    )
+    has_available_uses = has_uses & is_suspended.is_not(True)
     return {
-        BalanceState.ACTIVE: has_uses & (expires_on > last_warning_date),
-        BalanceState.EXPIRING: has_uses & expires_on.between(today, last_warning_date),
+        BalanceState.ACTIVE: has_available_uses & (expires_on > last_warning_date),
+        BalanceState.EXPIRING: has_available_uses & expires_on.between(today, last_warning_date),
+        BalanceState.SUSPENDED: has_uses & is_suspended,
         BalanceState.EXPIRED: has_uses & (expires_on < today),
         BalanceState.USED_UP: ~has_uses,
     }
-
-
-def _build_states_filter(states: frozenset[BalanceState], today: date) -> ColumnElement[bool]:
-    conditions = _build_state_conditions(today)
-    is_in_states = or_(*(conditions[state] for state in sorted(states)))
-    if states <= USABLE_STATES:
-        # Implied by the states, but it lets the index scan start after the expired balances.
-        return is_in_states & (col(Balance.expires_on) >= today)
-    return is_in_states
 
 
 @lru_cache(maxsize=4)

@@ -14,9 +14,11 @@ from app.models.customers import Customer
 from app.models.orders import Order
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.balances import ProductTerms, covers_service
+from app.rules.local_time import get_local_date
 from app.rules.orders import OrderKind, OrderStatus, require_order_status
 from app.rules.permissions import Module, Permission
 from app.rules.pricing import LineItem
+from app.rules.program_suspensions import is_suspended_on
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.balances import BalanceSummary
 from app.schemas.checkout import CheckoutDraft, CheckoutTarget
@@ -93,10 +95,12 @@ async def _list_covering_balances(
     session: AsyncSession, access: BranchAccess, appointment: Appointment
 ) -> list[BalanceSummary]:
     service = await session.get_one(ServiceItem, appointment.service_id)
+    visit_date = get_local_date(appointment.start_at, access.timezone)
     return [
         balance
         for balance in await list_usable_balances(session, access, appointment.customer_id)
         if covers_service(balance.service_keys, service.service_key)
+        and not is_suspended_on(balance, visit_date)
     ]
 
 

@@ -12,10 +12,12 @@ from app.models.orders import Order, OrderLine
 from app.rules.appointment_status import PaymentStatus
 from app.rules.audit import AuditAction
 from app.rules.balances import LedgerReason, PrepaidKind, covers_service, require_usable_balance
+from app.rules.local_time import get_local_date
 from app.rules.money import round_money
 from app.rules.orders import PREPAID_TENDER_KINDS, OrderStatus
 from app.rules.permissions import Module, Permission
 from app.rules.pricing import NO_DISCOUNT, Discount, LineItem, validate_cash_received
+from app.rules.program_suspensions import build_suspended_error, is_suspended_on
 from app.schemas.checkout import CheckoutRequest, ExtraLineRequest, PaymentRequest
 from app.schemas.contracts import NamedSignature
 from app.schemas.orders import OrderDetail
@@ -184,6 +186,9 @@ async def _redeem_balance(
         col(Balance.kind) == kind,
     )
     require_usable_balance(kind, balance.uses_left, balance.expires_on, access.today)
+    visit_date = get_local_date(cart.appointment.start_at, access.timezone)
+    if is_suspended_on(balance, access.today) or is_suspended_on(balance, visit_date):
+        raise build_suspended_error(balance)
     service = await session.get_one(ServiceItem, cart.appointment.service_id)
     if not covers_service(balance.service_keys, service.service_key):
         raise ConflictError(

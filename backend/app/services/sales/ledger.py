@@ -50,6 +50,7 @@ def change_balance(
     *,
     order_id: UUID | None = None,
     counterpart_balance_id: UUID | None = None,
+    note: str | None = None,
 ) -> None:
     """The caller locks `balance` and validates first."""
     balance.uses_left += use_change
@@ -61,6 +62,10 @@ def change_balance(
             reason=reason,
             use_change=use_change,
             uses_left=balance.uses_left,
+            expires_on=balance.expires_on,
+            suspension_first_date=balance.suspension_first_date,
+            suspension_last_date=balance.suspension_last_date,
+            note=note,
             order_id=order_id,
             counterpart_balance_id=counterpart_balance_id,
             created_at=access.now,

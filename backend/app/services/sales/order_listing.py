@@ -1,35 +1,29 @@
-"""The orders list with its filters, and the revenue of a date range."""
+"""The orders list with its filters."""
 
-from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.customers import Customer
-from app.models.orders import Order, OrderLine, Refund
+from app.models.orders import Order, OrderLine
 from app.models.organization import Employee
-from app.rules.local_time import get_date_range_interval
-from app.rules.money import round_money
-from app.rules.orders import MONEY_TENDERS, ORDER_KIND_MODULES, OrderStatus
+from app.rules.orders import ORDER_KIND_MODULES
 from app.schemas.common import Instant, Page
 from app.schemas.orders import (
     OrderFilter,
     OrderListQuery,
     OrderStaffOption,
     OrderSummary,
-    RevenueQuery,
-    RevenueTotals,
 )
 from app.services.context import BranchAccess, BranchContext
-from app.services.customers.scope import load_customer
+from app.services.customers.scope import load_unlocked_customer
 from app.services.organization.employees import build_branch_staff_filter
 from app.services.pagination import SortKey, fetch_page
 from app.services.queries import (
     build_date_filters,
     fetch_models,
-    fetch_rows,
     get_response_columns,
     load_entity,
 )
@@ -69,29 +63,6 @@ async def list_order_staff(session: AsyncSession, context: BranchContext) -> lis
     return await fetch_models(session, OrderStaffOption, statement)
 
 
-async def get_revenue_totals(
-    session: AsyncSession, context: BranchContext, query: RevenueQuery
-) -> RevenueTotals:
-    """A payment and a refund each count on their own date. A redemption takes no money."""
-    interval = get_date_range_interval(query.first_date, query.last_date, context.timezone)
-    taken_query = select(func.sum(col(Order.total))).where(
-        col(Order.branch_id) == context.branch_id,
-        col(Order.effective_at) >= interval.start,
-        col(Order.effective_at) < interval.end,
-        col(Order.status) != OrderStatus.VOID,
-        col(Order.tender).in_(MONEY_TENDERS),
-    )
-    refunded_query = select(func.sum(col(Refund.amount))).where(
-        col(Refund.branch_id) == context.branch_id,
-        col(Refund.created_at) >= interval.start,
-        col(Refund.created_at) < interval.end,
-    )
-    statement = select(taken_query.scalar_subquery(), refunded_query.scalar_subquery())
-    [sums] = await fetch_rows(session, statement)
-    taken, refunded = (round_money(amount or Decimal(0), context.currency) for amount in sums)
-    return RevenueTotals(taken=taken, refunded=refunded, revenue=taken - refunded)
-
-
 def _build_staff_scope(context: BranchContext) -> ColumnElement[bool]:
     """Match the branch's employees, and anyone else who is credited with one of its orders."""
     has_order = exists().where(
@@ -113,7 +84,7 @@ async def build_order_conditions(
     if query.tender:
         conditions.append(col(Order.tender) == query.tender)
     if query.customer_id:
-        customer = await load_customer(session, access, query.customer_id)
+        customer = await load_unlocked_customer(session, access, query.customer_id)
         conditions.append(col(Order.customer_id) == customer.id)
     if query.staff_id:
         staff = await load_entity(session, Employee, query.staff_id, _build_staff_scope(access))

@@ -64,8 +64,10 @@ async def list_unpaid_visits(
     return await fetch_page(session, UnpaidVisit, statement, LATEST_START_FIRST, query)
 
 
-async def summarize_unpaid_visits(session: AsyncSession, access: BranchAccess) -> UnpaidVisitTotals:
-    statement = UNPAID_TOTALS_QUERY.where(_build_unpaid_filter(access))
+async def summarize_unpaid_visits(
+    session: AsyncSession, access: BranchAccess, *conditions: ColumnElement[bool]
+) -> UnpaidVisitTotals:
+    statement = UNPAID_TOTALS_QUERY.where(_build_unpaid_filter(access), *conditions)
     [totals] = await fetch_models(session, UnpaidVisitTotals, statement)
     return totals
 

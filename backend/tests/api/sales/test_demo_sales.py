@@ -19,6 +19,7 @@ async def test_demo_data_has_a_balance_in_every_state(server):
     assert {balance["state"] for balance in balances} == {
         "active",
         "expiring",
+        "suspended",
         "used_up",
         "expired",
     }

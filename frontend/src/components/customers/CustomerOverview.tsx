@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MergeCandidatesSheet } from './merge/MergeCandidatesSheet';
 import { UpcomingVisits } from './UpcomingVisits';
 import type { CustomerDetail } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
@@ -8,7 +10,7 @@ import { usePrepaidAccess } from '../../hooks/sales/usePrepaidAccess';
 import { formatDate, getLocalTime } from '../../utils/time';
 import { CustomerMessaging } from '../messaging/CustomerMessaging';
 import { CustomerBalances } from '../sales/balances/CustomerBalances';
-import { AppText, Card, RowGroup, Section, Stack, TextButton, ValueRow } from '../ui';
+import { AppText, Card, ListRow, RowGroup, Section, Stack, TextButton, ValueRow } from '../ui';
 
 interface CustomerOverviewProps {
   customer: CustomerDetail;
@@ -20,6 +22,7 @@ export function CustomerOverview({ customer, onSeeAllVisits }: CustomerOverviewP
   const { timezone, canUse, hasModule, hasPermission } = useBranch();
   const { canReadBalances } = usePrepaidAccess();
   const deletion = useCustomerDeletion(customer);
+  const [isMerging, setIsMerging] = useState(false);
   const createdDate = getLocalTime(customer.created_at, timezone).date;
 
   return (
@@ -49,6 +52,18 @@ export function CustomerOverview({ customer, onSeeAllVisits }: CustomerOverviewP
         </RowGroup>
       </Section>
       {hasModule('messaging') && <CustomerMessaging customer={customer} />}
+      {hasPermission('customers_merge') && (
+        <RowGroup>
+          <ListRow
+            icon="git-merge-outline"
+            title={t('customerMerge.action')}
+            onPress={() => setIsMerging(true)}
+          />
+        </RowGroup>
+      )}
+      {isMerging && (
+        <MergeCandidatesSheet customerId={customer.id} onClose={() => setIsMerging(false)} />
+      )}
       {hasPermission('customers_all') && (
         <Stack align="center">
           <TextButton

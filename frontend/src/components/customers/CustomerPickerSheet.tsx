@@ -16,6 +16,7 @@ interface CustomerPickerSheetProps {
   title?: string;
   /** A customer who cannot be chosen. */
   excludedId?: string;
+  canAdd?: boolean;
   onSelect(customer: CustomerSummary): void;
   onClose(): void;
 }
@@ -24,6 +25,7 @@ interface CustomerPickerSheetProps {
 export function CustomerPickerSheet({
   title,
   excludedId,
+  canAdd = true,
   onSelect,
   onClose,
 }: CustomerPickerSheetProps) {
@@ -82,16 +84,18 @@ export function CustomerPickerSheet({
     >
       <StaleDataBanner query={query} isInline />
       <RowGroup>
-        <ListRow
-          icon="person-add-outline"
-          title={
-            typedSearch
-              ? t('customers.picker.addNamed', { search: typedSearch })
-              : t('customers.picker.add')
-          }
-          titleColor="primary"
-          onPress={() => setIsAdding(true)}
-        />
+        {canAdd && (
+          <ListRow
+            icon="person-add-outline"
+            title={
+              typedSearch
+                ? t('customers.picker.addNamed', { search: typedSearch })
+                : t('customers.picker.add')
+            }
+            titleColor="primary"
+            onPress={() => setIsAdding(true)}
+          />
+        )}
       </RowGroup>
       <QueryView query={query}>{renderResults}</QueryView>
       {isAdding && (

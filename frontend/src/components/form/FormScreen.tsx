@@ -6,7 +6,7 @@ export function FormScreen({
   submission,
   submitLabel,
   ...screenProps
-}: SubmitProps & Pick<ScreenProps, 'header' | 'children'>) {
+}: SubmitProps & Pick<ScreenProps, 'header' | 'query' | 'children'>) {
   useDiscardGuard(submission.hasUnsavedChanges);
   return (
     <Screen

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useCashReconciliationRow } from './useCashReconciliationRow';
 import { useUnpaidVisitsRow } from './useUnpaidVisitsRow';
 import type { HomeResponse } from '../../api/generated';
 import { getUnreadSummaryOptions } from '../../api/generated/@tanstack/react-query.gen';
@@ -12,9 +13,12 @@ import { ListRow, type ListRowProps, RowGroup, Section } from '../ui';
 /** A row for each thing that waits for the user. An area adds its row to `rows`. */
 export function NeedsYouSection({ home }: { home: HomeResponse }) {
   const { t } = useTranslation();
-  const rows = [useUnpaidVisitsRow(home), ...useAttendanceRows(home), useUnreadAlertsRow()].filter(
-    (row) => row !== undefined,
-  );
+  const rows = [
+    useUnpaidVisitsRow(home),
+    useCashReconciliationRow(home),
+    ...useAttendanceRows(home),
+    useUnreadAlertsRow(),
+  ].filter((row) => row !== undefined);
 
   if (rows.length === 0) {
     return null;

@@ -8,7 +8,7 @@ import type { ListRowProps } from '../ui';
 
 export function useUnpaidVisitsRow({
   unpaid_visits: totals,
-}: HomeResponse): ListRowProps | undefined {
+}: Pick<HomeResponse, 'unpaid_visits'>): ListRowProps | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useBranch();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MonthMenu } from './MonthMenu';
+import { PrepaidReportRow } from './PrepaidReportRow';
 import type { ReportSelection } from '../../hooks/reports/useReportSelection';
 import { spacing } from '../../theme';
 import { formatMonth, shiftMonth } from '../../utils/time';
@@ -75,6 +76,7 @@ export function ReportFrame<Report>({
   return (
     <Screen header={header} query={query}>
       {ownScopeNotice ? <Banner tone="neutral" title={ownScopeNotice} /> : null}
+      {group === 'revenue' && <PrepaidReportRow />}
       {/* The key resets the chart's selected day, which another month may not have. */}
       <QueryView
         key={`${month} ${scope.label}`}

@@ -4,12 +4,15 @@ import attendance from './attendance.json';
 import audit from './audit.json';
 import auth from './auth.json';
 import availability from './availability.json';
+import balanceAdjustment from './balanceAdjustment.json';
 import business from './business.json';
+import cashReconciliation from './cashReconciliation.json';
 import catalog from './catalog.json';
 import checkIn from './checkIn.json';
 import classes from './classes.json';
 import common from './common.json';
 import contracts from './contracts.json';
+import customerMerge from './customerMerge.json';
 import customers from './customers.json';
 import documents from './documents.json';
 import employment from './employment.json';
@@ -36,12 +39,15 @@ export const en = {
   audit,
   auth,
   availability,
+  balanceAdjustment,
   business,
+  cashReconciliation,
   catalog,
   checkIn,
   classes,
   common,
   contracts,
+  customerMerge,
   customers,
   documents,
   employment,
@@ -66,6 +72,9 @@ export const en = {
     ...attendance.errors,
     ...auth.errors,
     ...availability.errors,
+    ...balanceAdjustment.errors,
+    ...cashReconciliation.errors,
+    ...customerMerge.errors,
     ...catalog.errors,
     ...checkIn.errors,
     ...classes.errors,

@@ -1,3 +1,4 @@
+import { PrepaidReportScreen } from '../../screens/reports/PrepaidReportScreen';
 import { ReportAppointmentsScreen } from '../../screens/reports/ReportAppointmentsScreen';
 import { ReportsScreen } from '../../screens/reports/ReportsScreen';
 import { requireAccess } from '../screenLayouts';
@@ -7,6 +8,11 @@ export const reportRoutes = {
     screen: ReportsScreen,
     linking: 'reports',
     layout: requireAccess({ module: 'reports' }),
+  },
+  PrepaidReport: {
+    screen: PrepaidReportScreen,
+    linking: 'reports/prepaid',
+    layout: requireAccess({ module: 'reports', permissions: ['customers_own'] }),
   },
   ReportAppointments: {
     screen: ReportAppointmentsScreen,

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCustomerOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { isCustomerQuery } from '../../api/queryKeys';
 import { CustomerContracts } from '../../components/contracts/CustomerContracts';
+import { AnonymizedCustomerNotice } from '../../components/customers/AnonymizedCustomerNotice';
 import { CustomerHeader } from '../../components/customers/CustomerHeader';
 import { CustomerOrders } from '../../components/customers/CustomerOrders';
 import { CustomerOverview } from '../../components/customers/CustomerOverview';
@@ -14,7 +15,6 @@ import { CustomerSheet } from '../../components/customers/CustomerSheet';
 import { CustomerVisits } from '../../components/customers/CustomerVisits';
 import {
   BlockSkeleton,
-  EmptyState,
   getCurrentData,
   PendingScreen,
   Screen,
@@ -44,11 +44,7 @@ export function CustomerDetailScreen({ route }: StaticScreenProps<{ customerId: 
   if (customer.is_anonymized) {
     return (
       <Screen header={<ScreenHeader />}>
-        <EmptyState
-          illustration="person-remove"
-          title={t('customers.detail.anonymizedTitle')}
-          message={t('customers.detail.anonymizedMessage')}
-        />
+        <AnonymizedCustomerNotice mergedIntoId={customer.merged_into_id} />
       </Screen>
     );
   }

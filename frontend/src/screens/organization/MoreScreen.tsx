@@ -32,6 +32,20 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('Orders')}
           />
         )}
+        {hasModule('checkout') && hasPermission('cash_reconcile') && (
+          <ListRow
+            icon="cash-outline"
+            title={t('cashReconciliation.title')}
+            onPress={() => navigation.navigate('CashReconciliation')}
+          />
+        )}
+        {hasPermission('customers_merge') && (
+          <ListRow
+            icon="git-merge-outline"
+            title={t('customerMerge.suggestions.title')}
+            onPress={() => navigation.navigate('MergeSuggestions')}
+          />
+        )}
         {hasReports && (
           <ListRow
             icon="stats-chart-outline"

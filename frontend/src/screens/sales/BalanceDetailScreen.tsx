@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BalanceSummary } from '../../api/generated';
 import { getBalanceOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { BalanceActions } from '../../components/sales/adjustments/BalanceActions';
+import { SuspensionBanner } from '../../components/sales/adjustments/SuspensionBanner';
 import { BalanceHero } from '../../components/sales/balances/BalanceHero';
 import { LedgerRow } from '../../components/sales/balances/LedgerRow';
 import { RedemptionSheet } from '../../components/sales/balances/RedemptionSheet';
@@ -28,7 +30,7 @@ import { formatCoveredServices } from '../../utils/sales/prepaid';
 
 export function BalanceDetailScreen({ route }: StaticScreenProps<{ balanceId: string }>) {
   const { t } = useTranslation();
-  const { path } = useBranch();
+  const { path, hasPermission } = useBranch();
   const { canRedeem, canTransfer } = usePrepaidAccess();
   const query = useQuery(
     getBalanceOptions({ path: { ...path, balance_id: route.params.balanceId } }),
@@ -44,6 +46,10 @@ export function BalanceDetailScreen({ route }: StaticScreenProps<{ balanceId: st
   const summary = (
     <Stack gap="md">
       <BalanceHero balance={balance} />
+      <SuspensionBanner balance={balance} />
+      {hasPermission('balances_adjust') && balance.is_adjustable && (
+        <BalanceActions balance={balance} />
+      )}
       <RowGroup>
         <ValueRow
           label={t('prepaid.products.services')}

@@ -20,6 +20,11 @@ export const categoriesByAction: Record<AuditAction, AuditCategory> = {
   invoice_issued: 'sales',
   invoice_voided: 'sales',
   ticket_transferred: 'sales',
+  program_suspended: 'sales',
+  suspension_ended: 'sales',
+  expiry_extended: 'sales',
+  balance_adjusted: 'sales',
+  cash_reconciled: 'sales',
   product_created: 'sales',
   product_updated: 'sales',
   product_removed: 'sales',
@@ -52,6 +57,7 @@ export const categoriesByAction: Record<AuditAction, AuditCategory> = {
   month_locked: 'pay',
   month_unlocked: 'pay',
 
+  customers_merged: 'customers',
   customer_deleted: 'customers',
 
   data_imported: 'customers',

@@ -129,6 +129,13 @@ const formatters: [DetailKey, Formatter][] = [
   ['capacity', formatText],
   ['class_capacity', formatText],
   ['use_count', formatText],
+  ['uses_left', formatText],
+  ['expires_on', formatDay],
+  ['business_date', formatDay],
+  ['opening_float', formatAmount],
+  ['expected_cash', formatAmount],
+  ['counted_cash', formatAmount],
+  ['note', formatText],
   ['validity_days', formatText],
   ['paid_percent', defineFormatter(z.number(), (percent) => `${percent}%`)],
   [

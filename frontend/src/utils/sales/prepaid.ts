@@ -17,6 +17,7 @@ export const PREPAID_ACCESS: Record<PrepaidKind, { module: Module; permissions: 
 };
 
 export const USABLE_STATES: BalanceState[] = ['active', 'expiring'];
+export const OUTSTANDING_STATES: BalanceState[] = [...USABLE_STATES, 'suspended'];
 export const ENDED_STATES: BalanceState[] = ['used_up', 'expired'];
 
 export function isUsableBalance({ state }: BalanceSummary): boolean {

@@ -20,7 +20,7 @@ from app.schemas.orders import (
     VoidRequest,
 )
 from app.services.context import BranchAccess
-from app.services.sales import invoices, order_detail, order_listing, reversals
+from app.services.sales import invoices, order_detail, order_listing, revenue_totals, reversals
 
 router = create_branch_router(Topic.SALES)
 
@@ -54,7 +54,7 @@ async def get_revenue_totals(
 ) -> RevenueTotals:
     access.require_module(Module.CHECKOUT)
     access.require_report_group(ReportGroup.REVENUE)
-    return await order_listing.get_revenue_totals(session, access, query)
+    return await revenue_totals.get_revenue_totals(session, access, query)
 
 
 @router.get("/orders/{order_id}")

@@ -9,6 +9,7 @@ import { StatusPill } from '../../ui';
 const stateTones: Record<BalanceState, Tone> = {
   active: 'success',
   expiring: 'warning',
+  suspended: 'primary',
   used_up: 'neutral',
   expired: 'error',
 };

@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { BalanceCard } from './BalanceCard';
 import type { BalanceSummary } from '../../../api/generated';
 import { useCustomerBalances } from '../../../hooks/sales/useCustomerBalances';
-import { ENDED_STATES, USABLE_STATES } from '../../../utils/sales/prepaid';
+import { ENDED_STATES, OUTSTANDING_STATES } from '../../../utils/sales/prepaid';
 import { AppText, BlockSkeleton, QueryView, Section } from '../../ui';
 import { TransferSheet } from '../tickets/TransferSheet';
 
-/** A customer's usable balances, and on request the used-up and expired ones. */
+/** A customer's outstanding balances, and on request the used-up and expired ones. */
 export function CustomerBalances({ customerId }: { customerId: string }) {
   const { t } = useTranslation();
-  const usableQuery = useCustomerBalances(customerId, USABLE_STATES);
+  const outstandingQuery = useCustomerBalances(customerId, OUTSTANDING_STATES);
   const { data: endedBalances = [] } = useCustomerBalances(customerId, ENDED_STATES);
   const [areEndedVisible, setAreEndedVisible] = useState(false);
   const [ticketToTransfer, setTicketToTransfer] = useState<BalanceSummary>();
 
-  function renderCards(usableBalances: BalanceSummary[]) {
-    const balances = areEndedVisible ? [...usableBalances, ...endedBalances] : usableBalances;
+  function renderCards(outstandingBalances: BalanceSummary[]) {
+    const balances = areEndedVisible
+      ? [...outstandingBalances, ...endedBalances]
+      : outstandingBalances;
     if (balances.length === 0) {
       return <AppText color="onSurfaceVariant">{t('prepaid.balance.noneUsable')}</AppText>;
     }
@@ -41,7 +43,7 @@ export function CustomerBalances({ customerId }: { customerId: string }) {
       title={t('prepaid.balance.sectionTitle')}
       action={endedBalances.length > 0 ? toggleAction : undefined}
     >
-      <QueryView query={usableQuery} skeleton={<BlockSkeleton heights={[86]} />}>
+      <QueryView query={outstandingQuery} skeleton={<BlockSkeleton heights={[86]} />}>
         {renderCards}
       </QueryView>
       {ticketToTransfer && (

@@ -1,0 +1,173 @@
+"""Merging a duplicate into the customer that is kept.
+
+Ledger entries, refunds and invoices refer to a balance or an order, so they follow unchanged.
+Audit entries keep the duplicate's id, which resolves through `merged_into_id`.
+"""
+
+from typing import Any
+from uuid import UUID
+
+from sqlmodel import col, func, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ConflictError, ErrorCode, InvalidInputError
+from app.models.appointments import Appointment
+from app.models.balances import Balance
+from app.models.classes import WaitlistEntry
+from app.models.contracts import SignedContract
+from app.models.customers import Customer
+from app.models.messaging import Message
+from app.models.notifications import Notification
+from app.models.orders import Order
+from app.rules.audit import AuditAction
+from app.rules.balances import OUTSTANDING_STATES
+from app.rules.local_time import get_local_date
+from app.schemas.customer_merges import (
+    CustomerMergePreview,
+    CustomerMergeQuery,
+    CustomerMergeRequest,
+)
+from app.services.audit import record_audit_entry
+from app.services.classes.reads import IS_SEAT_TAKEN
+from app.services.context import BranchAccess
+from app.services.customers.profiles import announce_customer_change, get_customer
+from app.services.customers.removal import anonymize_customer, lock_customer_records
+from app.services.customers.scope import load_unlocked_customer
+from app.services.idempotency import claim_request
+from app.services.sales.balances import build_states_filter, list_balance_summaries
+
+# Every column that holds a customer's id. A test compares this list with the schema.
+CUSTOMER_REFERENCES: list[Any] = [
+    Appointment.customer_id,
+    WaitlistEntry.customer_id,
+    Order.customer_id,
+    Balance.customer_id,
+    SignedContract.customer_id,
+    Message.customer_id,
+    Notification.customer_id,
+    Customer.merged_into_id,
+]
+
+
+async def preview_merge(
+    session: AsyncSession, access: BranchAccess, query: CustomerMergeQuery
+) -> CustomerMergePreview:
+    _require_distinct_customers(query)
+    customer = await load_unlocked_customer(session, access, query.customer_id)
+    duplicate = await load_unlocked_customer(session, access, query.duplicate_id)
+    customer_detail = await get_customer(session, access, customer.id)
+    duplicate_detail = await get_customer(session, access, duplicate.id)
+    merged_fields = _combine_fields(customer, duplicate)
+    merged_fields["coach_name"] = customer_detail.coach_name or duplicate_detail.coach_name
+    return CustomerMergePreview(
+        customer=customer_detail,
+        duplicate=duplicate_detail,
+        result=customer_detail.model_copy(update=merged_fields),
+        appointment_count=await _count_rows(session, Appointment, duplicate.id),
+        order_count=await _count_rows(session, Order, duplicate.id),
+        contract_count=await _count_rows(session, SignedContract, duplicate.id),
+        balances=await list_balance_summaries(
+            session,
+            access,
+            col(Balance.customer_id) == duplicate.id,
+            build_states_filter(OUTSTANDING_STATES, access.today),
+        ),
+    )
+
+
+async def merge_customers(
+    session: AsyncSession, access: BranchAccess, request: CustomerMergeRequest
+) -> None:
+    _require_distinct_customers(request)
+    if (await claim_request(session, access.branch_id, request, access.now)).is_repeat:
+        return
+    customer, duplicate = await lock_customer_records(
+        session, access, [request.customer_id, request.duplicate_id]
+    )
+    await _require_no_shared_class(session, access, [customer.id, duplicate.id])
+    # Announced first, while the duplicate's coach and appointments still define the audience.
+    await announce_customer_change(session, access.branch_id, duplicate)
+
+    customer.sqlmodel_update(_combine_fields(customer, duplicate))
+    customer.version += 1
+    anonymize_customer(access, duplicate)
+    duplicate.merged_into_id = customer.id
+    # The trigger on `signed_contracts` accepts a new customer only if it is `merged_into_id`.
+    await session.flush()
+    await _move_records(session, duplicate.id, customer.id)
+
+    record_audit_entry(
+        session, access, AuditAction.CUSTOMERS_MERGED, duplicate.id, customer_id=customer.id
+    )
+    await announce_customer_change(session, access.branch_id, customer)
+
+
+def _require_distinct_customers(query: CustomerMergeQuery) -> None:
+    if query.customer_id == query.duplicate_id:
+        raise InvalidInputError(
+            ErrorCode.MERGE_WITH_SAME_CUSTOMER,
+            f"duplicate_id={query.duplicate_id} equals customer_id",
+            field="duplicate_id",
+        )
+
+
+async def _require_no_shared_class(
+    session: AsyncSession, access: BranchAccess, customer_ids: list[UUID]
+) -> None:
+    """A customer holds one seat of a class, and either of the two seats may be paid for."""
+    statement = (
+        select(Appointment.start_at)
+        .where(
+            col(Appointment.customer_id).in_(customer_ids),
+            col(Appointment.class_session_id).is_not(None),
+            Appointment.start_at > access.now,
+            IS_SEAT_TAKEN,
+        )
+        .group_by(col(Appointment.class_session_id), col(Appointment.start_at))
+        .having(func.count() > 1)
+    )
+    if start_at := (await session.exec(statement)).first():
+        raise ConflictError(
+            ErrorCode.MERGE_WITH_SHARED_CLASS,
+            f"both customers hold a seat of the class session at start_at={start_at}",
+            date=get_local_date(start_at, access.timezone).isoformat(),
+        )
+
+
+def _combine_fields(customer: Customer, duplicate: Customer) -> dict[str, Any]:
+    """The duplicate fills empty fields. Its other details go into the notes, so none is lost."""
+    phone, email = customer.phone or duplicate.phone, customer.email or duplicate.email
+    other_details = [
+        value
+        for value in (duplicate.name, duplicate.phone, duplicate.email)
+        if value and value not in (customer.name, phone, email)
+    ]
+    paragraphs = dict.fromkeys([customer.notes, duplicate.notes, " · ".join(other_details)])
+    return {
+        "phone": phone,
+        "email": email,
+        "notes": "\n\n".join(paragraph for paragraph in paragraphs if paragraph),
+        "coach_id": customer.coach_id or duplicate.coach_id,
+        "is_opted_out": customer.is_opted_out or duplicate.is_opted_out,
+        "created_at": min(customer.created_at, duplicate.created_at),
+    }
+
+
+async def _move_records(session: AsyncSession, duplicate_id: UUID, customer_id: UUID) -> None:
+    # An open editor still holds `duplicate_id`, so its save must be refused as stale.
+    await session.exec(
+        update(Appointment)
+        .where(col(Appointment.customer_id) == duplicate_id)
+        .values(version=Appointment.version + 1)
+    )
+    for column in CUSTOMER_REFERENCES:
+        await session.exec(
+            update(column.class_).where(column == duplicate_id).values({column: customer_id})
+        )
+
+
+async def _count_rows(
+    session: AsyncSession, model: type[Appointment | Order | SignedContract], customer_id: UUID
+) -> int:
+    statement = select(func.count()).where(model.customer_id == customer_id)
+    return (await session.exec(statement)).one()

@@ -1,0 +1,92 @@
+"""Finding customers who may be the same person."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, or_, select, true
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.customers import Customer
+from app.schemas.customer_merges import CustomerMergeSuggestion
+from app.schemas.customers import CustomerSummary
+from app.services.context import BranchAccess
+from app.services.customers.scope import build_active_customer_scope, load_unlocked_customer
+from app.services.customers.search import CUSTOMERS_QUERY
+from app.services.queries import RowQuery, fetch_models, fetch_rows
+
+MAX_CANDIDATE_COUNT = 10
+MAX_SUGGESTION_COUNT = 100
+# Only the newest customers are compared with all the others, which bounds the cost of the list.
+SCANNED_CUSTOMER_COUNT = 2000
+
+
+async def list_merge_candidates(
+    session: AsyncSession, access: BranchAccess, customer_id: UUID
+) -> list[CustomerSummary]:
+    """Return those who share the customer's name or phone number. Both together come first."""
+    customer = await load_unlocked_customer(session, access, customer_id)
+    matches = [col(Customer.search_name) == customer.search_name]
+    if customer.phone:
+        matches.insert(0, col(Customer.phone) == customer.phone)
+    statement = (
+        CUSTOMERS_QUERY.where(
+            build_active_customer_scope(access), col(Customer.id) != customer_id, or_(*matches)
+        )
+        .order_by(*(match.desc().nulls_last() for match in matches), col(Customer.id))
+        .limit(MAX_CANDIDATE_COUNT)
+    )
+    return await fetch_models(session, CustomerSummary, statement)
+
+
+async def list_merge_suggestions(
+    session: AsyncSession, access: BranchAccess
+) -> list[CustomerMergeSuggestion]:
+    """Pair each recent customer with the oldest one that they probably duplicate."""
+    scope = build_active_customer_scope(access)
+    newest_query = (
+        select(Customer)
+        .where(scope)
+        .order_by(col(Customer.id).desc())
+        .limit(SCANNED_CUSTOMER_COUNT)
+    )
+    recent = aliased(Customer, newest_query.subquery())
+    original = (
+        CUSTOMERS_QUERY.where(scope, col(Customer.id) < recent.id, _build_duplicate_filter(recent))
+        .order_by(col(Customer.created_at), col(Customer.id))
+        .limit(1)
+        .lateral()
+    )
+    statement: RowQuery = (
+        select(
+            original,
+            col(recent.id).label("duplicate_id"),
+            col(recent.name).label("duplicate_name"),
+            col(recent.phone).label("duplicate_phone"),
+        )
+        .join_from(recent, original, true())
+        .order_by(col(recent.id).desc())
+        .limit(MAX_SUGGESTION_COUNT)
+    )
+    return [
+        CustomerMergeSuggestion(
+            customer=CustomerSummary.model_validate(row),
+            duplicate=CustomerSummary(
+                id=row.duplicate_id, name=row.duplicate_name, phone=row.duplicate_phone
+            ),
+        )
+        for row in await fetch_rows(session, statement)
+    ]
+
+
+def _build_duplicate_filter(other: type[Customer]) -> ColumnElement[bool]:
+    """Families share a phone number and strangers share a name, so neither is enough alone."""
+    name, other_name = col(Customer.search_name), col(other.search_name)
+    # Null when either has no phone number.
+    has_same_phone = col(Customer.phone) == other.phone
+    has_same_email = col(Customer.email) == other.email
+    is_part_of_name = (func.strpos(name, other_name) > 0) | (func.strpos(other_name, name) > 0)
+    return or_(
+        and_(name == other_name, has_same_phone.is_not(False) | has_same_email),
+        and_(has_same_phone, is_part_of_name),
+    )

@@ -1,0 +1,44 @@
+"""The steps that deleting a customer and merging one into another have in common."""
+
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.appointments import Appointment
+from app.models.balances import Balance
+from app.models.customers import Customer
+from app.models.orders import Order
+from app.services.classes.locks import lock_customer_sessions
+from app.services.context import BranchAccess, BranchContext
+from app.services.customers.profiles import build_customer, replace_personal_fields
+from app.services.customers.scope import build_active_customer_scope
+from app.services.queries import load_entities
+
+ANONYMIZED_NAME = "Deleted customer"
+
+
+async def lock_customer_records(
+    session: AsyncSession, access: BranchAccess, customer_ids: list[UUID]
+) -> list[Customer]:
+    """Exclude every other writer. Return the customers in the order of `customer_ids`."""
+    scope = build_active_customer_scope(access)
+    await load_entities(session, Customer, customer_ids, scope)
+    await lock_customer_sessions(session, customer_ids, access.now)
+    # FOR UPDATE on a customer waits for each writer that holds FOR KEY SHARE. It comes last,
+    # because such a writer may already hold the lock of an appointment, an order or a balance.
+    for statement in (
+        select(Appointment.id).where(col(Appointment.customer_id).in_(customer_ids)),
+        select(Order.id).where(col(Order.customer_id).in_(customer_ids)),
+        select(Balance.id).where(col(Balance.customer_id).in_(customer_ids)),
+        select(Customer.id).where(col(Customer.id).in_(customer_ids)),
+    ):
+        await session.exec(statement.order_by("id").with_for_update())
+    customers = await load_entities(session, Customer, customer_ids, scope, for_update=True)
+    return [customers[customer_id] for customer_id in customer_ids]
+
+
+def anonymize_customer(context: BranchContext, customer: Customer) -> None:
+    replace_personal_fields(customer, build_customer(context, ANONYMIZED_NAME, phone=""))
+    customer.coach_id = None
+    customer.is_anonymized = True
