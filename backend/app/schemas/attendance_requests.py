@@ -37,13 +37,16 @@ class PartOfDay(RequestModel):
     end_minute: int = Field(gt=0, le=MINUTES_PER_DAY)
 
 
-class LeaveSubmission(IdempotentRequest):
+class LeavePeriod(RequestModel):
     """Dates and minutes are local to the home branch. `part_of_day` requires a single date."""
 
-    leave_type_id: UUID
     first_date: LocalDate
     last_date: LocalDate
     part_of_day: PartOfDay | None = None
+
+
+class LeaveSubmission(LeavePeriod, IdempotentRequest):
+    leave_type_id: UUID
     reason: ShortText
 
 

@@ -4,7 +4,7 @@ from pydantic import Field
 
 from app.schemas.common import LocalDate, RequestModel, ResponseModel
 from app.schemas.employees import EmployeeOption
-from app.schemas.reassignments import ReassignmentOptions, ReassignmentRequest
+from app.schemas.reassignments import ReassignmentRequest, StaffBookings
 
 
 class DepartureTerms(RequestModel):
@@ -25,12 +25,6 @@ class DepartureRequest(DepartureTerms, ReassignmentRequest):
     customer_handovers: list[CustomerHandover] = Field(max_length=100)
 
 
-class BranchBookings(ReassignmentOptions):
-    branch_id: UUID
-    branch_name: str
-    timezone: str
-
-
 class BrandCustomers(ResponseModel):
     """`coaches` are those to whom the caller may assign the brand's customers."""
 
@@ -40,9 +34,5 @@ class BrandCustomers(ResponseModel):
     coaches: list[EmployeeOption]
 
 
-class DeparturePreview(ResponseModel):
-    """`hidden_booking_count` counts the bookings that the caller may not see or reassign."""
-
-    branches: list[BranchBookings]
-    hidden_booking_count: int
+class DeparturePreview(StaffBookings):
     brands: list[BrandCustomers]

@@ -1,8 +1,10 @@
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field, field_validator, model_validator
 
 from app.schemas.appointments import AppointmentSummary
+from app.schemas.classes import ClassSessionSummary
 from app.schemas.common import LocalDate, RequestModel, ResponseModel
 from app.schemas.employees import EmployeeOption
 
@@ -18,7 +20,7 @@ class ReassignmentQuery(RequestModel):
 class ReassignableBooking(ResponseModel):
     """The suggestions of one response can all be accepted together."""
 
-    appointment: AppointmentSummary
+    record: AppointmentSummary | ClassSessionSummary
     free_staff_ids: list[UUID]
     suggested_staff_id: UUID | None = None
     is_cancellable: bool
@@ -29,12 +31,32 @@ class ReassignmentOptions(ResponseModel):
     bookings: list[ReassignableBooking]
 
 
-class Reassignment(RequestModel):
-    """`staff_id=null` cancels the appointment."""
+class BranchBookings(ReassignmentOptions):
+    branch_id: UUID
+    branch_name: str
+    timezone: str
 
-    appointment_id: UUID
+
+class StaffBookings(ResponseModel):
+    """`hidden_booking_count` counts the bookings that the caller may not see or reassign."""
+
+    branches: list[BranchBookings]
+    hidden_booking_count: int
+
+
+class Reassignment(RequestModel):
+    """Names either an appointment or a class session. `staff_id=null` cancels it."""
+
+    appointment_id: UUID | None = None
+    class_session_id: UUID | None = None
     version: int
     staff_id: UUID | None
+
+    @model_validator(mode="after")
+    def require_one_record(self) -> Self:
+        if (self.appointment_id is None) == (self.class_session_id is None):
+            raise ValueError("exactly one of appointment_id and class_session_id is required")
+        return self
 
 
 class ReassignmentRequest(RequestModel):
@@ -42,7 +64,7 @@ class ReassignmentRequest(RequestModel):
 
     @field_validator("reassignments")
     @classmethod
-    def require_distinct_appointments(cls, items: list[Reassignment]) -> list[Reassignment]:
-        if len({item.appointment_id for item in items}) < len(items):
-            raise ValueError("an appointment_id appears more than once")
+    def require_distinct_records(cls, items: list[Reassignment]) -> list[Reassignment]:
+        if len({item.appointment_id or item.class_session_id for item in items}) < len(items):
+            raise ValueError("an appointment_id or class_session_id appears more than once")
         return items

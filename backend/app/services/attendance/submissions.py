@@ -3,6 +3,7 @@
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement
 from sqlmodel import col
@@ -16,6 +17,7 @@ from app.rules.local_time import get_date_range_interval, get_instant
 from app.schemas.attendance_requests import (
     AttendanceRequestDetail,
     CorrectionSubmission,
+    LeavePeriod,
     LeaveSubmission,
     OvertimeSubmission,
 )
@@ -80,36 +82,18 @@ async def create_request(
     return request
 
 
-async def _build_leave_values(
-    session: AsyncSession, employment: Employment, submission: LeaveSubmission
-) -> dict[str, Any]:
-    leave_type = await load_leave_type(session, employment.home_brand_id, submission.leave_type_id)
-    interval = _get_leave_interval(employment, submission)
-    minutes = (interval.end - interval.start) // timedelta(minutes=1)
-    return {
-        "kind": RequestKind.LEAVE,
-        "first_date": submission.first_date,
-        "last_date": submission.last_date,
-        "minutes": minutes if submission.part_of_day else None,
-        "leave_type_name": leave_type.name,
-        "paid_percent": leave_type.paid_percent,
-        "start_at": interval.start,
-        "end_at": interval.end,
-    }
-
-
-def _get_leave_interval(employment: Employment, submission: LeaveSubmission) -> Interval:
-    first_date, last_date = submission.first_date, submission.last_date
-    interval = get_date_range_interval(first_date, last_date, employment.timezone)
-    if part := submission.part_of_day:
+def get_leave_interval(period: LeavePeriod, timezone: ZoneInfo) -> Interval:
+    first_date, last_date = period.first_date, period.last_date
+    interval = get_date_range_interval(first_date, last_date, timezone)
+    if part := period.part_of_day:
         if first_date != last_date:
             raise InvalidInputError(
                 ErrorCode.INVALID_INPUT,
                 f"part_of_day requires first_date={first_date} to equal last_date={last_date}",
             )
         interval = Interval(
-            get_instant(first_date, part.start_minute, employment.timezone),
-            get_instant(first_date, part.end_minute, employment.timezone),
+            get_instant(first_date, part.start_minute, timezone),
+            get_instant(first_date, part.end_minute, timezone),
         )
     if interval.end <= interval.start:
         raise InvalidInputError(
@@ -122,6 +106,24 @@ def _get_leave_interval(employment: Employment, submission: LeaveSubmission) -> 
             f"first_date={first_date} to last_date={last_date} exceeds {MAX_LEAVE_DURATION}",
         )
     return interval
+
+
+async def _build_leave_values(
+    session: AsyncSession, employment: Employment, submission: LeaveSubmission
+) -> dict[str, Any]:
+    leave_type = await load_leave_type(session, employment.home_brand_id, submission.leave_type_id)
+    interval = get_leave_interval(submission, employment.timezone)
+    minutes = (interval.end - interval.start) // timedelta(minutes=1)
+    return {
+        "kind": RequestKind.LEAVE,
+        "first_date": submission.first_date,
+        "last_date": submission.last_date,
+        "minutes": minutes if submission.part_of_day else None,
+        "leave_type_name": leave_type.name,
+        "paid_percent": leave_type.paid_percent,
+        "start_at": interval.start,
+        "end_at": interval.end,
+    }
 
 
 def _build_overtime_values(submission: OvertimeSubmission) -> dict[str, Any]:

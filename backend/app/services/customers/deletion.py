@@ -26,7 +26,6 @@ from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_changes
 from app.services.audit import record_audit_entry
 from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_context
-from app.services.classes.locks import lock_customer_sessions
 from app.services.classes.waitlist import promote_waitlist
 from app.services.context import BranchAccess
 from app.services.contracts.customer_contracts import erase_customer_contracts

@@ -15,6 +15,7 @@ from app.rules.local_time import get_local_date
 from app.rules.permissions import EmployeeStatus
 from app.schemas.departures import DeparturePreview, DepartureRequest, DepartureTerms
 from app.schemas.employees import EmployeeDetail
+from app.services.appointments.staff_reassignment import lock_staff_bookings, reassign_bookings
 from app.services.attendance.employments import Employment
 from app.services.audit import record_audit_entry
 from app.services.auth.devices import sign_out_all_devices
@@ -22,10 +23,14 @@ from app.services.context import BranchAccess
 from app.services.organization import handover
 from app.services.organization.announcements import announce_employee_change
 from app.services.organization.employee_detail import get_employee
-from app.services.organization.employees import load_editable_employee, require_current_employee
+from app.services.organization.employees import (
+    build_employee_scope,
+    load_editable_employee,
+    require_current_employee,
+)
 from app.services.organization.employment import edit_employment_dates, get_employment
 from app.services.organization.guards import Editor, begin_access_change, load_editor
-from app.services.queries import has_matching_row
+from app.services.queries import has_matching_row, load_entity
 
 IS_CURRENT_EMPLOYEE = col(Employee.status) != EmployeeStatus.LEFT
 
@@ -42,13 +47,16 @@ async def end_employment(
     session: AsyncSession, access: BranchAccess, employee_id: UUID, request: DepartureRequest
 ) -> EmployeeDetail:
     editor = await begin_access_change(session, access)
-    reassignments_by_branch = await handover.lock_handover(session, access, employee_id, request)
+    await load_entity(session, Employee, employee_id, build_employee_scope(access))
+    reassignments_by_branch = await lock_staff_bookings(
+        session, access, employee_id, request.reassignments
+    )
     employee = await _load_departing_employee(session, access, editor, employee_id, for_update=True)
     employment = await get_employment(session, employee_id)
     _validate_last_day(employment, request.last_day)
 
     await _store_last_day(session, access, employee, request.last_day)
-    await handover.reassign_bookings(session, editor, reassignments_by_branch)
+    await reassign_bookings(session, editor, reassignments_by_branch)
     for customer_handover in request.customer_handovers:
         await handover.reassign_customers(session, editor, employee_id, customer_handover)
     record_audit_entry(

@@ -6,12 +6,11 @@ from sqlalchemy import Date, cast, func, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.appointments import Appointment
 from app.models.organization import Branch, Employee, Role, RoleAssignment
-from app.rules.appointment_status import AppointmentStatus
 from app.rules.employment import EmploymentGap
 from app.rules.permissions import Permission
 from app.schemas.employees import EmployeeBranch, EmployeeDetail, UncoveredBookings
+from app.services.appointments.pending_bookings import PENDING_BOOKINGS
 from app.services.auth.access import load_access_by_branch
 from app.services.context import BranchAccess
 from app.services.organization.employees import (
@@ -22,20 +21,19 @@ from app.services.organization.employees import (
 from app.services.organization.guards import load_editor
 from app.services.queries import RowQuery, fetch_models, load_entity
 
-APPOINTMENT_DATE = cast(func.timezone(Branch.timezone, Appointment.start_at), Date)
+BOOKING_DATE = cast(func.timezone(Branch.timezone, PENDING_BOOKINGS.c.start_at), Date)
 
 UNCOVERED_BOOKINGS_QUERY: RowQuery = (
     select(
         col(Branch.id).label("branch_id"),
         col(Branch.name).label("branch_name"),
         func.count().label("booking_count"),
-        func.min(APPOINTMENT_DATE).label("first_date"),
+        func.min(BOOKING_DATE).label("first_date"),
     )
-    .join_from(Appointment, Branch)
-    .join(Employee, col(Employee.id) == Appointment.staff_id)
+    .join_from(PENDING_BOOKINGS, Branch, col(Branch.id) == PENDING_BOOKINGS.c.branch_id)
+    .join(Employee, col(Employee.id) == PENDING_BOOKINGS.c.staff_id)
     .where(
-        col(Appointment.status) == AppointmentStatus.BOOKED,
-        or_(col(Employee.last_day) < APPOINTMENT_DATE, ~build_branch_staff_filter(col(Branch.id))),
+        or_(col(Employee.last_day) < BOOKING_DATE, ~build_branch_staff_filter(col(Branch.id))),
     )
     .group_by(col(Branch.id))
     .order_by(col(Branch.name))
@@ -50,7 +48,7 @@ async def get_employee(
     editor = await load_editor(session, access)
     target_access = (await load_access_by_branch(session, employee_id, access.now)).values()
     bookings_query = UNCOVERED_BOOKINGS_QUERY.where(
-        col(Appointment.staff_id) == employee_id, col(Appointment.start_at) >= access.now
+        PENDING_BOOKINGS.c.staff_id == employee_id, PENDING_BOOKINGS.c.start_at >= access.now
     )
     return EmployeeDetail(
         **summary.model_dump(),

@@ -5,8 +5,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlmodel import SQLModel
 
 from app.services.customers.merge import CUSTOMER_REFERENCES
-from tests.support import sales
-from tests.support import classes
+from tests.support import classes, sales
 from tests.support.appointments import create_appointment, get_appointment
 from tests.support.contracts import create_contract, list_stored_contracts
 from tests.support.customers import create_customer, list_customer_names
@@ -201,14 +200,18 @@ async def test_customer_cannot_be_merged_into_itself(client, customer):
 async def test_waitlist_entry_moves(branch, client, customer, duplicate):
     class_session = await classes.create_class_session(branch, capacity=1)
     await classes.enroll_new_customers(branch, class_session, "Leo Park")
-    get_body(await classes.enroll_customer(client, class_session, duplicate, should_join_waitlist=True))
+    get_body(
+        await classes.enroll_customer(client, class_session, duplicate, should_join_waitlist=True)
+    )
 
     get_body(await merge_customers(client, customer, duplicate))
 
     assert await classes.list_waiting_names(client, class_session) == ["Hana Sato"]
 
 
-async def test_two_seats_of_one_upcoming_class_refuse_the_merge(branch, client, customer, duplicate):
+async def test_two_seats_of_one_upcoming_class_refuse_the_merge(
+    branch, client, customer, duplicate
+):
     class_session = await classes.create_class_session(branch)
     for attendee in (customer, duplicate):
         get_body(await classes.enroll_customer(client, class_session, attendee))

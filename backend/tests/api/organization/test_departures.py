@@ -28,9 +28,7 @@ async def preview_departure(client, actor, should_end_access_now=False):
 
 def list_booking_ids(preview):
     return [
-        booking["appointment"]["id"]
-        for branch in preview["branches"]
-        for booking in branch["bookings"]
+        booking["record"]["id"] for branch in preview["branches"] for booking in branch["bookings"]
     ]
 
 

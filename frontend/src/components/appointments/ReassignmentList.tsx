@@ -9,6 +9,7 @@ import {
   type ReassignmentChoices,
 } from '../../hooks/appointments/useReassignmentChoices';
 import { formatAttendeeName } from '../../utils/appointments/checkIn';
+import { isClassSession } from '../../utils/appointments/reassignment';
 import { getFirstName } from '../../utils/names';
 import { formatDateTime } from '../../utils/time';
 import { EmployeeAvatar } from '../identity/EmployeeAvatar';
@@ -79,13 +80,22 @@ export function ReassignmentList({
   }
 
   function renderBooking(booking: ReassignableBooking) {
-    const { appointment } = booking;
-    const when = formatDateTime(appointment.start_at, timezone);
+    const { record } = booking;
+    const when = formatDateTime(record.start_at, timezone);
+    const [name, description] = isClassSession(record)
+      ? [
+          record.service_name,
+          t('reassignment.classAttendance', {
+            booked_count: record.booked_count,
+            capacity: record.capacity,
+          }),
+        ]
+      : [formatAttendeeName(record), record.service_name];
     return (
       <ListRow
-        key={appointment.id}
-        title={formatAttendeeName(appointment)}
-        subtitle={`${when}\n${appointment.service_name}`}
+        key={record.id}
+        title={name}
+        subtitle={`${when}\n${description}`}
         trailing={renderChoice(booking)}
         onPress={() =>
           setSelection({ title: when, bookings: [booking], choice: choices.getChoice(booking) })

@@ -51,6 +51,13 @@ export function AttendanceMenu() {
             onPress={() => navigation.navigate('Approvals')}
           />
         )}
+        {canUse('appointments_all', 'appointments') && (
+          <ListRow
+            icon="medkit-outline"
+            title={t('reassignment.leave.title')}
+            onPress={() => navigation.navigate('LeaveReassignment')}
+          />
+        )}
         {canUse('punches_edit', 'attendance') && (
           <ListRow
             icon="time-outline"

@@ -5,7 +5,7 @@ import { buildAppointment } from '../../../test/builders';
 
 function buildBooking(overrides = {}) {
   return {
-    appointment: buildAppointment('10:00', '11:00'),
+    record: buildAppointment('10:00', '11:00'),
     free_staff_ids: ['theo', 'priya'],
     suggested_staff_id: 'theo',
     is_cancellable: true,
@@ -22,7 +22,7 @@ test('an untouched booking goes to the suggested colleague', () => {
 test('cancelling all skips a paid booking', () => {
   const bookings = [
     buildBooking(),
-    buildBooking({ appointment: buildAppointment('14:00', '15:00'), is_cancellable: false }),
+    buildBooking({ record: buildAppointment('14:00', '15:00'), is_cancellable: false }),
   ];
   const { result } = renderHook(useReassignmentChoices);
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { ReassignableBooking, Reassignment } from '../../api/generated';
+import { isClassSession } from '../../utils/appointments/reassignment';
 
 export const CANCEL_CHOICE = 'cancel';
 export const KEEP_CHOICE = 'keep';
@@ -18,7 +19,7 @@ export function useReassignmentChoices() {
   const [choicesById, setChoicesById] = useState<Record<string, string>>({});
 
   function getChoice(booking: ReassignableBooking): string {
-    const choice = choicesById[booking.appointment.id] ?? booking.suggested_staff_id;
+    const choice = choicesById[booking.record.id] ?? booking.suggested_staff_id;
     // A refetch can show that the chosen colleague is no longer free.
     return choice && isPossibleChoice(booking, choice) ? choice : KEEP_CHOICE;
   }
@@ -27,7 +28,7 @@ export function useReassignmentChoices() {
   function applyChoice(bookings: ReassignableBooking[], choice: string): void {
     const entries = bookings
       .filter((booking) => isPossibleChoice(booking, choice))
-      .map((booking) => [booking.appointment.id, choice]);
+      .map((booking) => [booking.record.id, choice]);
     setChoicesById({ ...choicesById, ...Object.fromEntries(entries) });
   }
 
@@ -35,8 +36,10 @@ export function useReassignmentChoices() {
     return bookings
       .filter((booking) => getChoice(booking) !== KEEP_CHOICE)
       .map((booking) => ({
-        appointment_id: booking.appointment.id,
-        version: booking.appointment.version,
+        ...(isClassSession(booking.record)
+          ? { class_session_id: booking.record.id }
+          : { appointment_id: booking.record.id }),
+        version: booking.record.version,
         staff_id: getChoice(booking) === CANCEL_CHOICE ? null : getChoice(booking),
       }));
   }

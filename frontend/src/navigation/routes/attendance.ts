@@ -2,6 +2,7 @@ import type { Permission } from '../../api/generated';
 import { ApprovalsScreen } from '../../screens/attendance/ApprovalsScreen';
 import { AttendanceDayScreen } from '../../screens/attendance/AttendanceDayScreen';
 import { AttendanceScreen } from '../../screens/attendance/AttendanceScreen';
+import { LeaveReassignmentScreen } from '../../screens/attendance/LeaveReassignmentScreen';
 import { LeaveTypesScreen } from '../../screens/attendance/LeaveTypesScreen';
 import { RequestDetailScreen } from '../../screens/attendance/RequestDetailScreen';
 import { RequestsScreen } from '../../screens/attendance/RequestsScreen';
@@ -12,6 +13,11 @@ const requireAttendanceAccess = (...permissions: Permission[]) =>
   requireAccess({ module: 'attendance', permissions });
 
 export const attendanceRoutes = {
+  LeaveReassignment: {
+    screen: LeaveReassignmentScreen,
+    linking: 'staff-reassignment',
+    layout: requireAccess({ module: 'appointments', permissions: ['appointments_all'] }),
+  },
   Attendance: {
     screen: AttendanceScreen,
     linking: 'attendance',

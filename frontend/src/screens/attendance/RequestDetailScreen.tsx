@@ -84,14 +84,20 @@ export function RequestDetailScreen({ route }: StaticScreenProps<{ requestId: st
 function RequestFacts({ request }: { request: AttendanceRequestDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { employee, hasPermission } = useBranch();
+  const { employee, canUse, hasPermission } = useBranch();
   const {
     employee_id: employeeId,
     timezone,
     paid_percent,
     replaced_punched_at,
     decided_at,
+    first_date,
+    last_date,
   } = request;
+  const canReassign =
+    request.kind === 'leave' &&
+    request.status === 'approved' &&
+    canUse('appointments_all', 'appointments');
   const canOpenDay =
     request.kind !== 'leave' &&
     hasPermission(employeeId === employee.id ? 'punches_own' : 'punches_edit');
@@ -119,6 +125,18 @@ function RequestFacts({ request }: { request: AttendanceRequestDetail }) {
       )}
       {request.decision_note !== '' && (
         <ValueRow label={t('attendance.requests.note')} value={request.decision_note} />
+      )}
+      {canReassign && (
+        <ListRow
+          icon="people-outline"
+          title={t('reassignment.leave.findCover')}
+          onPress={() =>
+            navigation.navigate('LeaveReassignment', {
+              staffId: employeeId,
+              dates: { first_date, last_date },
+            })
+          }
+        />
       )}
       {canOpenDay && (
         <ListRow

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { DeparturePreview, EmployeeDetail } from '../../api/generated';
 import { getEmployeeOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { ReassignmentList } from '../../components/appointments/ReassignmentList';
+import { StaffBookingLists } from '../../components/appointments/StaffBookingLists';
 import { DateField, SubmitButton, SwitchField } from '../../components/form';
 import { EmployeeAvatar } from '../../components/identity/EmployeeAvatar';
 import { CustomerHandoverField } from '../../components/organization/employee/CustomerHandoverField';
 import {
-  Banner,
   ListRow,
   ListSkeleton,
   PendingScreen,
@@ -41,29 +40,13 @@ function DepartureEditor({ employee }: { employee: EmployeeDetail }) {
   useDiscardGuard(submission.hasUnsavedChanges);
   const submitLabel = t('employment.departure.submit', { date: formatDate(lastDay, 'dayMonth') });
 
-  function renderHandover({ branches, brands, hidden_booking_count }: DeparturePreview) {
+  function renderHandover(preview: DeparturePreview) {
     return (
       <>
-        {brands.map((customers) => (
+        {preview.brands.map((customers) => (
           <CustomerHandoverField key={customers.brand_id} control={control} customers={customers} />
         ))}
-        {branches.map((branch) => (
-          <ReassignmentList
-            key={branch.branch_id}
-            {...branch}
-            title={t('reassignment.atBranch', { branch: branch.branch_name })}
-            choices={choices}
-          />
-        ))}
-        {hidden_booking_count > 0 && (
-          <Banner
-            tone="warning"
-            title={t('employment.departure.hiddenBookings', { count: hidden_booking_count })}
-          />
-        )}
-        {branches.length === 0 && hidden_booking_count === 0 && (
-          <Banner tone="success" title={t('reassignment.emptyTitle')} />
-        )}
+        <StaffBookingLists preview={preview} choices={choices} />
       </>
     );
   }

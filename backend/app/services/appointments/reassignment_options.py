@@ -1,0 +1,116 @@
+"""An employee's upcoming appointments and class sessions, with the colleagues free for each."""
+
+from collections import Counter
+from dataclasses import replace
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.appointments import Appointment
+from app.models.organization import Employee
+from app.rules.appointment_status import PaymentStatus
+from app.rules.availability import BranchCalendar
+from app.rules.conflicts import find_conflict
+from app.rules.intervals import Interval
+from app.rules.local_time import get_day_interval
+from app.rules.permissions import Permission
+from app.schemas.appointments import AppointmentSummary
+from app.schemas.classes import ClassSessionSummary
+from app.schemas.employees import EmployeeOption
+from app.schemas.reassignments import ReassignableBooking, ReassignmentOptions, ReassignmentQuery
+from app.services.appointments.affected import build_staff_booking, list_appointments_during
+from app.services.appointments.calendar import load_sparse_calendar
+from app.services.appointments.staff import list_bookable_staff
+from app.services.context import BranchAccess
+from app.services.organization.employees import build_organization_filter
+from app.services.queries import load_entity
+
+Record = AppointmentSummary | ClassSessionSummary
+
+# The end of an interval without an upper bound. No request may name a later instant.
+MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
+
+
+async def list_reassignment_options(
+    session: AsyncSession, access: BranchAccess, query: ReassignmentQuery
+) -> ReassignmentOptions:
+    await load_entity(session, Employee, query.staff_id, build_organization_filter(access))
+    first_date, last_date = query.first_date, query.last_date
+    interval = Interval(
+        get_day_interval(first_date, access.timezone).start if first_date else access.now,
+        get_day_interval(last_date, access.timezone).end if last_date else MAX_INSTANT,
+    )
+    return await find_free_colleagues(session, access, query.staff_id, interval)
+
+
+async def find_free_colleagues(
+    session: AsyncSession, access: BranchAccess, staff_id: UUID, interval: Interval
+) -> ReassignmentOptions:
+    affected = await list_appointments_during(session, access, interval, staff_id)
+    records: list[Record] = [*affected.affected_appointments, *affected.affected_class_sessions]
+    if not records:
+        return ReassignmentOptions(staff=[], bookings=[])
+    records.sort(key=lambda record: record.start_at)
+    staff = await list_bookable_staff(session, access.branch_id)
+    intervals = [build_staff_booking(record).interval for record in records]
+    calendar = await load_sparse_calendar(session, access, intervals, staff, [])
+    cancellable_ids = await _list_cancellable_ids(session, access, records)
+    bookings = [
+        ReassignableBooking(
+            record=record,
+            free_staff_ids=_list_free_staff_ids(calendar, record),
+            is_cancellable=record.id in cancellable_ids,
+        )
+        for record in records
+    ]
+    _suggest_staff(calendar, bookings)
+    return ReassignmentOptions(
+        staff=[EmployeeOption.model_validate(member) for member in staff], bookings=bookings
+    )
+
+
+def _list_free_staff_ids(calendar: BranchCalendar, record: Record) -> list[UUID]:
+    booking = build_staff_booking(record)
+    return [
+        staff_id
+        for staff_id in calendar.staff
+        if find_conflict(calendar, replace(booking, staff_id=staff_id)) is None
+    ]
+
+
+def _suggest_staff(calendar: BranchCalendar, bookings: list[ReassignableBooking]) -> None:
+    """Keep each customer and each class with one colleague if possible, and spread the rest."""
+    suggestion_counts = Counter[UUID]()
+    staff_ids_by_group: dict[UUID, UUID] = {}
+    for booking in bookings:
+        record = booking.record
+        free_staff_ids = _list_free_staff_ids(calendar, record)
+        if not free_staff_ids:
+            continue
+        group_id = (
+            record.customer_id if isinstance(record, AppointmentSummary) else record.service_id
+        )
+        staff_id = staff_ids_by_group.get(group_id)
+        if staff_id is None or staff_id not in free_staff_ids:
+            staff_id = min(free_staff_ids, key=lambda free_id: suggestion_counts[free_id])
+        booking.suggested_staff_id = staff_id
+        staff_ids_by_group[group_id] = staff_id
+        suggestion_counts[staff_id] += 1
+        calendar.add_booking(replace(build_staff_booking(record), staff_id=staff_id))
+
+
+async def _list_cancellable_ids(
+    session: AsyncSession, access: BranchAccess, records: list[Record]
+) -> set[UUID]:
+    """Leave out paid appointments, and class sessions with a paid seat."""
+    if Permission.APPOINTMENTS_CANCEL not in access.permissions:
+        return set()
+    record_ids = {record.id for record in records}
+    appointment_id, class_session_id = col(Appointment.id), col(Appointment.class_session_id)
+    paid_ids_query = select(func.coalesce(class_session_id, appointment_id)).where(
+        appointment_id.in_(record_ids) | class_session_id.in_(record_ids),
+        Appointment.payment_status == PaymentStatus.PAID,
+    )
+    return record_ids.difference(await session.exec(paid_ids_query))
