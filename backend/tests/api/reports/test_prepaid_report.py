@@ -1,4 +1,5 @@
 from app.rules.permissions import Module, Permission, ReportGroup
+from tests.support.exports import export_workbook, list_sheet_rows
 from tests.support.organization import create_branch, create_brand, create_employee, disable_module
 from tests.support.sales import create_balance, list_balances
 from tests.support.sales_operations import (
@@ -74,3 +75,12 @@ async def test_expiring_count_reaches_14_days_ahead(branch, client):
     await create_program_balance(branch, validity_days=15)
 
     assert (await get_report(client))["expiring_count"] == 1
+
+
+async def test_export_lists_each_balance_with_its_value(branch, client):
+    get_body(await adjust_balance(client, await create_program_balance(branch), -8))
+
+    [row] = list_sheet_rows((await export_workbook(client, "prepaid"))["Balances"])
+
+    assert (row["Customer"], row["Value not used yet"]) == ("Hana Sato", 600)
+    assert (row["Nearly used up"], row["Expiring soon"]) == ("Yes", "No")

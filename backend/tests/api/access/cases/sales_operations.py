@@ -34,6 +34,10 @@ CASES = [
     define_balance_case("extend_balance_expiry", body=CHANGE | {"expires_on": "2027-12-31"}),
     define_balance_case("adjust_balance", body=CHANGE | {"use_change": 1}),
     RouteCase("get_prepaid_report", ReportGroup.REVENUE, Module.REPORTS),
+    *(
+        RouteCase("export_prepaid_report", requirement, Module.REPORTS)
+        for requirement in (ReportGroup.REVENUE, Permission.CUSTOMERS_OWN, Permission.DATA_EXPORT)
+    ),
     define_merge_case("list_merge_suggestions"),
     define_merge_case("list_merge_candidates", query={"customer_id": CUSTOMER_ID}),
     define_merge_case("preview_customer_merge", query=MERGE_PAIR),

@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0012_sales_operations"
-down_revision = "0011_classes"
+revision = "0013_sales_operations"
+down_revision = "0012_imports"
 
 
 def upgrade() -> None:
