@@ -1,8 +1,10 @@
 from datetime import date
 
+import phonenumbers
 import pytest
 
 from app.errors import InvalidInputError
+from app.rules.customer_details import normalize_phone
 from app.rules.imports import values
 from app.rules.imports.columns import propose_fields
 from app.rules.imports.dates import DateOrder, parse_date, resolve_date_order
@@ -70,6 +72,14 @@ def test_session_count_spelling_is_read(text):
 def test_doubtful_session_count_is_refused(text):
     with pytest.raises(values.CellError):
         values.parse_session_count(text)
+
+
+def test_national_phone_is_stored_as_the_customer_form_stores_it():
+    for region in phonenumbers.SUPPORTED_REGIONS:
+        example = phonenumbers.example_number(region)
+        text = phonenumbers.format_number(example, phonenumbers.PhoneNumberFormat.NATIONAL)
+
+        assert values.parse_phone(text, region) == normalize_phone(text, region)
 
 
 def test_chinese_name_starts_with_the_last_name():

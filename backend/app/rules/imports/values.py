@@ -9,7 +9,7 @@ import phonenumbers
 from pydantic import validate_email
 
 from app.errors import InvalidInputError
-from app.rules.customer_details import normalize_phone
+from app.rules.customer_details import convert_national_prefix, normalize_phone
 
 MAX_NAME_LENGTH = 100
 MAX_NOTES_LENGTH = 2000
@@ -22,6 +22,7 @@ FALSE_WORDS = frozenset({"", "no", "n", "false", "0", "否"})
 
 IRREGULAR_SPACE_PATTERN = re.compile(r"[\x00-\x1f\xa0]+")
 HAN_PATTERN = re.compile(r"[\u3400-\u9fff]+")
+NATIONAL_DIGITS_PATTERN = re.compile(r"0[1-9][0-9]{6,12}")
 DECIMAL_PHONE_PATTERN = re.compile(r"(\d+)[.,]0{1,2}")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?e\+?\d+", re.IGNORECASE)
 INTERNATIONAL_DIGITS_PATTERN = re.compile(r"[1-9]\d{10,14}")
@@ -95,6 +96,8 @@ def parse_notes(text: str) -> str:
 def parse_phone(text: str, phone_region: str) -> str:
     """Return E.164. A cell that was stored as a number has lost its leading "0" or "+"."""
     phone = normalize_width(text)
+    if national_phone := _convert_valid_national_phone(phone, phone_region):
+        return national_phone
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(phone):
         raise CellError(RowErrorCode.ROUNDED_PHONE, text)
     if match := DECIMAL_PHONE_PATTERN.fullmatch(phone):
@@ -130,6 +133,17 @@ def parse_session_count(text: str) -> int:
     if not match or int(match[1]) > MAX_SESSION_COUNT:
         raise CellError(RowErrorCode.INVALID_SESSION_COUNT, text)
     return int(match[1])
+
+
+def _convert_valid_national_phone(phone: str, phone_region: str) -> str | None:
+    """Convert the usual spelling, "0900-123-456", without the cost of `phonenumbers.parse`."""
+    digits = phone.replace(" ", "").replace("-", "")
+    if not NATIONAL_DIGITS_PATTERN.fullmatch(digits):
+        return None
+    country_code = phonenumbers.country_code_for_region(phone_region)
+    if not phonenumbers.is_valid_number(phonenumbers.PhoneNumber(country_code, int(digits))):
+        return None
+    return convert_national_prefix(digits, phone_region)
 
 
 def _is_foreign_without_plus(phone: str, phone_region: str) -> bool:
