@@ -81,5 +81,6 @@ async def test_day_without_slots_names_the_next_open_date(server, visitor, branc
 
     assert get_body(await visitor.list_slots()) == {
         "start_times": [],
+        "class_sessions": [],
         "next_open_date": "2027-03-05",
     }
