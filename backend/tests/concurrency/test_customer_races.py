@@ -13,10 +13,11 @@ from app.schemas.customer_merges import CustomerMergeRequest
 from app.services.auth.access import load_access_by_branch
 from app.services.customers import deletion, merge
 from tests.support import sales
-from tests.support.appointments import build_booking_body
+from tests.support.appointments import build_booking_body, create_appointment
 from tests.support.customers import create_customer
 from tests.support.sales_operations import merge_customers
 from tests.support.server import get_body, get_error_code, get_instant
+from tests.support.visitors import VISITOR_PHONE, Visitor
 
 LOCK_TIMEOUT_SECONDS = 10
 BLOCKED_QUERY = text(
@@ -24,7 +25,7 @@ BLOCKED_QUERY = text(
 )
 
 
-@pytest.fixture(params=["booking", "sale", "transfer"])
+@pytest.fixture(params=["booking", "copy", "sale", "transfer"])
 async def send_write(request, branch, customer, service, coach):
     """Send one kind of write for `customer` through the given client."""
     other_customer, program = await create_customer(branch), await sales.create_program(branch)
@@ -32,6 +33,14 @@ async def send_write(request, branch, customer, service, coach):
     match request.param:
         case "booking":
             return lambda client: client.post("/appointments", json=booking_body)
+        case "copy":
+            source = await create_appointment(branch, customer=customer)
+            copy_body = {
+                "idempotency_key": uuid4(),
+                "appointment_ids": [source.id],
+                "week_count": 1,
+            }
+            return lambda client: client.post("/appointment-copies", json=copy_body)
         case "sale":
             return lambda client: sales.sell_product(client, customer, program)
         case "transfer":
@@ -84,6 +93,19 @@ async def test_write_that_waits_for_a_removal_is_refused(client, send_write, sen
     response = await send_during_removal(send_write(client))
 
     assert get_error_code(response) == "not_found"
+
+
+async def test_visitor_is_not_matched_to_a_customer_being_removed(
+    server, branch, customer, coach, service, send_during_removal
+):
+    await server.update_row(customer, phone=VISITOR_PHONE)
+    visitor = Visitor(server.create_client(), branch.row.booking_code, service)
+
+    get_body(await send_during_removal(visitor.book_slot()))
+
+    statement = select(Appointment.customer_id).where(Appointment.staff_id == coach.id)
+    [booked_customer_id] = await server.fetch_all(statement)
+    assert booked_customer_id != customer.id
 
 
 async def test_simultaneous_write_leaves_nothing_on_a_merged_duplicate(

@@ -27,6 +27,7 @@ from app.services.appointments.announcements import announce_changes
 from app.services.appointments.reads import build_appointment_scope, list_appointment_summaries
 from app.services.appointments.reservation import build_appointment, load_target_calendar
 from app.services.context import BranchAccess
+from app.services.customers.scope import load_customers
 from app.services.idempotency import claim_request
 from app.services.queries import load_entities
 
@@ -128,6 +129,8 @@ async def _create_copies(
 ) -> set[UUID]:
     """Store the candidates that have no conflict, and return their ids."""
     candidates = list(candidates_by_id.values())
+    customer_ids = {candidate.source.customer_id for candidate in candidates}
+    await load_customers(session, access, customer_ids)
     bookings = [candidate.booking for candidate in candidates]
     calendar = await load_target_calendar(session, access, bookings, for_update=True)
     _mark_conflicts(calendar, candidates)

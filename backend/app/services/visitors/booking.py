@@ -93,6 +93,9 @@ async def _match_or_create_customer(
         select(Customer.id)
         .where(Customer.brand_id == access.brand_id, Customer.phone == new_customer.phone)
         .order_by(has_same_name.desc(), col(Customer.created_at), col(Customer.id))
+        .limit(1)
+        # Waits for a deletion or a merge of the match, and then skips that row.
+        .with_for_update(read=True, key_share=True)
     )
     if matched_id := (await session.exec(statement)).first():
         return matched_id
