@@ -123,7 +123,7 @@ def round_day_count(day_count: Fraction | int) -> float:
 
 def list_leave_usages(records: MonthRecords) -> list[LeaveUsage]:
     """Spread approved leave over the month's working days within the employment."""
-    working_dates = list(filter(records.is_employed_on, records.list_working_dates()))
+    working_dates = records.list_working_dates()
     free_shares = dict.fromkeys(working_dates, Fraction(1))
     minutes_per_day = records.terms.minutes_per_day
     usages = []
@@ -132,7 +132,9 @@ def list_leave_usages(records: MonthRecords) -> list[LeaveUsage]:
         day_shares = {
             day: min(requested_share, free_shares[day])
             for day in working_dates
-            if request.first_date <= day <= request.last_date and free_shares[day]
+            if request.first_date <= day <= request.last_date
+            and records.is_employed_on(day)
+            and free_shares[day]
         }
         for day, share in day_shares.items():
             free_shares[day] -= share
