@@ -1,6 +1,7 @@
 """The transaction, the clock and the access checks that routes declare.
 
-Every dependency is `async`: FastAPI would run a synchronous one in a thread.
+Every dependency is `async`: FastAPI would run a synchronous one in a thread. Those of
+every request call `get_runtime` directly, which costs less than resolving it once more.
 """
 
 from collections.abc import AsyncIterator
@@ -37,7 +38,8 @@ async def get_request_time(runtime: AppRuntime) -> datetime:
 RequestTime = Annotated[datetime, Depends(get_request_time)]
 
 
-async def open_transaction(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
+async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    runtime = await get_runtime(connection)
     async with runtime.session_factory.begin() as session:
         yield session
 
@@ -91,8 +93,12 @@ SignedInUser = Annotated[UserAccess, Depends(get_user_access)]
 
 
 async def get_onboarding_access(
-    branch_id: UUID, credentials: BearerCredentials, runtime: AppRuntime, session: DatabaseSession
+    branch_id: UUID,
+    credentials: BearerCredentials,
+    connection: HTTPConnection,
+    session: DatabaseSession,
 ) -> BranchAccess:
+    runtime = await get_runtime(connection)
     session_id = read_session_id(credentials, runtime)
     now = runtime.adapters.clock.get_now()
     return await load_branch_access(session, session_id, branch_id, now)

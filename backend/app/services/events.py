@@ -2,8 +2,13 @@
 
 from collections.abc import Iterable
 from uuid import UUID
+from weakref import WeakKeyDictionary
 
 from pydantic import BaseModel
+from sqlalchemy import Text, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.event import listens_for
+from sqlalchemy.orm import Session, SessionTransaction
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.rules.permissions import IMPLIED_PERMISSIONS, EmployeeStatus, Permission
@@ -13,6 +18,13 @@ from app.services.context import BranchAccess
 
 # Keeps an envelope below NOTIFY's limit of 8,000 bytes.
 MAX_EMPLOYEES_PER_ENVELOPE = 150
+
+NOTIFY_ALL_STATEMENT = select(
+    func.pg_notify(Channel.EVENTS.value, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
+
+# The entry of a transaction that is rolled back disappears with the transaction.
+queued_payloads: WeakKeyDictionary[SessionTransaction, list[str]] = WeakKeyDictionary()
 
 
 class EventEnvelope(BaseModel):
@@ -54,7 +66,27 @@ async def publish_event(
         type=event_type, topic=EVENT_TOPICS[event_type], branch_id=branch_id, entity_id=entity_id
     )
     all_ids = list(employee_ids)
+    await session.flush()
     for offset in range(0, max(len(all_ids), 1), MAX_EMPLOYEES_PER_ENVELOPE):
         chunk_ids = set(all_ids[offset : offset + MAX_EMPLOYEES_PER_ENVELOPE])
         envelope = EventEnvelope(event=event, permission=permission, employee_ids=chunk_ids)
-        await notify_channel(session, Channel.EVENTS, envelope.model_dump_json())
+        await _queue_payload(session, envelope.model_dump_json())
+
+
+async def _queue_payload(session: AsyncSession, payload: str) -> None:
+    transaction = session.sync_session.get_transaction()
+    if transaction is None or session.in_nested_transaction():
+        # PostgreSQL itself discards the payloads of a savepoint that is rolled back.
+        await notify_channel(session, Channel.EVENTS, payload)
+    else:
+        queued_payloads.setdefault(transaction, []).append(payload)
+
+
+@listens_for(Session, "before_commit")
+def _send_queued_payloads(session: Session) -> None:
+    """Send all events of a transaction in one statement."""
+    transaction = session.get_transaction()
+    if transaction is None or session.in_nested_transaction():
+        return
+    if payloads := queued_payloads.pop(transaction, None):
+        session.connection().execute(NOTIFY_ALL_STATEMENT, {"payloads": payloads})

@@ -18,7 +18,7 @@ from sqlalchemy import (
     null,
     union_all,
 )
-from sqlalchemy.orm import class_mapper
+from sqlalchemy.orm import Session, class_mapper
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -59,9 +59,13 @@ async def fetch_rows(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
 ) -> Sequence[ResultRow]:
     """Run `statement` on the session's connection, which skips the cost of building entities."""
-    await session.flush()
-    connection = await session.connection()
-    return (await connection.execute(statement, parameters)).all()
+
+    def flush_and_fetch(sync_session: Session) -> Sequence[ResultRow]:
+        sync_session.flush()
+        return sync_session.connection().execute(statement, parameters).all()
+
+    # Each awaited call of the session starts a greenlet, so the steps share one call.
+    return await session.run_sync(flush_and_fetch)
 
 
 def build_models(model: type[ModelT], rows: Sequence[ResultRow]) -> list[ModelT]:

@@ -1,7 +1,7 @@
 """One query for everything that occupies a branch, its staff or its resources."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -16,8 +16,10 @@ from sqlalchemy import (
     cast,
     func,
     literal,
+    literal_column,
     null,
     select,
+    text,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSTZMULTIRANGE, Range
@@ -43,10 +45,13 @@ Expression = ColumnElement[Any] | Mapped[Any]
 BRANCH_ID = bindparam("branch_id", type_=Uuid)
 STAFF_IDS = bindparam("staff_ids", type_=ARRAY(Uuid))
 TIMEZONE = bindparam("timezone", type_=Text)
-RANGE_START = bindparam("range_start", type_=UTCDateTime)
-RANGE_END = bindparam("range_end", type_=UTCDateTime)
+# Untyped, because a cast at each use would make `BUSY_TIMES_QUERY` longer than 4,096 bytes, above
+# which psycopg parses a statement again on every execution.
+RANGE_START = text(":range_start")
+RANGE_END = text(":range_end")
+EARLIEST_START = text(":earliest_start")
 NO_ID = cast(null(), Uuid)
-NO_REASON = literal("")
+NO_REASON = literal_column("''", Text)
 
 # No appointment is longer, so the index scan on start_at can begin this far before the range.
 MAX_APPOINTMENT_DURATION = timedelta(hours=25)
@@ -80,12 +85,12 @@ def _build_local_midnight(local_date: Expression) -> ColumnElement[datetime]:
 # A seat occupies nothing, because its class session does.
 OCCUPANCY_FILTERS: dict[ScheduledModel, list[ColumnElement[bool]]] = {
     Appointment: [
-        col(Appointment.start_at) > RANGE_START - MAX_APPOINTMENT_DURATION,
+        col(Appointment.start_at) > EARLIEST_START,
         IS_INDIVIDUAL,
         *(col(Appointment.status) != status for status in RELEASED_STATUSES),
     ],
     ClassSession: [
-        col(ClassSession.start_at) > RANGE_START - MAX_APPOINTMENT_DURATION,
+        col(ClassSession.start_at) > EARLIEST_START,
         ~col(ClassSession.is_cancelled),
     ],
 }
@@ -167,5 +172,6 @@ async def fetch_busy_times(
         "timezone": context.timezone.key,
         "range_start": interval.start,
         "range_end": interval.end,
+        "earliest_start": interval.start.astimezone(UTC) - MAX_APPOINTMENT_DURATION,
     }
     return await fetch_rows(session, query, parameters)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -66,6 +66,10 @@ DETAIL_QUERY = (
     )
     .outerjoin(Resource, col(Resource.id) == Appointment.resource_id)
     .outerjoin(Creator, col(Creator.id) == Appointment.created_by_id)
+    .where(
+        col(Appointment.id) == bindparam("appointment_id"),
+        col(Appointment.branch_id) == bindparam("branch_id"),
+    )
 )
 
 
@@ -104,10 +108,11 @@ async def list_appointment_summaries(
 async def get_appointment(
     session: AsyncSession, access: BranchAccess, appointment_id: UUID
 ) -> AppointmentDetail:
-    statement = DETAIL_QUERY.where(
-        col(Appointment.id) == appointment_id, build_appointment_scope(access)
-    )
-    details = await fetch_models(session, AppointmentDetail, statement)
+    statement = DETAIL_QUERY
+    if own_staff_id := get_own_staff_id(access):
+        statement = statement.where(col(Appointment.staff_id) == own_staff_id)
+    parameters = {"appointment_id": appointment_id, "branch_id": access.branch_id}
+    details = await fetch_models(session, AppointmentDetail, statement, parameters)
     if not details:
         raise NotFoundError("Appointment", appointment_id)
     return details[0]

@@ -1,5 +1,6 @@
 """The staff who can be booked at a branch."""
 
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -12,7 +13,7 @@ from app.models.organization import Employee
 from app.rules.permissions import EmployeeStatus
 from app.schemas.schedule import StaffMember
 from app.services.organization.employees import build_branch_staff_filter
-from app.services.queries import fetch_models, get_response_columns
+from app.services.queries import RowQuery, fetch_models, get_response_columns
 
 STAFF_QUERY = (
     select(
@@ -42,12 +43,9 @@ async def list_bookable_staff(
     for_update: bool = False,
 ) -> list[StaffMember]:
     """Return the bookable staff among `staff_ids`, or all of them for None."""
-    statement = BOOKABLE_STAFF_QUERY
-    if staff_ids is not None:
-        statement = statement.where(col(Employee.id).in_(staff_ids))
-    if for_update:
-        statement = statement.with_for_update(of=Employee, key_share=True)
-    return await fetch_models(session, StaffMember, statement, {"branch_id": branch_id})
+    statement = _build_bookable_query(has_staff_ids=staff_ids is not None, for_update=for_update)
+    parameters = {"branch_id": branch_id, "staff_ids": staff_ids}
+    return await fetch_models(session, StaffMember, statement, parameters)
 
 
 async def get_staff_member(session: AsyncSession, branch_id: UUID, staff_id: UUID) -> StaffMember:
@@ -57,3 +55,13 @@ async def get_staff_member(session: AsyncSession, branch_id: UUID, staff_id: UUI
     if not members:
         raise NotFoundError("Employee", staff_id)
     return members[0]
+
+
+@cache
+def _build_bookable_query(*, has_staff_ids: bool, for_update: bool) -> RowQuery:
+    statement = BOOKABLE_STAFF_QUERY
+    if has_staff_ids:
+        statement = statement.where(col(Employee.id).in_(bindparam("staff_ids")))
+    if for_update:
+        statement = statement.with_for_update(of=Employee, key_share=True)
+    return statement

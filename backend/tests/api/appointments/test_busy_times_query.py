@@ -1,0 +1,11 @@
+from sqlalchemy.dialects.postgresql import psycopg
+
+from app.services.appointments.busy_times import BUSY_TIMES_QUERY
+
+MAX_CACHED_STATEMENT_BYTES = 4096
+
+
+def test_busy_times_query_fits_the_statement_cache_of_psycopg():
+    statement = str(BUSY_TIMES_QUERY.compile(dialect=psycopg.dialect()))
+
+    assert len(statement) <= MAX_CACHED_STATEMENT_BYTES
