@@ -124,7 +124,7 @@ class ModuleSwitchRequest(RequestModel):
 
 
 class ModuleDependency(ResponseModel):
-    """`module` is disabled, whatever its own switch says, while `required_module` is."""
+    """`module` is disabled, regardless of its own switch, while `required_module` is."""
 
     module: Module
     required_module: Module

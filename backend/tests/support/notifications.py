@@ -41,7 +41,7 @@ async def register_device(server, session_token, device_token=None):
 
 
 async def retry_outbox(server):
-    """Attempt every outbox entry now, whatever its retry delay."""
+    """Attempt every outbox entry now, regardless of its retry delay."""
     async with server.begin_transaction() as session:
         await session.exec(update(OutboxEntry).values(next_attempt_at=func.now()))
     await drain_outbox(server.runtime)

@@ -1,5 +1,5 @@
 /**
- * Dates and times in a branch's time zone, whatever the phone's.
+ * Dates and times in a branch's time zone, independent of the phone's.
  * A "date" is a `YYYY-MM-DD` string; a "minute" counts from local midnight.
  */
 import { TZDate, tzOffset } from '@date-fns/tz';

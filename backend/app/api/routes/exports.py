@@ -1,4 +1,4 @@
-"""Each export needs `data_export` and whatever reading its data needs.
+"""Each export needs `data_export` and the access that reading its data needs.
 
 They are POST routes because each one writes an audit entry.
 """

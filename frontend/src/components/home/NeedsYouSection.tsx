@@ -10,7 +10,7 @@ import { describeNotification, formatUnreadCount } from '../../utils/notificatio
 import { useAttendanceRows } from '../attendance/home/useAttendanceRows';
 import { ListRow, type ListRowProps, RowGroup, Section } from '../ui';
 
-/** A row for each thing that waits for the user. An area adds its row to `rows`. */
+/** A row for each task that waits for the user. An area adds its row to `rows`. */
 export function NeedsYouSection({ home }: { home: HomeResponse }) {
   const { t } = useTranslation();
   const rows = [

@@ -11,7 +11,7 @@ import { useClockTime } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { formatDuration, getMinutesBetween, MINUTES_PER_DAY } from '../../utils/time';
 
-// TanStack Query stamps `dataUpdatedAt` with this clock, whatever the app's clock adapter says.
+// TanStack Query stamps `dataUpdatedAt` with this clock, not with the app's clock adapter.
 const systemClock: Clock = { getNow: () => new Date() };
 
 interface StaleDataBannerProps {

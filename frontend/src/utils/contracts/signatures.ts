@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ContractSummary, Signature } from '../../api/generated';
 import { formatDateTime } from '../time';
 
-/** Accepts whatever the pad produced. The server checks the image and gives the reason for a refusal. */
+/** Accepts any output of the pad. The server checks the image and gives the reason for a refusal. */
 export const signatureSchema = z.custom<Signature | null>();
 
 export function formatSigningTime({ signed_at }: ContractSummary, timezone: string): string {

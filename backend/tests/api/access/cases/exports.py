@@ -14,7 +14,7 @@ ORDER_FILTER = {
     "product_id": RecordId("product", Level.BRAND, create_program),
 }
 
-# One case for each thing that reading the data requires.
+# One case for each requirement of reading the data.
 READ_CASES = [
     RouteCase("export_customers", Permission.CUSTOMERS_OWN),
     RouteCase("export_orders", Permission.ORDERS_CHECKOUT, Module.CHECKOUT, query=ORDER_FILTER),
