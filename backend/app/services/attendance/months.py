@@ -91,7 +91,7 @@ class EmployeeMonth:
 async def load_employee_months(
     session: AsyncSession, employments: list[Employment], month: str, now: datetime
 ) -> list[EmployeeMonth]:
-    records_by_employee = await _load_records(session, employments, month)
+    records_by_employee = await load_month_records(session, employments, month)
     employee_months = []
     for employment in employments:
         records = records_by_employee[employment.id]
@@ -102,9 +102,10 @@ async def load_employee_months(
     return employee_months
 
 
-async def _load_records(
+async def load_month_records(
     session: AsyncSession, employments: list[Employment], month: str
 ) -> dict[UUID, MonthRecords]:
+    """Return the records by employee id."""
     records_by_employee = {
         employment.id: MonthRecords(
             month=month,

@@ -11,10 +11,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Employee
 from app.rules.attendance import AttendanceTotals
+from app.rules.punches import measure_day
 from app.rules.reports import ReportPeriod, calculate_change_percent
 from app.schemas.reports import AttendanceReport, DayAttendance, NamedAttendance
 from app.services.attendance.employments import EMPLOYMENTS_QUERY, Employment
-from app.services.attendance.months import EmployeeMonth, load_employee_months
+from app.services.attendance.months import EmployeeMonth, load_employee_months, load_month_records
 from app.services.queries import fetch_models
 from app.services.reports.scope import ReportScope
 
@@ -23,11 +24,15 @@ async def build_attendance_report(session: AsyncSession, scope: ReportScope) -> 
     branch_ids = [access.branch_id for access in scope.branches]
     statement = EMPLOYMENTS_QUERY.where(col(Employee.home_branch_id).in_(branch_ids))
     employments = await fetch_models(session, Employment, statement)
-    months = await _load_months(session, scope, employments, scope.period)
-    previous_months = await _load_months(session, scope, employments, scope.previous_period)
+    months = await load_employee_months(
+        session,
+        _list_employed(employments, scope.period),
+        scope.period.month,
+        scope.branches[0].now,
+    )
 
     minutes_by_date = _sum_minutes_by_date(months, scope.period)
-    previous_minutes = _sum_minutes_by_date(previous_months, scope.previous_period).total()
+    previous_minutes = await _load_worked_minutes(session, employments, scope.previous_period)
     return AttendanceReport(
         period=scope.period,
         previous_period=scope.previous_period,
@@ -44,11 +49,21 @@ async def build_attendance_report(session: AsyncSession, scope: ReportScope) -> 
     )
 
 
-async def _load_months(
-    session: AsyncSession, scope: ReportScope, employments: list[Employment], period: ReportPeriod
-) -> list[EmployeeMonth]:
-    employed = [employment for employment in employments if employment.overlaps_month(period.month)]
-    return await load_employee_months(session, employed, period.month, scope.branches[0].now)
+def _list_employed(employments: list[Employment], period: ReportPeriod) -> list[Employment]:
+    return [employment for employment in employments if employment.overlaps_month(period.month)]
+
+
+async def _load_worked_minutes(
+    session: AsyncSession, employments: list[Employment], period: ReportPeriod
+) -> int:
+    employed = _list_employed(employments, period)
+    records_by_employee = await load_month_records(session, employed, period.month)
+    return sum(
+        measure_day(punches).worked_minutes
+        for records in records_by_employee.values()
+        for work_date, punches in records.punches_by_date.items()
+        if work_date <= period.last_date
+    )
 
 
 def _sum_minutes_by_date(months: list[EmployeeMonth], period: ReportPeriod) -> Counter[date]:
