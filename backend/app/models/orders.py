@@ -18,7 +18,7 @@ class Order(Entity, table=True):
         Index(None, "branch_id", "status", "effective_at"),
         Index(None, "branch_id", "kind", "effective_at"),
         Index(None, "customer_id", "effective_at"),
-        Index(None, "staff_id", "effective_at"),
+        Index(None, "staff_id", "branch_id", "effective_at"),
         Index(
             "uq_orders_appointment_id_not_void",
             "appointment_id",

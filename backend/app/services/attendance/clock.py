@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -52,7 +52,8 @@ BRANCH_STAFF_PUNCHES_QUERY = (
     RECENT_PUNCHES_QUERY.add_columns(col(Punch.employee_id), col(Employee.name))
     .join_from(Punch, Employee)
     .where(
-        col(Punch.employee_id).in_(BRANCH_EMPLOYEE_IDS_QUERY),
+        # ARRAY runs once. IN can be planned as a join that reads each employee's whole history.
+        col(Punch.employee_id) == any_(func.array(BRANCH_EMPLOYEE_IDS_QUERY.scalar_subquery())),
         col(Punch.punched_at) >= bindparam("since"),
     )
 )

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -65,9 +65,11 @@ async def list_order_staff(session: AsyncSession, context: BranchContext) -> lis
 
 def _build_staff_scope(context: BranchContext) -> ColumnElement[bool]:
     """Match the branch's employees, and anyone else who is credited with one of its orders."""
-    has_order = exists().where(
+    # One index lookup each, whereas EXISTS can be planned as a scan of all the branch's orders.
+    latest_time_query = select(func.max(col(Order.effective_at))).where(
         col(Order.staff_id) == Employee.id, col(Order.branch_id) == context.branch_id
     )
+    has_order = latest_time_query.scalar_subquery().is_not(None)
     is_in_organization = col(Employee.organization_id) == context.organization_id
     return is_in_organization & (build_branch_staff_filter(context.branch_id) | has_order)
 
