@@ -18,6 +18,7 @@ class ErrorCode(StrEnum):
     STALE_VERSION = auto()
     INVALID_IMAGE = auto()
     INTERNAL_ERROR = auto()
+    DATABASE_UNAVAILABLE = auto()
 
     # Auth
     UNAUTHENTICATED = auto()
@@ -205,6 +206,10 @@ class ErrorCode(StrEnum):
     SLOT_UNAVAILABLE = auto()
     VISITOR_LIMIT_REACHED = auto()
     BOOKING_NOT_CANCELLABLE = auto()
+
+
+class DeliveryError(Exception):
+    """Another system did not accept something. The message is logged, so it holds no user data."""
 
 
 class AppError(Exception):

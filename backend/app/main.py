@@ -5,13 +5,16 @@ from app.adapters.clock import SystemClock
 from app.adapters.email import SmtpEmailSender
 from app.adapters.messaging.provider import ConfiguredChannelProvider
 from app.adapters.push import create_push_sender
+from app.api.request_log import RequestLogMiddleware
 from app.config import Settings, SmtpSettings
 from app.factory import create_app
+from app.logs import configure_logging
 
+configure_logging()
 settings = Settings()
 clock = SystemClock()
 email_sender = SmtpEmailSender(SmtpSettings())
-app = create_app(
+foyer_app = create_app(
     settings,
     Adapters(
         clock=clock,
@@ -22,3 +25,4 @@ app = create_app(
         push_sender=create_push_sender(settings),
     ),
 )
+app = RequestLogMiddleware(foyer_app)

@@ -7,6 +7,7 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from typing import IO
 
 import httpx
 
@@ -20,16 +21,20 @@ class ServerProcess:
 
 
 @contextmanager
-def run_server(app_path: str, environment: dict[str, str]) -> Iterator[ServerProcess]:
+def run_server(
+    app_path: str, environment: dict[str, str], log_file: IO[str] | None = None
+) -> Iterator[ServerProcess]:
     """Start one uvicorn worker for `app_path`, and yield once it answers."""
     with socket.create_server(("127.0.0.1", 0), backlog=1024) as listener:
         # uvicorn treats --fd as a Unix socket and so leaves Nagle's algorithm on.
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        arguments = [app_path, "--fd", str(listener.fileno()), "--log-level", "warning"]
+        arguments = [app_path, "--fd", str(listener.fileno())]
         process = subprocess.Popen(
             [sys.executable, "-m", "uvicorn", *arguments],
-            env=os.environ | environment,
+            env=os.environ | {"UVICORN_LOG_LEVEL": "warning"} | environment,
+            stdout=log_file,
+            stderr=log_file,
             pass_fds=[listener.fileno()],
         )
     try:

@@ -6,12 +6,13 @@ from typing import Protocol
 import aiosmtplib
 
 from app.config import SmtpSettings
+from app.errors import DeliveryError
 
 # Below the app's 15-second request timeout, so that the app receives the refusal.
 SEND_TIMEOUT_SECONDS = 10
 
 
-class EmailDeliveryError(Exception):
+class EmailDeliveryError(DeliveryError):
     """`reply_code` is the mail server's SMTP status, or None if it gave none."""
 
     def __init__(self, message: str = "", reply_code: int | None = None) -> None:
@@ -43,8 +44,10 @@ class SmtpEmailSender:
                     start_tls=settings.security == "starttls",
                 )
         except (aiosmtplib.SMTPException, OSError) as error:
-            message = f"{type(error).__name__}: {error}"
-            raise EmailDeliveryError(message, _find_reply_code(error)) from error
+            reply_code = _find_reply_code(error)
+            # The text of a reply can quote the recipient, so only its code is kept.
+            message = f"{type(error).__name__}: {reply_code or error}"
+            raise EmailDeliveryError(message, reply_code) from error
 
     def _build_message(self, recipient: str, subject: str, body: str) -> EmailMessage:
         _, sender_address = parseaddr(self._settings.sender)

@@ -9,6 +9,7 @@ import httpx
 from pydantic import BaseModel, JsonValue, ValidationError
 
 from app.config import Settings
+from app.errors import DeliveryError
 from app.rules.notifications import DevicePlatform
 
 SEND_TIMEOUT_SECONDS = 10
@@ -36,7 +37,7 @@ class PushToken:
     platform: DevicePlatform
 
 
-class PushDeliveryError(Exception):
+class PushDeliveryError(DeliveryError):
     pass
 
 
@@ -88,7 +89,8 @@ class GorushPushSender:
 
         # gorush answers 200 for a failed delivery too.
         if result.logs:
-            reason = result.logs[0].error
+            # A network error quotes the APNs URL, which ends with the token.
+            reason = result.logs[0].error.replace(device_token.value, "***")
             if any(known_reason in reason.lower() for known_reason in INVALID_TOKEN_REASONS):
                 raise InvalidPushTokenError(f"gateway rejected the token: error={reason!r}")
             raise PushDeliveryError(f"gateway reported error={reason!r}")

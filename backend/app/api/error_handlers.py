@@ -1,14 +1,19 @@
 """Turns every failure into the one error body."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from app.errors import AppError, ErrorCode, InvalidInputError
+from app.database import POOL_TIMEOUT_SECONDS
+from app.errors import AppError, ErrorCode, InvalidInputError, UnavailableError
 from app.schemas.common import ErrorResponse
+
+logger = logging.getLogger(__name__)
 
 FRAMEWORK_ERROR_CODES: dict[int, ErrorCode] = {
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
@@ -25,6 +30,17 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
     async def handle_app_error(_request: Request, error: AppError) -> JSONResponse:
         return build_error_response(error)
+
+    @app.exception_handler(UnavailableError)
+    async def handle_unavailable_error(_request: Request, error: UnavailableError) -> JSONResponse:
+        logger.error(error.message, exc_info=error)
+        return build_error_response(error)
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(_request: Request, error: PoolTimeoutError) -> JSONResponse:
+        message = f"no database connection became free within {POOL_TIMEOUT_SECONDS} s"
+        logger.error(message, exc_info=error)
+        return build_error_response(UnavailableError(ErrorCode.DATABASE_UNAVAILABLE, message))
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(

@@ -13,6 +13,7 @@ from app.jobs.departures import complete_departures
 from app.jobs.outbox import drain_outbox
 from app.jobs.prepaid_visits import complete_prepaid_visits
 from app.jobs.reminders import send_reminders
+from app.jobs.retention import prune_expired_rows
 from app.services.runtime import Runtime, create_runtime
 
 Job = Callable[[Runtime], Awaitable[None]]
@@ -24,6 +25,7 @@ CLOCK_JOBS: JobIntervals = {
     complete_prepaid_visits: timedelta(minutes=1),
     send_day_summaries: timedelta(minutes=5),
     send_reminders: timedelta(minutes=5),
+    prune_expired_rows: timedelta(hours=6),
 }
 
 # Finds retries. A new entry does not wait for this: see `wake_outbox`.

@@ -8,9 +8,10 @@ from enum import StrEnum
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import bindparam, func, make_url, select
+from sqlalchemy import bindparam, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.database import build_driver_url
 from app.services.queries import fetch_rows
 
 logger = logging.getLogger(__name__)
@@ -47,22 +48,17 @@ async def listen_to_channels(
                 async with aclosing(connection.notifies()) as messages:
                     async for message in messages:
                         await handlers[Channel(message.channel)](message.payload)
-        except Exception as error:
+        except Exception:
             logger.warning(
-                "LISTEN failed, reconnecting in %s s: %r", RECONNECT_DELAY_SECONDS, error
+                "LISTEN failed, reconnecting in %s s", RECONNECT_DELAY_SECONDS, exc_info=True
             )
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
 async def _open_connection(database_url: str) -> psycopg.AsyncConnection:
-    url = make_url(database_url).set(drivername="postgresql")
+    url = build_driver_url(database_url).set(drivername="postgresql")
     return await psycopg.AsyncConnection.connect(
         url.render_as_string(hide_password=False),
         autocommit=True,
         application_name=LISTENER_NAME,
-        connect_timeout=10,
-        # This connection never writes, so only TCP keepalives detect an unreachable server.
-        keepalives_idle=15,
-        keepalives_interval=5,
-        keepalives_count=3,
     )

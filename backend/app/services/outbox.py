@@ -15,6 +15,7 @@ from sqlalchemy import delete, func, insert, select, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.errors import DeliveryError
 from app.models.outbox import OutboxEntry, OutboxKind
 from app.services.channels import Channel, notify_channel
 from app.services.queries import fetch_models, get_response_columns
@@ -98,7 +99,10 @@ async def _run_attempt(
     try:
         await asyncio.wait_for(handler(runtime, attempt), ATTEMPT_TIMEOUT_SECONDS)
     except Exception as error:
-        logger.warning("delivery failed: %s is_last=%s: %r", attempt, attempt.is_last, error)
+        reason = error if isinstance(error, DeliveryError) else type(error).__name__
+        logger.warning(
+            "delivery failed: %s is_last=%s: %s", attempt, attempt.is_last, reason, exc_info=error
+        )
         if not attempt.is_last:
             return
     async with runtime.session_factory.begin() as session:

@@ -13,6 +13,7 @@ const STORAGE_KEY = 'foyer.punchQueue';
 
 /** These say nothing about the punch itself, so it stays pending. */
 const TRANSIENT_FAILURE_CODES: FailureCode[] = [
+  'database_unavailable',
   'internal_error',
   'no_connection',
   'rate_limited',

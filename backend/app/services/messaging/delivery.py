@@ -8,6 +8,7 @@ from sqlmodel import col
 
 from app.adapters.messaging.channel import MessageEnvelope, SendResult
 from app.config import Settings
+from app.errors import DeliveryError
 from app.models.appointments import Appointment
 from app.models.customers import Customer
 from app.models.messaging import BranchChannel, Message
@@ -61,7 +62,7 @@ DELIVERY_QUERY = (
 )
 
 
-class MessageDeliveryError(Exception):
+class MessageDeliveryError(DeliveryError):
     """Makes the outbox attempt the message again."""
 
 
@@ -92,7 +93,7 @@ async def deliver_message(runtime: Runtime, attempt: DeliveryAttempt) -> None:
     async with runtime.session_factory.begin() as session:
         await store_outcome(session, context, payload, outcome)
     if outcome.will_retry:
-        raise MessageDeliveryError(f"message_id={row.message_id}: {result.error_text}")
+        raise MessageDeliveryError(f"message_id={row.message_id} reason={result.failure_reason}")
 
 
 def _is_outdated(row: ResultRow, now: datetime) -> bool:
