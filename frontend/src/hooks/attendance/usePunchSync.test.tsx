@@ -57,8 +57,11 @@ test('a refused punch is kept with its reason and does not block the next', asyn
   );
 });
 
-test('a punch whose response was lost is sent again with the same key', async () => {
-  const requests = stubServer(() => (requests.length === 1 ? dropConnection() : {}));
+test.each([
+  ['a lost response', dropConnection],
+  ['a database outage', () => buildRefusal('database_unavailable')],
+])('after %s a punch is sent again with the same key', async (_fault, failRequest) => {
+  const requests = stubServer(() => (requests.length === 1 ? failRequest() : {}));
   await restartWithQueue(buildPunch('slot1'));
   await waitFor(() => expect(requests).toHaveLength(1));
 
