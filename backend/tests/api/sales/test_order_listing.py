@@ -2,7 +2,7 @@ import pytest
 
 from app.rules.permissions import COACH_ROLE, Permission
 from tests.support.customers import create_customer
-from tests.support.organization import create_employee
+from tests.support.organization import create_branch, create_employee
 from tests.support.sales import create_paid_order, list_orders, pay_open_order, sell_product
 from tests.support.server import get_body, get_instant
 
@@ -47,3 +47,24 @@ async def test_coach_with_checkout_sees_only_orders_of_own_customers(branch, pai
     own_order = await create_paid_order(branch, await create_customer(branch, coach_id=coach.id))
 
     assert await list_order_ids(coach.client) == [str(own_order.id)]
+
+
+@pytest.fixture
+async def other_branch_employee(branch):
+    return await create_employee(await create_branch(branch))
+
+
+async def list_staff_option_ids(client):
+    return [option["id"] for option in get_body(await client.get("/order-staff"))]
+
+
+async def test_staff_options_omit_an_employee_of_another_branch(client, other_branch_employee):
+    assert str(other_branch_employee.id) not in await list_staff_option_ids(client)
+
+
+async def test_staff_options_include_anyone_credited_with_an_order(
+    server, branch, client, other_branch_employee
+):
+    await server.update_row(await create_paid_order(branch), staff_id=other_branch_employee.id)
+
+    assert str(other_branch_employee.id) in await list_staff_option_ids(client)
