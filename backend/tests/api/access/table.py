@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from enum import Enum, IntEnum, auto
 
 from app.rules.permissions import Module, Permission, ReportGroup
+from tests.support.openapi import ITEM
 
 
 class Level(IntEnum):
@@ -26,13 +27,18 @@ class Audience(Enum):
 
 @dataclass(frozen=True, eq=False)
 class RecordId:
-    """Stands for the id of a record that `create(branch)` makes when the case runs."""
+    """Stands for the id of a record that `create(branch)` makes when the case runs.
+
+    `level=None` marks a value that is valid from anywhere, such as a booking code. `parents` maps
+    keyword arguments of `create` to the record ids whose records it receives at the own branch.
+    """
 
     name: str
-    level: Level
+    level: Level | None
     create: Callable
     attribute: str = "id"
     not_found_code: str = "not_found"
+    parents: dict = field(default_factory=dict)
 
 
 @dataclass(frozen=True)
@@ -48,16 +54,24 @@ class RouteCase:
     files: dict | None = None
     admits_onboarding: bool = False
 
+    @property
+    def values(self):
+        return {"path": self.path, "query": self.query, "body": self.body}
+
     def list_record_ids(self):
-        return list(dict.fromkeys(_find_record_ids([self.path, self.query, self.body])))
+        return list(dict.fromkeys(record_id for _, record_id in find_record_ids(self.values)))
 
 
-def _find_record_ids(value):
+def find_record_ids(value, location=()):
+    """Yield each `RecordId` in `value` after its location, as `RequestField` spells it."""
     if isinstance(value, RecordId):
-        yield value
-    elif isinstance(value, dict | list):
-        for item in value.values() if isinstance(value, dict) else value:
-            yield from _find_record_ids(item)
+        yield location, value
+    elif isinstance(value, dict):
+        for key, item in value.items():
+            yield from find_record_ids(item, (*location, key))
+    elif isinstance(value, list):
+        for item in value:
+            yield from find_record_ids(item, (*location, ITEM))
 
 
 def replace_record_ids(value, replacements):

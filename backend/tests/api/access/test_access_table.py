@@ -1,14 +1,11 @@
 """Puts every route of openapi.json through the same access checks."""
 
-import json
-from importlib import import_module
-from pathlib import Path
-
 import pytest
 
 from app.rules.permissions import EmployeeStatus, Permission, ReportGroup, get_effective_permissions
-from dev.openapi import OPENAPI_PATH
-from tests.api.access.table import Audience, Level, replace_record_ids
+from tests.api.access.sending import CASES, create_request_values, parametrize_cases, send_request
+from tests.api.access.table import Audience, Level, find_record_ids
+from tests.support.openapi import OPERATIONS
 from tests.support.organization import (
     create_branch,
     create_brand,
@@ -16,24 +13,12 @@ from tests.support.organization import (
     create_organization,
     disable_module,
 )
-from tests.support.server import get_error_code
+from tests.support.server import get_body, get_error_code
 
-OPERATIONS = {
-    operation["operationId"]: (method, path)
-    for path, operations in json.loads(OPENAPI_PATH.read_text())["paths"].items()
-    for method, operation in operations.items()
-}
-CASES = [
-    case
-    for case_path in sorted((Path(__file__).parent / "cases").glob("*.py"))
-    for case in import_module(f"tests.api.access.cases.{case_path.stem}").CASES
-]
 SIGNED_IN_CASES = [case for case in CASES if case.requirement != Audience.ANYONE]
 BRANCH_CASES = [case for case in SIGNED_IN_CASES if case.requirement != Audience.SIGNED_IN_USER]
-
-
-def parametrize_cases(cases):
-    return pytest.mark.parametrize("case", cases, ids=lambda case: case.operation_id)
+# `branch_id` has checks of its own, and an idempotency key names no record.
+NON_RECORD_LOCATIONS = {("path", "branch_id"), ("body", "idempotency_key")}
 
 
 async def create_foreign_branch(branch, level):
@@ -45,18 +30,10 @@ async def create_foreign_branch(branch, level):
 
 
 async def send_case(case, branch, token, branches_by_record_id=None, disabled_module=None):
-    """Create the case's records, at `branch` unless another is given, and send its request."""
-    replacements = {}
-    for record_id in case.list_record_ids():
-        record = await record_id.create((branches_by_record_id or {}).get(record_id, branch))
-        replacements[record_id] = getattr(record, record_id.attribute)
+    values = await create_request_values(case, branch, branches_by_record_id)
     if disabled_module:
         await disable_module(branch, disabled_module)
-    path_values, query, body = replace_record_ids([case.path, case.query, case.body], replacements)
-    method, path_template = OPERATIONS[case.operation_id]
-    path = path_template.format(branch_id=branch.id, **path_values)
-    client = branch.server.create_client(token)
-    return await client.request(method, path, params=query, json=body, files=case.files)
+    return await send_request(branch.server.create_client(token), case, values)
 
 
 def test_table_lists_every_route():
@@ -64,9 +41,35 @@ def test_table_lists_every_route():
 
 
 def test_every_route_under_a_branch_is_a_branch_case():
-    expected_ids = {name for name, (_, path) in OPERATIONS.items() if "{branch_id}" in path}
+    expected_ids = {
+        name for name, operation in OPERATIONS.items() if "{branch_id}" in operation.path
+    }
 
     assert {case.operation_id for case in BRANCH_CASES} == expected_ids
+
+
+@pytest.mark.parametrize("operation_id", OPERATIONS)
+def test_every_uuid_of_a_request_is_a_record_id(operation_id):
+    uuid_locations = {
+        field.location
+        for field in OPERATIONS[operation_id].fields
+        if field.schema.get("format") == "uuid"
+    }
+    listed_locations = {
+        location
+        for case in CASES
+        if case.operation_id == operation_id
+        for location, _ in find_record_ids(case.values)
+    }
+
+    assert uuid_locations - NON_RECORD_LOCATIONS <= listed_locations
+
+
+@parametrize_cases([case for case in CASES if case.requirement == Audience.ANYONE])
+async def test_public_route_needs_no_token(case, branch):
+    response = await send_case(case, branch, token=None)
+
+    assert response.is_success, response.text
 
 
 @parametrize_cases(SIGNED_IN_CASES)
@@ -148,10 +151,11 @@ async def test_employee_from_elsewhere_is_refused(case, level, branch):
         pytest.param(
             case, record_id, level, id=f"{case.operation_id}-{record_id.name}-{level.name}"
         )
-        for case in BRANCH_CASES
+        for case in CASES
+        if case.requirement != Audience.SIGNED_IN_USER
         for record_id in case.list_record_ids()
         for level in Level
-        if level >= record_id.level
+        if record_id.level and level >= record_id.level
     ],
 )
 async def test_id_from_elsewhere_is_not_found(case, record_id, level, branch):
@@ -160,3 +164,12 @@ async def test_id_from_elsewhere_is_not_found(case, record_id, level, branch):
     response = await send_case(case, branch, branch.owner.token, {record_id: foreign_branch})
 
     assert get_error_code(response) == record_id.not_found_code
+
+
+@pytest.mark.parametrize("level", Level, ids=lambda level: level.name)
+async def test_visitor_sees_no_slots_of_staff_from_elsewhere(level, branch, visitor):
+    outsider = await create_employee(await create_foreign_branch(branch, level))
+
+    slots = get_body(await visitor.list_slots(staff_id=outsider.id))
+
+    assert slots["start_times"] == []

@@ -3,7 +3,7 @@ from sqlmodel import select
 from app.models.auth import UserSession
 from app.rules.permissions import Module, Permission
 from tests.api.access.cases.organization import ROLE_ID
-from tests.api.access.records import APPOINTMENT_ID, EMPLOYEE_ID
+from tests.api.access.records import EMPLOYEE_ID, REASSIGNMENTS
 from tests.api.access.table import Audience, Level, RecordId, RouteCase
 from tests.support.organization import create_branch, create_employee
 from tests.support.server import DEFAULT_DATE
@@ -82,13 +82,17 @@ CASES = [
         path=EMPLOYEE_PATH,
         query={"last_day": DEFAULT_DATE, "should_end_access_now": False},
     ),
-    RouteCase(
-        "end_employment",
-        Permission.EMPLOYEES_EDIT,
-        path=EMPLOYEE_PATH,
-        body=build_departure_body(
-            customer_handovers=[{"brand_id": BRAND_ID, "coach_id": BRAND_COLLEAGUE_ID}]
-        ),
+    *(
+        RouteCase(
+            "end_employment",
+            Permission.EMPLOYEES_EDIT,
+            path=EMPLOYEE_PATH,
+            body=build_departure_body(
+                customer_handovers=[{"brand_id": BRAND_ID, "coach_id": BRAND_COLLEAGUE_ID}],
+                reassignments=[reassignment],
+            ),
+        )
+        for reassignment in REASSIGNMENTS
     ),
     RouteCase("cancel_departure", Permission.EMPLOYEES_EDIT, path=EMPLOYEE_PATH),
     RouteCase(
@@ -97,15 +101,14 @@ CASES = [
         Module.APPOINTMENTS,
         query={"staff_id": COLLEAGUE_ID},
     ),
-    RouteCase(
-        "reassign_appointments",
-        Permission.APPOINTMENTS_ALL,
-        Module.APPOINTMENTS,
-        body={
-            "reassignments": [
-                {"appointment_id": APPOINTMENT_ID, "version": 1, "staff_id": EMPLOYEE_ID}
-            ]
-        },
+    *(
+        RouteCase(
+            "reassign_appointments",
+            Permission.APPOINTMENTS_ALL,
+            Module.APPOINTMENTS,
+            body={"reassignments": [reassignment]},
+        )
+        for reassignment in REASSIGNMENTS
     ),
     RouteCase("list_audit_entries", Permission.AUDIT_LOG_VIEW, query={"actor_id": COLLEAGUE_ID}),
     RouteCase("list_audit_actors", Permission.AUDIT_LOG_VIEW),

@@ -2,13 +2,13 @@ from uuid import uuid4
 
 from app.rules.permissions import Permission
 from tests.api.access.cases.appointments import POSITION, define_case
-from tests.api.access.records import CUSTOMER_ID, EMPLOYEE_ID
+from tests.api.access.records import CLASS_SESSION_ID, CUSTOMER_ID, EMPLOYEE_ID
 from tests.api.access.table import Level, RecordId
-from tests.support.classes import create_class_service, create_class_session, create_waitlist_entry
+from tests.support.classes import create_class_service, create_waitlist_entry
 from tests.support.server import DEFAULT_DATE
 
 CLASS_SERVICE = {"service_id": RecordId("service", Level.BRANCH, create_class_service)}
-CLASS_SESSION = {"class_session_id": RecordId("class_session", Level.BRANCH, create_class_session)}
+CLASS_SESSION = {"class_session_id": CLASS_SESSION_ID}
 ENTRY_PATH = {"entry_id": RecordId("waitlist_entry", Level.BRANCH, create_waitlist_entry)}
 
 IDEMPOTENCY_KEY = {"idempotency_key": uuid4()}

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from functools import partial
 from types import SimpleNamespace
 from uuid import uuid4
@@ -43,6 +44,14 @@ KEY = {"idempotency_key": uuid4()}
 REASON = {"reason": "Mistake"}
 SALE = {"customer_id": CUSTOMER_ID, "product_id": PROGRAM_ID}
 CHECKOUT_BODY = KEY | {"expected_total": "3000", "payment": sales.CASH}
+REDEMPTION_BODY = KEY | {
+    "appointment_id": replace(APPOINTMENT_ID, parents={"customer": CUSTOMER_ID}),
+    "expected_total": "1200",
+    "payment": {
+        "tender": "ticket",
+        "balance_id": replace(TICKET_ID, parents={"customer": CUSTOMER_ID}),
+    },
+}
 PRODUCT_BODY = {
     "name": "10 sessions",
     "price": "3000",
@@ -62,7 +71,6 @@ define_invoice_case = partial(
     RouteCase, requirement=Permission.INVOICES_ISSUE, module=Module.INVOICES
 )
 
-# A payment's `balance_id` must belong to the order's customer: see sales/test_redemption.py.
 CASES = [
     RouteCase("list_products", Audience.BRANCH_MEMBER, Module.TICKETS, query={"kind": "ticket"}),
     RouteCase("list_brand_services", Permission.PROGRAMS_EDIT),
@@ -101,6 +109,7 @@ CASES = [
     RouteCase(
         "check_out_order", Permission.ORDERS_SELL, Module.PROGRAMS, body=CHECKOUT_BODY | SALE
     ),
+    define_order_case("check_out_order", body=REDEMPTION_BODY),
     define_order_case("list_unpaid_visits"),
     define_order_case("list_orders", query=SALE | {"staff_id": EMPLOYEE_ID}),
     define_order_case("list_order_staff"),
