@@ -49,6 +49,7 @@ class Settings(BaseSettings):
     # By `credential_ref`.
     message_credentials: dict[str, MessageCredential] = {}
     signup_allowlist: Annotated[frozenset[str], NoDecode] = frozenset()
+    session_requests_per_minute: int = Field(default=3000, ge=1)
     # These identify the phone app that may open this server's booking links.
     application_id: str = "app.foyer.mobile"
     apple_team_id: str | None = None

@@ -107,6 +107,7 @@ class ErrorCode(StrEnum):
 
     # Availability
     PERIOD_END_BEFORE_START = auto()
+    PERIOD_TOO_LONG = auto()
     NO_STAFF_FREE_NOW = auto()
 
     # Scheduling conflicts

@@ -17,4 +17,6 @@ def create_dev_settings(database_url: str) -> Settings:
         secret_key=SecretStr("development-secret-key-not-for-production"),
         public_url=HttpUrl(os.environ.get("PUBLIC_URL", "http://localhost:8082")),
         signup_allowlist=frozenset({"*"}),
+        # The benchmark and the load test send all their requests with one token.
+        session_requests_per_minute=1_000_000,
     )

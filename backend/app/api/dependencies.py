@@ -79,7 +79,9 @@ BearerCredentials = Annotated[
 def read_session_id(credentials: HTTPAuthorizationCredentials | None, runtime: Runtime) -> UUID:
     if credentials is None:
         raise UnauthenticatedError("the Authorization header holds no bearer token")
-    return decode_session_id(credentials.credentials, runtime.settings)
+    session_id = decode_session_id(credentials.credentials, runtime.settings)
+    runtime.session_rate_limiter.count_request(session_id)
+    return session_id
 
 
 async def get_user_access(

@@ -13,6 +13,7 @@ from app.schemas.common import (
     Name,
     RequestModel,
     ResponseModel,
+    Version,
 )
 
 
@@ -35,11 +36,11 @@ class AppointmentCreateRequest(AppointmentFields, IdempotentRequest):
 
 
 class AppointmentUpdateRequest(AppointmentFields):
-    version: int
+    version: Version
 
 
 class AppointmentMoveRequest(AppointmentPosition):
-    version: int
+    version: Version
 
 
 class CheckInRequest(RequestModel):

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import WithJsonSchema
+from pydantic import Field, WithJsonSchema
 
 from app.schemas.checkout import UnpaidVisitTotals
 from app.schemas.common import (
@@ -22,7 +22,11 @@ class CashReconciliationRequest(IdempotentRequest):
 
     business_date: LocalDate
     opening_float: MoneyInput
-    expected_cash: Annotated[Decimal, WithJsonSchema({"type": "string"})]
+    expected_cash: Annotated[
+        Decimal,
+        Field(gt=-(10**14), lt=10**14, decimal_places=4),
+        WithJsonSchema({"type": "string", "pattern": r"^-?\d{1,14}(\.\d{1,4})?$"}),
+    ]
     counted_cash: MoneyInput
     note: ShortText
 

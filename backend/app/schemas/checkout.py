@@ -15,6 +15,7 @@ from app.schemas.common import (
     Name,
     RequestModel,
     ResponseModel,
+    Version,
 )
 from app.schemas.contracts import ContractDraft, NamedSignature
 from app.schemas.orders import LineResponse, TaxId
@@ -78,7 +79,7 @@ class CheckoutRequest(CheckoutTarget, IdempotentRequest):
     Paying needs a `signature` if the draft has a `contract`.
     """
 
-    order_version: int = 0
+    order_version: Version = 0
     extra_lines: list[ExtraLineRequest] = Field(default=[], max_length=50)
     discount: DiscountRequest | None = None
     expected_total: MoneyInput

@@ -6,7 +6,7 @@ from pydantic import Field
 from app.rules.appointment_status import AppointmentStatus, PaymentStatus
 from app.schemas.appointments import AppointmentPosition, AppointmentSummary
 from app.schemas.catalog import ClassCapacity
-from app.schemas.common import IdempotentRequest, Money, RequestModel, ResponseModel
+from app.schemas.common import IdempotentRequest, Money, RequestModel, ResponseModel, Version
 
 
 class ClassSessionCreateRequest(AppointmentPosition, IdempotentRequest):
@@ -19,11 +19,11 @@ class ClassSessionCreateRequest(AppointmentPosition, IdempotentRequest):
 
 class ClassSessionUpdateRequest(AppointmentPosition):
     capacity: ClassCapacity
-    version: int
+    version: Version
 
 
 class ClassCancellationRequest(RequestModel):
-    version: int
+    version: Version
     should_cancel_later_sessions: bool = False
 
 

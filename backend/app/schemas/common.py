@@ -29,6 +29,9 @@ ShortText = Annotated[str, Field(max_length=200, pattern=SINGLE_LINE_PATTERN)]
 LongText = Annotated[str, Field(max_length=2000, pattern=MULTILINE_PATTERN)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 
+# The version of a record that the caller read. It fits PostgreSQL's `integer`.
+Version = Annotated[int, Field(ge=0, lt=2**31)]
+
 LocalDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
 Instant = Annotated[
     AwareDatetime,

@@ -13,6 +13,7 @@ from app.schemas.common import (
     RequestModel,
     ResponseModel,
     ShortText,
+    Version,
 )
 
 SignatureImage = Annotated[
@@ -34,7 +35,7 @@ class TemplateCreateRequest(TemplateRequest, IdempotentRequest):
 
 
 class TemplateUpdateRequest(TemplateContent):
-    version: int
+    version: Version
 
 
 class TemplateArchiveRequest(RequestModel):

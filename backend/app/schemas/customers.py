@@ -12,6 +12,7 @@ from app.schemas.common import (
     RequestModel,
     ResponseModel,
     ShortText,
+    Version,
 )
 
 
@@ -48,7 +49,7 @@ class CustomerCreateRequest(CustomerFields, IdempotentRequest):
 
 
 class CustomerUpdateRequest(CustomerFields):
-    version: int
+    version: Version
 
 
 class CustomerSummary(ResponseModel):

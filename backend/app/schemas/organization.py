@@ -48,14 +48,16 @@ class BrandUpdateRequest(RequestModel):
 
 
 class BrandDetails(BrandUpdateRequest):
-    currency: Annotated[str, Field(min_length=3), AfterValidator(validate_currency)]
-    phone_region: Annotated[str, Field(min_length=2), AfterValidator(validate_phone_region)]
+    currency: Annotated[str, Field(min_length=3, max_length=3), AfterValidator(validate_currency)]
+    phone_region: Annotated[
+        str, Field(min_length=2, max_length=2), AfterValidator(validate_phone_region)
+    ]
 
 
 class BranchDetails(RequestModel):
     name: Name
     address: ShortText
-    timezone: Annotated[str, Field(min_length=1), AfterValidator(validate_timezone)]
+    timezone: Annotated[str, Field(min_length=1, max_length=100), AfterValidator(validate_timezone)]
 
 
 class BranchSetupRequest(IdempotentRequest):

@@ -7,7 +7,7 @@ from pydantic import Field
 
 from app.rules.payroll import PayCalculation
 from app.schemas.attendance import EmployeeAttendance
-from app.schemas.common import Money, MoneyInput, RequestModel, ResponseModel
+from app.schemas.common import Money, MoneyInput, RequestModel, ResponseModel, Version
 
 
 class PayTermsRequest(RequestModel):
@@ -52,7 +52,7 @@ class PayslipResponse(ResponseModel):
 
 
 class PayslipConfirmation(RequestModel):
-    version: int
+    version: Version
 
 
 class EmployeeSettlement(EmployeeAttendance):

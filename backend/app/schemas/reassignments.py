@@ -5,7 +5,7 @@ from pydantic import Field, field_validator, model_validator
 
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.classes import ClassSessionSummary
-from app.schemas.common import LocalDate, RequestModel, ResponseModel
+from app.schemas.common import LocalDate, RequestModel, ResponseModel, Version
 from app.schemas.employees import EmployeeOption
 
 
@@ -49,7 +49,7 @@ class Reassignment(RequestModel):
 
     appointment_id: UUID | None = None
     class_session_id: UUID | None = None
-    version: int
+    version: Version
     staff_id: UUID | None
 
     @model_validator(mode="after")

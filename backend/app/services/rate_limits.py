@@ -1,8 +1,12 @@
-"""Fixed-window rate limits, counted in PostgreSQL so that all workers share them."""
+"""Fixed-window rate limits."""
 
 import math
+import time
+from collections import Counter
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import case
 from sqlalchemy.dialects.postgresql import insert
@@ -20,9 +24,19 @@ class RateLimit:
     max_request_count: int
     window: timedelta
 
+    def require_allowed_count(self, request_count: int, remaining_window: timedelta) -> None:
+        if request_count > self.max_request_count:
+            raise RateLimitedError(
+                ErrorCode.RATE_LIMITED,
+                f"limit={self.name} allows {self.max_request_count} requests per {self.window}",
+                retry_after_minutes=math.ceil(remaining_window / timedelta(minutes=1)),
+            )
+
 
 @dataclass(frozen=True)
 class RateLimiter:
+    """Counts in PostgreSQL, so that all workers share the count."""
+
     session_factory: SessionFactory
     now: datetime
 
@@ -53,9 +67,26 @@ class RateLimiter:
         async with self.session_factory.begin() as session:
             [(request_count, window_end_at)] = await fetch_rows(session, statement)
 
-        if request_count > limit.max_request_count:
-            raise RateLimitedError(
-                ErrorCode.RATE_LIMITED,
-                f"limit={limit.name} allows {limit.max_request_count} requests per {limit.window}",
-                retry_after_minutes=math.ceil((window_end_at - self.now) / timedelta(minutes=1)),
-            )
+        limit.require_allowed_count(request_count, window_end_at - self.now)
+
+
+class SessionRateLimiter:
+    """Counts signed-in requests in one worker's memory, so that they cost no database write."""
+
+    def __init__(
+        self, requests_per_minute: int, get_seconds: Callable[[], float] = time.monotonic
+    ) -> None:
+        self._limit = RateLimit("requests_per_session", requests_per_minute, timedelta(minutes=1))
+        self._get_seconds = get_seconds
+        self._window_end_seconds = get_seconds()
+        self._request_counts: Counter[UUID] = Counter()
+
+    def count_request(self, session_id: UUID) -> None:
+        """Count one request of `session_id`, and raise once the limit is exceeded."""
+        now_seconds = self._get_seconds()
+        if now_seconds >= self._window_end_seconds:
+            self._request_counts.clear()
+            self._window_end_seconds = now_seconds + self._limit.window.total_seconds()
+        self._request_counts[session_id] += 1
+        remaining_window = timedelta(seconds=self._window_end_seconds - now_seconds)
+        self._limit.require_allowed_count(self._request_counts[session_id], remaining_window)

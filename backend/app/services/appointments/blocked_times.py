@@ -9,6 +9,7 @@ from app.errors import ErrorCode, InvalidInputError
 from app.models.availability import BlockedTime
 from app.models.organization import Employee
 from app.rules.intervals import Interval
+from app.rules.period_limit import validate_period_duration
 from app.rules.permissions import Permission
 from app.schemas.availability import BlockedTimeCreateRequest, BlockedTimeRequest
 from app.schemas.events import EventType
@@ -73,6 +74,7 @@ async def _validate_request(
             f"end_at={request.end_at} is not after start_at={request.start_at}",
             field="end_at",
         )
+    validate_period_duration(request.end_at - request.start_at, field="end_at")
     # With this lock, a concurrent booking is either refused or listed as affected.
     is_at_branch = build_branch_staff_filter(access.branch_id)
     await load_entity(session, Employee, request.staff_id, is_at_branch, for_update=True)

@@ -11,6 +11,7 @@ from app.errors import ErrorCode, InvalidInputError
 from app.models.availability import BranchClosure
 from app.rules.audit import AuditAction
 from app.rules.local_time import get_date_range_interval
+from app.rules.period_limit import validate_period_duration
 from app.schemas.availability import ClosureCreateRequest, ClosureRequest, ClosureResponse
 from app.schemas.events import EventType
 from app.schemas.organization import AffectedAppointmentsResponse
@@ -84,6 +85,7 @@ def _validate_dates(request: ClosureRequest) -> None:
             f"last_date={request.last_date} is before first_date={request.first_date}",
             field="last_date",
         )
+    validate_period_duration(request.last_date - request.first_date, field="last_date")
 
 
 async def _record_change(

@@ -1,6 +1,5 @@
 """A user's notifications from the branches where they still hold a role."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, any_, bindparam, func, select, update
@@ -10,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import NotFoundError
 from app.models.notifications import Notification
 from app.models.organization import Branch, Employee
-from app.schemas.common import Page, PageQuery
+from app.schemas.common import Instant, Page, PageQuery
 from app.schemas.events import EventType
 from app.schemas.notifications import NotificationResponse, UnreadSummary
 from app.services.auth.access import GRANTS_QUERY
@@ -26,7 +25,7 @@ IS_IN_INBOX = (col(Notification.user_id) == bindparam("inbox_user_id")) & (
 )
 IS_UNREAD = ~col(Notification.is_read)
 NEWEST_FIRST = SortKey(
-    [col(Notification.created_at), col(Notification.id)], tuple[datetime, UUID], is_descending=True
+    [col(Notification.created_at), col(Notification.id)], tuple[Instant, UUID], is_descending=True
 )
 NEWEST_FIRST_ORDER = [column.desc() for column in NEWEST_FIRST.columns]
 

@@ -1,6 +1,5 @@
 """Reading a branch's audit entries."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -13,7 +12,7 @@ from app.models.customers import Customer
 from app.models.organization import Employee
 from app.rules.permissions import Permission
 from app.schemas.audit import AuditEntryResponse, AuditLogQuery
-from app.schemas.common import Page
+from app.schemas.common import Instant, Page
 from app.schemas.employees import EmployeeOption
 from app.services.context import BranchAccess
 from app.services.customers.scope import build_active_customer_scope
@@ -29,7 +28,7 @@ from app.services.queries import (
 )
 
 NEWEST_FIRST = SortKey(
-    [col(AuditEntry.created_at), col(AuditEntry.id)], tuple[datetime, UUID], is_descending=True
+    [col(AuditEntry.created_at), col(AuditEntry.id)], tuple[Instant, UUID], is_descending=True
 )
 
 ENTRIES_QUERY = select(

@@ -11,6 +11,7 @@ from app.rules.intervals import Interval
 from app.rules.local_time import get_date_range_interval
 from app.rules.money import round_money
 from app.rules.orders import MONEY_TENDERS, OrderStatus
+from app.rules.period_limit import validate_period_duration
 from app.schemas.orders import RevenueQuery, RevenueTotals, TenderTotals
 from app.services.context import BranchContext
 from app.services.queries import fetch_rows
@@ -19,6 +20,7 @@ from app.services.queries import fetch_rows
 async def get_revenue_totals(
     session: AsyncSession, context: BranchContext, query: RevenueQuery
 ) -> RevenueTotals:
+    validate_period_duration(query.last_date - query.first_date, field="last_date")
     interval = get_date_range_interval(query.first_date, query.last_date, context.timezone)
     return sum_tender_totals(await list_tender_totals(session, context, interval))
 
