@@ -94,7 +94,7 @@ async def render_step(
     if selection.start_at is not None:
         day_slots = VisitorSlots()
         if form.is_slot_unavailable or service.is_class:
-            start_date = get_local_date(selection.start_at, access.timezone)
+            start_date = _clamp_date(access, get_local_date(selection.start_at, access.timezone))
             day_slots = await list_visitor_slots(session, access, build_query(date=start_date))
         sessions_by_id = {offered.id: offered for offered in day_slots.class_sessions}
         return render_page(
@@ -108,9 +108,7 @@ async def render_step(
             contract=await find_visitor_draft(session, access, service.id),
         )
 
-    selected_date = min(
-        max(selection.date or access.today, access.today), access.last_bookable_date
-    )
+    selected_date = _clamp_date(access, selection.date or access.today)
     slots = await list_visitor_slots(session, access, build_query(date=selected_date))
     return render_page(
         "time.html",
@@ -123,6 +121,11 @@ async def render_step(
         class_sessions=slots.class_sessions,
         next_open_date=slots.next_open_date,
     )
+
+
+def _clamp_date(access: VisitorAccess, local_date: date) -> date:
+    """Return the date of the booking window that is nearest to `local_date`."""
+    return min(max(local_date, access.today), access.last_bookable_date)
 
 
 def _find_service(catalog: VisitorCatalog, service_id: UUID | None) -> VisitorService | None:
