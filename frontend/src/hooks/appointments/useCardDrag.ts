@@ -77,6 +77,7 @@ export function useCardDrag(
   }
 
   const gesture = Gesture.Pan()
+    .withTestId('card-drag')
     .activateAfterLongPress(LIFT_DELAY_MS)
     .onStart((event) => {
       const x = event.x - GUTTER_WIDTH + scrollX.get();
