@@ -76,6 +76,14 @@ module.exports = defineConfig([
           ],
         },
       ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          allowTypeImports: true,
+          message: 'Metro bundles the whole index. Import from date-fns/<function>.',
+        },
+      ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
       'no-restricted-syntax': [
         'error',

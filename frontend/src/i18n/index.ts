@@ -1,6 +1,8 @@
-import { format, type Locale, parseISO } from 'date-fns';
+import type { Locale } from 'date-fns';
+import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhTW } from 'date-fns/locale/zh-TW';
+import { parseISO } from 'date-fns/parseISO';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 

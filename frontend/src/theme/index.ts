@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme } from 'react-native-paper';
 
 import { type AppColors, createColors } from './colors';
 import { fontFamilies } from './typography';
@@ -12,12 +12,13 @@ const paperFonts = configureFonts({
 });
 
 export function createTheme(brandColor: string, isDark: boolean) {
-  const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...paperTheme,
+    // Paper's Babel plugin has no mapping for MD3DarkTheme, which would bundle the whole library.
+    ...DefaultTheme,
+    dark: isDark,
     fonts: paperFonts,
     colors: {
-      ...paperTheme.colors,
+      ...DefaultTheme.colors,
       backdrop: 'rgba(0, 0, 0, 0.45)',
       ...createColors(brandColor, isDark),
     },

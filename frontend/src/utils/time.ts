@@ -3,7 +3,11 @@
  * A "date" is a `YYYY-MM-DD` string; a "minute" counts from local midnight.
  */
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { add, type Duration, formatISO, parseISO, startOfWeek } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 import { type DateStyle, formatDate, i18n } from '../i18n';
 

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { AppointmentSummary } from '../../api/generated';
 import { i18n } from '../../i18n';
