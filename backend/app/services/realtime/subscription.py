@@ -1,6 +1,7 @@
 """The messages for one open app. They cover every branch of its user."""
 
 import asyncio
+import random
 from collections.abc import AsyncIterator
 from time import monotonic
 from uuid import UUID
@@ -25,7 +26,8 @@ class Subscription:
         self._runtime = runtime
         self._access_by_branch: dict[UUID, BranchAccess] = {}
         self._queue: asyncio.Queue[EventEnvelope | ControlType | None] = asyncio.Queue()
-        self._heartbeat_deadline = monotonic() + HEARTBEAT_INTERVAL_SECONDS
+        # With jitter, sockets that reconnect together do not all reload their access at once.
+        self._heartbeat_deadline = monotonic() + HEARTBEAT_INTERVAL_SECONDS * random.uniform(0.5, 1)
 
     def may_cover_branch(self, branch_id: UUID) -> bool:
         return self.user_id is None or branch_id in self._access_by_branch
