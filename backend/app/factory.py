@@ -18,6 +18,8 @@ from app.services.runtime import Runtime, create_runtime
 from app.web.site import add_visitor_site
 
 MAX_BODY_BYTES = 1024 * 1024
+# Python's default, 700, collects hundreds of times during one settlement or import.
+ALLOCATIONS_PER_COLLECTION = 20_000
 
 
 @asynccontextmanager
@@ -39,6 +41,7 @@ async def run_background_tasks(
     )
     # Objects created at start-up live forever. Frozen, they no longer slow each full collection.
     gc.freeze()
+    gc.set_threshold(ALLOCATIONS_PER_COLLECTION)
     yield {"event_hub": event_hub}
     listener_task.cancel()
     await asyncio.wait([listener_task])

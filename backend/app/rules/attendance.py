@@ -123,6 +123,8 @@ def round_day_count(day_count: Fraction | int) -> float:
 
 def list_leave_usages(records: MonthRecords) -> list[LeaveUsage]:
     """Spread approved leave over the month's working days within the employment."""
+    if not records.approved_requests:
+        return []
     working_dates = records.list_working_dates()
     free_shares = dict.fromkeys(working_dates, Fraction(1))
     minutes_per_day = records.terms.minutes_per_day
