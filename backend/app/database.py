@@ -36,6 +36,8 @@ def create_engine(database_url: str, pool_size: int = POOL_SIZE) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound parameters hold customer details, which must not reach an exception log.
         hide_parameters=True,
+        # psycopg loads timestamps fastest in this zone, which is also the one that the code uses.
+        connect_args={"options": "-c timezone=UTC"},
     )
     event.listen(engine.sync_engine, "handle_error", _translate_connection_error)
     return engine
