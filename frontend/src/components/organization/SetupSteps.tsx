@@ -1,15 +1,15 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { BrandColorField } from './BrandColorField';
+import { WeeklyHoursField } from './WeeklyHoursField';
 import type { RegionalOptionsResponse } from '../../api/generated';
-import { useAdapters } from '../../contexts/AdaptersContext';
 import type { SetupKind, SetupValues } from '../../hooks/organization/useSetupForm';
+import { useImagePicker } from '../../hooks/useImagePicker';
 import { buildTimezoneOptions } from '../../utils/organization/timezones';
 import { DurationField } from '../catalog/DurationField';
 import { MoneyField, SelectField, TextField } from '../form';
 import { BrandLogo, Grid, ListRow, RowGroup } from '../ui';
-import { BrandColorField } from './BrandColorField';
-import { WeeklyHoursField } from './WeeklyHoursField';
 
 interface SetupStepProps {
   kind: SetupKind;
@@ -19,12 +19,8 @@ interface SetupStepProps {
 
 export function BrandStep({ kind, form: { control, setValue }, options }: SetupStepProps) {
   const { t } = useTranslation();
-  const { imagePicker } = useAdapters();
   const [brand, logo] = useWatch({ control, name: ['brand', 'logo'] });
-
-  async function pickLogo(): Promise<void> {
-    setValue('logo', (await imagePicker.pickImage()) ?? logo);
-  }
+  const logoPicker = useImagePicker((image) => setValue('logo', image));
 
   function suggestRegionalValues(regionCode: string): void {
     const region = options.regions.find(({ code }) => code === regionCode);
@@ -55,7 +51,7 @@ export function BrandStep({ kind, form: { control, setValue }, options }: SetupS
           leading={<BrandLogo brand={{ ...brand, logo_file_id: null }} previewUri={logo?.uri} />}
           title={t(logo ? 'organization.setup.changeLogo' : 'organization.setup.addLogo')}
           subtitle={t('organization.setup.logoHint')}
-          onPress={pickLogo}
+          onPress={logoPicker.openLibrary}
         />
       </RowGroup>
       <BrandColorField control={control} name="brand.primary_color" />

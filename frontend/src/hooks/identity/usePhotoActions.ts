@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { PickedFile } from '../../adapters/types';
-import { buildUploadOptions, MAX_UPLOAD_BYTES } from '../../api/client';
+import { buildUploadOptions } from '../../api/client';
 import {
   removeEmployeePhotoMutation,
   uploadEmployeePhotoMutation,
@@ -10,10 +9,11 @@ import {
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { useImagePicker } from '../useImagePicker';
 
 export function usePhotoActions(employeeId: string) {
   const { t } = useTranslation();
-  const { imagePicker, scanner } = useAdapters();
+  const { scanner } = useAdapters();
   const { confirmAction, showError, showToast } = useFeedback();
   const path = { ...useBranch().path, employee_id: employeeId };
   const upload = useMutation({
@@ -22,23 +22,11 @@ export function usePhotoActions(employeeId: string) {
     onError: showError,
   });
   const removal = useMutation({ ...removeEmployeePhotoMutation(), onError: showError });
-
-  async function uploadFrom(openPicker: () => Promise<PickedFile | null>): Promise<void> {
-    try {
-      const photo = await openPicker();
-      if (photo?.byteCount && photo.byteCount > MAX_UPLOAD_BYTES) {
-        showToast({ title: t('errors.request_too_large'), isError: true });
-      } else if (photo) {
-        upload.mutate({ path, ...buildUploadOptions(photo) });
-      }
-    } catch {
-      showToast({ title: t('identity.photo.pickerFailed'), isError: true });
-    }
-  }
+  const picker = useImagePicker((photo) => upload.mutate({ path, ...buildUploadOptions(photo) }));
 
   async function takePhoto(): Promise<void> {
     if ((await scanner.requestPermission()) === 'granted') {
-      return uploadFrom(imagePicker.takePhoto);
+      return picker.openCamera();
     }
     showToast({
       title: t('identity.photo.cameraDenied'),
@@ -56,7 +44,7 @@ export function usePhotoActions(employeeId: string) {
 
   return {
     takePhoto,
-    choosePhoto: () => uploadFrom(imagePicker.pickImage),
+    choosePhoto: picker.openLibrary,
     removePhoto,
     isSaving: upload.isPending || removal.isPending,
   };

@@ -18,10 +18,10 @@ import { BrandPreview } from '../../components/organization/brand/BrandPreview';
 import { BrandColorField } from '../../components/organization/BrandColorField';
 import { HeadOfficeNotice } from '../../components/organization/HeadOfficeNotice';
 import { ListRow, RowGroup, Screen, ScreenHeader } from '../../components/ui';
-import { useAdapters } from '../../contexts/AdaptersContext';
 import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useImagePicker } from '../../hooks/useImagePicker';
 
 const brandSchema = zBrandUpdateRequest.extend({
   logo: z.custom<PickedFile | 'unchanged' | 'removed'>(),
@@ -43,7 +43,6 @@ export function BrandScreen() {
 function BrandForm() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { imagePicker } = useAdapters();
   const { path, brand } = useBranch();
   const { showToast } = useFeedback();
   const update = useMutation(updateBrandMutation());
@@ -68,14 +67,7 @@ function BrandForm() {
   const logoFileId = logoField.value === 'unchanged' ? brand.logo_file_id : null;
   const previewUri = typeof logoField.value === 'object' ? logoField.value.uri : undefined;
   const hasLogo = Boolean(logoFileId ?? previewUri);
-
-  async function pickLogo(): Promise<void> {
-    try {
-      logoField.onChange((await imagePicker.pickImage()) ?? logoField.value);
-    } catch {
-      showToast({ title: t('identity.photo.pickerFailed'), isError: true });
-    }
-  }
+  const logoPicker = useImagePicker(logoField.onChange);
 
   return (
     <BrandTheme brandColor={color}>
@@ -100,7 +92,7 @@ function BrandForm() {
             icon="image-outline"
             title={t(hasLogo ? 'organization.setup.changeLogo' : 'organization.setup.addLogo')}
             subtitle={t('organization.setup.logoHint')}
-            onPress={pickLogo}
+            onPress={logoPicker.openLibrary}
           />
           {hasLogo && (
             <ListRow
