@@ -1,5 +1,4 @@
 // The booking page's signature pad. It keeps the drawing in a hidden field as a PNG data URI.
-/* global document */
 
 const canvas = document.getElementById('signature-pad');
 const signatureField = document.getElementById('signature');
