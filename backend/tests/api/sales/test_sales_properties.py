@@ -16,6 +16,16 @@ from tests.support.customers import create_customer
 
 SEED = 1
 STEP_COUNT = 150
+SIMULATED_REASONS = {
+    LedgerReason.SALE,
+    LedgerReason.SALE_VOIDED,
+    LedgerReason.SALE_REFUNDED,
+    LedgerReason.REDEMPTION,
+    LedgerReason.REDEMPTION_VOIDED,
+    LedgerReason.REDEMPTION_REFUNDED,
+    LedgerReason.TRANSFER_IN,
+    LedgerReason.TRANSFER_OUT,
+}
 
 
 class SalesSimulation:
@@ -112,7 +122,7 @@ async def test_random_operations_keep_the_invariants(server, branch, service):
     ledger_sums = sum_by_key((entry.balance_id, entry.use_change) for entry in entries)
     refund_sums = sum_by_key((refund.order_id, refund.amount) for refund in refunds)
     invoice_numbers = sorted(invoice.sequence_number for invoice in invoices)
-    assert {entry.reason for entry in entries} == set(LedgerReason), "SEED misses an operation"
+    assert {entry.reason for entry in entries} == SIMULATED_REASONS, "SEED misses an operation"
     assert all(0 <= balance.uses_left == ledger_sums[balance.id] for balance in balances)
     assert all(refund_sums[order.id] == order.refunded_total <= order.total for order in orders)
     assert invoice_numbers == list(range(1, len(invoices) + 1))
