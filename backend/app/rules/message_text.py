@@ -74,6 +74,11 @@ MESSAGE_TEXTS = MessageTexts(
             "Hi {customer_name}, a seat opened up at {business_name} and it’s yours:\n"
             "{appointments}\nYour check-in code is {check_in_code}.",
         ),
+        MessageKind.WAITLIST_CANCELLATION: MessageTemplate(
+            "A class at {business_name} is cancelled",
+            "Hi {customer_name}, a class you were waiting for at {business_name} is cancelled:\n"
+            "{appointments}",
+        ),
         MessageKind.MANUAL: MessageTemplate("A message from {business_name}", "{text}"),
         MessageKind.TEST: MessageTemplate(
             "A test message from {business_name}",

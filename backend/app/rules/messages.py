@@ -17,6 +17,7 @@ class MessageKind(StrEnum):
     CANCELLATION = auto()
     REMINDER = auto()
     WAITLIST_PROMOTION = auto()
+    WAITLIST_CANCELLATION = auto()
     MANUAL = auto()
     TEST = auto()
 

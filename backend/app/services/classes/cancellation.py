@@ -24,6 +24,7 @@ from app.services.classes.reads import get_class_session, load_class_session
 from app.services.classes.seats import withdraw_entries
 from app.services.context import BranchAccess
 from app.services.messaging.appointment_messages import message_customers
+from app.services.messaging.waitlist_messages import message_cancelled_waitlists
 from app.services.sales.appointment_orders import cancel_order, lock_appointment_orders
 
 
@@ -60,6 +61,7 @@ async def cancel_rosters(
 
     class_sessions = [roster.class_session for roster in rosters]
     session_ids = [class_session.id for class_session in class_sessions]
+    await message_cancelled_waitlists(session, access, session_ids)
     await withdraw_entries(session, col(WaitlistEntry.class_session_id).in_(session_ids))
     await announce_to_coaches(session, access, NotificationKind.CLASS_CANCELLED, class_sessions)
     await message_customers(session, access, EventType.APPOINTMENT_STATUS_CHANGED, seats)

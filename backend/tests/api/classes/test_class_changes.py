@@ -4,6 +4,7 @@ from tests.support.classes import (
     cancel_class,
     change_seat,
     check_out_seat,
+    get_roster,
     list_message_recipients,
     update_class,
 )
@@ -87,6 +88,47 @@ async def test_cancellation_messages_the_attendees(branch, client, class_session
     get_body(await cancel_class(client, class_session.id))
 
     assert await list_message_recipients(client, "cancellation") == ["Ann", "Ben"]
+
+
+async def test_cancellation_messages_the_waitlist(branch, client, class_session, seats):
+    await connect_channel(branch)
+
+    get_body(await cancel_class(client, class_session.id))
+
+    assert await list_message_recipients(client, "waitlist_cancellation") == ["Cal", "Zoe"]
+
+
+async def test_message_to_the_waitlist_names_the_class(branch, client, class_session, seats):
+    await connect_channel(branch)
+
+    get_body(await cancel_class(client, class_session.id))
+
+    bodies = {message["customer_name"]: message["body"] for message in await list_messages(client)}
+    assert bodies["Zoe"] == (
+        "Hi Zoe, a class you were waiting for at Northside Central is cancelled:\n"
+        "Tue 2 Mar, 10:00 · Mat Pilates with Coach A"
+    )
+
+
+async def test_cancellation_skips_a_withdrawn_waitlist_entry(branch, client, class_session, seats):
+    await connect_channel(branch)
+    zoe_entry, _ = (await get_roster(client, class_session))["waitlist"]
+    get_body(await client.post(f"/waitlist-entries/{zoe_entry['id']}/withdraw"))
+
+    get_body(await cancel_class(client, class_session.id))
+
+    assert await list_message_recipients(client, "waitlist_cancellation") == ["Cal"]
+
+
+async def test_cancellation_after_the_start_messages_nobody(
+    server, branch, client, class_session, seats
+):
+    await connect_channel(branch)
+    server.set_time(get_instant("10:05"))
+
+    get_body(await cancel_class(client, class_session.id))
+
+    assert await list_messages(client) == []
 
 
 async def test_cancellation_frees_the_coach(client, class_session, book_appointment):

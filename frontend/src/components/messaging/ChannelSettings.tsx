@@ -19,6 +19,7 @@ const AUTOMATIC_KINDS = [
   'cancellation',
   'reminder',
   'waitlist_promotion',
+  'waitlist_cancellation',
 ] as const;
 
 /** The branch's channel and its automatic messages. Each choice saves at once. */
