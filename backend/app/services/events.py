@@ -33,6 +33,7 @@ class EventEnvelope(BaseModel):
     event: RealtimeEvent
     permission: Permission | None
     employee_ids: set[UUID]
+    brand_id: UUID | None = None
 
     def is_visible_to(self, access: BranchAccess) -> bool:
         topic = self.event.topic
@@ -56,11 +57,12 @@ async def publish_event(
     *,
     permission: Permission | None = None,
     employee_ids: Iterable[UUID] = (),
+    brand_id: UUID | None = None,
 ) -> None:
     """Send an event when the transaction commits.
 
     It is for the holders of `permission` at the branch and for `employee_ids`. With neither
-    argument it is for everyone at the branch.
+    argument it is for everyone at the branch. `brand_id` extends it to that brand's branches.
     """
     event = RealtimeEvent(
         type=event_type, topic=EVENT_TOPICS[event_type], branch_id=branch_id, entity_id=entity_id
@@ -69,7 +71,9 @@ async def publish_event(
     await session.flush()
     for offset in range(0, max(len(all_ids), 1), MAX_EMPLOYEES_PER_ENVELOPE):
         chunk_ids = set(all_ids[offset : offset + MAX_EMPLOYEES_PER_ENVELOPE])
-        envelope = EventEnvelope(event=event, permission=permission, employee_ids=chunk_ids)
+        envelope = EventEnvelope(
+            event=event, permission=permission, employee_ids=chunk_ids, brand_id=brand_id
+        )
         await _queue_payload(session, envelope.model_dump_json())
 
 

@@ -105,7 +105,7 @@ async def announce_customer_change(
     customer: Customer,
     previous_coach_id: UUID | None = None,
 ) -> None:
-    """Send an event to everyone at the branch whose scope holds `customer`."""
+    """Send an event to everyone in the brand whose scope holds `customer`."""
     employee_ids = await list_scope_employee_ids(session, customer)
     if previous_coach_id:
         employee_ids.add(previous_coach_id)
@@ -116,6 +116,7 @@ async def announce_customer_change(
         customer.id,
         permission=Permission.CUSTOMERS_ALL,
         employee_ids=employee_ids,
+        brand_id=customer.brand_id,
     )
 
 

@@ -94,6 +94,7 @@ async def commit_import(
             EventType.CUSTOMER_CHANGED,
             access.branch_id,
             permission=Permission.CUSTOMERS_OWN,
+            brand_id=access.brand_id,
         )
     return summary
 

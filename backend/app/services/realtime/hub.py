@@ -43,7 +43,7 @@ class EventHub:
             async with self._runtime.session_factory.begin() as session:
                 member_user_ids = await list_branch_user_ids(session, branch_id)
         for subscription in self._subscriptions:
-            if subscription.may_cover_branch(branch_id) or subscription.user_id in member_user_ids:
+            if subscription.may_receive_event(envelope) or subscription.user_id in member_user_ids:
                 subscription.enqueue_item(envelope)
 
     async def recheck_session(self, payload: str) -> None:

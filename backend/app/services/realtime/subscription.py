@@ -29,8 +29,8 @@ class Subscription:
         # With jitter, sockets that reconnect together do not all reload their access at once.
         self._heartbeat_deadline = monotonic() + HEARTBEAT_INTERVAL_SECONDS * random.uniform(0.5, 1)
 
-    def may_cover_branch(self, branch_id: UUID) -> bool:
-        return self.user_id is None or branch_id in self._access_by_branch
+    def may_receive_event(self, envelope: EventEnvelope) -> bool:
+        return self.user_id is None or bool(self._list_affected_branches(envelope))
 
     def enqueue_item(self, item: EventEnvelope | ControlType) -> None:
         self._queue.put_nowait(item)
@@ -51,9 +51,19 @@ class Subscription:
                 continue
             if item.event.type == EventType.ACCESS_CHANGED:
                 await self._reload_access()
-            access = self._access_by_branch.get(item.event.branch_id)
-            if access is not None and item.is_visible_to(access):
-                yield item.event
+            for access in self._list_affected_branches(item):
+                if item.is_visible_to(access):
+                    yield item.event.model_copy(update={"branch_id": access.branch_id})
+
+    def _list_affected_branches(self, envelope: EventEnvelope) -> list[BranchAccess]:
+        if envelope.brand_id is None:
+            access = self._access_by_branch.get(envelope.event.branch_id)
+            return [access] if access else []
+        return [
+            access
+            for access in self._access_by_branch.values()
+            if access.brand_id == envelope.brand_id
+        ]
 
     async def _wait_for_item(self) -> EventEnvelope | ControlType | None:
         try:

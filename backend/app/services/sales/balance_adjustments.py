@@ -172,4 +172,4 @@ async def _apply_change(
         reason=note,
         **audit_details,
     )
-    await announce_sales_change(session, access)
+    await announce_sales_change(session, access, is_brand_wide=True)

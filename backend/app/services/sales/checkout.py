@@ -29,7 +29,13 @@ from app.services.queries import load_entities
 from app.services.sales.announcements import announce_sales_change
 from app.services.sales.carts import Cart, load_cart
 from app.services.sales.invoices import store_invoice
-from app.services.sales.ledger import build_sold_balance, change_balance, lock_balance, open_balance
+from app.services.sales.ledger import (
+    build_sold_balance,
+    change_balance,
+    involves_balance,
+    lock_balance,
+    open_balance,
+)
 from app.services.sales.order_detail import describe_order, get_order
 from app.services.sales.order_lines import get_discount, price_order, store_order
 from app.services.sales.sale_contracts import find_sale_contract
@@ -60,7 +66,7 @@ async def check_out_order(
     action = AuditAction.ORDER_PAID if payment else AuditAction.ORDER_SAVED
     details = order.model_dump(include=AUDITED_FIELDS)
     record_audit_entry(session, access, action, order.id, **details)
-    await announce_sales_change(session, access)
+    await announce_sales_change(session, access, is_brand_wide=involves_balance(order))
     if payment:
         await _apply_payment(session, access, cart, order_lines[0], payment)
     return await describe_order(session, access, order)

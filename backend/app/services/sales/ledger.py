@@ -34,9 +34,14 @@ async def lock_balance(
     return balance
 
 
+def involves_balance(order: Order) -> bool:
+    """Return whether `order` sells a balance or is paid from one."""
+    return order.kind != OrderKind.APPOINTMENT or order.tender in PREPAID_TENDER_KINDS
+
+
 async def find_order_balance(session: AsyncSession, order: Order) -> Balance | None:
     """Return the balance that `order` granted, or was paid from."""
-    if order.kind == OrderKind.APPOINTMENT and order.tender not in PREPAID_TENDER_KINDS:
+    if not involves_balance(order):
         return None
     return (await session.exec(ORDER_BALANCE_QUERY, params={"order_id": order.id})).first()
 

@@ -96,4 +96,4 @@ async def _record_product_change(
 ) -> None:
     details = product.model_dump(exclude={"id", "brand_id"})
     record_audit_entry(session, access, action, product.id, **details)
-    await announce_sales_change(session, access)
+    await announce_sales_change(session, access, is_brand_wide=True)

@@ -59,7 +59,7 @@ async def void_order(
         tender=order.tender,
         reason=reason,
     )
-    await announce_sales_change(session, access)
+    await announce_sales_change(session, access, is_brand_wide=balance is not None)
     return await describe_order(session, access, order)
 
 
@@ -102,7 +102,7 @@ async def refund_order(
         customer_id=order.customer_id,
         **refund.model_dump(include={"amount", "tender", "reason"}),
     )
-    await announce_sales_change(session, access)
+    await announce_sales_change(session, access, is_brand_wide=balance is not None)
     return await describe_order(session, access, order)
 
 

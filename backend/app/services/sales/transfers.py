@@ -82,4 +82,4 @@ async def _move_uses(
         recipient_id=recipient.id,
         use_count=use_count,
     )
-    await announce_sales_change(session, access)
+    await announce_sales_change(session, access, is_brand_wide=True)
