@@ -34,13 +34,13 @@ def create_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
-def prepare_database(database_url: str, *, should_reset: bool) -> None:
-    """Create the database if it is missing, and migrate it."""
+def prepare_database(database_url: str, *, should_reset: bool, revision: str = "head") -> None:
+    """Create the database if it is missing, and migrate it to `revision`."""
     if should_reset:
         _run_database_command("DROP DATABASE IF EXISTS {} (FORCE)", database_url)
     with suppress(psycopg.errors.DuplicateDatabase):
         _run_database_command("CREATE DATABASE {}", database_url)
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(create_alembic_config(database_url), revision)
 
 
 def copy_database(source_url: str, target_url: str) -> None:

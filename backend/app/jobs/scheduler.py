@@ -13,6 +13,7 @@ from app.jobs.departures import complete_departures
 from app.jobs.outbox import drain_outbox
 from app.jobs.prepaid_visits import complete_prepaid_visits
 from app.jobs.reminders import send_reminders
+from app.jobs.report_totals import refresh_report_totals
 from app.jobs.retention import prune_expired_rows
 from app.services.runtime import Runtime, create_runtime
 
@@ -21,6 +22,7 @@ JobIntervals = Mapping[Job, timedelta]
 
 # Jobs that act on the time of `adapters.clock`. Each also runs when a worker starts.
 CLOCK_JOBS: JobIntervals = {
+    refresh_report_totals: timedelta(seconds=15),
     complete_departures: timedelta(minutes=1),
     complete_prepaid_visits: timedelta(minutes=1),
     send_day_summaries: timedelta(minutes=5),

@@ -10,7 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.appointments import Appointment
 from app.models.organization import Branch, Employee
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus
-from app.rules.reports import ReportPeriod, calculate_change_percent, calculate_percent
+from app.rules.permissions import Permission, ReportGroup
+from app.rules.reports import calculate_change_percent, calculate_percent
 from app.schemas.reports import (
     AppointmentsReport,
     DayAppointments,
@@ -19,47 +20,39 @@ from app.schemas.reports import (
     StatusAppointments,
 )
 from app.services.appointments.reads import build_appointment_scope
-from app.services.queries import RowQuery
-from app.services.reports.breakdowns import (
-    NamedColumns,
-    Sums,
-    build_local_date,
-    fetch_breakdowns,
-    fetch_totals,
-    load_names,
-)
+from app.services.reports.breakdowns import Sums, fetch_breakdowns, load_names
+from app.services.reports.facts import Dimension, FactSource
 from app.services.reports.scope import ReportScope
 
-APPOINTMENT_DIMENSIONS: NamedColumns = {
-    "day": build_local_date(col(Appointment.start_at)),
-    "staff": col(Appointment.staff_id),
-    "branch": col(Appointment.branch_id),
-}
-# Each is 1 for an appointment of that status, and otherwise 0.
-STATUS_MEASURES: NamedColumns = {
-    status.value: cast(col(Appointment.status) == status, Integer) for status in AppointmentStatus
-}
-
-
-def build_appointments_source(scope: ReportScope, period: ReportPeriod) -> RowQuery:
-    is_counted = scope.build_filter(period, col(Appointment.start_at), build_appointment_scope)
-    return select().join_from(Appointment, Branch).where(is_counted)
+APPOINTMENT_FACTS = FactSource(
+    report_group=ReportGroup.APPOINTMENTS,
+    rows=select().select_from(Appointment),
+    branch_id=col(Appointment.branch_id),
+    instant=col(Appointment.start_at),
+    # Each is 1 for an appointment of that status, and otherwise 0.
+    measures={
+        status.value: cast(col(Appointment.status) == status, Integer)
+        for status in AppointmentStatus
+    },
+    extra_dimensions={
+        "staff": Dimension(col(Appointment.staff_id), UUID),
+        "source": Dimension(col(Appointment.source), AppointmentSource),
+    },
+    build_scope=build_appointment_scope,
+    full_access_permission=Permission.APPOINTMENTS_ALL,
+)
 
 
 async def build_appointments_report(
     session: AsyncSession, scope: ReportScope
 ) -> AppointmentsReport:
-    source = build_appointments_source(scope, scope.period)
-    dimensions = {**APPOINTMENT_DIMENSIONS, "source": col(Appointment.source)}
-    breakdowns = await fetch_breakdowns(session, source, STATUS_MEASURES, dimensions)
+    breakdowns = await fetch_breakdowns(session, scope, APPOINTMENT_FACTS)
     totals, sums_by = breakdowns.totals, breakdowns.by_dimension
-    previous_source = build_appointments_source(scope, scope.previous_period)
-    previous_totals = await fetch_totals(session, previous_source, STATUS_MEASURES)
     return AppointmentsReport(
         period=scope.period,
         previous_period=scope.previous_period,
         change_percent=calculate_change_percent(
-            _count_uncancelled(totals), _count_uncancelled(previous_totals)
+            _count_uncancelled(totals), _count_uncancelled(breakdowns.previous_totals)
         ),
         **_build_figures(totals),
         by_day=[

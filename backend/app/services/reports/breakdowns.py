@@ -1,38 +1,100 @@
-"""Sums the same rows by several dimensions in one scan."""
+"""A report's sums by each dimension, from the stored totals and the rows of stale days."""
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping
-from datetime import date, datetime
+from datetime import date
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     Date,
-    SQLColumnExpression,
-    cast,
+    Executable,
+    Uuid,
+    any_,
+    bindparam,
+    case,
     func,
-    literal_column,
     select,
+    true,
+    union_all,
 )
-from sqlalchemy.sql.selectable import LateralFromClause
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch, Employee
+from app.models.report_totals import BranchInvalidation, BranchTotals, TotalsEntry
 from app.services.queries import RowQuery, fetch_rows
+from app.services.reports.facts import (
+    DISABLE_JIT,
+    REQUESTED_DATES,
+    FactSource,
+    build_entries_query,
+    build_local_date,
+    sum_entries,
+)
+from app.services.reports.scope import ReportScope
 
-NamedColumns = Mapping[str, SQLColumnExpression[Any]]
 # The sum of each measure, by its name. A measure without rows is 0.
 Sums = defaultdict[str, Decimal]
 
+# The report's period and the previous one.
+PERIODS = (
+    func.unnest(
+        bindparam("first_dates", type_=ARRAY(Date)), bindparam("last_dates", type_=ARRAY(Date))
+    )
+    .table_valued("first_date", "last_date")
+    .render_derived()
+)
+
+# Null stands for every date.
+INVALIDATED_DATE = build_local_date(col(BranchInvalidation.instant), col(Branch.timezone))
+STALE_DATE = func.coalesce(INVALIDATED_DATE, PERIODS.c.first_date)
+FIRST_STALE_DATE = (
+    select(func.min(STALE_DATE))
+    .where(col(BranchInvalidation.branch_id) == Branch.id, PERIODS.c.first_date <= STALE_DATE)
+    .correlate_except(BranchInvalidation)
+    .scalar_subquery()
+)
+# Stored totals count every row, so they do not serve a caller who sees only some.
+IS_RESTRICTED = col(Branch.id) == any_(bindparam("restricted_branch_ids", type_=ARRAY(Uuid)))
+FIRST_LIVE_DATE = case(
+    (IS_RESTRICTED, PERIODS.c.first_date),
+    else_=func.least(FIRST_STALE_DATE, PERIODS.c.last_date + 1),
+)
+# Each period of each branch. Its days from `first_live_date` are summed from the source rows.
+BRANCH_PERIODS = (
+    select(
+        col(Branch.id).label("branch_id"),
+        col(Branch.timezone),
+        PERIODS.c.first_date,
+        PERIODS.c.last_date,
+        FIRST_LIVE_DATE.label("first_live_date"),
+    )
+    .join_from(Branch, PERIODS, true())
+    .where(col(Branch.id) == any_(bindparam("branch_ids", type_=ARRAY(Uuid))))
+    .cte("branch_periods")
+)
+LIVE_DAYS = (
+    select(BRANCH_PERIODS, REQUESTED_DATES.c.local_date)
+    .where(
+        REQUESTED_DATES.c.local_date.between(
+            BRANCH_PERIODS.c.first_live_date, BRANCH_PERIODS.c.last_date
+        )
+    )
+    .subquery()
+)
+
 
 class Breakdowns:
-    """The sums of all rows, and those for each value of each dimension."""
+    """The sums of the period, those for each value of each dimension, and the previous period's."""
 
     def __init__(self, dimension_names: Collection[str]) -> None:
         self.totals: Sums = defaultdict(Decimal)
+        self.previous_totals: Sums = defaultdict(Decimal)
         self.by_dimension: dict[str, defaultdict[Any, Sums]] = {
             name: defaultdict(lambda: defaultdict(Decimal)) for name in dimension_names
         }
@@ -46,52 +108,93 @@ class Breakdowns:
 
 
 async def fetch_breakdowns(
-    session: AsyncSession, source: RowQuery, measures: NamedColumns, dimensions: NamedColumns
+    session: AsyncSession, scope: ReportScope, source: FactSource
 ) -> Breakdowns:
-    """Sum `measures` over the rows of `source`, which needs a FROM and a WHERE but no columns."""
-    columns = {**dimensions, **measures}
-    facts = source.add_columns(*(column.label(name) for name, column in columns.items())).subquery()
-    dimension_columns = [facts.c[name] for name in dimensions]
-    statement = select(
-        *dimension_columns,
-        *(func.grouping(facts.c[name]).label(f"ignores_{name}") for name in dimensions),
-        *(func.coalesce(func.sum(facts.c[name]), 0).label(name) for name in measures),
-    ).group_by(func.grouping_sets(*dimension_columns, literal_column("()")))
+    """One statement reads the invalidations, the totals and the rows, so they share a snapshot."""
+    if conditions := source.build_visibility_filters(scope.branches):
+        statement = _build_period_entries_query(source, *conditions)
+    else:
+        statement = _build_unrestricted_query(source)
+    periods = [scope.period, scope.previous_period]
+    parameters = {
+        "branch_ids": scope.branch_ids,
+        "restricted_branch_ids": source.list_restricted_branch_ids(scope.branches),
+        "first_dates": [period.first_date for period in periods],
+        "last_dates": [period.last_date for period in periods],
+        "dates": [day for period in periods for day in period.list_dates()],
+    }
+    await fetch_rows(session, DISABLE_JIT)
+    entries_by_first_date: dict[date, list[TotalsEntry]] = defaultdict(list)
+    for first_date, entries in await fetch_rows(session, statement, parameters):
+        entries_by_first_date[first_date] += entries
+    entries, previous_entries = (entries_by_first_date[period.first_date] for period in periods)
 
+    dimensions = source.build_dimensions(LIVE_DAYS)
     breakdowns = Breakdowns(dimensions)
-    for row in await fetch_rows(session, statement):
-        values = row._asdict()
-        dimension = next((name for name in dimensions if not values[f"ignores_{name}"]), None)
-        sums = (
-            breakdowns.by_dimension[dimension][values[dimension]]
-            if dimension
-            else breakdowns.totals
-        )
-        sums.update({name: Decimal(values[name]) for name in measures})
+    breakdowns.totals = _sum_measures(source, entries)
+    breakdowns.previous_totals = _sum_measures(source, previous_entries)
+    for (name, text), amounts in sum_entries(entries).items():
+        value = dimensions[name].parse_value(text) if text else None
+        breakdowns.by_dimension[name][value].update(zip(source.measures, amounts, strict=True))
     return breakdowns
 
 
-async def fetch_totals(session: AsyncSession, source: RowQuery, measures: NamedColumns) -> Sums:
-    return (await fetch_breakdowns(session, source, measures, dimensions={})).totals
+def build_stored_entries_query(
+    source: FactSource,
+    branch_id: UUID | ColumnElement[UUID],
+    month_start: date | ColumnElement[date],
+    end_date: date | ColumnElement[date],
+) -> RowQuery:
+    """Select the stored totals of a month's days before `end_date`, if any of them has rows."""
+    local_date = col(BranchTotals.local_date)
+    return (
+        select(col(BranchTotals.entries))
+        .where(
+            col(BranchTotals.branch_id) == branch_id,
+            col(BranchTotals.report_group) == source.report_group,
+            local_date >= month_start,
+            local_date < end_date,
+        )
+        .order_by(local_date.desc())
+        .limit(1)
+    )
 
 
 async def load_names(
     session: AsyncSession, model: type[Branch | Employee], ids: Collection[UUID]
 ) -> list[tuple[UUID, str]]:
     """Return the id and the name of each row, in the order of the names."""
-    statement = select(col(model.id), col(model.name)).where(col(model.id).in_(list(ids)))
-    rows = await fetch_rows(session, statement.order_by(col(model.name), col(model.id)))
-    return [(row.id, row.name) for row in rows]
+    statement = (
+        select(col(model.id), col(model.name))
+        .where(col(model.id) == any_(bindparam("ids", type_=ARRAY(Uuid))))
+        .order_by(col(model.name), col(model.id))
+    )
+    rows = await fetch_rows(session, statement, {"ids": list(ids)})
+    return [(row_id, name) for row_id, name in rows]
 
 
-def build_local_date(instant: SQLColumnExpression[datetime]) -> ColumnElement[date]:
-    """For a query that joins `Branch`."""
-    return cast(func.timezone(col(Branch.timezone), instant), Date)
+def _sum_measures(source: FactSource, entries: list[TotalsEntry]) -> Sums:
+    """Each dimension covers every row once, so the entries of one add up to the totals."""
+    totals: Sums = defaultdict(Decimal)
+    for dimension, _, amount_texts in entries:
+        if dimension == "branch":
+            for measure, amount_text in zip(source.measures, amount_texts, strict=True):
+                totals[measure] += Decimal(amount_text)
+    return totals
 
 
-def build_lookup(correlated_query: RowQuery) -> LateralFromClause:
-    """Return a subquery that runs through an index for each outer row.
+@cache
+def _build_unrestricted_query(source: FactSource) -> Executable:
+    return _build_period_entries_query(source)
 
-    OFFSET 0 keeps the planner from making it a hash join, which would read the whole history.
-    """
-    return correlated_query.offset(literal_column("0")).lateral()
+
+def _build_period_entries_query(source: FactSource, *conditions: ColumnElement[bool]) -> Executable:
+    """Select lists of entries, each with its period's first date. `conditions` filter live rows."""
+    periods = BRANCH_PERIODS.c
+    stored_totals = build_stored_entries_query(
+        source, periods.branch_id, periods.first_date, periods.first_live_date
+    ).lateral()
+    return union_all(
+        select(periods.first_date, stored_totals.c.entries).join(stored_totals, true()),
+        build_entries_query(source, LIVE_DAYS, "first_date", *conditions),
+    )

@@ -1,5 +1,6 @@
 """What each staff member's appointments earned, by the appointment's date and less refunds."""
 
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
@@ -13,22 +14,12 @@ from app.models.organization import Branch, Employee
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.money import round_money
 from app.rules.orders import MONEY_TENDERS, PREPAID_TENDER_KINDS, OrderStatus
-from app.rules.reports import ReportPeriod, calculate_change_percent
+from app.rules.permissions import ReportGroup
+from app.rules.reports import calculate_change_percent
 from app.schemas.reports import DayPerformance, NamedPerformance, PerformanceReport
-from app.services.queries import RowQuery
-from app.services.reports.appointments import (
-    APPOINTMENT_DIMENSIONS,
-    STATUS_MEASURES,
-    build_appointments_source,
-)
-from app.services.reports.breakdowns import (
-    NamedColumns,
-    Sums,
-    build_lookup,
-    fetch_breakdowns,
-    fetch_totals,
-    load_names,
-)
+from app.services.reports.appointments import APPOINTMENT_FACTS
+from app.services.reports.breakdowns import Sums, fetch_breakdowns, load_names
+from app.services.reports.facts import build_lookup
 from app.services.reports.scope import ReportScope
 
 ORDER = build_lookup(
@@ -39,23 +30,25 @@ ORDER = build_lookup(
 # Refunding a redemption restores the use and leaves `refunded_total` at 0.
 IS_REDEEMED = ORDER.c.tender.in_(list(PREPAID_TENDER_KINDS)) & (ORDER.c.status == OrderStatus.PAID)
 
-MEASURES: NamedColumns = {
-    "completed_count": STATUS_MEASURES[AppointmentStatus.COMPLETED],
-    "money": case((ORDER.c.tender.in_(MONEY_TENDERS), ORDER.c.total - ORDER.c.refunded_total)),
-    "prepaid": case((IS_REDEEMED, ORDER.c.total)),
-}
+PERFORMANCE_FACTS = replace(
+    APPOINTMENT_FACTS,
+    report_group=ReportGroup.PERFORMANCE,
+    rows=APPOINTMENT_FACTS.rows.outerjoin(ORDER, true()),
+    measures={
+        "completed_count": APPOINTMENT_FACTS.measures[AppointmentStatus.COMPLETED],
+        "money": case((ORDER.c.tender.in_(MONEY_TENDERS), ORDER.c.total - ORDER.c.refunded_total)),
+        "prepaid": case((IS_REDEEMED, ORDER.c.total)),
+    },
+    extra_dimensions={"staff": APPOINTMENT_FACTS.extra_dimensions["staff"]},
+)
 
 
 async def build_performance_report(session: AsyncSession, scope: ReportScope) -> PerformanceReport:
     currency = scope.require_single_currency()
-    source = _build_source(scope, scope.period)
-    breakdowns = await fetch_breakdowns(session, source, MEASURES, APPOINTMENT_DIMENSIONS)
+    breakdowns = await fetch_breakdowns(session, scope, PERFORMANCE_FACTS)
     sums_by = breakdowns.by_dimension
     figures = _build_figures(breakdowns.totals, currency)
-    previous_totals = await fetch_totals(
-        session, _build_source(scope, scope.previous_period), MEASURES
-    )
-    previous_figures = _build_figures(previous_totals, currency)
+    previous_figures = _build_figures(breakdowns.previous_totals, currency)
     return PerformanceReport(
         period=scope.period,
         previous_period=scope.previous_period,
@@ -69,10 +62,6 @@ async def build_performance_report(session: AsyncSession, scope: ReportScope) ->
         by_staff=await _build_named_rows(session, Employee, sums_by["staff"], currency),
         by_branch=await _build_named_rows(session, Branch, sums_by["branch"], currency),
     )
-
-
-def _build_source(scope: ReportScope, period: ReportPeriod) -> RowQuery:
-    return build_appointments_source(scope, period).outerjoin(ORDER, true())
 
 
 def _build_figures(sums: Sums, currency: str) -> dict[str, Any]:

@@ -4,7 +4,8 @@ from decimal import Decimal
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, case, cast, func, literal, select, true
+from sqlalchemy import Integer, Uuid, any_, bindparam, case, cast, func, literal, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,7 +14,8 @@ from app.models.catalog import ServiceItem
 from app.models.orders import Order, OrderLine, Refund
 from app.models.organization import Branch, Employee
 from app.rules.money import round_money
-from app.rules.orders import MONEY_TENDERS, OrderStatus
+from app.rules.orders import MONEY_TENDERS, OrderStatus, Tender
+from app.rules.permissions import Permission, ReportGroup
 from app.rules.pricing import LineItem, Totals, allocate_total
 from app.rules.reports import ReportPeriod, calculate_change_percent
 from app.schemas.reports import (
@@ -24,17 +26,14 @@ from app.schemas.reports import (
     RevenueReport,
     TenderRevenue,
 )
-from app.services.context import BranchAccess
 from app.services.queries import RowQuery, fetch_rows
-from app.services.reports.breakdowns import (
-    Breakdowns,
+from app.services.reports.breakdowns import Breakdowns, Sums, fetch_breakdowns, load_names
+from app.services.reports.facts import (
+    Dimension,
+    FactSource,
     NamedColumns,
-    Sums,
     build_local_date,
     build_lookup,
-    fetch_breakdowns,
-    fetch_totals,
-    load_names,
 )
 from app.services.reports.scope import ReportScope
 from app.services.sales.order_scope import build_order_scope
@@ -45,38 +44,67 @@ LINE = build_lookup(
     .correlate(Order)
 )
 IS_FIRST_LINE = LINE.c.position == 0
+# The id of a service or a product, and null for a line that was typed at checkout.
+ITEM_ID = func.coalesce(LINE.c.service_id, case((IS_FIRST_LINE, col(Order.product_id))))
 
-PAYMENT_MEASURES: NamedColumns = {
-    "taken": LINE.c.net_amount,
-    "payment_count": cast(IS_FIRST_LINE, Integer),
-}
-PAYMENT_DIMENSIONS: NamedColumns = {
-    "day": build_local_date(col(Order.effective_at)),
-    "tender": col(Order.tender),
-    # The id of a service or a product, and null for a line that was typed at checkout.
-    "item": func.coalesce(LINE.c.service_id, case((IS_FIRST_LINE, col(Order.product_id)))),
-    "staff": col(Order.staff_id),
-    "branch": col(Order.branch_id),
-}
+PAYMENT_FACTS = FactSource(
+    report_group=ReportGroup.REVENUE,
+    rows=select()
+    .join_from(Order, LINE, true())
+    .where(col(Order.status) != OrderStatus.VOID, col(Order.tender).in_(MONEY_TENDERS)),
+    branch_id=col(Order.branch_id),
+    instant=col(Order.effective_at),
+    measures={"taken": LINE.c.net_amount, "payment_count": cast(IS_FIRST_LINE, Integer)},
+    extra_dimensions={
+        "tender": Dimension(col(Order.tender), Tender),
+        "item": Dimension(ITEM_ID, UUID),
+        "staff": Dimension(col(Order.staff_id), UUID),
+    },
+    build_scope=build_order_scope,
+    full_access_permission=Permission.CUSTOMERS_ALL,
+)
+
+# Refunds are few, so they are always read from their rows.
+REFUND_ROWS: RowQuery = (
+    select()
+    .join_from(Refund, Order)
+    .join(Branch, col(Branch.id) == Refund.branch_id)
+    .where(col(Refund.amount) > 0)
+)
+REFUND_DATE = build_local_date(col(Refund.created_at), col(Branch.timezone))
 REFUND_DIMENSIONS: NamedColumns = {
-    **PAYMENT_DIMENSIONS,
-    "day": build_local_date(col(Refund.created_at)),
+    "day": REFUND_DATE,
+    "branch": col(Refund.branch_id),
     "tender": col(Refund.tender),
+    "item": ITEM_ID,
+    "staff": col(Order.staff_id),
 }
+
+ITEM_IDS = bindparam("item_ids", type_=ARRAY(Uuid))
+SERVICES_QUERY: RowQuery = select(
+    literal(RevenueItemKind.SERVICE.value),
+    col(ServiceItem.id),
+    col(ServiceItem.name),
+    col(ServiceItem.service_key),
+).where(col(ServiceItem.id) == any_(ITEM_IDS))
+PRODUCTS_QUERY: RowQuery = select(
+    col(Product.kind), col(Product.id), col(Product.name), col(Product.id).label("key")
+).where(col(Product.id) == any_(ITEM_IDS))
+ITEMS_QUERY = SERVICES_QUERY.union_all(PRODUCTS_QUERY).order_by("name", "id")
 
 
 async def build_revenue_report(session: AsyncSession, scope: ReportScope) -> RevenueReport:
     currency = scope.require_single_currency()
-    source = _build_payments_source(scope, scope.period).join(LINE, true())
-    breakdowns = await fetch_breakdowns(session, source, PAYMENT_MEASURES, PAYMENT_DIMENSIONS)
+    breakdowns = await fetch_breakdowns(session, scope, PAYMENT_FACTS)
     await _add_refunds(session, scope, breakdowns, currency)
     totals, sums_by = breakdowns.totals, breakdowns.by_dimension
     revenue = _calculate_revenue(totals, currency)
+    previous_refunds = await _sum_refunds(session, scope, scope.previous_period)
     return RevenueReport(
         period=scope.period,
         previous_period=scope.previous_period,
         change_percent=calculate_change_percent(
-            revenue, await _sum_previous_revenue(session, scope)
+            revenue, breakdowns.previous_totals["taken"] - previous_refunds
         ),
         currency=currency,
         revenue=revenue,
@@ -103,40 +131,20 @@ def _calculate_revenue(sums: Sums, currency: str) -> Decimal:
     return round_money(sums["taken"] - sums["refunded"], currency)
 
 
-def _build_payments_source(scope: ReportScope, period: ReportPeriod) -> RowQuery:
-    return (
-        select()
-        .join_from(Order, Branch)
-        .where(
-            scope.build_filter(period, col(Order.effective_at), build_order_scope),
-            col(Order.status) != OrderStatus.VOID,
-            col(Order.tender).in_(MONEY_TENDERS),
-        )
-    )
-
-
-def _build_refund_scope(access: BranchAccess) -> ColumnElement[bool]:
-    return (col(Refund.branch_id) == access.branch_id) & build_order_scope(access)
-
-
 def _build_refunds_source(scope: ReportScope, period: ReportPeriod) -> RowQuery:
-    return (
-        select()
-        .join_from(Refund, Order)
-        .join(Branch, col(Branch.id) == Refund.branch_id)
-        .where(
-            scope.build_filter(period, col(Refund.created_at), _build_refund_scope),
-            col(Refund.amount) > 0,
-        )
+    interval = scope.get_covering_interval(period)
+    return REFUND_ROWS.where(
+        col(Refund.branch_id).in_(scope.branch_ids),
+        col(Refund.created_at).between(interval.start, interval.end),
+        REFUND_DATE.between(period.first_date, period.last_date),
+        *PAYMENT_FACTS.build_visibility_filters(scope.branches),
     )
 
 
-async def _sum_previous_revenue(session: AsyncSession, scope: ReportScope) -> Decimal:
-    payments_source = _build_payments_source(scope, scope.previous_period)
-    refunds_source = _build_refunds_source(scope, scope.previous_period)
-    payments = await fetch_totals(session, payments_source, {"amount": col(Order.total)})
-    refunds = await fetch_totals(session, refunds_source, {"amount": col(Refund.amount)})
-    return payments["amount"] - refunds["amount"]
+async def _sum_refunds(session: AsyncSession, scope: ReportScope, period: ReportPeriod) -> Decimal:
+    statement = _build_refunds_source(scope, period).add_columns(func.sum(col(Refund.amount)))
+    [(amount,)] = await fetch_rows(session, statement)
+    return amount or Decimal(0)
 
 
 async def _add_refunds(
@@ -178,19 +186,8 @@ async def _build_item_rows(
 ) -> list[ItemRevenue]:
     """The copies of one service at several branches share a row."""
     item_ids = [item_id for item_id in sums_by_id if item_id]
-    services_query: RowQuery = select(
-        literal(RevenueItemKind.SERVICE.value),
-        col(ServiceItem.id),
-        col(ServiceItem.name),
-        col(ServiceItem.service_key),
-    ).where(col(ServiceItem.id).in_(item_ids))
-    products_query: RowQuery = select(
-        col(Product.kind), col(Product.id), col(Product.name), col(Product.id).label("key")
-    ).where(col(Product.id).in_(item_ids))
-    items_query = services_query.union_all(products_query).order_by("name", "id")
-
     rows_by_key: dict[UUID | None, ItemRevenue] = {}
-    for kind, item_id, name, key in await fetch_rows(session, items_query):
+    for kind, item_id, name, key in await fetch_rows(session, ITEMS_QUERY, {"item_ids": item_ids}):
         row = rows_by_key.setdefault(
             key, ItemRevenue(kind=kind, id=item_id, name=name, revenue=Decimal(0))
         )

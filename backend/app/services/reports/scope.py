@@ -1,13 +1,12 @@
 """The branches and dates of a report, once the caller's access to each branch is checked."""
 
-from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, InvalidInputError, NotFoundError
+from app.rules.intervals import Interval
 from app.rules.local_time import get_date_range_interval
 from app.rules.permissions import Module, ReportGroup
 from app.rules.reports import REPORT_MODULES, ReportPeriod, get_report_periods
@@ -22,6 +21,10 @@ class ReportScope:
     period: ReportPeriod
     previous_period: ReportPeriod
 
+    @property
+    def branch_ids(self) -> list[UUID]:
+        return [access.branch_id for access in self.branches]
+
     def require_single_currency(self) -> str:
         """Return the currency of the branches. A report calls this before it adds amounts."""
         currencies = sorted({access.currency for access in self.branches})
@@ -33,20 +36,16 @@ class ReportScope:
             )
         return currencies[0]
 
-    def build_filter(
-        self,
-        period: ReportPeriod,
-        instant: SQLColumnExpression[datetime],
-        build_branch_scope: Callable[[BranchAccess], ColumnElement[bool]],
-    ) -> ColumnElement[bool]:
-        """Match each branch's visible rows whose `instant` is within `period` in its time zone."""
-        conditions = []
-        for access in self.branches:
-            interval = get_date_range_interval(period.first_date, period.last_date, access.timezone)
-            conditions.append(
-                and_(build_branch_scope(access), instant >= interval.start, instant < interval.end)
-            )
-        return or_(*conditions)
+    def get_covering_interval(self, period: ReportPeriod) -> Interval:
+        """Return the instants that are within `period` in any branch's time zone."""
+        intervals = [
+            get_date_range_interval(period.first_date, period.last_date, timezone)
+            for timezone in {access.timezone for access in self.branches}
+        ]
+        return Interval(
+            min(interval.start for interval in intervals),
+            max(interval.end for interval in intervals),
+        )
 
 
 async def load_report_scope(

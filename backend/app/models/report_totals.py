@@ -1,0 +1,67 @@
+"""Totals that a job derives for reports, and the invalidations that triggers append on a write.
+
+The tables have no foreign keys, so writing them locks no branch and no employee.
+"""
+
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Integer
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlmodel import Field, SQLModel
+
+from app.models.base import create_enum_type
+from app.rules.permissions import ReportGroup
+
+# A dimension, its value as text or "" for null, and the sums in the order of the measures.
+TotalsEntry = tuple[str, str, list[str]]
+
+
+class BranchTotals(SQLModel, table=True):
+    """A report's sums from the first of the month through `local_date`.
+
+    A date without source rows has no row.
+    """
+
+    __tablename__ = "branch_totals"
+
+    branch_id: UUID = Field(primary_key=True)
+    report_group: ReportGroup = Field(primary_key=True, sa_type=create_enum_type(ReportGroup))
+    local_date: date = Field(primary_key=True)
+    entries: list[TotalsEntry] = Field(sa_type=JSONB)
+
+
+class BranchInvalidation(SQLModel, table=True):
+    __tablename__ = "branch_invalidations"
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    branch_id: UUID = Field(index=True)
+    # The totals are stale from this instant's local date to the end of its month. Null means all.
+    instant: datetime | None = None
+
+
+class EmployeeTotals(SQLModel, table=True):
+    """An employee's attendance in `month`, as it stands from `computed_at` until `expires_at`."""
+
+    __tablename__ = "employee_totals"
+
+    employee_id: UUID = Field(primary_key=True)
+    month: str = Field(primary_key=True)
+    # The home branch's at `computed_at`.
+    timezone: str
+    computed_at: datetime
+    # Null once the passing of time can no longer change the month.
+    expires_at: datetime | None = Field(default=None, index=True)
+    # `AttendanceTotals`, or null for a month outside the employment.
+    totals: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
+    worked_minutes_by_day: list[int] = Field(sa_type=ARRAY(Integer, dimensions=1))
+
+
+class EmployeeInvalidation(SQLModel, table=True):
+    __tablename__ = "employee_invalidations"
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    employee_id: UUID = Field(index=True)
+    # Null means every month.
+    month: str | None = None

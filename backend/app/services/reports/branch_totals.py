@@ -1,0 +1,114 @@
+"""Recomputes the month-to-date totals that writes have invalidated."""
+
+from datetime import date
+from functools import cache
+from itertools import groupby
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select, true
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.organization import Branch
+from app.models.report_totals import BranchInvalidation, BranchTotals, TotalsEntry
+from app.rules.local_time import get_month, list_month_dates
+from app.services.queries import RowQuery, fetch_rows
+from app.services.reports.appointments import APPOINTMENT_FACTS
+from app.services.reports.breakdowns import INVALIDATED_DATE, build_stored_entries_query
+from app.services.reports.facts import (
+    DISABLE_JIT,
+    REQUESTED_DATES,
+    FactSource,
+    build_entries_query,
+    build_local_date,
+    sum_entries,
+)
+from app.services.reports.locks import try_advisory_lock
+from app.services.reports.performance import PERFORMANCE_FACTS
+from app.services.reports.revenue import PAYMENT_FACTS
+
+FACT_SOURCES = [PAYMENT_FACTS, APPOINTMENT_FACTS, PERFORMANCE_FACTS]
+
+BRANCH_DAYS = (
+    select(col(Branch.id).label("branch_id"), col(Branch.timezone), REQUESTED_DATES.c.local_date)
+    .join_from(Branch, REQUESTED_DATES, true())
+    .where(col(Branch.id) == bindparam("branch_id"))
+    .subquery()
+)
+
+
+async def list_stale_branch_ids(session: AsyncSession) -> list[UUID]:
+    statement = select(col(BranchInvalidation.branch_id)).distinct()
+    return [row.branch_id for row in await fetch_rows(session, statement)]
+
+
+async def refresh_branch(session: AsyncSession, branch_id: UUID) -> None:
+    """Does nothing while another transaction refreshes the branch.
+
+    The invalidations are deleted before the rows are read. A write that commits later keeps its
+    invalidation, so its dates stay stale.
+    """
+    if not await try_advisory_lock(session, f"branch totals {branch_id}"):
+        return
+    await fetch_rows(session, DISABLE_JIT)
+    claim = (
+        delete(BranchInvalidation)
+        .where(col(BranchInvalidation.branch_id) == Branch.id, col(Branch.id) == branch_id)
+        .returning(INVALIDATED_DATE)
+    )
+    stale_dates = {local_date for (local_date,) in await fetch_rows(session, claim)}
+    if None in stale_dates:
+        await session.exec(delete(BranchTotals).where(col(BranchTotals.branch_id) == branch_id))
+        stale_dates = await _find_dates_with_rows(session, branch_id)
+
+    for _, month_dates in groupby(sorted(stale_dates), key=get_month):
+        first_stale_date = min(month_dates)
+        for source in FACT_SOURCES:
+            await _refresh_rest_of_month(session, source, branch_id, first_stale_date)
+
+
+async def _find_dates_with_rows(session: AsyncSession, branch_id: UUID) -> set[date]:
+    timezone = select(col(Branch.timezone)).where(col(Branch.id) == branch_id).scalar_subquery()
+    dates: set[date] = set()
+    for source in FACT_SOURCES:
+        local_date = build_local_date(source.instant, timezone).label("local_date")
+        statement = select(local_date).where(source.branch_id == branch_id).distinct()
+        dates.update(row.local_date for row in await fetch_rows(session, statement))
+    return dates
+
+
+async def _refresh_rest_of_month(
+    session: AsyncSession, source: FactSource, branch_id: UUID, first_date: date
+) -> None:
+    dates = list(list_month_dates(get_month(first_date))[first_date.day - 1 :])
+    await session.exec(
+        delete(BranchTotals).where(
+            col(BranchTotals.branch_id) == branch_id,
+            col(BranchTotals.report_group) == source.report_group,
+            col(BranchTotals.local_date).between(first_date, dates[-1]),
+        )
+    )
+    earlier_rows = await fetch_rows(
+        session,
+        build_stored_entries_query(source, branch_id, first_date.replace(day=1), first_date),
+    )
+    entries: list[TotalsEntry] = earlier_rows[0].entries if earlier_rows else []
+    parameters = {"branch_id": branch_id, "dates": dates}
+    for local_date, day_entries in await fetch_rows(session, _build_days_query(source), parameters):
+        entries = [
+            (dimension, value, [str(amount) for amount in amounts])
+            for (dimension, value), amounts in sum_entries(entries + day_entries).items()
+        ]
+        session.add(
+            BranchTotals(
+                branch_id=branch_id,
+                report_group=source.report_group,
+                local_date=local_date,
+                entries=entries,
+            )
+        )
+
+
+@cache
+def _build_days_query(source: FactSource) -> RowQuery:
+    return build_entries_query(source, BRANCH_DAYS, "local_date").order_by("local_date")

@@ -1,0 +1,64 @@
+"""Rows from before the stored totals existed are counted once the job has run."""
+
+import psycopg
+
+from app.jobs.report_totals import refresh_report_totals
+from app.services.runtime import create_runtime
+from dev.adapters import DevAdapters
+from dev.clock import DevClock
+from dev.database import build_sibling_url, prepare_database
+from dev.settings import create_dev_settings
+from tests.support.server import get_instant
+
+PREVIOUS_REVISION = "0014_order_staff_index"
+
+# One appointment and one shift of 180 minutes. Each table's row has the same id.
+ROW_ID = "'00000000-0000-0000-0000-000000000001'"
+INSERT_EARLIER_ROWS = f"""
+    INSERT INTO users (id, email, created_at) VALUES ({ROW_ID}, 'owner@example.com', now());
+    INSERT INTO organizations (id, creator_user_id, created_at) VALUES ({ROW_ID}, {ROW_ID}, now());
+    INSERT INTO brands (id, organization_id, default_merchant_id, name, primary_color, currency,
+                        phone_region)
+    VALUES ({ROW_ID}, {ROW_ID}, {ROW_ID}, 'Brand', '#0E7466', 'TWD', 'TW');
+    INSERT INTO branches (id, brand_id, name, address, is_head_office, timezone, booking_code,
+                          modules, slot_interval_minutes, booking_window_days)
+    VALUES ({ROW_ID}, {ROW_ID}, 'Central', '', true, 'Asia/Taipei', 'CENTRAL', '{{}}', 30, 60);
+    INSERT INTO employees (id, organization_id, user_id, home_branch_id, name, employee_number,
+                           hire_date, status, is_bookable)
+    VALUES ({ROW_ID}, {ROW_ID}, {ROW_ID}, {ROW_ID}, 'Owner', '1', '2020-01-01', 'active', true);
+    INSERT INTO customers (id, brand_id, name, search_name, notes, created_at)
+    VALUES ({ROW_ID}, {ROW_ID}, 'Hana', 'hana', '', now());
+    INSERT INTO service_items (id, branch_id, service_key, name, duration_minutes, price,
+                               is_resource_required, is_archived)
+    VALUES ({ROW_ID}, {ROW_ID}, {ROW_ID}, 'Training', 60, 1200, false, false);
+    INSERT INTO appointments (id, branch_id, customer_id, service_id, staff_id, start_at, end_at,
+                              status, source, check_in_code, price, notes, version, created_at)
+    VALUES ({ROW_ID}, {ROW_ID}, {ROW_ID}, {ROW_ID}, {ROW_ID}, '2027-03-01 07:00+08',
+            '2027-03-01 08:00+08', 'booked', 'staff', 'CODE', 1200, '', 1, now());
+    INSERT INTO punches (id, employee_id, branch_id, kind, punched_at, work_date, received_at,
+                         is_late)
+    SELECT gen_random_uuid(), {ROW_ID}, {ROW_ID}, kind, punched_at::timestamptz, '2027-03-01',
+           now(), false
+    FROM (VALUES ('slot1', '2027-03-01 09:00+08'), ('slot2', '2027-03-01 12:00+08'))
+        AS shift (kind, punched_at);
+"""
+STORED_TOTALS_QUERY = """
+    SELECT local_date::text, totals -> 'worked_minutes' FROM branch_totals, employee_totals
+    WHERE report_group = 'appointments' AND month = '2027-03'
+"""
+
+
+async def test_job_stores_the_totals_of_rows_from_before_the_migration():
+    database_url = build_sibling_url("test_totals_migration")
+    prepare_database(database_url, should_reset=True, revision=PREVIOUS_REVISION)
+    with psycopg.connect(database_url) as connection:
+        connection.execute(INSERT_EARLIER_ROWS)
+    adapters = DevAdapters(clock=DevClock(get_instant("08:00")))
+    runtime = create_runtime(create_dev_settings(database_url), adapters)
+
+    prepare_database(database_url, should_reset=False)
+    await refresh_report_totals(runtime)
+    await runtime.engine.dispose()
+
+    with psycopg.connect(database_url) as connection:
+        assert connection.execute(STORED_TOTALS_QUERY).fetchall() == [("2027-03-01", 180)]
