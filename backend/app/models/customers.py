@@ -21,6 +21,7 @@ class Customer(Entity, table=True):
     __table_args__ = (
         Index(None, "brand_id", "search_name", "id"),
         Index(None, "brand_id", "phone"),
+        Index("ix_customers_anonymized", "id", postgresql_where=text("is_anonymized")),
         _create_trigram_index("search_name"),
         _create_trigram_index("phone"),
         Index(

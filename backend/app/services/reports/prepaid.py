@@ -27,8 +27,7 @@ async def build_prepaid_report(session: AsyncSession, access: BranchAccess) -> P
     value = func.sum(build_unused_value(access.currency)).label("outstanding_value")
     is_expiring = build_states_filter({BalanceState.EXPIRING}, access.today)
     statement = (
-        build_outstanding_source(access)
-        .add_columns(
+        select(
             col(Balance.kind),
             col(Balance.name),
             value,
@@ -37,6 +36,7 @@ async def build_prepaid_report(session: AsyncSession, access: BranchAccess) -> P
             func.count().filter(build_low_filter(access.today)).label("low_count"),
             func.count().filter(is_expiring).label("expiring_count"),
         )
+        .where(_build_outstanding_filter(access))
         .group_by(col(Balance.kind), col(Balance.name))
         .order_by(value.desc(), col(Balance.name))
     )
@@ -54,11 +54,11 @@ async def build_prepaid_report(session: AsyncSession, access: BranchAccess) -> P
 
 
 def build_outstanding_source(access: BranchAccess) -> RowQuery:
-    return (
-        select()
-        .join_from(Balance, Customer)
-        .where(build_balance_scope(access), build_states_filter(OUTSTANDING_STATES, access.today))
-    )
+    return select().join_from(Balance, Customer).where(_build_outstanding_filter(access))
+
+
+def _build_outstanding_filter(access: BranchAccess) -> ColumnElement[bool]:
+    return build_balance_scope(access) & build_states_filter(OUTSTANDING_STATES, access.today)
 
 
 def build_unused_value(currency: str) -> ColumnElement[Decimal]:

@@ -5,7 +5,7 @@ from datetime import date
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, literal, or_, select
+from sqlalchemy import ColumnElement, case, exists, literal, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -22,6 +22,7 @@ from app.rules.balances import (
     USABLE_STATES,
     BalanceState,
 )
+from app.rules.permissions import Permission
 from app.schemas.balances import (
     BalanceDetail,
     BalanceListQuery,
@@ -107,12 +108,13 @@ async def get_balance(
 
 
 def build_balance_scope(access: BranchAccess) -> ColumnElement[bool]:
-    """Match the balances that the caller may list, in a query that joins their customers."""
-    return (
-        (col(Balance.brand_id) == access.brand_id)
-        & _build_enabled_kinds_filter(access)
-        & build_active_customer_scope(access)
-    )
+    """Match the balances that the caller may list."""
+    is_in_brand = (col(Balance.brand_id) == access.brand_id) & _build_enabled_kinds_filter(access)
+    has_customer = exists().where(col(Customer.id) == Balance.customer_id).correlate(Balance)
+    if Permission.CUSTOMERS_ALL in access.permissions:
+        # Excluding the few deleted customers is cheaper than looking up all the others.
+        return is_in_brand & ~has_customer.where(col(Customer.is_anonymized))
+    return is_in_brand & has_customer.where(build_active_customer_scope(access))
 
 
 def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement[bool]:
