@@ -56,6 +56,18 @@ def find_free_bookings(
     return [booking for booking in candidates if find_conflict(calendar, booking) is None]
 
 
+def list_start_times(
+    calendar: BranchCalendar, local_date: date, slot_interval: timedelta
+) -> list[datetime]:
+    start_times = []
+    for open_interval in get_open_intervals(calendar.weekly_hours, local_date, calendar.timezone):
+        start_at = open_interval.start
+        while start_at < open_interval.end:
+            start_times.append(start_at)
+            start_at += slot_interval
+    return start_times
+
+
 def find_open_slots(
     calendar: BranchCalendar,
     service: BookableService,
@@ -63,11 +75,8 @@ def find_open_slots(
     slot_interval: timedelta,
     resource_id: UUID | None = None,
 ) -> list[OpenSlot]:
-    slots = []
-    for open_interval in get_open_intervals(calendar.weekly_hours, local_date, calendar.timezone):
-        start_at = open_interval.start
-        while start_at < open_interval.end:
-            if bookings := find_free_bookings(calendar, service, start_at, resource_id):
-                slots.append(OpenSlot(start_at, bookings))
-            start_at += slot_interval
-    return slots
+    return [
+        OpenSlot(start_at, bookings)
+        for start_at in list_start_times(calendar, local_date, slot_interval)
+        if (bookings := find_free_bookings(calendar, service, start_at, resource_id))
+    ]

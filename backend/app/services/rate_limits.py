@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import case
+from sqlalchemy import bindparam, case
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
@@ -16,6 +16,24 @@ from app.database import SessionFactory
 from app.errors import ErrorCode, RateLimitedError
 from app.models.request_tracking import RateLimitCounter
 from app.services.queries import fetch_rows
+
+HAS_WINDOW_ENDED = col(RateLimitCounter.window_end_at) <= bindparam("now")
+COUNT_STATEMENT = (
+    insert(RateLimitCounter)
+    .on_conflict_do_update(
+        index_elements=["key"],
+        set_={
+            "request_count": case(
+                (HAS_WINDOW_ENDED, 1), else_=col(RateLimitCounter.request_count) + 1
+            ),
+            "window_end_at": case(
+                (HAS_WINDOW_ENDED, insert(RateLimitCounter).excluded.window_end_at),
+                else_=RateLimitCounter.window_end_at,
+            ),
+        },
+    )
+    .returning(col(RateLimitCounter.request_count), col(RateLimitCounter.window_end_at))
+)
 
 
 @dataclass(frozen=True)
@@ -46,26 +64,16 @@ class RateLimiter:
         The count has its own transaction, so that a refused request counts too. Call this before
         the request's first query, or the request holds two pooled connections at once.
         """
-        new_window_end_at = self.now + limit.window
-        has_window_ended = col(RateLimitCounter.window_end_at) <= self.now
-        statement = (
-            insert(RateLimitCounter)
-            .values(key=f"{limit.name}:{subject}", window_end_at=new_window_end_at, request_count=1)
-            .on_conflict_do_update(
-                index_elements=["key"],
-                set_={
-                    "request_count": case(
-                        (has_window_ended, 1), else_=col(RateLimitCounter.request_count) + 1
-                    ),
-                    "window_end_at": case(
-                        (has_window_ended, new_window_end_at), else_=RateLimitCounter.window_end_at
-                    ),
-                },
-            )
-            .returning(col(RateLimitCounter.request_count), col(RateLimitCounter.window_end_at))
-        )
+        parameters = {
+            "key": f"{limit.name}:{subject}",
+            "window_end_at": self.now + limit.window,
+            "request_count": 1,
+            "now": self.now,
+        }
         async with self.session_factory.begin() as session:
-            [(request_count, window_end_at)] = await fetch_rows(session, statement)
+            [(request_count, window_end_at)] = await fetch_rows(
+                session, COUNT_STATEMENT, parameters
+            )
 
         limit.require_allowed_count(request_count, window_end_at - self.now)
 

@@ -31,6 +31,7 @@ BRANCH_QUERY = BRANCH_CONTEXT_QUERY.add_columns(
     col(Brand.logo_file_id),
     col(Brand.primary_color),
 )
+CODE_BRANCH_QUERY = BRANCH_QUERY.where(col(Branch.booking_code) == bindparam("code"))
 
 TOKEN_BRANCH_IDS = union_all(
     select(col(Appointment.branch_id)).where(col(Appointment.visitor_token) == bindparam("token")),
@@ -57,8 +58,7 @@ class VisitorAccess(BranchContext):
 async def load_access_by_code(
     session: AsyncSession, booking_code: str, now: datetime
 ) -> VisitorAccess:
-    statement = BRANCH_QUERY.where(col(Branch.booking_code) == normalize_code(booking_code))
-    rows = await fetch_rows(session, statement)
+    rows = await fetch_rows(session, CODE_BRANCH_QUERY, {"code": normalize_code(booking_code)})
     if not rows:
         raise UnrecognizedCodeError(
             ErrorCode.BOOKING_CODE_NOT_RECOGNIZED, "booking_code matches no branch"

@@ -3,8 +3,8 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import func
-from sqlmodel import col, select
+from sqlalchemy import bindparam, func, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
@@ -29,6 +29,43 @@ from app.services.visitors.contracts import sign_required_contract
 from app.services.visitors.slots import reserve_slot
 
 TOKEN_BYTE_COUNT = 16
+
+PHONE_LOCK_QUERY = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
+
+MATCHING_CUSTOMER_QUERY = (
+    select(col(Customer.id))
+    .where(
+        col(Customer.brand_id) == bindparam("brand_id"), col(Customer.phone) == bindparam("phone")
+    )
+    .order_by(
+        (col(Customer.search_name) == bindparam("search_name")).desc(),
+        col(Customer.created_at),
+        col(Customer.id),
+    )
+    .limit(1)
+    # Waits for a deletion or a merge of the match, and then skips that row.
+    .with_for_update(read=True, key_share=True)
+)
+
+BOOKING_COUNT_QUERY = select(func.count()).where(
+    col(Appointment.customer_id) == bindparam("customer_id"),
+    col(Appointment.branch_id) == bindparam("branch_id"),
+    col(Appointment.source) == AppointmentSource.VISITOR,
+    col(Appointment.status) == AppointmentStatus.BOOKED,
+    col(Appointment.start_at) > bindparam("now"),
+)
+ENTRY_COUNT_QUERY = select(func.count()).where(
+    col(WaitlistEntry.customer_id) == bindparam("customer_id"),
+    col(WaitlistEntry.created_by_id).is_(None),
+    IS_WAITING,
+    col(ClassSession.id) == WaitlistEntry.class_session_id,
+    col(ClassSession.branch_id) == bindparam("branch_id"),
+    col(ClassSession.start_at) > bindparam("now"),
+)
+# Waitlist entries count too, because a promotion turns each into a booking.
+FUTURE_COUNT_QUERY = select(
+    BOOKING_COUNT_QUERY.scalar_subquery() + ENTRY_COUNT_QUERY.scalar_subquery()
+)
 
 
 async def create_visitor_booking(
@@ -85,19 +122,15 @@ async def _match_or_create_customer(
     new_customer = build_customer(access, name, phone)
     # The customer row may not exist yet, so the number itself is locked. Simultaneous bookings
     # would otherwise create the customer twice, or pass the booking limit together.
-    lock_key = func.hashtextextended(f"{access.brand_id} {new_customer.phone}", 0)
-    await fetch_rows(session, select(func.pg_advisory_xact_lock(lock_key)))
+    await fetch_rows(session, PHONE_LOCK_QUERY, {"key": f"{access.brand_id} {new_customer.phone}"})
 
-    has_same_name = col(Customer.search_name) == new_customer.search_name
-    statement = (
-        select(Customer.id)
-        .where(Customer.brand_id == access.brand_id, Customer.phone == new_customer.phone)
-        .order_by(has_same_name.desc(), col(Customer.created_at), col(Customer.id))
-        .limit(1)
-        # Waits for a deletion or a merge of the match, and then skips that row.
-        .with_for_update(read=True, key_share=True)
-    )
-    if matched_id := (await session.exec(statement)).first():
+    parameters = {
+        "brand_id": access.brand_id,
+        "phone": new_customer.phone,
+        "search_name": new_customer.search_name,
+    }
+    if matches := await fetch_rows(session, MATCHING_CUSTOMER_QUERY, parameters):
+        matched_id: UUID = matches[0].id
         return matched_id
     session.add(new_customer)
     await session.flush()
@@ -107,24 +140,9 @@ async def _match_or_create_customer(
 async def _require_count_below_limit(
     session: AsyncSession, access: VisitorAccess, customer_id: UUID
 ) -> None:
-    """Waitlist entries count too, because a promotion turns each into a booking."""
-    booking_count = select(func.count()).where(
-        Appointment.customer_id == customer_id,
-        Appointment.branch_id == access.branch_id,
-        Appointment.source == AppointmentSource.VISITOR,
-        Appointment.status == AppointmentStatus.BOOKED,
-        Appointment.start_at > access.now,
-    )
-    entry_count = select(func.count()).where(
-        WaitlistEntry.customer_id == customer_id,
-        col(WaitlistEntry.created_by_id).is_(None),
-        IS_WAITING,
-        ClassSession.id == WaitlistEntry.class_session_id,
-        ClassSession.branch_id == access.branch_id,
-        ClassSession.start_at > access.now,
-    )
-    statement = select(booking_count.scalar_subquery() + entry_count.scalar_subquery())
-    if (await session.exec(statement)).one() >= MAX_FUTURE_BOOKING_COUNT:
+    parameters = {"customer_id": customer_id, "branch_id": access.branch_id, "now": access.now}
+    [(future_count,)] = await fetch_rows(session, FUTURE_COUNT_QUERY, parameters)
+    if future_count >= MAX_FUTURE_BOOKING_COUNT:
         raise ConflictError(
             ErrorCode.VISITOR_LIMIT_REACHED,
             f"phone already holds limit={MAX_FUTURE_BOOKING_COUNT} future bookings at this branch",

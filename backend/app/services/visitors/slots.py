@@ -10,7 +10,7 @@ from app.models.catalog import ServiceItem
 from app.rules.availability import Booking, BranchCalendar
 from app.rules.intervals import Interval
 from app.rules.local_time import get_date_range_interval, get_day_interval, get_local_date
-from app.rules.slots import OpenSlot, find_open_slots
+from app.rules.slots import find_free_bookings, list_start_times
 from app.rules.visitors import choose_least_booked
 from app.schemas.visitors import VisitorSlots, VisitorSlotsQuery
 from app.services.appointments.calendar import list_candidate_resources, load_calendar
@@ -31,8 +31,8 @@ async def list_visitor_slots(
         return await list_visitor_classes(session, access, query)
     day = get_day_interval(query.date, access.timezone)
     calendar = await _load_calendar(session, access, service, query.staff_id, day)
-    if slots := _find_slots(access, calendar, service, query.date):
-        return VisitorSlots(start_times=[slot.start_at for slot in slots])
+    if start_times := _list_open_start_times(access, calendar, service, query.date):
+        return VisitorSlots(start_times=start_times)
 
     later_dates = [query.date + timedelta(days=index + 1) for index in range(LOOKAHEAD_DAY_COUNT)]
     later_days = get_date_range_interval(later_dates[0], later_dates[-1], access.timezone)
@@ -40,7 +40,7 @@ async def list_visitor_slots(
     open_dates = (
         later_date
         for later_date in later_dates
-        if _find_slots(access, calendar, service, later_date)
+        if _list_open_start_times(access, calendar, service, later_date)
     )
     return VisitorSlots(start_times=[], next_open_date=next(open_dates, None))
 
@@ -59,9 +59,9 @@ async def reserve_slot(
     local_date = get_local_date(start_at, access.timezone)
     day = get_day_interval(local_date, access.timezone)
     calendar = await _load_calendar(session, access, service, staff_id, day, for_update=True)
-    for slot in _find_slots(access, calendar, service, local_date):
-        if slot.start_at == start_at:
-            return choose_least_booked(calendar, slot.bookings)
+    is_offered = start_at in _list_offered_start_times(access, calendar, local_date)
+    if is_offered and (bookings := find_free_bookings(calendar, service, start_at)):
+        return choose_least_booked(calendar, bookings)
     raise ConflictError(
         ErrorCode.SLOT_UNAVAILABLE,
         f"start_at={start_at.isoformat()} is not an open slot of service_id={service.id}",
@@ -89,11 +89,19 @@ async def _load_calendar(
     return await load_calendar(session, access, interval, staff, resources)
 
 
-def _find_slots(
+def _list_open_start_times(
     access: VisitorAccess, calendar: BranchCalendar, service: ServiceItem, local_date: date
-) -> list[OpenSlot]:
+) -> list[datetime]:
+    start_times = _list_offered_start_times(access, calendar, local_date)
+    return [start_at for start_at in start_times if find_free_bookings(calendar, service, start_at)]
+
+
+def _list_offered_start_times(
+    access: VisitorAccess, calendar: BranchCalendar, local_date: date
+) -> list[datetime]:
+    """Return the start times within the booking window, whether or not they are free."""
     if not access.today <= local_date <= access.last_bookable_date:
         return []
     slot_interval = timedelta(minutes=access.slot_interval_minutes)
-    slots = find_open_slots(calendar, service, local_date, slot_interval)
-    return [slot for slot in slots if slot.start_at > access.now]
+    start_times = list_start_times(calendar, local_date, slot_interval)
+    return [start_at for start_at in start_times if start_at > access.now]
