@@ -149,13 +149,14 @@ UNAVAILABLE_TIME_SOURCES = (
 UNAVAILABLE_TIMES_QUERY = union_all(*UNAVAILABLE_TIME_SOURCES)
 BUSY_TIMES_QUERY = union_all(*BRANCH_BOOKING_SOURCES, *UNAVAILABLE_TIME_SOURCES)
 
-
-def build_overlap_query(intervals: list[Interval]) -> RowQuery:
-    """Narrow `BUSY_TIMES_QUERY` to the rows that overlap one of `intervals`."""
-    busy_times = BUSY_TIMES_QUERY.subquery()
-    busy_range = func.tstzrange(busy_times.c.start_at, busy_times.c.end_at)
-    ranges = [Range(interval.start, interval.end) for interval in set(intervals)]
-    return select(busy_times).where(busy_range.bool_op("&&")(literal(ranges, TSTZMULTIRANGE)))
+BUSY_TIMES = BUSY_TIMES_QUERY.subquery("busy")
+OVERLAPPING_TIMES_QUERY = select(
+    *BUSY_TIMES.c["kind", "start_at", "end_at", "staff_id", "resource_id"]
+).where(
+    func.tstzrange(BUSY_TIMES.c.start_at, BUSY_TIMES.c.end_at).bool_op("&&")(
+        bindparam("ranges", type_=TSTZMULTIRANGE)
+    )
+)
 
 
 async def fetch_busy_times(
@@ -166,7 +167,25 @@ async def fetch_busy_times(
     staff_ids: list[UUID],
 ) -> Sequence[ResultRow]:
     """Run `BUSY_TIMES_QUERY`, or `UNAVAILABLE_TIMES_QUERY` to omit the branch's bookings."""
-    parameters = {
+    return await fetch_rows(session, query, _build_parameters(context, interval, staff_ids))
+
+
+async def fetch_overlapping_times(
+    session: AsyncSession, context: BranchContext, intervals: list[Interval], staff_ids: list[UUID]
+) -> Sequence[ResultRow]:
+    """Return the rows of `BUSY_TIMES_QUERY` that overlap one of `intervals`."""
+    span = Interval(
+        min(interval.start for interval in intervals), max(interval.end for interval in intervals)
+    )
+    ranges = [Range(interval.start, interval.end) for interval in set(intervals)]
+    parameters = _build_parameters(context, span, staff_ids) | {"ranges": ranges}
+    return await fetch_rows(session, OVERLAPPING_TIMES_QUERY, parameters)
+
+
+def _build_parameters(
+    context: BranchContext, interval: Interval, staff_ids: list[UUID]
+) -> dict[str, object]:
+    return {
         "branch_id": context.branch_id,
         "staff_ids": staff_ids,
         "timezone": context.timezone.key,
@@ -174,4 +193,3 @@ async def fetch_busy_times(
         "range_end": interval.end,
         "earliest_start": interval.start.astimezone(UTC) - MAX_APPOINTMENT_DURATION,
     }
-    return await fetch_rows(session, query, parameters)

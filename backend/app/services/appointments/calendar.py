@@ -21,8 +21,8 @@ from app.schemas.catalog import ResourceResponse
 from app.schemas.schedule import StaffMember
 from app.services.appointments.busy_times import (
     BUSY_TIMES_QUERY,
-    build_overlap_query,
     fetch_busy_times,
+    fetch_overlapping_times,
 )
 from app.services.context import BranchContext
 from app.services.organization.business_hours import load_weekly_hours
@@ -93,12 +93,8 @@ async def load_sparse_calendar(
     resources: list[ResourceResponse],
 ) -> BranchCalendar:
     """Like `load_calendar`, for `intervals` that lie weeks apart. It omits the time between."""
-    span = Interval(
-        min(interval.start for interval in intervals), max(interval.end for interval in intervals)
-    )
     staff_ids = [member.id for member in staff]
-    query = build_overlap_query(intervals)
-    busy_rows = await fetch_busy_times(session, context, query, span, staff_ids)
+    busy_rows = await fetch_overlapping_times(session, context, intervals, staff_ids)
     return await _build_calendar(session, context, staff, resources, busy_rows)
 
 

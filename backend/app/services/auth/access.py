@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -59,6 +59,8 @@ GRANTS_QUERY: RowQuery = (
     )
 )
 
+EMPLOYEE_GRANTS_QUERY = GRANTS_QUERY.where(col(Employee.id) == bindparam("employee_id"))
+USER_GRANTS_QUERY = GRANTS_QUERY.where(col(Employee.user_id) == bindparam("user_id"))
 SESSION_GRANTS_QUERY = GRANTS_QUERY.join(
     UserSession, col(UserSession.user_id) == Employee.user_id
 ).where(
@@ -86,14 +88,16 @@ async def load_access_by_branch(
     session: AsyncSession, employee_id: UUID, now: datetime
 ) -> dict[UUID, BranchAccess]:
     """Return an employee's access at each of their branches, by branch id."""
-    return await _load_matching_access(session, col(Employee.id) == employee_id, now)
+    grants = await fetch_rows(session, EMPLOYEE_GRANTS_QUERY, {"employee_id": employee_id})
+    return _build_access_by_branch(list(grants), now)
 
 
 async def load_user_access_by_branch(
     session: AsyncSession, user: UserAccess
 ) -> dict[UUID, BranchAccess]:
     """Return a user's access at their branches in every organization, by branch id."""
-    return await _load_matching_access(session, col(Employee.user_id) == user.user_id, user.now)
+    grants = await fetch_rows(session, USER_GRANTS_QUERY, {"user_id": user.user_id})
+    return _build_access_by_branch(list(grants), user.now)
 
 
 async def list_branch_user_ids(session: AsyncSession, branch_id: UUID) -> set[UUID]:
@@ -101,13 +105,10 @@ async def list_branch_user_ids(session: AsyncSession, branch_id: UUID) -> set[UU
     return {grant.user_id for grant in grants}
 
 
-async def _load_matching_access(
-    session: AsyncSession, condition: ColumnElement[bool], now: datetime
-) -> dict[UUID, BranchAccess]:
-    grants = await fetch_rows(session, GRANTS_QUERY.where(condition))
+def _build_access_by_branch(grants: list[ResultRow], now: datetime) -> dict[UUID, BranchAccess]:
     return {
         branch_id: build_branch_access(branch_grants, now)
-        for branch_id, branch_grants in group_grants_by_branch(list(grants)).items()
+        for branch_id, branch_grants in group_grants_by_branch(grants).items()
     }
 
 

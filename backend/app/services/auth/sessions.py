@@ -1,12 +1,13 @@
 """Session rows and the bearer tokens that name them."""
 
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlmodel import col, delete, select, update
+from sqlalchemy import bindparam, select
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.config import Settings
@@ -16,11 +17,21 @@ from app.rules.languages import Language
 from app.services.auth.users import get_or_create_user_id
 from app.services.channels import Channel, notify_channel
 from app.services.context import UserAccess
+from app.services.queries import fetch_rows
 
 SESSION_LIFETIME = timedelta(days=180)
 # `last_used_at` is written at most this often.
 LAST_USE_RESOLUTION = timedelta(minutes=5)
 TOKEN_ALGORITHM = "HS256"
+
+SESSION_USER_QUERY = (
+    select(col(User.id), col(User.email), col(User.language), col(UserSession.last_used_at))
+    .join(UserSession)
+    .where(
+        col(UserSession.id) == bindparam("session_id"),
+        col(UserSession.expires_at) > bindparam("now"),
+    )
+)
 
 
 async def start_session(
@@ -57,10 +68,16 @@ def create_session(
 
 
 def decode_session_id(token: str, settings: Settings) -> UUID:
+    return _verify_token(token, settings.secret_key)
+
+
+@lru_cache(maxsize=4096)
+def _verify_token(token: str, secret_key: SecretStr) -> UUID:
+    """The result cannot go stale: expiry and revocation are read from the session's row."""
     try:
         claims = jwt.decode(
             token,
-            _load_signing_key(settings.secret_key),
+            _load_signing_key(secret_key),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sid"]},
         )
@@ -71,15 +88,10 @@ def decode_session_id(token: str, settings: Settings) -> UUID:
 
 async def load_user_access(session: AsyncSession, session_id: UUID, now: datetime) -> UserAccess:
     """Also records the session's use, since every open app calls this with each heartbeat."""
-    statement = (
-        select(User.id, User.email, User.language, UserSession.last_used_at)
-        .join(UserSession)
-        .where(UserSession.id == session_id, UserSession.expires_at > now)
-    )
-    row = (await session.exec(statement)).first()
-    if row is None:
+    rows = await fetch_rows(session, SESSION_USER_QUERY, {"session_id": session_id, "now": now})
+    if not rows:
         raise UnauthenticatedError(f"session_id={session_id} is revoked or expired")
-    user_id, email, language, last_used_at = row
+    [(user_id, email, language, last_used_at)] = rows
     if now - last_used_at >= LAST_USE_RESOLUTION:
         is_current = col(UserSession.id) == session_id
         await session.exec(update(UserSession).where(is_current).values(last_used_at=now))

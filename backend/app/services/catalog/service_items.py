@@ -1,10 +1,11 @@
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import ConflictError, ErrorCode
+from app.errors import ConflictError, ErrorCode, NotFoundError
 from app.models.catalog import ServiceItem
 from app.models.classes import ClassSession
 from app.rules.audit import AuditAction
@@ -14,15 +15,22 @@ from app.services.catalog.categories import load_category
 from app.services.catalog.changes import delete_or_archive, record_catalog_change
 from app.services.context import BranchAccess, BranchContext
 from app.services.contracts.templates import load_customer_template
-from app.services.queries import has_matching_row, load_entity
+from app.services.queries import has_matching_row
 from app.services.sales.covered_services import is_service_covered
+
+SERVICE_QUERY = select(ServiceItem).where(
+    ServiceItem.id == bindparam("service_id"), ServiceItem.branch_id == bindparam("branch_id")
+)
 
 
 async def load_service(
     session: AsyncSession, context: BranchContext, service_id: UUID
 ) -> ServiceItem:
-    scope = col(ServiceItem.branch_id) == context.branch_id
-    return await load_entity(session, ServiceItem, service_id, scope)
+    parameters = {"service_id": service_id, "branch_id": context.branch_id}
+    service = (await session.exec(SERVICE_QUERY, params=parameters)).first()
+    if service is None:
+        raise NotFoundError("ServiceItem", service_id)
+    return service
 
 
 async def load_active_service(
