@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
 from app.rules.permissions import Permission
+from app.schemas.appointments import AppointmentSummary
 from app.schemas.events import EventType
 from app.services.appointments.staff_notifications import notify_reassignment, notify_staff
 from app.services.context import BranchContext
@@ -24,7 +25,9 @@ async def announce_change(
     appointment: Appointment,
     *,
     previous_staff_id: UUID | None = None,
+    summary: AppointmentSummary | None = None,
 ) -> None:
+    """A caller that has read `appointment` back passes it as `summary`, which saves a query."""
     concerns_customer = not _is_resource_change_only(appointment)
     await publish_event(
         session,
@@ -37,7 +40,8 @@ async def announce_change(
     if previous_staff_id is not None and previous_staff_id != appointment.staff_id:
         await notify_reassignment(session, context, appointment, previous_staff_id)
     else:
-        await notify_staff(session, context, event_type, [appointment])
+        summaries = [summary] if summary else None
+        await notify_staff(session, context, event_type, [appointment], summaries)
     if concerns_customer:
         await message_customers(session, context, event_type, [appointment])
 

@@ -41,18 +41,23 @@ async def create_appointment(
 ) -> AppointmentDetail:
     require_access_to_staff(access, request.staff_id)
     claim = await claim_request(session, access.branch_id, request, access.now)
-    if not claim.is_repeat:
-        customer = await load_customer(session, access, request.customer_id)
-        service = await load_individual_service(session, access, request.service_id)
-        booking = build_booking(service, request.staff_id, request.start_at, request.resource_id)
-        booking = await reserve_booking(session, access, booking)
+    if claim.is_repeat:
+        return await get_appointment(session, access, claim.result_id)
 
-        appointment = build_appointment(access, booking, service, customer.id)
-        appointment.id = claim.result_id
-        appointment.notes = request.notes
-        session.add(appointment)
-        await announce_change(session, access, EventType.APPOINTMENT_CREATED, appointment)
-    return await get_appointment(session, access, claim.result_id)
+    customer = await load_customer(session, access, request.customer_id)
+    service = await load_individual_service(session, access, request.service_id)
+    booking = build_booking(service, request.staff_id, request.start_at, request.resource_id)
+    booking = await reserve_booking(session, access, booking)
+
+    appointment = build_appointment(access, booking, service, customer.id)
+    appointment.id = claim.result_id
+    appointment.notes = request.notes
+    session.add(appointment)
+    detail = await get_appointment(session, access, appointment.id)
+    await announce_change(
+        session, access, EventType.APPOINTMENT_CREATED, appointment, summary=detail
+    )
+    return detail
 
 
 async def move_appointment(

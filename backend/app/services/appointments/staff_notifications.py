@@ -5,7 +5,8 @@ from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import Uuid, any_, bindparam
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,9 +22,9 @@ from app.services.context import BranchContext
 from app.services.notifications.sending import NotificationDraft, send_notifications
 from app.services.queries import fetch_models
 
-SUMMARIES_BY_ID_QUERY = SUMMARY_QUERY.where(col(Appointment.id).in_(bindparam("ids"))).order_by(
-    col(Appointment.start_at)
-)
+SUMMARIES_BY_ID_QUERY = SUMMARY_QUERY.where(
+    col(Appointment.id) == any_(bindparam("ids", type_=ARRAY(Uuid)))
+).order_by(col(Appointment.start_at))
 
 STATUS_CHANGE_KINDS = {
     AppointmentStatus.BOOKED: NotificationKind.APPOINTMENT_RESTORED,
@@ -37,8 +38,12 @@ async def notify_staff(
     context: BranchContext,
     event_type: EventType,
     appointments: Sequence[Appointment],
+    summaries: Sequence[AppointmentSummary] | None = None,
 ) -> None:
-    """Several new bookings of one staff member make one notification."""
+    """Several new bookings of one staff member make one notification.
+
+    `summaries` are those of `appointments`. For None they are loaded.
+    """
     kinds_by_id = {
         appointment.id: kind
         for appointment in appointments
@@ -49,8 +54,9 @@ async def notify_staff(
         return
 
     groups: dict[tuple[UUID, NotificationKind], list[AppointmentSummary]] = {}
-    for summary in await _load_summaries(session, list(kinds_by_id)):
-        groups.setdefault((summary.staff_id, kinds_by_id[summary.id]), []).append(summary)
+    for summary in summaries or await _load_summaries(session, list(kinds_by_id)):
+        if kind := kinds_by_id.get(summary.id):
+            groups.setdefault((summary.staff_id, kind), []).append(summary)
     drafts = []
     for (_, kind), summaries in groups.items():
         if kind == NotificationKind.APPOINTMENT_BOOKED and len(summaries) > 1:
