@@ -1,6 +1,7 @@
 """Writes sheets as an XLSX file. The type of a value decides the type of its cell."""
 
 import json
+import pickle
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import date, datetime, time
 from decimal import Decimal
@@ -51,6 +52,18 @@ class Sheet(NamedTuple):
     rows: Iterable[Mapping[str, Any]]
 
 
+class PickledSheet(NamedTuple):
+    """A `Sheet` for another process. A batch is a pickled list of rows, in column order."""
+
+    key: str
+    column_keys: Sequence[str]
+    row_batches: list[bytes]
+
+
+def write_workbook(sheets: list[PickledSheet], language: Language, timezone: ZoneInfo) -> bytes:
+    return WorkbookWriter(language, timezone).write_sheets(sheets)
+
+
 class WorkbookWriter:
     def __init__(self, language: Language, timezone: ZoneInfo) -> None:
         self._labels = LABELS[language]
@@ -63,21 +76,22 @@ class WorkbookWriter:
             for value_type, number_format in NUMBER_FORMATS.items()
         }
 
-    def write_workbook(self, sheets: Iterable[Sheet]) -> bytes:
+    def write_sheets(self, sheets: Iterable[PickledSheet]) -> bytes:
         with self._workbook:
             for sheet in sheets:
                 self._write_sheet(sheet)
         return self._output.getvalue()
 
-    def _write_sheet(self, sheet: Sheet) -> None:
+    def _write_sheet(self, sheet: PickledSheet) -> None:
         worksheet = self._workbook.add_worksheet(self._labels["sheets"][sheet.key])
         worksheet.freeze_panes(1, 0)
         for index, key in enumerate(sheet.column_keys):
             worksheet.set_column(index, index, COLUMN_WIDTHS.get(key, DEFAULT_COLUMN_WIDTH))
             worksheet.write_string(0, index, self._labels["columns"][key], self._header_format)
-        for row_index, row in enumerate(sheet.rows, start=1):
+        rows = (row for batch in sheet.row_batches for row in pickle.loads(batch))
+        for row_index, row in enumerate(rows, start=1):
             for column_index, key in enumerate(sheet.column_keys):
-                value = self._convert_value(key, row[key])
+                value = self._convert_value(key, row[column_index])
                 if isinstance(value, str):
                     _write_text(worksheet, row_index, column_index, value)
                 elif value is not None:

@@ -91,3 +91,13 @@ async def test_export_above_the_row_limit_is_refused(client, customer, monkeypat
     monkeypatch.setattr("app.services.exports.exporting.MAX_ROW_COUNT", 0)
 
     assert get_error_code(await client.post("/exports/customers")) == "export_too_many_rows"
+
+
+async def test_export_of_several_batches_has_the_same_cells(client, branch, monkeypatch):
+    for name in ["=1+1", "Amy", "美玲"]:
+        await create_customer(branch, name)
+    expected_rows = list((await export_workbook(client, "customers")).active.values)
+
+    monkeypatch.setattr("app.services.exports.exporting.ROWS_PER_BATCH", 2)
+
+    assert list((await export_workbook(client, "customers")).active.values) == expected_rows
