@@ -1,10 +1,15 @@
-"""Loads a month of attendance, in three statements for any number of employees."""
+"""Loads a month of attendance, in three statements for any number of employees.
 
+The loops over employees yield to the event loop, so that a large branch delays no other request.
+"""
+
+import asyncio
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, Uuid, any_, bindparam, func, select, type_coerce
+from pydantic import TypeAdapter
+from sqlalchemy import Text, Uuid, any_, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -24,27 +29,24 @@ from app.rules.attendance_requests import ACTIVE_STATUSES, RequestStatus
 from app.rules.local_time import get_local_date, list_month_dates
 from app.rules.punches import PunchRecord
 from app.services.attendance.employments import Employment
-from app.services.queries import fetch_rows, get_response_columns
+from app.services.queries import build_models, fetch_rows, get_response_columns
 
 EMPLOYEE_IDS = bindparam("employee_ids", type_=ARRAY(Uuid))
 PUNCH_TIME_ORDER = (col(Punch.punched_at), col(Punch.id))
 
-PUNCH_RECORD_COLUMNS = (
+PUNCH_LIST_ADAPTER = TypeAdapter(list[PunchRecord])
+PUNCH_JSON = func.json_build_array(
     col(Punch.kind),
-    # Skips the conversion of each value to UTC, which `measure_day` does not need.
-    type_coerce(col(Punch.punched_at), DateTime(timezone=True)),
+    col(Punch.punched_at),
     col(Punch.work_date),
     col(Punch.is_late),
     col(Punch.edit_reason).is_not(None),
 )
-# One row of arrays for each employee costs far less CPU than one row for each punch.
+# One JSON text for each employee costs far less CPU than one row for each punch.
 PUNCHES_QUERY = (
     select(
         col(Punch.employee_id),
-        *(
-            func.array_agg(column).aggregate_order_by(*PUNCH_TIME_ORDER)
-            for column in PUNCH_RECORD_COLUMNS
-        ),
+        cast(func.json_agg(PUNCH_JSON).aggregate_order_by(*PUNCH_TIME_ORDER), Text),
     )
     .where(
         col(Punch.employee_id) == any_(EMPLOYEE_IDS),
@@ -99,6 +101,7 @@ async def load_employee_months(
         employee_months.append(
             EmployeeMonth(employment, records, days, sum_attendance(records, days))
         )
+        await asyncio.sleep(0)
     return employee_months
 
 
@@ -124,22 +127,25 @@ async def load_month_records(
         "last_date": dates[-1],
     }
 
-    for employee_id, *column_arrays in await fetch_rows(session, PUNCHES_QUERY, parameters):
+    for employee_id, punches_json in await fetch_rows(session, PUNCHES_QUERY, parameters):
         punches_by_date = records_by_employee[employee_id].punches_by_date
-        for punch in map(PunchRecord, *column_arrays):
+        for punch in PUNCH_LIST_ADAPTER.validate_json(punches_json):
             punches_by_date.setdefault(punch.work_date, []).append(punch)
+        await asyncio.sleep(0)
 
-    for row in await fetch_rows(session, REQUESTS_QUERY, parameters):
+    rows = await fetch_rows(session, REQUESTS_QUERY, parameters)
+    for row, request in zip(rows, build_models(ApprovedRequest, rows), strict=True):
         records = records_by_employee[row.employee_id]
         if row.status == RequestStatus.APPROVED:
-            records.approved_requests.append(ApprovedRequest(**row._asdict()))
+            records.approved_requests.append(request)
         else:
             records.pending_request_count += 1
 
     # Oldest first, so that the latest terms remain.
-    for row in await fetch_rows(session, TERMS_QUERY, parameters):
+    rows = await fetch_rows(session, TERMS_QUERY, parameters)
+    for row, terms in zip(rows, build_models(MonthTerms, rows), strict=True):
         records = records_by_employee[row.employee_id]
-        records.terms = MonthTerms(**row._asdict())
+        records.terms = terms
         records.currency = row.currency
         records.has_pay_terms = True
     return records_by_employee

@@ -1,5 +1,6 @@
 """Keeps stored settlements equal to what their inputs yield, until they are locked."""
 
+import asyncio
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Uuid, any_, delete, literal, literal_column, null
@@ -60,15 +61,17 @@ async def store_settlements(
 
     `employments` is not empty, shares one home branch and is locked.
     """
-    values = [
-        {
-            "id": generate_id(),
-            "employee_id": item.employment.id,
-            "month": month,
-            "calculation": calculate_pay(item.records, item.totals).model_dump(mode="json"),
-        }
-        for item in await load_employee_months(session, employments, month, access.now)
-    ]
+    values = []
+    for item in await load_employee_months(session, employments, month, access.now):
+        values.append(
+            {
+                "id": generate_id(),
+                "employee_id": item.employment.id,
+                "month": month,
+                "calculation": calculate_pay(item.records, item.totals).model_dump(mode="json"),
+            }
+        )
+        await asyncio.sleep(0)
     connection = await session.connection()
     rows = await connection.execute(UPSERT_STATEMENT, values)
     changed_ids = {row.employee_id for row in rows}
