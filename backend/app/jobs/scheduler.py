@@ -10,6 +10,7 @@ from app.adapters import Adapters
 from app.config import Settings
 from app.jobs.day_summaries import send_day_summaries
 from app.jobs.departures import complete_departures
+from app.jobs.month_summaries import refresh_month_summaries
 from app.jobs.outbox import drain_outbox
 from app.jobs.prepaid_visits import complete_prepaid_visits
 from app.jobs.reminders import send_reminders
@@ -25,6 +26,7 @@ CLOCK_JOBS: JobIntervals = {
     refresh_report_totals: timedelta(seconds=15),
     complete_departures: timedelta(minutes=1),
     complete_prepaid_visits: timedelta(minutes=1),
+    refresh_month_summaries: timedelta(minutes=1),
     send_day_summaries: timedelta(minutes=5),
     send_reminders: timedelta(minutes=5),
     prune_expired_rows: timedelta(hours=6),

@@ -9,14 +9,16 @@ from fractions import Fraction
 from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
 
 from app.rules.attendance_requests import RequestKind
 from app.rules.employment import EmploymentGap, is_employment_date
-from app.rules.local_time import get_weekday, list_month_dates
+from app.rules.local_time import get_day_interval, get_local_date, get_weekday, list_month_dates
 from app.rules.punches import (
     CLOSING_KINDS,
+    MAX_INTERVAL_DURATION,
     DayMeasurement,
     PunchRecord,
     can_continue_from,
@@ -185,6 +187,18 @@ def sum_attendance(records: MonthRecords, days: list[AttendanceDay]) -> Attendan
         sent_late_day_count=flags.count(DayFlag.SENT_LATE),
         pending_request_count=records.pending_request_count,
     )
+
+
+def get_totals_expiry(records: MonthRecords, now: datetime, timezone: ZoneInfo) -> datetime:
+    """Return the next instant at which time alone can add an absent or an unpaired day."""
+    closing_deadlines = [
+        punch.punched_at + MAX_INTERVAL_DURATION
+        for punches in records.punches_by_date.values()
+        for punch in punches
+        if punch.kind in CLOSING_KINDS
+    ]
+    midnight = get_day_interval(get_local_date(now, timezone), timezone).end
+    return min([midnight, *(deadline for deadline in closing_deadlines if deadline >= now)])
 
 
 @lru_cache(maxsize=256)

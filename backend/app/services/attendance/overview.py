@@ -18,6 +18,7 @@ from app.services.attendance.employments import (
 )
 from app.services.attendance.months import PUNCH_TIME_ORDER, load_employee_months
 from app.services.attendance.request_reads import list_active_requests
+from app.services.attendance.summaries import load_month_summaries
 from app.services.context import BranchAccess, BranchContext
 from app.services.payroll.month_lock import is_period_locked
 from app.services.queries import fetch_models, get_response_columns
@@ -59,11 +60,12 @@ async def list_attendance_totals(
 ) -> list[EmployeeAttendance]:
     """Return the totals of each employee whose home branch this is. They hold no pay."""
     employments = await list_month_employments(session, context.branch_id, month)
+    summaries = await load_month_summaries(session, employments, month, context.now)
     return [
         EmployeeAttendance(
-            employee_id=employee_month.employment.id,
-            employee_name=employee_month.employment.name,
-            totals=employee_month.totals,
+            employee_id=employment.id,
+            employee_name=employment.name,
+            totals=summaries[employment.id].totals,
         )
-        for employee_month in await load_employee_months(session, employments, month, context.now)
+        for employment in employments
     ]

@@ -17,14 +17,14 @@ from app.services.attendance.months import EmployeeMonth, load_employee_months
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.payroll.storage import load_settlements, publish_settlement_change
-from app.services.queries import fetch_rows
+from app.services.queries import ResultRow, fetch_rows
 
 UNCONFIRMED_MONTH_QUERY = select(func.max(col(Settlement.month))).where(
     col(Settlement.employee_id) == bindparam("employee_id"), col(Settlement.confirmed_at).is_(None)
 )
 
 
-def get_settlement_status(settlement: Settlement | None) -> SettlementStatus:
+def get_settlement_status(settlement: Settlement | ResultRow | None) -> SettlementStatus:
     if settlement is None:
         return SettlementStatus.ESTIMATE
     return SettlementStatus.CONFIRMED if settlement.confirmed_at else SettlementStatus.UNCONFIRMED

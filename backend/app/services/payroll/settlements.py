@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from sqlalchemy import update
+from sqlalchemy import Numeric, cast, select, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,17 +13,25 @@ from app.rules.local_time import get_month
 from app.rules.permissions import Permission
 from app.schemas.payroll import BranchSettlementResponse, EmployeeSettlement
 from app.services.attendance.employments import Employment, list_month_employments
-from app.services.attendance.months import load_employee_months
+from app.services.attendance.summaries import load_month_summaries
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
-from app.services.payroll.payslips import get_calculation, get_settlement_status
+from app.services.payroll.payslips import get_settlement_status
 from app.services.payroll.storage import (
     build_settlement_filter,
-    load_settlements,
     publish_settlement_change,
     store_settlements,
 )
-from app.services.queries import fetch_rows
+from app.services.queries import RowQuery, fetch_rows
+
+STORED_PAY_QUERY: RowQuery = select(
+    col(Settlement.employee_id),
+    col(Settlement.confirmed_at),
+    col(Settlement.is_locked),
+    col(Settlement.calculation)["has_pay_terms"].as_boolean().label("has_pay_terms"),
+    col(Settlement.calculation)["currency"].as_string().label("currency"),
+    cast(col(Settlement.calculation)["net"].as_string(), Numeric).label("net"),
+)
 
 
 async def get_branch_settlement(
@@ -31,25 +39,27 @@ async def get_branch_settlement(
 ) -> BranchSettlementResponse:
     can_see_pay = Permission.SALARIES_MANAGE in access.permissions
     employments = await list_month_employments(session, access.branch_id, month)
-    settlements = await load_settlements(session, employments, month)
+    summaries = await load_month_summaries(session, employments, month, access.now)
+    statement = STORED_PAY_QUERY.where(build_settlement_filter(employments, month))
+    settlements = {row.employee_id: row for row in await fetch_rows(session, statement)}
 
     rows = []
     total_net = Decimal()
-    for employee_month in await load_employee_months(session, employments, month, access.now):
-        employment = employee_month.employment
+    for employment in employments:
+        summary = summaries[employment.id]
         settlement = settlements.get(employment.id)
-        calculation = get_calculation(employee_month, settlement)
-        total_net += calculation.net
+        pay = summary if settlement is None else settlement
+        total_net += pay.net
         rows.append(
             EmployeeSettlement(
                 employee_id=employment.id,
                 employee_name=employment.name,
-                totals=employee_month.totals,
+                totals=summary.totals,
                 status=get_settlement_status(settlement),
                 is_locked=settlement is not None and settlement.is_locked,
-                has_pay_terms=calculation.has_pay_terms,
-                currency=calculation.currency,
-                net=calculation.net if can_see_pay else None,
+                has_pay_terms=pay.has_pay_terms,
+                currency=pay.currency,
+                net=pay.net if can_see_pay else None,
             )
         )
     has_total = can_see_pay and all(row.currency == access.currency for row in rows)
