@@ -68,7 +68,7 @@ class Balance(Entity, table=True):
 
 
 class LedgerEntry(Entity, table=True):
-    """Append-only: a trigger refuses UPDATE and DELETE."""
+    """Append-only. Triggers allow only erasing the `note` of a deleted customer's entry."""
 
     __tablename__ = "ledger_entries"
     __table_args__ = (CheckConstraint("uses_left >= 0", name="uses_left_not_negative"),)

@@ -11,7 +11,7 @@ from app.models.base import Entity
 
 
 class Invoice(Entity, table=True):
-    """Triggers refuse DELETE, and every UPDATE but the one that voids the invoice."""
+    """Triggers refuse DELETE, and every UPDATE but voiding the invoice and erasing its reason."""
 
     __tablename__ = "invoices"
     __table_args__ = (

@@ -57,7 +57,7 @@ class Order(Entity, table=True):
     paid_by_id: UUID | None = Field(default=None, foreign_key="employees.id")
     voided_at: datetime | None = None
     voided_by_id: UUID | None = Field(default=None, foreign_key="employees.id")
-    # Null when the cancellation of its appointment voided the order.
+    # Null when the cancellation of its appointment voided the order. Empty once erased.
     void_reason: str | None = None
 
 
@@ -77,7 +77,7 @@ class OrderLine(SQLModel, table=True):
 
 
 class Refund(Entity, table=True):
-    """Append-only: a trigger refuses UPDATE and DELETE."""
+    """Append-only. Triggers allow only emptying the `reason` of a deleted customer's refund."""
 
     __tablename__ = "refunds"
     __table_args__ = (

@@ -18,7 +18,7 @@ def record_audit_entry(
     /,
     **details: object,
 ) -> None:
-    """Entries can never be edited, so `details` name a customer by id only."""
+    """Name a customer by id only. Pass free text as `reason`, the one detail that is erasable."""
     session.add(
         AuditEntry(
             branch_id=access.branch_id,

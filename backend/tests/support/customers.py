@@ -1,3 +1,6 @@
+from sqlalchemy import Text, cast
+from sqlmodel import SQLModel, select
+
 from app.models.customers import Customer
 from app.rules.customer_details import normalize_search_text
 from tests.support.server import get_body
@@ -17,3 +20,15 @@ async def create_customer(branch, name="Hana Sato", **values):
 async def list_customer_names(client, **params):
     page = get_body(await client.get("/customers", params=params))
     return [customer["name"] for customer in page["items"]]
+
+
+async def delete_customer(client, customer):
+    get_body(await client.delete(f"/customers/{customer.id}"))
+
+
+async def find_tables_with_text(server, text):
+    return {
+        table.name
+        for table in SQLModel.metadata.tables.values()
+        if await server.fetch_all(select(1).where(cast(table.table_valued(), Text).icontains(text)))
+    }

@@ -30,6 +30,7 @@ from app.services.classes.waitlist import promote_waitlist
 from app.services.context import BranchAccess
 from app.services.contracts.customer_contracts import erase_customer_contracts
 from app.services.customers.profiles import announce_customer_change
+from app.services.customers.reason_erasure import erase_sales_reasons
 from app.services.customers.removal import anonymize_customer, lock_customer_records
 from app.services.customers.scope import load_unlocked_customer
 from app.services.queries import fetch_rows, has_matching_row
@@ -94,6 +95,7 @@ async def erase_copied_details(session: AsyncSession, customer_id: UUID) -> None
         .values(import_customer_key=None)
     )
     await erase_customer_contracts(session, customer_id)
+    await erase_sales_reasons(session, customer_id)
     await session.exec(delete(Message).where(col(Message.customer_id) == customer_id))
     is_about_customer = col(Notification.customer_id) == customer_id
     queued_notification_id = col(OutboxEntry.payload)["notification_id"].astext.cast(Uuid)

@@ -1,11 +1,15 @@
 import pytest
-from sqlalchemy import Text, cast
-from sqlmodel import SQLModel, select
+from sqlmodel import select
 
 from app.models.outbox import OutboxEntry
 from app.rules.audit import AuditAction
 from tests.support.appointments import create_appointment, get_appointment
-from tests.support.customers import create_customer, list_customer_names
+from tests.support.customers import (
+    create_customer,
+    delete_customer,
+    find_tables_with_text,
+    list_customer_names,
+)
 from tests.support.notifications import list_notification_kinds, list_notifications, register_device
 from tests.support.organization import create_branch
 from tests.support.sales import (
@@ -28,24 +32,12 @@ async def paid_order(branch, customer):
     return await create_paid_order(branch, customer)
 
 
-async def delete_customer(client, customer):
-    get_body(await client.delete(f"/customers/{customer.id}"))
-
-
 async def get_profile(client, customer):
     return get_body(await client.get(f"/customers/{customer.id}"))
 
 
 async def preview_deletion(client, customer):
     return get_body(await client.get(f"/customers/{customer.id}/deletion-preview"))
-
-
-async def find_tables_with_text(server, text):
-    return {
-        table.name
-        for table in SQLModel.metadata.tables.values()
-        if await server.fetch_all(select(1).where(cast(table.table_valued(), Text).icontains(text)))
-    }
 
 
 async def test_preview_names_only_usable_balances(branch, client, customer, paid_order):

@@ -112,7 +112,7 @@ export function OrderRefunds({ order }: { order: OrderDetail }) {
         {order.refunds.map(({ id, reason, amount, tender, actor_name, created_at }) => (
           <ListRow
             key={id}
-            title={reason}
+            title={reason || t('sales.reasonErased')}
             subtitle={joinDetails(
               formatDateTime(created_at, timezone),
               t(`sales.tenders.${tender}`),
