@@ -18,7 +18,7 @@ test('an exported customer list imports back without additions', async ({ phone,
   );
   await phone.tapButton('Preview the import');
 
-  await expect(phone.getText('Everything in this file is already in Foyer.')).toBeVisible();
+  await expect(phone.getText('There’s nothing new to add from this file.')).toBeVisible();
 });
 
 test('orders, a report, attendance and payroll are exported from their screens', async ({

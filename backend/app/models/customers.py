@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Index, text
-from sqlmodel import Field
+from sqlmodel import Field, SQLModel
 
 from app.models.base import Entity
 
@@ -49,3 +49,12 @@ class Customer(Entity, table=True):
         default=None, foreign_key="customers.id", ondelete="CASCADE", index=True
     )
     created_at: datetime
+
+
+class CustomerTombstone(SQLModel, table=True):
+    """A keyed digest of a deleted customer. It has no id or time that would link it to a record."""
+
+    __tablename__ = "customer_tombstones"
+
+    brand_id: UUID = Field(primary_key=True, foreign_key="brands.id")
+    digest: bytes = Field(primary_key=True)

@@ -62,6 +62,7 @@ class ImportSummary(ResponseModel):
 
     new_customer_count: int
     existing_customer_count: int
+    deleted_customer_count: int
     new_balance_count: int
     existing_balance_count: int
     expired_balance_count: int

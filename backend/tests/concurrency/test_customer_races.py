@@ -63,7 +63,7 @@ async def send_during_removal(request, server, branch, customer):
             )
             await merge.merge_customers(session, access, merge_request)
         else:
-            await deletion.delete_customer(session, access, customer.id)
+            await deletion.delete_customer(session, server.runtime.settings, access, customer.id)
 
     async def send_request(pending_request):
         async with server.begin_transaction() as session:

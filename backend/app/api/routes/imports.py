@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import Depends, Query, UploadFile
 
-from app.api.dependencies import DatabaseSession, MemberAccess
+from app.api.dependencies import AppRuntime, DatabaseSession, MemberAccess
 from app.api.routing import create_branch_router
 from app.rules.permissions import Permission
 from app.schemas.events import Topic
@@ -39,18 +39,20 @@ async def inspect_import_file(access: ImportAccess, upload: UploadedFile) -> Imp
 async def preview_import(
     mapping: Annotated[ImportMapping, Query()],
     session: DatabaseSession,
+    runtime: AppRuntime,
     access: ImportAccess,
     upload: UploadedFile,
 ) -> ImportSummary:
-    return await importing.preview_import(session, access, upload, mapping)
+    return await importing.preview_import(session, runtime.settings, access, upload, mapping)
 
 
 @router.post("", max_body_size=MAX_UPLOAD_BYTES)
 async def commit_import(
     options: Annotated[ImportOptions, Query()],
     session: DatabaseSession,
+    runtime: AppRuntime,
     access: ImportAccess,
     upload: UploadedFile,
 ) -> ImportSummary:
     """Needs no idempotency key, because a repeat finds every row already stored."""
-    return await importing.commit_import(session, access, upload, options)
+    return await importing.commit_import(session, runtime.settings, access, upload, options)

@@ -1,7 +1,7 @@
 """Decides which of a file's customers and balances are already stored."""
 
 from collections import Counter, defaultdict
-from collections.abc import Iterable
+from collections.abc import Container, Iterable
 from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
@@ -38,6 +38,7 @@ class ImportPlan:
     new_customers: list[CustomerRecord] = field(default_factory=list)
     new_balances: list[NewBalance] = field(default_factory=list)
     existing_customer_count: int = 0
+    deleted_customer_count: int = 0
     existing_balance_count: int = 0
     errors: list[RowError] = field(default_factory=list)
 
@@ -68,10 +69,26 @@ class CustomerIndex:
         return same_phone_ids or same_email_ids
 
 
+def list_customer_match_keys(search_name: str, phone: str | None, email: str | None) -> list[str]:
+    """A record matches the customer if `list_record_match_keys` returns one of these keys."""
+    return _build_match_keys(search_name, ["", *filter(None, [phone, email])])
+
+
+def list_record_match_keys(record: CustomerRecord) -> list[str]:
+    """As in `CustomerIndex`, only a record without a phone and an email matches by name alone."""
+    contacts = list(filter(None, [record.phone, record.email]))
+    return [record.key, *_build_match_keys(record.search_name, contacts or [""])]
+
+
+def _build_match_keys(search_name: str, contacts: list[str]) -> list[str]:
+    return [f"{build_name_key(search_name)}\n{contact}" for contact in contacts]
+
+
 def plan_import(
     records: Iterable[CustomerRecord],
     stored_customers: Iterable[StoredCustomer],
     imported_balances: list[ImportedBalance],
+    deleted_record_keys: Container[str],
 ) -> ImportPlan:
     index = CustomerIndex(stored_customers, imported_balances)
     # Counted, because a customer can hold the same program twice.
@@ -86,6 +103,8 @@ def plan_import(
             ]
         elif matching_ids:
             _plan_existing_customer(plan, record, matching_ids[0], unmatched_counts)
+        elif record.key in deleted_record_keys:
+            plan.deleted_customer_count += 1
         else:
             plan.new_customers.append(record)
             plan.new_balances += [NewBalance(None, record, balance) for balance in record.balances]

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, Uuid
 from sqlmodel import col, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.config import Settings
 from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
 from app.models.balances import Balance
@@ -33,6 +34,7 @@ from app.services.customers.profiles import announce_customer_change
 from app.services.customers.reason_erasure import erase_sales_reasons
 from app.services.customers.removal import anonymize_customer, lock_customer_records
 from app.services.customers.scope import load_unlocked_customer
+from app.services.customers.tombstones import store_tombstones
 from app.services.queries import fetch_rows, has_matching_row
 from app.services.sales.appointment_orders import mark_order_void
 from app.services.sales.balances import list_balance_summaries
@@ -58,11 +60,14 @@ async def preview_deletion(
     )
 
 
-async def delete_customer(session: AsyncSession, access: BranchAccess, customer_id: UUID) -> None:
+async def delete_customer(
+    session: AsyncSession, settings: Settings, access: BranchAccess, customer_id: UUID
+) -> None:
     [customer] = await lock_customer_records(session, access, [customer_id])
     # Announced first, while the coach and the appointments still define the audience.
     await announce_customer_change(session, access.branch_id, customer)
 
+    await store_tombstones(session, settings, customer)
     anonymize_customer(access, customer)
     await erase_copied_details(session, customer.id)
     cancelled_ids = await _cancel_future_bookings(session, access, customer.id)

@@ -11,6 +11,7 @@ from openpyxl.utils import get_column_letter
 from sqlalchemy import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.config import Settings
 from app.errors import ErrorCode, InvalidInputError
 from app.rules.audit import AuditAction
 from app.rules.imports.columns import BALANCE_FIELDS, ImportField, propose_fields
@@ -31,6 +32,7 @@ from app.schemas.imports import (
 )
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess, BranchContext
+from app.services.customers.tombstones import find_deleted_record_keys
 from app.services.events import publish_event
 from app.services.imports.balances import (
     get_default_expiry,
@@ -60,20 +62,28 @@ async def inspect_file(context: BranchContext, file: ImportFile) -> ImportFileLa
 
 
 async def preview_import(
-    session: AsyncSession, access: BranchAccess, file: ImportFile, mapping: ImportMapping
+    session: AsyncSession,
+    settings: Settings,
+    access: BranchAccess,
+    file: ImportFile,
+    mapping: ImportMapping,
 ) -> ImportSummary:
-    plan = await _build_plan(session, access, file, mapping)
+    plan = await _build_plan(session, settings, access, file, mapping)
     return _summarize_plan(access, plan, await load_coach_ids(session, access))
 
 
 async def commit_import(
-    session: AsyncSession, access: BranchAccess, file: ImportFile, options: ImportOptions
+    session: AsyncSession,
+    settings: Settings,
+    access: BranchAccess,
+    file: ImportFile,
+    options: ImportOptions,
 ) -> ImportSummary:
     # A simultaneous import waits here, and then finds the rows that this one added.
     lock_key = func.hashtextextended(f"import {access.brand_id}", 0)
     await fetch_rows(session, select(func.pg_advisory_xact_lock(lock_key)))
 
-    plan = await _build_plan(session, access, file, options)
+    plan = await _build_plan(session, settings, access, file, options)
     if plan.errors and not options.should_skip_invalid_rows:
         row_number, code, _ = plan.errors[0]
         raise InvalidInputError(
@@ -115,7 +125,11 @@ def _read_layout(file: ImportFile) -> ImportFileLayout:
 
 
 async def _build_plan(
-    session: AsyncSession, context: BranchContext, file: ImportFile, mapping: ImportMapping
+    session: AsyncSession,
+    settings: Settings,
+    context: BranchContext,
+    file: ImportFile,
+    mapping: ImportMapping,
 ) -> ImportPlan:
     if ImportField.SESSION_COUNT in mapping.fields:
         context.require_module(Module.PROGRAMS)
@@ -125,7 +139,10 @@ async def _build_plan(
     )
     candidates = await list_candidate_customers(session, context, records)
     imported_balances = await list_imported_balances(session, context)
-    plan = await asyncio.to_thread(plan_import, records, candidates, imported_balances)
+    deleted_keys = await find_deleted_record_keys(session, settings, context.brand_id, records)
+    plan = await asyncio.to_thread(
+        plan_import, records, candidates, imported_balances, deleted_keys
+    )
     plan.errors = sorted(plan.errors + row_errors)
     return plan
 
@@ -139,6 +156,7 @@ def _summarize_plan(
     return ImportSummary(
         new_customer_count=len(plan.new_customers),
         existing_customer_count=plan.existing_customer_count,
+        deleted_customer_count=plan.deleted_customer_count,
         new_balance_count=len(plan.new_balances),
         existing_balance_count=plan.existing_balance_count,
         expired_balance_count=sum(expiry < context.today for expiry in expiry_dates if expiry),

@@ -11,6 +11,7 @@ import { formatDate } from '../../utils/time';
 import { Banner, HeroCard, HeroStats } from '../ui';
 
 const NOTICE_COUNTS = [
+  'deleted_customer_count',
   'existing_balance_count',
   'expired_balance_count',
   'undated_balance_count',

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import Query
 
-from app.api.dependencies import DatabaseSession, ScheduleAccess, require_permission
+from app.api.dependencies import AppRuntime, DatabaseSession, ScheduleAccess, require_permission
 from app.api.routing import create_branch_router
 from app.rules.permissions import Module, Permission
 from app.schemas.appointments import AppointmentSummary
@@ -103,7 +103,7 @@ async def preview_customer_deletion(
 
 @router.delete("/customers/{customer_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_customer(
-    customer_id: UUID, session: DatabaseSession, access: AllCustomersAccess
+    customer_id: UUID, session: DatabaseSession, runtime: AppRuntime, access: AllCustomersAccess
 ) -> None:
     """Anonymize a customer who has paid orders or ledger rows, and delete any other."""
-    await deletion.delete_customer(session, access, customer_id)
+    await deletion.delete_customer(session, runtime.settings, access, customer_id)
