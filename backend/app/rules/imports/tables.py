@@ -65,16 +65,20 @@ def build_table(rows: Iterator[TableRow], *, is_delimited: bool) -> Table:
     if not data_rows:
         raise InvalidInputError(ErrorCode.IMPORT_FILE_EMPTY, "file has no data rows")
     if len(data_rows) > MAX_ROW_COUNT:
-        raise InvalidInputError(
-            ErrorCode.IMPORT_TOO_MANY_ROWS,
-            f"file has more than max_row_count={MAX_ROW_COUNT} data rows",
-            max_row_count=MAX_ROW_COUNT,
-        )
+        raise build_row_limit_error()
     missing_header_count = max(len(row.cells) for row in data_rows) - len(headers)
     return Table(
         headers=headers + [""] * missing_header_count,
         rows=data_rows,
         max_cell_count=len(headers) if is_delimited and headers else None,
+    )
+
+
+def build_row_limit_error() -> InvalidInputError:
+    return InvalidInputError(
+        ErrorCode.IMPORT_TOO_MANY_ROWS,
+        f"file has more than max_row_count={MAX_ROW_COUNT} data rows",
+        max_row_count=MAX_ROW_COUNT,
     )
 
 

@@ -10,7 +10,7 @@ from io import BytesIO, StringIO
 from itertools import islice
 from pathlib import PurePath
 from typing import NamedTuple
-from zipfile import BadZipFile, ZipFile
+from zipfile import BadZipFile
 
 from charset_normalizer import from_bytes
 from openpyxl import load_workbook
@@ -27,6 +27,7 @@ from app.rules.imports.tables import (
     score_header,
 )
 from app.rules.imports.values import shorten_value
+from app.services.imports.workbook_limits import LAST_SHEET_ROW_NUMBER, validate_workbook_size
 
 # Some of Android's file providers give a name without an extension.
 ACCEPTED_EXTENSIONS = ("", ".csv", ".tsv", ".txt", ".xlsx")
@@ -37,8 +38,6 @@ UNSUPPORTED_SIGNATURES = (b"%PDF", b"\xd0\xcf\x11\xe0")
 ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp950", "cp1252"]
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LENGTH = 20_000
-MAX_UNPACKED_BYTES = 80 * 1024 * 1024
-LAST_SHEET_ROW_NUMBER = 1_048_576
 WORKBOOK_ERRORS = (
     BadZipFile,
     EOFError,
@@ -104,14 +103,7 @@ def _split_records(text: str, delimiter: str) -> Iterator[list[str]]:
 
 
 def _read_workbook(content: bytes) -> Table:
-    with ZipFile(BytesIO(content)) as archive:
-        # `zipfile` never returns more than an entry's declared size.
-        unpacked_bytes = sum(entry.file_size for entry in archive.infolist())
-    if unpacked_bytes > MAX_UNPACKED_BYTES:
-        raise InvalidInputError(
-            ErrorCode.IMPORT_WORKBOOK_TOO_LARGE,
-            f"unpacked_bytes={unpacked_bytes} exceeds {MAX_UNPACKED_BYTES}",
-        )
+    validate_workbook_size(content)
     with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
         sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
         data_sheet = max(sheets, key=_score_sheet)

@@ -5,7 +5,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 
 from app.services.files import MAX_UPLOAD_BYTES
-from app.services.imports.reading import MAX_UNPACKED_BYTES
+from app.services.imports.workbook_limits import MAX_UNPACKED_BYTES
 from tests.support.images import encode_image
 from tests.support.imports import (
     BALANCES_SAMPLE,
