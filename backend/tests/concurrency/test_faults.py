@@ -9,7 +9,7 @@ from uuid import uuid4
 import httpx
 import pytest
 from sqlmodel import column, func, select, table, update
-from websockets import ConnectionClosed
+from websockets import CloseCode, ConnectionClosed
 
 from app.database import POOL_SIZE
 from app.models.attendance import Punch
@@ -24,7 +24,7 @@ from tests.support.attendance import build_clock_body, send_punch
 from tests.support.faults import run_response_dropping_proxy, terminate_connections
 from tests.support.loopback import wait_until
 from tests.support.messaging import create_reachable_customer
-from tests.support.realtime import open_event_socket, receive_message
+from tests.support.realtime import open_event_socket, receive_message, wait_for_close_code
 from tests.support.server import get_body
 from tests.support.workers import create_owner_client, run_worker
 
@@ -205,3 +205,17 @@ async def test_socket_resumes_after_a_database_disconnect(
     get_body(await send_punch(worker_clients[0], "slot1", "08:00"))
 
     assert (await receive_message(socket))["type"] == "punch.changed"
+
+
+async def test_socket_resumes_on_another_worker_after_its_worker_is_killed(
+    server, branch, extra_worker, worker_clients, open_socket
+):
+    async with open_event_socket(extra_worker.url, branch.owner.token, server.now) as socket:
+        extra_worker.process.kill()
+        # The app reconnects after every close code but 4401 and 4403.
+        assert await wait_for_close_code(socket) == CloseCode.ABNORMAL_CLOSURE
+    resumed_socket = await open_socket()
+
+    get_body(await send_punch(worker_clients[0], "slot1", "08:00"))
+
+    assert (await receive_message(resumed_socket))["type"] == "punch.changed"
