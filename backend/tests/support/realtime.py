@@ -1,7 +1,8 @@
 import asyncio
 import json
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
+from websockets import ConnectionClosed
 from websockets.asyncio.client import connect
 
 from dev.clock import TIME_COOKIE
@@ -30,3 +31,12 @@ async def receive_message(socket):
 async def wait_for_close_code(socket):
     await asyncio.wait_for(socket.wait_closed(), WAIT_TIMEOUT_SECONDS)
     return socket.close_code
+
+
+async def receive_until_close(socket):
+    """Return the remaining events, without heartbeats."""
+    messages = []
+    with suppress(ConnectionClosed):
+        while True:
+            messages.append(await receive_message(socket))
+    return [message for message in messages if message["type"] != "heartbeat"]

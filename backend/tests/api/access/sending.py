@@ -8,8 +8,9 @@ from urllib.parse import quote
 import pytest
 from pydantic_core import to_jsonable_python
 
-from tests.api.access.table import replace_record_ids
+from tests.api.access.table import Level, replace_record_ids
 from tests.support.openapi import OPERATIONS
+from tests.support.organization import create_branch, create_brand, create_organization
 
 CASES = [
     case
@@ -61,3 +62,11 @@ async def send_request(client, case, values):
     return await client.request(
         operation.method, path, params=values["query"], content=content, headers=headers
     )
+
+
+async def create_foreign_branch(branch, level):
+    if level == Level.BRANCH:
+        return await create_branch(branch)
+    if level == Level.BRAND:
+        return await create_brand(branch)
+    return await create_organization(branch.server)

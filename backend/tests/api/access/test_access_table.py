@@ -3,14 +3,17 @@
 import pytest
 
 from app.rules.permissions import EmployeeStatus, Permission, ReportGroup, get_effective_permissions
-from tests.api.access.sending import CASES, create_request_values, parametrize_cases, send_request
+from tests.api.access.sending import (
+    CASES,
+    create_foreign_branch,
+    create_request_values,
+    parametrize_cases,
+    send_request,
+)
 from tests.api.access.table import Audience, Level, find_record_ids
 from tests.support.openapi import OPERATIONS
 from tests.support.organization import (
-    create_branch,
-    create_brand,
     create_employee,
-    create_organization,
     disable_module,
 )
 from tests.support.server import get_body, get_error_code
@@ -19,14 +22,6 @@ SIGNED_IN_CASES = [case for case in CASES if case.requirement != Audience.ANYONE
 BRANCH_CASES = [case for case in SIGNED_IN_CASES if case.requirement != Audience.SIGNED_IN_USER]
 # `branch_id` has checks of its own, and an idempotency key names no record.
 NON_RECORD_LOCATIONS = {("path", "branch_id"), ("body", "idempotency_key")}
-
-
-async def create_foreign_branch(branch, level):
-    if level == Level.BRANCH:
-        return await create_branch(branch)
-    if level == Level.BRAND:
-        return await create_brand(branch)
-    return await create_organization(branch.server)
 
 
 async def send_case(case, branch, token, branches_by_record_id=None, disabled_module=None):
