@@ -12,7 +12,7 @@ export function stubServer(handler: Handler): InternalAxiosRequestConfig[] {
       requests.push(config);
       const { status = 200, data = {} } = handler(config);
       const response = { status, data, config, statusText: '', headers: {} };
-      if (status >= 400) {
+      if (!config.validateStatus?.(status)) {
         throw new AxiosError('Refused', AxiosError.ERR_BAD_RESPONSE, config, null, response);
       }
       return response;

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { TokenStore } from './types';
 
 const TOKEN_KEY = 'foyer.token';
+const TOKENS_TO_REVOKE_KEY = 'foyer.tokensToRevoke';
 
 // The iOS keychain outlives an uninstall and AsyncStorage does not, so a token counts only
 // while this marker exists.
@@ -19,4 +20,9 @@ export const secureTokenStore: TokenStore = {
     await AsyncStorage.setItem(TOKEN_MARKER_KEY, 'true');
   },
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+  async loadTokensToRevoke() {
+    return JSON.parse((await SecureStore.getItemAsync(TOKENS_TO_REVOKE_KEY)) ?? '[]');
+  },
+  saveTokensToRevoke: (tokens) =>
+    SecureStore.setItemAsync(TOKENS_TO_REVOKE_KEY, JSON.stringify(tokens)),
 };

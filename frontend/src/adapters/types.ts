@@ -11,6 +11,9 @@ export interface TokenStore {
   loadToken(): Promise<string | null>;
   saveToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** The tokens of sign-outs that have not reached the server yet. */
+  loadTokensToRevoke(): Promise<string[]>;
+  saveTokensToRevoke(tokens: string[]): Promise<void>;
 }
 
 export interface NetworkMonitor {

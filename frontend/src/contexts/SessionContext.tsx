@@ -6,16 +6,14 @@ import { storeBranchId } from './branchStorage';
 import { createRequiredContext } from './createRequiredContext';
 import { setBearerToken } from '../api/client';
 import { getFailure } from '../api/errors';
-import { signOut as revokeSession } from '../api/generated';
 import { client } from '../api/generated/client.gen';
+import { createRevocationQueue } from '../api/revocationQueue';
 
 interface Session {
   token: string | null;
   signIn(token: string): Promise<void>;
   signOut(): Promise<void>;
 }
-
-const SIGN_OUT_TIMEOUT_MS = 3000;
 
 const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');
 export { useSession };
@@ -25,6 +23,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const { pushNotifications, tokenStore } = useAdapters();
   const queryClient = useQueryClient();
   const [token, setToken] = useState<string | null>();
+  const [revocationQueue] = useState(() => createRevocationQueue(tokenStore));
 
   const applyToken = useCallback((newToken: string | null) => {
     setBearerToken(newToken);
@@ -35,7 +34,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
     await Promise.all([tokenStore.deleteToken(), storeBranchId(null)]);
     applyToken(null);
     queryClient.clear();
-    // After an offline sign-out the server still holds the device token.
+    // The server holds the device token until the revocation reaches it.
     void pushNotifications.unregisterDevice();
   }, [applyToken, pushNotifications, queryClient, tokenStore]);
 
@@ -43,6 +42,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
     // An unreadable token, as after a restore from a backup, means signing in again.
     tokenStore.loadToken().then(applyToken, () => applyToken(null));
   }, [applyToken, tokenStore]);
+
+  useEffect(() => revocationQueue.startSending(), [revocationQueue]);
 
   useEffect(() => {
     const interceptors = client.instance.interceptors.response;
@@ -63,12 +64,13 @@ export function SessionProvider({ children }: PropsWithChildren) {
         applyToken(newToken);
       },
       async signOut() {
-        // Signing out must work offline too, so a failed revocation is not an error.
-        await revokeSession({ throwOnError: false, timeout: SIGN_OUT_TIMEOUT_MS });
+        if (token) {
+          await revocationQueue.enqueueToken(token);
+        }
         await clearSession();
       },
     }),
-    [applyToken, clearSession, token, tokenStore],
+    [applyToken, clearSession, revocationQueue, token, tokenStore],
   );
 
   return token === undefined ? null : <SessionContext value={session}>{children}</SessionContext>;
