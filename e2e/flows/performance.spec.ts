@@ -1,7 +1,11 @@
+import type { Page } from '@playwright/test';
+
+import type { Actor } from '../support/business';
 import { addCustomer } from '../support/customers';
 import { SERVER_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { openLiveApp, readStoredCache } from '../support/network';
+import type { Phone } from '../support/phone';
 
 // The app requests these once, whichever screen it opens on. An offline punch needs the clock.
 const START_UP_PATH = /\/(account|clock|device-token)$/;
@@ -37,11 +41,7 @@ test('a warm start shows cached data before any response', async ({
   await expect(phone.getText('Hana Sato')).toBeVisible();
 });
 
-test('a list of 20,000 customers mounts fewer than 100 rows', async ({
-  phone,
-  page,
-  business: { owner },
-}) => {
+async function openLongCustomerList(phone: Phone, page: Page, owner: Actor) {
   await addCustomer(owner, 'Hana Sato');
   const customerPage = await owner.api.get('/customers');
   const items = Array.from({ length: 20_000 }, (_, index) => ({
@@ -53,6 +53,14 @@ test('a list of 20,000 customers mounts fewer than 100 rows', async ({
     route.fulfill({ response: await route.fetch(), json: { ...customerPage, items } }),
   );
   await phone.openApp(owner, '/customers');
+}
+
+test('a list of 20,000 customers mounts fewer than 100 rows', async ({
+  phone,
+  page,
+  business: { owner },
+}) => {
+  await openLongCustomerList(phone, page, owner);
 
   await phone.getText('Customer 0').hover();
   await expect(async () => {
@@ -61,4 +69,17 @@ test('a list of 20,000 customers mounts fewer than 100 rows', async ({
   }).toPass({ intervals: [0] });
 
   expect(await page.getByText(/^Customer \d+$/).count()).toBeLessThan(100);
+});
+
+test('a jump in a list of 20,000 customers shows rows', async ({
+  phone,
+  page,
+  business: { owner },
+}) => {
+  await openLongCustomerList(phone, page, owner);
+
+  await phone.getText('Customer 0').hover();
+  await page.mouse.wheel(0, 1_000_000);
+
+  await expect(phone.getText(/^Customer 1\d{4}$/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -8,6 +8,10 @@ import { Section } from './Section';
 import type { TextButtonProps } from './TextButton';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { radius, spacing, useColors } from '../../theme';
+
+// FlashList assumes 200 points for each row that it gets before its first measurement, and then
+// corrects only 250 positions at a time. A long scroll jump outruns that and shows no rows.
+const MAX_UNMEASURED_ENTRY_COUNT = 200;
 
 export interface RowSection<Item> {
   key: string;
@@ -59,6 +63,8 @@ export function RowList<Item>({
 }: RowListProps<Item>) {
   const colors = useColors();
   const refreshProps = usePullToRefresh(refetch);
+  const [hasMeasuredRows, setHasMeasuredRows] = useState(false);
+  const entries = sections.flatMap((section) => buildEntries(section, getKey));
 
   function renderEntry(entry: Entry<Item>): ReactElement {
     if (entry.type === 'title') {
@@ -85,7 +91,8 @@ export function RowList<Item>({
 
   return (
     <FlashList
-      data={sections.flatMap((section) => buildEntries(section, getKey))}
+      data={hasMeasuredRows ? entries : entries.slice(0, MAX_UNMEASURED_ENTRY_COUNT)}
+      onLoad={() => setHasMeasuredRows(true)}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       renderItem={({ item }) => renderEntry(item)}
