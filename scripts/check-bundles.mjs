@@ -1,21 +1,62 @@
-// Fails if a production bundle was built from any file of frontend/dev.
-import { readdirSync, readFileSync } from 'node:fs';
+// Fails if a production bundle holds development code or unused data, or exceeds its size budget.
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-for (const platform of ['ios', 'android']) {
-  const directory = join('frontend/dist/_expo/static/js', platform);
-  const mapName = readdirSync(directory).find((name) => name.endsWith('.map'));
-  const { sources } = JSON.parse(readFileSync(join(directory, mapName), 'utf8'));
-  const ownSources = sources.filter(
-    (path) => path.includes('frontend/') && !path.includes('node_modules'),
-  );
-  const devSources = ownSources.filter((path) => path.includes('frontend/dev/'));
+const OUTPUT_DIRECTORY = 'frontend/dist';
+const MAX_BUNDLE_BYTES = 8_300_000;
+// Five weights of Outfit, and Ionicons.
+const MAX_FONT_COUNT = 6;
 
-  if (ownSources.length === 0 || devSources.length > 0) {
-    console.error(
-      `platform=${platform}: ${ownSources.length} app sources, dev sources: [${devSources}]`,
-    );
-    process.exit(1);
+// zod's locales are absent from this list: each entry point of zod 4 imports all of them.
+const FORBIDDEN_SOURCE_PATTERNS = [
+  /frontend\/dev\//,
+  /date-fns\/locale\/(?!_lib\/|en-US|zh-TW)/,
+  /@formatjs\/[^/]+\/locale-data\/(?!(en|zh|zh-Hant)\.js)/,
+  /libphonenumber-js\/metadata\.(?!min\.)/,
+  /@react-native-vector-icons\/(?!common\/|ionicons\/)/,
+  /@expo\/vector-icons\//,
+  // The entry points that import every module of their package.
+  /node_modules\/date-fns\/index\./,
+  /react-native-paper\/(lib\/[^/]+|src)\/index\./,
+  // The CSS parser behind `react-native-svg/css`.
+  /node_modules\/css-tree\//,
+];
+
+function readOutputJson(path) {
+  return JSON.parse(readFileSync(join(OUTPUT_DIRECTORY, path), 'utf8'));
+}
+
+function inspectBundle({ bundle, assets }) {
+  return {
+    byteCount: statSync(join(OUTPUT_DIRECTORY, bundle)).size,
+    fontCount: assets.filter(({ ext }) => ['ttf', 'otf'].includes(ext)).length,
+    sources: readOutputJson(`${bundle}.map`).sources,
+  };
+}
+
+function listViolations({ byteCount, fontCount, sources }) {
+  const violations = FORBIDDEN_SOURCE_PATTERNS.flatMap((pattern) => {
+    const source = sources.find((path) => pattern.test(path));
+    return source ? [`source=${source} matches the forbidden pattern=${pattern}`] : [];
+  });
+  if (!sources.some((path) => path.includes('frontend/src/'))) {
+    violations.push('the source map has no source in frontend/src');
   }
-  console.log(`${platform}: ${ownSources.length} app sources, none from frontend/dev`);
+  if (byteCount > MAX_BUNDLE_BYTES) {
+    violations.push(`byteCount=${byteCount} exceeds MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
+  }
+  if (fontCount > MAX_FONT_COUNT) {
+    violations.push(`fontCount=${fontCount} exceeds MAX_FONT_COUNT=${MAX_FONT_COUNT}`);
+  }
+  return violations;
+}
+
+const { fileMetadata } = readOutputJson('metadata.json');
+for (const platform of ['ios', 'android']) {
+  const bundle = inspectBundle(fileMetadata[platform]);
+  console.log(`${platform}: ${bundle.byteCount} bytes, ${bundle.fontCount} fonts`);
+  for (const violation of listViolations(bundle)) {
+    console.error(`platform=${platform}: ${violation}`);
+    process.exitCode = 1;
+  }
 }

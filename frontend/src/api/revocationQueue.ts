@@ -2,8 +2,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 
-import type { TokenStore } from '../adapters/types';
 import { signOut } from './generated';
+import type { TokenStore } from '../adapters/types';
 
 export const REVOCATION_RETRY_DELAY_MS = 60_000;
 

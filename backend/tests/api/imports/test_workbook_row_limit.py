@@ -4,8 +4,8 @@ from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
-from app.services.imports.workbook_limits import MAX_FILLED_ROW_COUNT
 
+from app.services.imports.workbook_limits import MAX_FILLED_ROW_COUNT
 from tests.support.imports import encode_workbook, inspect_file
 from tests.support.server import get_body, get_error_code
 

@@ -1,5 +1,7 @@
+import { create as encodeQrCode } from 'qrcode';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QrCodeSvg from 'react-native-qrcode-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -13,11 +15,23 @@ interface QrCodeProps {
   size?: number;
 }
 
+/** Returns an SVG path with one unit square for each dark module. */
+function buildQrDrawing(text: string): { path: string; viewBox: string } {
+  const { data, size } = encodeQrCode(text).modules;
+  const squares = Array.from(data, (isDark, index) =>
+    isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
+  );
+  return { path: squares.join(''), viewBox: `0 0 ${size} ${size}` };
+}
+
 /** Black on white in both color schemes, with the blank margin that scanners need. */
 export function QrCode({ text, label, size = 168 }: QrCodeProps) {
+  const { path, viewBox } = useMemo(() => buildQrDrawing(text), [text]);
   return (
     <View accessible role="img" aria-label={label} style={styles.quietZone}>
-      <QrCodeSvg value={text} size={size} />
+      <Svg width={size} height={size} viewBox={viewBox}>
+        <Path d={path} fill="black" />
+      </Svg>
     </View>
   );
 }
