@@ -4,12 +4,17 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Uuid
+from sqlalchemy import CheckConstraint, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
 from app.models.base import Entity, create_enum_type
-from app.rules.balances import LedgerReason, PrepaidKind
+from app.rules.balances import LOW_USE_COUNT, LedgerReason, PrepaidKind
+
+# The predicate of a partial index. A query repeats it as text, so that the planner matches it.
+IS_NEARLY_USED_UP = text(
+    f"balances.uses_left BETWEEN 1 AND {LOW_USE_COUNT} AND balances.uses_left < balances.uses_total"
+)
 
 
 class Product(Entity, table=True):
@@ -38,7 +43,15 @@ class Balance(Entity, table=True):
 
     __tablename__ = "balances"
     __table_args__ = (
+        Index(None, "brand_id", "expires_on", "id"),
         Index(None, "brand_id", "kind", "expires_on", "id"),
+        Index(
+            "ix_balances_nearly_used_up",
+            "brand_id",
+            "expires_on",
+            "id",
+            postgresql_where=IS_NEARLY_USED_UP,
+        ),
         CheckConstraint("uses_left >= 0", name="uses_left_not_negative"),
     )
 

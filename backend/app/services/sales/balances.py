@@ -5,18 +5,17 @@ from datetime import date
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, literal, or_, select
+from sqlalchemy import ColumnElement, and_, case, exists, literal, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
-from app.models.balances import Balance, LedgerEntry
+from app.models.balances import IS_NEARLY_USED_UP, Balance, LedgerEntry
 from app.models.customers import Customer
 from app.models.organization import Branch, Employee
 from app.rules.balances import (
     EXPIRY_WARNING_PERIOD,
     FINAL_REASONS,
-    LOW_USE_COUNT,
     OUTSTANDING_STATES,
     PREPAID_MODULES,
     USABLE_STATES,
@@ -110,11 +109,11 @@ async def get_balance(
 def build_balance_scope(access: BranchAccess) -> ColumnElement[bool]:
     """Match the balances that the caller may list."""
     is_in_brand = (col(Balance.brand_id) == access.brand_id) & _build_enabled_kinds_filter(access)
-    has_customer = exists().where(col(Customer.id) == Balance.customer_id).correlate(Balance)
-    if Permission.CUSTOMERS_ALL in access.permissions:
-        # Excluding the few deleted customers is cheaper than looking up all the others.
-        return is_in_brand & ~has_customer.where(col(Customer.is_anonymized))
-    return is_in_brand & has_customer.where(build_active_customer_scope(access))
+    is_holder = col(Customer.id) == Balance.customer_id
+    if Permission.CUSTOMERS_ALL not in access.permissions:
+        return is_in_brand & is_holder & build_active_customer_scope(access)
+    # Excluding the few deleted customers is cheaper than joining all the others.
+    return is_in_brand & ~exists().where(is_holder, col(Customer.is_anonymized)).correlate(Balance)
 
 
 def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement[bool]:
@@ -127,9 +126,7 @@ def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement
 
 
 def build_low_filter(today: date) -> ColumnElement[bool]:
-    uses_left = col(Balance.uses_left)
-    is_usable = build_states_filter(USABLE_STATES, today)
-    return is_usable & (uses_left <= LOW_USE_COUNT) & (uses_left < Balance.uses_total)
+    return and_(build_states_filter(USABLE_STATES, today), IS_NEARLY_USED_UP)
 
 
 async def _list_ledger_entries(
