@@ -1,15 +1,12 @@
-"""The dates that a report covers, its percentages, and how long stored totals hold."""
+"""The dates that a report covers, and its percentages."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from decimal import ROUND_HALF_UP, Decimal
-from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
 
-from app.rules.attendance import MonthRecords
-from app.rules.local_time import get_day_interval, get_local_date, get_month, list_month_dates
+from app.rules.local_time import get_month, list_month_dates
 from app.rules.permissions import Module, ReportGroup
-from app.rules.punches import MAX_INTERVAL_DURATION
 
 # Besides the reports module, a report needs the module of the records that it counts.
 REPORT_MODULES = {
@@ -56,23 +53,6 @@ def list_recent_months(today: date, month_count: int) -> list[str]:
         months.append(get_month(day))
         day = day.replace(day=1) - timedelta(days=1)
     return months
-
-
-def find_attendance_expiry(
-    records: MonthRecords, now: datetime, timezone: ZoneInfo
-) -> datetime | None:
-    """Return the next instant at which unchanged `records` may give other totals, if any.
-
-    A day without punches becomes an absence at midnight, and an open interval becomes unpaired
-    at midnight or after `MAX_INTERVAL_DURATION`.
-    """
-    last_counted_date = min(get_local_date(now, timezone), list_month_dates(records.month)[-1])
-    instants = [get_day_interval(last_counted_date, timezone).end]
-    for punches in records.punches_by_date.values():
-        instants += [
-            punch.punched_at + MAX_INTERVAL_DURATION + timedelta.resolution for punch in punches
-        ]
-    return min((instant for instant in instants if instant > now), default=None)
 
 
 def calculate_percent(part: Decimal | int, whole: Decimal | int) -> float | None:

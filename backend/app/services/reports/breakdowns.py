@@ -16,12 +16,13 @@ from sqlalchemy import (
     any_,
     bindparam,
     case,
+    cast,
     func,
     select,
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONPATH
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -87,6 +88,8 @@ LIVE_DAYS = (
     )
     .subquery()
 )
+# The previous period needs only its totals, and so only the entries of one dimension.
+BRANCH_ENTRIES_PATH = cast('strict $[*] ? (@[0] == "branch")', JSONPATH)
 
 
 class Breakdowns:
@@ -119,6 +122,7 @@ async def fetch_breakdowns(
     parameters = {
         "branch_ids": scope.branch_ids,
         "restricted_branch_ids": source.list_restricted_branch_ids(scope.branches),
+        "first_date": scope.period.first_date,
         "first_dates": [period.first_date for period in periods],
         "last_dates": [period.last_date for period in periods],
         "dates": [day for period in periods for day in period.list_dates()],
@@ -194,7 +198,11 @@ def _build_period_entries_query(source: FactSource, *conditions: ColumnElement[b
     stored_totals = build_stored_entries_query(
         source, periods.branch_id, periods.first_date, periods.first_live_date
     ).lateral()
+    entries = case(
+        (periods.first_date == bindparam("first_date"), stored_totals.c.entries),
+        else_=func.jsonb_path_query_array(stored_totals.c.entries, BRANCH_ENTRIES_PATH),
+    )
     return union_all(
-        select(periods.first_date, stored_totals.c.entries).join(stored_totals, true()),
+        select(periods.first_date, entries).join_from(BRANCH_PERIODS, stored_totals, true()),
         build_entries_query(source, LIVE_DAYS, "first_date", *conditions),
     )

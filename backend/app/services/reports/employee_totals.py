@@ -5,24 +5,28 @@ from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, delete, exists, select, union
+from sqlalchemy import Uuid, and_, any_, bindparam, delete, exists, select, true, union
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch, Employee
 from app.models.report_totals import EmployeeInvalidation, EmployeeTotals
+from app.rules.attendance import get_totals_expiry
 from app.rules.local_time import get_local_date
-from app.rules.reports import find_attendance_expiry, list_recent_months
+from app.rules.reports import list_recent_months
 from app.services.attendance.employments import EMPLOYMENTS_QUERY, IS_HOME_BRANCH, Employment
 from app.services.attendance.months import EmployeeMonth, load_employee_months
 from app.services.queries import fetch_models, fetch_rows
+from app.services.reports.facts import build_lookup
 from app.services.reports.locks import try_advisory_lock
 
 # Small, because the job shares the event loop with requests.
 BATCH_SIZE = 20
 # The current month, the 12 before it, and the one that the oldest is compared with.
 STORED_MONTH_COUNT = 14
+# The passing of time changes only this month and, through an open shift, the previous one.
+EXPIRING_MONTH_COUNT = 2
 
 IS_CURRENT = and_(
     col(EmployeeTotals.timezone) == Branch.timezone,
@@ -34,25 +38,21 @@ IS_INVALIDATED = exists().where(
     col(EmployeeInvalidation.month).is_(None)
     | (col(EmployeeInvalidation.month) == EmployeeTotals.month),
 )
+VALID_TOTALS = build_lookup(
+    select(col(EmployeeTotals.totals), col(EmployeeTotals.worked_minutes_by_day))
+    .where(
+        col(EmployeeTotals.employee_id) == Employee.id,
+        col(EmployeeTotals.month) == bindparam("month"),
+        IS_CURRENT,
+        ~IS_INVALIDATED,
+    )
+    .correlate(Employee, Branch)
+)
 # One row for each employee, with a null `worked_minutes_by_day` unless valid totals are stored.
 STORED_SUMMARIES_QUERY = (
-    select(
-        col(Employee.id),
-        col(Employee.name),
-        col(Employee.home_branch_id),
-        col(EmployeeTotals.totals),
-        col(EmployeeTotals.worked_minutes_by_day),
-    )
+    select(col(Employee.id), col(Employee.name), col(Employee.home_branch_id), VALID_TOTALS)
     .join_from(Employee, Branch, IS_HOME_BRANCH)
-    .outerjoin(
-        EmployeeTotals,
-        and_(
-            col(EmployeeTotals.employee_id) == Employee.id,
-            col(EmployeeTotals.month) == bindparam("month"),
-            IS_CURRENT,
-            ~IS_INVALIDATED,
-        ),
-    )
+    .outerjoin(VALID_TOTALS, true())
     .where(col(Employee.home_branch_id) == any_(bindparam("branch_ids", type_=ARRAY(Uuid))))
 )
 
@@ -92,7 +92,7 @@ async def refresh_batch(session: AsyncSession, now: datetime) -> int:
         return 0
     statement = union(
         select(col(EmployeeInvalidation.employee_id)),
-        select(col(EmployeeTotals.employee_id)).where(col(EmployeeTotals.expires_at) <= now),
+        select(col(EmployeeTotals.employee_id)).where(col(EmployeeTotals.expires_at) < now),
     ).limit(BATCH_SIZE)
     employee_ids = [row.employee_id for row in await fetch_rows(session, statement)]
     if employee_ids:
@@ -158,12 +158,16 @@ def _summarize_month(month: EmployeeMonth) -> EmployeeSummary:
 
 def _build_totals(month: EmployeeMonth, now: datetime) -> EmployeeTotals:
     employment, summary = month.employment, _summarize_month(month)
+    today = get_local_date(now, employment.timezone)
+    can_expire = month.records.month in list_recent_months(today, EXPIRING_MONTH_COUNT)
     return EmployeeTotals(
         employee_id=employment.id,
         month=month.records.month,
         timezone=employment.timezone.key,
         computed_at=now,
-        expires_at=find_attendance_expiry(month.records, now, employment.timezone),
+        expires_at=get_totals_expiry(month.records, now, employment.timezone)
+        if can_expire
+        else None,
         totals=summary.totals if employment.overlaps_month(month.records.month) else None,
         worked_minutes_by_day=summary.worked_minutes_by_day,
     )

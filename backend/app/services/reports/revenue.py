@@ -188,10 +188,9 @@ async def _build_item_rows(
     item_ids = [item_id for item_id in sums_by_id if item_id]
     rows_by_key: dict[UUID | None, ItemRevenue] = {}
     for kind, item_id, name, key in await fetch_rows(session, ITEMS_QUERY, {"item_ids": item_ids}):
-        row = rows_by_key.setdefault(
-            key, ItemRevenue(kind=kind, id=item_id, name=name, revenue=Decimal(0))
-        )
-        row.revenue += _calculate_revenue(sums_by_id[item_id], currency)
+        if key not in rows_by_key:
+            rows_by_key[key] = ItemRevenue(kind=kind, id=item_id, name=name, revenue=Decimal(0))
+        rows_by_key[key].revenue += _calculate_revenue(sums_by_id[item_id], currency)
     if None in sums_by_id:
         revenue = _calculate_revenue(sums_by_id[None], currency)
         rows_by_key[None] = ItemRevenue(
