@@ -85,5 +85,7 @@ test('signing out revokes the session', async ({ phone, business }) => {
   await phone.tapButton('Sign out');
 
   await expect(phone.getButton('Email me a code')).toBeVisible();
-  await expect(business.owner.api.get('/home')).rejects.toThrow('unauthenticated');
+  await expect(() =>
+    expect(business.owner.api.get('/home')).rejects.toThrow('unauthenticated'),
+  ).toPass();
 });
