@@ -25,6 +25,7 @@ class Appointment(Entity, table=True):
     __table_args__ = (
         Index(None, "branch_id", "start_at"),
         Index(None, "staff_id", "start_at"),
+        Index(None, "staff_id", "customer_id"),
         Index(None, "customer_id", "start_at"),
         Index(
             None, "visitor_token", unique=True, postgresql_where=text("visitor_token IS NOT NULL")

@@ -1,32 +1,39 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, String, text
 from sqlmodel import Field, SQLModel
 
 from app.models.base import Entity
 
-
-def _create_trigram_index(column_name: str) -> Index:
-    return Index(
-        f"ix_customers_{column_name}_trigrams",
-        column_name,
-        postgresql_using="gin",
-        postgresql_ops={column_name: "gin_trgm_ops"},
-    )
+# In code point order, the strings that share a prefix are one range of an index.
+CODE_POINT_STRING = String(collation="C")
 
 
 class Customer(Entity, table=True):
     __tablename__ = "customers"
     __table_args__ = (
-        Index(None, "brand_id", "search_name", "id"),
-        Index(None, "brand_id", "phone"),
-        Index("ix_customers_anonymized", "id", postgresql_where=text("is_anonymized")),
-        _create_trigram_index("search_name"),
-        _create_trigram_index("phone"),
         Index(
-            "ix_customers_search_name_characters",
-            text("string_to_array(search_name, NULL)"),
+            None,
+            "brand_id",
+            "search_name",
+            "id",
+            postgresql_include=["name", "phone", "is_anonymized"],
+        ),
+        Index(None, "brand_id", "phone"),
+        Index(None, "coach_id", "id"),
+        Index("ix_customers_anonymized", "id", postgresql_where=text("is_anonymized")),
+        Index(
+            "ix_customers_phone_trigrams",
+            "phone",
+            postgresql_using="gin",
+            postgresql_ops={"phone": "gin_trgm_ops"},
+        ),
+        # The SQL function returns every substring of one or two characters. Unlike trigrams, these
+        # also serve short searches and Chinese names.
+        Index(
+            "ix_customers_search_name_ngrams",
+            text("list_ngrams(search_name)"),
             postgresql_using="gin",
         ),
     )
@@ -34,11 +41,11 @@ class Customer(Entity, table=True):
     brand_id: UUID = Field(foreign_key="brands.id")
     name: str
     # `normalize_search_text(name)`: the key for searching and sorting.
-    search_name: str
-    phone: str | None = None
+    search_name: str = Field(sa_type=CODE_POINT_STRING)
+    phone: str | None = Field(default=None, sa_type=CODE_POINT_STRING)
     email: str | None = None
     notes: str = ""
-    coach_id: UUID | None = Field(default=None, foreign_key="employees.id", index=True)
+    coach_id: UUID | None = Field(default=None, foreign_key="employees.id")
     version: int = 1
     # The customer wants no message from any branch of the brand.
     is_opted_out: bool = False

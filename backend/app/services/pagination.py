@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, InvalidInputError
 from app.schemas.common import Page, PageQuery
-from app.services.queries import ModelT, RowQuery, build_models, fetch_rows
+from app.services.queries import ModelT, ResultRow, RowQuery, build_models, fetch_rows
 
 
 class SortKey:
@@ -46,6 +46,14 @@ async def fetch_page(
     sort_key: SortKey,
     query: PageQuery,
 ) -> Page[ModelT]:
+    rows = await fetch_page_rows(session, statement, sort_key, query)
+    return build_page(model, rows, sort_key, query.limit)
+
+
+async def fetch_page_rows(
+    session: AsyncSession, statement: RowQuery, sort_key: SortKey, query: PageQuery
+) -> list[ResultRow]:
+    """Return up to `query.limit + 1` rows. The extra one shows that another page follows."""
     columns = sort_key.columns
     if query.cursor:
         row_key, cursor_key = tuple_(*columns), sort_key.decode_cursor(query.cursor)
@@ -57,9 +65,13 @@ async def fetch_page(
         .order_by(*(column.desc() if sort_key.is_descending else column for column in columns))
         .limit(query.limit + 1)
     )
+    return list(await fetch_rows(session, statement))
 
-    rows = await fetch_rows(session, statement)
-    page_rows = rows[: query.limit]
-    has_next_page = len(rows) > query.limit
-    next_cursor = sort_key.encode_cursor(page_rows[-1][-len(columns) :]) if has_next_page else None
-    return Page(items=build_models(model, page_rows), next_cursor=next_cursor)
+
+def build_page(
+    model: type[ModelT], rows: Sequence[ResultRow], sort_key: SortKey, limit: int
+) -> Page[ModelT]:
+    next_cursor = None
+    if len(rows) > limit:
+        next_cursor = sort_key.encode_cursor(rows[limit - 1][-len(sort_key.columns) :])
+    return Page(items=build_models(model, rows[:limit]), next_cursor=next_cursor)

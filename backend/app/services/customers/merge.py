@@ -34,6 +34,7 @@ from app.services.customers.profiles import announce_customer_change, get_custom
 from app.services.customers.removal import anonymize_customer, lock_customer_records
 from app.services.customers.scope import load_unlocked_customer
 from app.services.idempotency import claim_request
+from app.services.queries import fetch_rows
 from app.services.sales.balances import build_states_filter, list_balance_summaries
 
 # Every column that holds a customer's id. A test compares this list with the schema.
@@ -160,10 +161,11 @@ async def _move_records(session: AsyncSession, duplicate_id: UUID, customer_id: 
         .where(col(Appointment.customer_id) == duplicate_id)
         .values(version=Appointment.version + 1)
     )
-    for column in CUSTOMER_REFERENCES:
-        await session.exec(
-            update(column.class_).where(column == duplicate_id).values({column: customer_id})
-        )
+    updates = [
+        update(column.class_).where(column == duplicate_id).values({column: customer_id}).cte()
+        for column in CUSTOMER_REFERENCES
+    ]
+    await fetch_rows(session, select(1).add_cte(*updates))
 
 
 async def _count_rows(

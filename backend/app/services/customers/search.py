@@ -1,66 +1,56 @@
 """The customer list, its search, and the lookup of customers who share a phone number."""
 
-import re
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, and_, func, null, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, func, select, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import InvalidInputError
 from app.models.customers import Customer
-from app.rules.customer_details import (
-    convert_national_prefix,
-    extract_phone_digits,
-    normalize_phone,
-    normalize_search_text,
-)
-from app.schemas.common import LongText, Page
+from app.rules.customer_details import extract_phone_digits, normalize_phone, normalize_search_text
+from app.schemas.common import LongText, Page, PageQuery
 from app.schemas.customers import CustomerListQuery, CustomerSummary
 from app.services.context import BranchAccess
 from app.services.customers.scope import build_active_customer_scope, build_own_customers_filter
-from app.services.pagination import SortKey, fetch_page
-from app.services.queries import fetch_models, get_response_columns
+from app.services.customers.search_filters import (
+    build_name_filter,
+    build_phone_filter,
+    build_prefix_filter,
+)
+from app.services.pagination import SortKey, build_page, fetch_page_rows
+from app.services.queries import ResultRow, RowQuery, fetch_models, fetch_rows, get_response_columns
 
 MAX_DUPLICATE_COUNT = 5
+# With more matches than this, a scan in name order fills a page sooner than sorting them does.
+MAX_SORTED_MATCH_COUNT = 1000
 
 CUSTOMERS_QUERY = select(*get_response_columns(Customer, CustomerSummary))
-NAME_CHARACTERS = func.string_to_array(Customer.search_name, null(), type_=ARRAY(Text))
 
-INDEXED_SORT_KEY = SortKey([col(Customer.search_name), col(Customer.id)], tuple[LongText, UUID])
-# The same order, as an expression that no index provides. PostgreSQL then finds the matches
-# through a search index. It would otherwise scan the names in order until a page is full, which
-# reads most of the table for a common surname that sorts last.
+SORT_KEY = SortKey([col(Customer.search_name), col(Customer.id)], tuple[LongText, UUID])
+# The same order, as an expression that no index provides, which rules out a scan in name order.
 UNINDEXED_SORT_KEY = SortKey(
     [func.concat(Customer.search_name), col(Customer.id)], tuple[LongText, UUID]
 )
-
-# One letter or two digits match so many rows that the scan in name order fills a page sooner.
-UNSELECTIVE_SEARCH_PATTERN = re.compile(r"[a-z]|[0-9]{0,2}")
-# ASCII only, because a database with locale C extracts no trigram from other characters.
-TRIGRAM_PATTERN = re.compile(r"[a-z0-9]{3}")
 
 
 async def list_customers(
     session: AsyncSession, access: BranchAccess, query: CustomerListQuery
 ) -> Page[CustomerSummary]:
-    statement = CUSTOMERS_QUERY.where(build_active_customer_scope(access))
+    condition = build_active_customer_scope(access)
     if query.is_own:
-        statement = statement.where(build_own_customers_filter(access.employee_id))
+        condition &= build_own_customers_filter(access.employee_id)
 
     search_text = normalize_search_text(query.search)
-    digits = extract_phone_digits(search_text)
-    if digits:
-        statement = statement.where(_build_phone_filter(digits, access.phone_region))
-    elif search_text:
-        statement = statement.where(_build_name_filter(search_text))
+    if digits := extract_phone_digits(search_text):
+        condition &= build_phone_filter(digits, access.phone_region)
 
-    is_unselective = UNSELECTIVE_SEARCH_PATTERN.fullmatch(
-        digits.lstrip("0") if digits else search_text
-    )
-    sort_key = INDEXED_SORT_KEY if is_unselective else UNINDEXED_SORT_KEY
-    return await fetch_page(session, CustomerSummary, statement, sort_key, query)
+    if search_text and not digits:
+        words = search_text.split()
+        rows = await _fetch_name_matches(session, access.brand_id, condition, words, query)
+    else:
+        rows = await _fetch_matches(session, access.brand_id, condition, query)
+    return build_page(CustomerSummary, rows, SORT_KEY, query.limit)
 
 
 async def list_customers_with_phone(
@@ -81,21 +71,42 @@ async def list_customers_with_phone(
     return await fetch_models(session, CustomerSummary, statement)
 
 
-def _build_phone_filter(digits: str, phone_region: str) -> ColumnElement[bool]:
-    """Match `digits` anywhere in the number, or as the start of its national form."""
-    phone = col(Customer.phone)
-    if e164_prefix := convert_national_prefix(digits, phone_region):
-        return phone.contains(digits) | phone.startswith(e164_prefix)
-    return phone.contains(digits)
+async def _fetch_name_matches(
+    session: AsyncSession,
+    brand_id: UUID,
+    scope: ColumnElement[bool],
+    words: list[str],
+    query: PageQuery,
+) -> list[ResultRow]:
+    """The names that start with the first of `words` come before the other matches."""
+    condition = scope & build_name_filter(words)
+    has_prefix = build_prefix_filter(col(Customer.search_name), words[0])
+    if query.cursor and not SORT_KEY.decode_cursor(query.cursor)[0].startswith(words[0]):
+        return await _fetch_matches(session, brand_id, condition & ~has_prefix, query)
+
+    prefix_scan = _build_scan(brand_id, condition).where(has_prefix)
+    rows = await fetch_page_rows(session, prefix_scan, SORT_KEY, query)
+    if len(rows) <= query.limit:
+        first_page = PageQuery(limit=query.limit)
+        rows += await _fetch_matches(session, brand_id, condition & ~has_prefix, first_page)
+    return rows
 
 
-def _build_name_filter(search_text: str) -> ColumnElement[bool]:
-    """Match the names that hold every word of `search_text`, in any order."""
-    words = search_text.split()
-    if TRIGRAM_PATTERN.search(search_text):
-        return and_(*(col(Customer.search_name).contains(word, autoescape=True) for word in words))
-    # strpos, unlike LIKE, keeps the planner from scanning the whole trigram index.
-    return and_(
-        NAME_CHARACTERS.contains(list("".join(words))),
-        *(func.strpos(Customer.search_name, word) > 0 for word in words),
-    )
+async def _fetch_matches(
+    session: AsyncSession, brand_id: UUID, condition: ColumnElement[bool], query: PageQuery
+) -> list[ResultRow]:
+    """Scan the names in order for frequent matches, and use the indexes on `condition` otherwise.
+
+    The planner's estimates are too coarse for this choice, and a wrong one reads most of the table.
+    """
+    # MATERIALIZED plans for all matches, which favours the indexes, and still stops at the limit.
+    matches = select(col(Customer.id)).where(condition).cte().prefix_with("MATERIALIZED")
+    if await fetch_rows(session, select(matches).offset(MAX_SORTED_MATCH_COUNT).limit(1)):
+        return await fetch_page_rows(session, _build_scan(brand_id, condition), SORT_KEY, query)
+    statement = CUSTOMERS_QUERY.where(condition)
+    return await fetch_page_rows(session, statement, UNINDEXED_SORT_KEY, query)
+
+
+def _build_scan(brand_id: UUID, condition: ColumnElement[bool]) -> RowQuery:
+    """IS TRUE makes `condition` a filter on the scanned names, for which no index is used."""
+    return CUSTOMERS_QUERY.where(col(Customer.brand_id) == brand_id, condition.is_(true()))

@@ -71,6 +71,31 @@ async def test_cursor_continues_after_the_last_row(branch, client, search):
     assert names == ["Cara Lee"]
 
 
+async def test_names_that_start_with_the_search_come_first(branch, client):
+    for name in ["Anton Berg", "Tom Lee"]:
+        await create_customer(branch, name)
+
+    assert await list_customer_names(client, search="to") == ["Tom Lee", "Anton Berg"]
+
+
+@pytest.mark.parametrize("limit", [1, 2, 3])
+@pytest.mark.parametrize("max_sorted_count", [0, 100])
+async def test_pages_hold_each_match_once(branch, client, monkeypatch, limit, max_sorted_count):
+    monkeypatch.setattr("app.services.customers.search.MAX_SORTED_MATCH_COUNT", max_sorted_count)
+    expected_names = ["Toby", "Tom", "Anton", "Anton", "Otto", "Victor", "Zoe Sato"]
+    for name in [*expected_names, "Ben", "Cara", "Uma"]:
+        await create_customer(branch, name)
+
+    names, cursor = [], ""
+    while cursor is not None:
+        params = {"search": "to", "limit": limit, "cursor": cursor}
+        page = get_body(await client.get("/customers", params=params))
+        names += [customer["name"] for customer in page["items"]]
+        cursor = page["next_cursor"]
+
+    assert names == expected_names
+
+
 async def test_malformed_cursor_is_refused(client):
     response = await client.get("/customers", params={"cursor": "abc"})
 
