@@ -10,12 +10,11 @@ from app.adapters import Adapters
 from app.config import Settings
 from app.jobs.day_summaries import send_day_summaries
 from app.jobs.departures import complete_departures
-from app.jobs.month_summaries import refresh_month_summaries
 from app.jobs.outbox import drain_outbox
 from app.jobs.prepaid_visits import complete_prepaid_visits
 from app.jobs.reminders import send_reminders
-from app.jobs.report_totals import refresh_report_totals
 from app.jobs.retention import prune_expired_rows
+from app.jobs.stored_totals import refresh_stored_totals
 from app.services.runtime import Runtime, create_runtime
 
 Job = Callable[[Runtime], Awaitable[None]]
@@ -23,10 +22,9 @@ JobIntervals = Mapping[Job, timedelta]
 
 # Jobs that act on the time of `adapters.clock`. Each also runs when a worker starts.
 CLOCK_JOBS: JobIntervals = {
-    refresh_report_totals: timedelta(seconds=15),
+    refresh_stored_totals: timedelta(seconds=15),
     complete_departures: timedelta(minutes=1),
     complete_prepaid_visits: timedelta(minutes=1),
-    refresh_month_summaries: timedelta(minutes=1),
     send_day_summaries: timedelta(minutes=5),
     send_reminders: timedelta(minutes=5),
     prune_expired_rows: timedelta(hours=6),

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Integer, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field
 
 from app.models.base import Entity
 
@@ -42,19 +42,3 @@ class Settlement(Entity, table=True):
     version: int = 1
     confirmed_at: datetime | None = None
     is_locked: bool = False
-
-
-class CachedMonthSummary(SQLModel, table=True):
-    """Derived data: any row can be deleted at any time."""
-
-    __tablename__ = "cached_month_summaries"
-
-    employee_id: UUID = Field(foreign_key="employees.id", primary_key=True)
-    month: str = Field(primary_key=True)
-    # A `MonthSummary`.
-    summary: dict[str, Any] = Field(sa_type=JSONB)
-    # Those of the home branch at `computed_at`. The row is invalid once either differs.
-    timezone: str
-    currency: str
-    computed_at: datetime
-    expires_at: datetime

@@ -15,10 +15,12 @@ from sqlalchemy import (
     SQLColumnExpression,
     Subquery,
     cast,
+    literal_column,
     null,
     union_all,
 )
 from sqlalchemy.orm import Session, class_mapper
+from sqlalchemy.sql.selectable import LateralFromClause
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -53,6 +55,14 @@ def build_padded_union(*queries: RowQuery) -> Subquery:
         columns = {**null_columns, **dict(query.selected_columns.items())}
         padded_queries.append(query.with_only_columns(*columns.values()))
     return union_all(*padded_queries).subquery()
+
+
+def build_lookup(correlated_query: RowQuery) -> LateralFromClause:
+    """Return a subquery that runs through an index for each outer row.
+
+    OFFSET 0 keeps the planner from making it a hash join, which would read the whole history.
+    """
+    return correlated_query.offset(literal_column("0")).lateral()
 
 
 async def fetch_rows(

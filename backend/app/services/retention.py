@@ -10,7 +10,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.auth import SignInCode, UserSession
 from app.models.notifications import Notification
-from app.models.payroll import CachedMonthSummary
 from app.models.request_tracking import IdempotencyKey, RateLimitCounter
 
 BATCH_SIZE = 5000
@@ -32,7 +31,6 @@ RETENTION_POLICIES = [
     RetentionPolicy(SignInCode, col(SignInCode.expires_at)),
     RetentionPolicy(UserSession, col(UserSession.expires_at)),
     RetentionPolicy(RateLimitCounter, col(RateLimitCounter.window_end_at)),
-    RetentionPolicy(CachedMonthSummary, col(CachedMonthSummary.expires_at)),
     RetentionPolicy(IdempotencyKey, col(IdempotencyKey.created_at), IDEMPOTENCY_KEY_RETENTION),
     RetentionPolicy(Notification, col(Notification.created_at), NOTIFICATION_RETENTION),
 ]

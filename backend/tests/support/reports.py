@@ -1,8 +1,8 @@
 from sqlmodel import select
 
 from app.models.organization import Employee
+from app.services.attendance.employee_totals import refresh_employees
 from app.services.reports.branch_totals import refresh_branch
-from app.services.reports.employee_totals import refresh_employees
 from tests.support.server import get_body
 
 

@@ -5,7 +5,8 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, bindparam, func, select
+from sqlalchemy import Uuid, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -53,6 +54,9 @@ EMPLOYMENTS_QUERY: RowQuery = select(
     select(col(Brand.currency)).join_from(Branch, Brand).where(IS_HOME_BRANCH).label("currency"),
 ).order_by(col(Employee.id))
 
+EMPLOYMENTS_BY_ID_QUERY = EMPLOYMENTS_QUERY.where(
+    col(Employee.id) == any_(bindparam("employee_ids", type_=ARRAY(Uuid)))
+)
 EMPLOYMENT_QUERY = EMPLOYMENTS_QUERY.where(
     col(Employee.id) == bindparam("employee_id"),
     (col(Employee.id) == bindparam("caller_id"))
@@ -77,25 +81,26 @@ async def load_employment(
     return employments[0]
 
 
+async def list_employments(session: AsyncSession, employee_ids: list[UUID]) -> list[Employment]:
+    parameters = {"employee_ids": employee_ids}
+    return await fetch_models(session, Employment, EMPLOYMENTS_BY_ID_QUERY, parameters)
+
+
 async def list_month_employments(
     session: AsyncSession, branch_id: UUID, month: str, *, for_update: bool = False
 ) -> list[Employment]:
     """Return, by name, those with `branch_id` as home branch who were employed in `month`."""
+    dates = list_month_dates(month)
     statement = EMPLOYMENTS_QUERY.where(
-        col(Employee.home_branch_id) == branch_id, build_month_filter(month)
+        col(Employee.home_branch_id) == branch_id,
+        col(Employee.hire_date) <= dates[-1],
+        func.coalesce(col(Employee.last_day), date.max) >= dates[0],
     )
     if for_update:
         statement = statement.with_for_update(key_share=True)
     candidates = await fetch_models(session, Employment, statement)
     employments = [employment for employment in candidates if employment.overlaps_month(month)]
     return sorted(employments, key=lambda employment: employment.name.casefold())
-
-
-def build_month_filter(month: str) -> ColumnElement[bool]:
-    """Match the employees whose employment, including its gaps, overlaps `month`."""
-    dates = list_month_dates(month)
-    last_day = func.coalesce(col(Employee.last_day), date.max)
-    return (col(Employee.hire_date) <= dates[-1]) & (last_day >= dates[0])
 
 
 def require_read_permission(

@@ -11,14 +11,10 @@ from app.models.organization import Branch
 from app.rules.local_time import list_month_dates
 from app.rules.permissions import Permission
 from app.schemas.attendance import AttendanceMonthResponse, EmployeeAttendance, PunchResponse
-from app.services.attendance.employments import (
-    list_month_employments,
-    load_employment,
-    require_read_permission,
-)
+from app.services.attendance.employments import load_employment, require_read_permission
 from app.services.attendance.months import PUNCH_TIME_ORDER, load_employee_months
 from app.services.attendance.request_reads import list_active_requests
-from app.services.attendance.summaries import load_month_summaries
+from app.services.attendance.summaries import list_employee_summaries
 from app.services.context import BranchAccess, BranchContext
 from app.services.payroll.month_lock import is_period_locked
 from app.services.queries import fetch_models, get_response_columns
@@ -59,13 +55,10 @@ async def list_attendance_totals(
     session: AsyncSession, context: BranchContext, month: str
 ) -> list[EmployeeAttendance]:
     """Return the totals of each employee whose home branch this is. They hold no pay."""
-    employments = await list_month_employments(session, context.branch_id, month)
-    summaries = await load_month_summaries(session, employments, month, context.now)
+    summaries = await list_employee_summaries(session, [context.branch_id], month, context.now)
     return [
         EmployeeAttendance(
-            employee_id=employment.id,
-            employee_name=employment.name,
-            totals=summaries[employment.id].totals,
+            employee_id=summary.id, employee_name=summary.name, totals=summary.month.totals
         )
-        for employment in employments
+        for summary in summaries
     ]

@@ -1,61 +1,57 @@
-"""A cache of each employee's month, for the lists of a whole branch.
+"""Each employee's month for lists and reports: stored where it is valid, and otherwise computed.
 
-A job fills it and `edit_period` deletes what a write outdates, both under the employee's row lock.
-A reader computes whatever is missing. Payslips, settlements and exports never read it.
+Payslips, stored settlements and the payroll export are always computed from the records.
 """
 
 import asyncio
-from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import datetime
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Text, bindparam, cast, delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, Uuid, and_, any_, bindparam, cast, exists, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch, Brand, Employee
-from app.models.payroll import CachedMonthSummary
-from app.rules.attendance import AttendanceTotals, get_totals_expiry
-from app.rules.local_time import get_month
+from app.models.stored_totals import EmployeeInvalidation, EmployeeTotals
+from app.rules.attendance import AttendanceTotals
 from app.rules.payroll import calculate_pay
-from app.services.attendance.employments import (
-    EMPLOYMENTS_QUERY,
-    IS_HOME_BRANCH,
-    Employment,
-    build_month_filter,
-)
+from app.services.attendance.employments import IS_HOME_BRANCH, list_employments
 from app.services.attendance.months import EmployeeMonth, load_employee_months
-from app.services.queries import fetch_models, fetch_rows
+from app.services.queries import build_lookup, fetch_rows
 
-IS_VALID_SUMMARY = (
-    (col(CachedMonthSummary.employee_id) == Employee.id)
-    & (col(CachedMonthSummary.month) == bindparam("month"))
-    & (col(CachedMonthSummary.computed_at) <= bindparam("now"))
-    & (col(CachedMonthSummary.expires_at) > bindparam("now"))
-    & (col(CachedMonthSummary.timezone) == Branch.timezone)
-    & (col(CachedMonthSummary.currency) == Brand.currency)
+IS_HOME_BRAND = col(Brand.id) == Branch.brand_id
+IS_CURRENT = and_(
+    col(EmployeeTotals.timezone) == Branch.timezone,
+    col(EmployeeTotals.currency) == Brand.currency,
+    col(EmployeeTotals.computed_at) <= bindparam("now"),
+    col(EmployeeTotals.expires_at).is_(None) | (col(EmployeeTotals.expires_at) > bindparam("now")),
 )
-# One row for each employee. `summary_json` is NULL if none is valid.
-SUMMARIES_QUERY = (
-    select(col(Employee.id), cast(col(CachedMonthSummary.summary), Text).label("summary_json"))
+IS_INVALIDATED = exists().where(
+    col(EmployeeInvalidation.employee_id) == EmployeeTotals.employee_id,
+    col(EmployeeInvalidation.month).is_(None)
+    | (col(EmployeeInvalidation.month) == EmployeeTotals.month),
+)
+VALID_TOTALS = build_lookup(
+    select(true().label("is_stored"), cast(col(EmployeeTotals.summary), Text).label("summary_json"))
+    .where(
+        col(EmployeeTotals.employee_id) == Employee.id,
+        col(EmployeeTotals.month) == bindparam("month"),
+        IS_CURRENT,
+        ~IS_INVALIDATED,
+    )
+    .correlate(Employee, Branch, Brand)
+)
+# One row for each employee, whether or not valid totals are stored.
+STORED_SUMMARIES_QUERY = (
+    select(col(Employee.id), col(Employee.name), col(Employee.home_branch_id), VALID_TOTALS)
     .join_from(Employee, Branch, IS_HOME_BRANCH)
-    .join(Brand, col(Brand.id) == Branch.brand_id)
-    .outerjoin(CachedMonthSummary, IS_VALID_SUMMARY)
-)
-BRANCH_SUMMARIES_QUERY = SUMMARIES_QUERY.where(
-    col(Branch.id) == bindparam("branch_id"), col(CachedMonthSummary.employee_id).is_not(None)
-)
-MISSING_SUMMARIES_QUERY = SUMMARIES_QUERY.where(col(CachedMonthSummary.employee_id).is_(None))
-
-UPSERT_STATEMENT = insert(CachedMonthSummary).on_conflict_do_update(
-    index_elements=["employee_id", "month"], set_=insert(CachedMonthSummary).excluded
-)
-DELETE_STATEMENT = delete(CachedMonthSummary).where(
-    col(CachedMonthSummary.employee_id) == bindparam("employee_id"),
-    col(CachedMonthSummary.month).between(bindparam("first_month"), bindparam("last_month")),
+    .join(Brand, IS_HOME_BRAND)
+    .outerjoin(VALID_TOTALS, true())
+    .where(col(Employee.home_branch_id) == any_(bindparam("branch_ids", type_=ARRAY(Uuid))))
 )
 
 
@@ -63,80 +59,65 @@ class MonthSummary(BaseModel):
     """The pay is an estimate, which a stored settlement overrides."""
 
     totals: AttendanceTotals
+    worked_minutes_by_day: list[int]
     has_pay_terms: bool
     currency: str
     net: Decimal
 
 
-async def load_month_summaries(
-    session: AsyncSession, employments: list[Employment], month: str, now: datetime
-) -> dict[UUID, MonthSummary]:
-    """Return the summaries by employee id. `employments` share one home branch."""
-    if not employments:
-        return {}
-    parameters = {"branch_id": employments[0].home_branch_id, "month": month, "now": now}
-    rows = await fetch_rows(session, BRANCH_SUMMARIES_QUERY, parameters)
-    summaries = {
-        employee_id: MonthSummary.model_validate_json(summary_json)
-        for employee_id, summary_json in rows
-    }
-    if uncached := [employment for employment in employments if employment.id not in summaries]:
-        for employee_month in await load_employee_months(session, uncached, month, now):
-            summaries[employee_month.employment.id] = _build_summary(employee_month)
-            await asyncio.sleep(0)
-    return summaries
+class EmployeeSummary(NamedTuple):
+    id: UUID
+    name: str
+    home_branch_id: UUID
+    month: MonthSummary
 
 
-async def list_uncached_employee_ids(
-    session: AsyncSession, month: str, now: datetime
-) -> list[UUID]:
-    statement = MISSING_SUMMARIES_QUERY.where(build_month_filter(month))
-    return [row.id for row in await fetch_rows(session, statement, {"month": month, "now": now})]
+async def list_employee_summaries(
+    session: AsyncSession, branch_ids: list[UUID], month: str, now: datetime
+) -> list[EmployeeSummary]:
+    """Return, by name, those with a home branch in `branch_ids` who were employed in `month`."""
+    parameters = {"branch_ids": branch_ids, "month": month, "now": now}
+    rows = await fetch_rows(session, STORED_SUMMARIES_QUERY, parameters)
+    summaries, stale_ids = [], []
+    for employee_id, name, home_branch_id, is_stored, summary_json in rows:
+        if not is_stored:
+            stale_ids.append(employee_id)
+        elif summary_json:
+            month_summary = MonthSummary.model_validate_json(summary_json)
+            summaries.append(EmployeeSummary(employee_id, name, home_branch_id, month_summary))
+    if stale_ids:
+        summaries += await _compute_summaries(session, stale_ids, month, now)
+    return sorted(summaries, key=lambda summary: (summary.name.casefold(), summary.id))
 
 
-async def cache_month_summaries(
-    session: AsyncSession, employee_ids: Sequence[UUID], month: str, now: datetime
-) -> None:
-    """Skips the employees whom another transaction has locked."""
-    statement = EMPLOYMENTS_QUERY.where(col(Employee.id).in_(employee_ids)).with_for_update(
-        key_share=True, skip_locked=True
-    )
-    employments = await fetch_models(session, Employment, statement)
-    if not employments:
-        return
-    values = [
-        {
-            "employee_id": item.employment.id,
-            "month": month,
-            "summary": _build_summary(item).model_dump(mode="json"),
-            "timezone": item.employment.timezone.key,
-            "currency": item.employment.currency,
-            "computed_at": now,
-            "expires_at": get_totals_expiry(item.records, now, item.employment.timezone),
-        }
-        for item in await load_employee_months(session, employments, month, now)
-    ]
-    connection = await session.connection()
-    await connection.execute(UPSERT_STATEMENT, values)
-
-
-async def delete_month_summaries(
-    session: AsyncSession, employee_id: UUID, first_date: date, last_date: date
-) -> None:
-    parameters = {
-        "employee_id": employee_id,
-        "first_month": get_month(first_date),
-        "last_month": get_month(last_date),
-    }
-    connection = await session.connection()
-    await connection.execute(DELETE_STATEMENT, parameters)
-
-
-def _build_summary(employee_month: EmployeeMonth) -> MonthSummary:
+def build_month_summary(employee_month: EmployeeMonth) -> MonthSummary:
     calculation = calculate_pay(employee_month.records, employee_month.totals)
     return MonthSummary(
         totals=employee_month.totals,
+        worked_minutes_by_day=[day.worked_minutes for day in employee_month.days],
         has_pay_terms=calculation.has_pay_terms,
         currency=calculation.currency,
         net=calculation.net,
     )
+
+
+async def _compute_summaries(
+    session: AsyncSession, employee_ids: list[UUID], month: str, now: datetime
+) -> list[EmployeeSummary]:
+    candidates = await list_employments(session, employee_ids)
+    employments = [employment for employment in candidates if employment.overlaps_month(month)]
+    if not employments:
+        return []
+    summaries = []
+    for employee_month in await load_employee_months(session, employments, month, now):
+        employment = employee_month.employment
+        summaries.append(
+            EmployeeSummary(
+                id=employment.id,
+                name=employment.name,
+                home_branch_id=employment.home_branch_id,
+                month=build_month_summary(employee_month),
+            )
+        )
+        await asyncio.sleep(0)
+    return summaries

@@ -13,7 +13,6 @@ from app.errors import ConflictError, ErrorCode
 from app.models.payroll import Settlement
 from app.rules.local_time import get_month
 from app.services.attendance.employments import Employment
-from app.services.attendance.summaries import delete_month_summaries
 from app.services.context import BranchAccess
 from app.services.payroll.storage import refresh_settlement
 from app.services.queries import ResultRow, fetch_rows
@@ -36,7 +35,7 @@ async def edit_period(
     first_date: date,
     last_date: date,
 ) -> AsyncIterator[None]:
-    """Refuse if a month of the period is locked. After the block, update what derives from it.
+    """Refuse if a month of the period is locked. After the block, update its settlements.
 
     The caller holds the employee's row lock. Locking a month takes the same lock, so a write is
     either counted in the settlement or refused.
@@ -49,7 +48,6 @@ async def edit_period(
             month=locked_month,
         )
     yield
-    await delete_month_summaries(session, employment.id, first_date, last_date)
     for row in settled_months:
         await refresh_settlement(session, access, employment, row.month)
 

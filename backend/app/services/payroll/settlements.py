@@ -2,18 +2,19 @@
 
 from decimal import Decimal
 
-from sqlalchemy import Numeric, cast, select, update
+from sqlalchemy import Numeric, bindparam, cast, select, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
+from app.models.organization import Employee
 from app.models.payroll import Settlement
 from app.rules.audit import AuditAction
 from app.rules.local_time import get_month
 from app.rules.permissions import Permission
 from app.schemas.payroll import BranchSettlementResponse, EmployeeSettlement
 from app.services.attendance.employments import Employment, list_month_employments
-from app.services.attendance.summaries import load_month_summaries
+from app.services.attendance.summaries import list_employee_summaries
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.payroll.payslips import get_settlement_status
@@ -31,6 +32,10 @@ STORED_PAY_QUERY: RowQuery = select(
     col(Settlement.calculation)["has_pay_terms"].as_boolean().label("has_pay_terms"),
     col(Settlement.calculation)["currency"].as_string().label("currency"),
     cast(col(Settlement.calculation)["net"].as_string(), Numeric).label("net"),
+).where(
+    col(Settlement.employee_id) == Employee.id,
+    col(Employee.home_branch_id) == bindparam("branch_id"),
+    col(Settlement.month) == bindparam("month"),
 )
 
 
@@ -38,23 +43,22 @@ async def get_branch_settlement(
     session: AsyncSession, access: BranchAccess, month: str
 ) -> BranchSettlementResponse:
     can_see_pay = Permission.SALARIES_MANAGE in access.permissions
-    employments = await list_month_employments(session, access.branch_id, month)
-    summaries = await load_month_summaries(session, employments, month, access.now)
-    statement = STORED_PAY_QUERY.where(build_settlement_filter(employments, month))
-    settlements = {row.employee_id: row for row in await fetch_rows(session, statement)}
+    summaries = await list_employee_summaries(session, [access.branch_id], month, access.now)
+    parameters = {"branch_id": access.branch_id, "month": month}
+    stored_rows = await fetch_rows(session, STORED_PAY_QUERY, parameters)
+    settlements = {row.employee_id: row for row in stored_rows}
 
     rows = []
     total_net = Decimal()
-    for employment in employments:
-        summary = summaries[employment.id]
-        settlement = settlements.get(employment.id)
-        pay = summary if settlement is None else settlement
+    for summary in summaries:
+        settlement = settlements.get(summary.id)
+        pay = summary.month if settlement is None else settlement
         total_net += pay.net
         rows.append(
             EmployeeSettlement(
-                employee_id=employment.id,
-                employee_name=employment.name,
-                totals=summary.totals,
+                employee_id=summary.id,
+                employee_name=summary.name,
+                totals=summary.month.totals,
                 status=get_settlement_status(settlement),
                 is_locked=settlement is not None and settlement.is_locked,
                 has_pay_terms=pay.has_pay_terms,

@@ -27,7 +27,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch, Employee
-from app.models.report_totals import BranchInvalidation, BranchTotals, TotalsEntry
+from app.models.stored_totals import BranchInvalidation, BranchTotals, TotalsEntry
 from app.services.queries import RowQuery, fetch_rows
 from app.services.reports.facts import (
     DISABLE_JIT,

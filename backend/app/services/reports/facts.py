@@ -19,18 +19,16 @@ from sqlalchemy import (
     case,
     cast,
     func,
-    literal_column,
     or_,
     select,
     true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, array
-from sqlalchemy.sql.selectable import LateralFromClause
 
-from app.models.report_totals import TotalsEntry
+from app.models.stored_totals import TotalsEntry
 from app.rules.permissions import Permission, ReportGroup
 from app.services.context import BranchAccess
-from app.services.queries import RowQuery
+from app.services.queries import RowQuery, build_lookup
 
 NamedColumns = Mapping[str, SQLColumnExpression[Any]]
 
@@ -136,14 +134,6 @@ def build_local_date(
     instant: SQLColumnExpression[Any], timezone: SQLColumnExpression[str]
 ) -> ColumnElement[date]:
     return cast(func.timezone(timezone, instant), Date)
-
-
-def build_lookup(correlated_query: RowQuery) -> LateralFromClause:
-    """Return a subquery that runs through an index for each outer row.
-
-    OFFSET 0 keeps the planner from making it a hash join, which would read the whole history.
-    """
-    return correlated_query.offset(literal_column("0")).lateral()
 
 
 def _build_day_filters(source: FactSource, days: FromClause) -> list[ColumnElement[bool]]:

@@ -17,9 +17,9 @@ from app.rules.orders import MONEY_TENDERS, PREPAID_TENDER_KINDS, OrderStatus
 from app.rules.permissions import ReportGroup
 from app.rules.reports import calculate_change_percent
 from app.schemas.reports import DayPerformance, NamedPerformance, PerformanceReport
+from app.services.queries import build_lookup
 from app.services.reports.appointments import APPOINTMENT_FACTS
 from app.services.reports.breakdowns import Sums, fetch_breakdowns, load_names
-from app.services.reports.facts import build_lookup
 from app.services.reports.scope import ReportScope
 
 ORDER = build_lookup(

@@ -26,14 +26,13 @@ from app.schemas.reports import (
     RevenueReport,
     TenderRevenue,
 )
-from app.services.queries import RowQuery, fetch_rows
+from app.services.queries import RowQuery, build_lookup, fetch_rows
 from app.services.reports.breakdowns import Breakdowns, Sums, fetch_breakdowns, load_names
 from app.services.reports.facts import (
     Dimension,
     FactSource,
     NamedColumns,
     build_local_date,
-    build_lookup,
 )
 from app.services.reports.scope import ReportScope
 from app.services.sales.order_scope import build_order_scope

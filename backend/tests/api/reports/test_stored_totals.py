@@ -7,7 +7,7 @@ from sqlmodel import delete, update
 
 from app.models.appointments import Appointment
 from app.models.attendance import Punch
-from app.models.report_totals import BranchInvalidation, EmployeeInvalidation
+from app.models.stored_totals import BranchInvalidation, EmployeeInvalidation
 from app.rules.permissions import COACH_ROLE, ReportGroup
 from app.services.reports.branch_totals import refresh_branch
 from tests.support.appointments import create_appointment

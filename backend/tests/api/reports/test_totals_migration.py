@@ -2,7 +2,7 @@
 
 import psycopg
 
-from app.jobs.report_totals import refresh_report_totals
+from app.jobs.stored_totals import refresh_stored_totals
 from app.services.runtime import create_runtime
 from dev.adapters import DevAdapters
 from dev.clock import DevClock
@@ -43,7 +43,8 @@ INSERT_EARLIER_ROWS = f"""
         AS shift (kind, punched_at);
 """
 STORED_TOTALS_QUERY = """
-    SELECT local_date::text, totals -> 'worked_minutes' FROM branch_totals, employee_totals
+    SELECT local_date::text, summary -> 'totals' -> 'worked_minutes'
+    FROM branch_totals, employee_totals
     WHERE report_group = 'appointments' AND month = '2027-03'
 """
 
@@ -57,7 +58,7 @@ async def test_job_stores_the_totals_of_rows_from_before_the_migration():
     runtime = create_runtime(create_dev_settings(database_url), adapters)
 
     prepare_database(database_url, should_reset=False)
-    await refresh_report_totals(runtime)
+    await refresh_stored_totals(runtime)
     await runtime.engine.dispose()
 
     with psycopg.connect(database_url) as connection:

@@ -1,4 +1,4 @@
-"""Totals that a job derives for reports, and the invalidations that triggers append on a write.
+"""Totals that a job derives, and the invalidations that triggers append on a write.
 
 The tables have no foreign keys, so writing them locks no branch and no employee.
 """
@@ -7,8 +7,8 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Integer
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import JSON, BigInteger
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from app.models.base import create_enum_type
@@ -42,20 +42,20 @@ class BranchInvalidation(SQLModel, table=True):
 
 
 class EmployeeTotals(SQLModel, table=True):
-    """An employee's attendance in `month`, as it stands from `computed_at` until `expires_at`."""
+    """An employee's attendance and estimated pay in `month`, from `computed_at` to `expires_at`."""
 
     __tablename__ = "employee_totals"
 
     employee_id: UUID = Field(primary_key=True)
     month: str = Field(primary_key=True)
-    # The home branch's at `computed_at`.
+    # Those of the home branch at `computed_at`. The row is stale once either differs.
     timezone: str
+    currency: str
     computed_at: datetime
     # Null once the passing of time can no longer change the month.
     expires_at: datetime | None = Field(default=None, index=True)
-    # `AttendanceTotals`, or null for a month outside the employment.
-    totals: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
-    worked_minutes_by_day: list[int] = Field(sa_type=ARRAY(Integer, dimensions=1))
+    # A `MonthSummary`, or null for a month outside the employment. It is only read whole, as text.
+    summary: dict[str, Any] | None = Field(default=None, sa_type=JSON(none_as_null=True))
 
 
 class EmployeeInvalidation(SQLModel, table=True):

@@ -1,8 +1,9 @@
-from app.services.reports import branch_totals, employee_totals
+from app.services.attendance import employee_totals
+from app.services.reports import branch_totals
 from app.services.runtime import Runtime
 
 
-async def refresh_report_totals(runtime: Runtime) -> None:
+async def refresh_stored_totals(runtime: Runtime) -> None:
     async with runtime.session_factory() as session:
         branch_ids = await branch_totals.list_stale_branch_ids(session)
     for branch_id in branch_ids:
