@@ -15,6 +15,7 @@ from app.rules.permissions import Module, ReportGroup
 from app.schemas.prepaid_report import PrepaidReport, ProductPrepaidTotals
 from app.services.context import BranchAccess
 from app.services.queries import RowQuery, fetch_models
+from app.services.reports.facts import NamedColumns
 from app.services.reports.scope import require_report_access
 from app.services.sales.balances import build_balance_scope, build_low_filter, build_states_filter
 
@@ -24,23 +25,7 @@ async def build_prepaid_report(session: AsyncSession, access: BranchAccess) -> P
     if Module.TICKETS not in access.modules:
         access.require_module(Module.PROGRAMS)
 
-    value = func.sum(build_unused_value(access.currency)).label("outstanding_value")
-    is_expiring = build_states_filter({BalanceState.EXPIRING}, access.today)
-    statement = (
-        select(
-            col(Balance.kind),
-            col(Balance.name),
-            value,
-            func.count().label("balance_count"),
-            func.sum(col(Balance.uses_left)).label("uses_left"),
-            func.count().filter(build_low_filter(access.today)).label("low_count"),
-            func.count().filter(is_expiring).label("expiring_count"),
-        )
-        .where(_build_outstanding_filter(access))
-        .group_by(col(Balance.kind), col(Balance.name))
-        .order_by(value.desc(), col(Balance.name))
-    )
-    rows = await fetch_models(session, ProductPrepaidTotals, statement)
+    rows = await fetch_models(session, ProductPrepaidTotals, _build_product_totals_query(access))
     total_value = sum((row.outstanding_value for row in rows), Decimal(0))
     return PrepaidReport(
         currency=access.currency,
@@ -55,6 +40,32 @@ async def build_prepaid_report(session: AsyncSession, access: BranchAccess) -> P
 
 def build_outstanding_source(access: BranchAccess) -> RowQuery:
     return select().join_from(Balance, Customer).where(_build_outstanding_filter(access))
+
+
+def _build_product_totals_query(access: BranchAccess) -> RowQuery:
+    """Numeric division dominates the cost, so it runs once for each group of equal balances."""
+    is_expiring = build_states_filter({BalanceState.EXPIRING}, access.today)
+    measures: NamedColumns = {
+        "outstanding_value": build_unused_value(access.currency) * func.count(),
+        "balance_count": func.count(),
+        "uses_left": func.sum(col(Balance.uses_left)),
+        "low_count": func.count().filter(build_low_filter(access.today)),
+        "expiring_count": func.count().filter(is_expiring),
+    }
+    groups = (
+        select(col(Balance.kind), col(Balance.name))
+        .add_columns(*(measure.label(name) for name, measure in measures.items()))
+        .where(_build_outstanding_filter(access))
+        .group_by(col(Balance.kind), col(Balance.name))
+        .group_by(col(Balance.value), col(Balance.uses_left), col(Balance.uses_total))
+        .subquery()
+    )
+    sums = {name: func.sum(groups.c[name]).label(name) for name in measures}
+    return (
+        select(groups.c.kind, groups.c.name, *sums.values())
+        .group_by(groups.c.kind, groups.c.name)
+        .order_by(sums["outstanding_value"].desc(), groups.c.name)
+    )
 
 
 def _build_outstanding_filter(access: BranchAccess) -> ColumnElement[bool]:

@@ -24,6 +24,15 @@ async def test_value_is_the_unused_share_of_the_price(branch, client):
     assert await get_outstanding_value(client) == "2100.00"
 
 
+async def test_each_of_two_equal_balances_counts(branch, client):
+    await create_program_balance(branch)
+    await create_program_balance(branch)
+
+    [row] = (await get_report(client))["by_product"]
+
+    assert (row["balance_count"], row["outstanding_value"]) == (2, "6000.00")
+
+
 async def test_suspended_program_is_outstanding(branch, client):
     await create_suspended_program(branch)
 
