@@ -168,13 +168,17 @@ async def load_names(
     session: AsyncSession, model: type[Branch | Employee], ids: Collection[UUID]
 ) -> list[tuple[UUID, str]]:
     """Return the id and the name of each row, in the order of the names."""
-    statement = (
+    rows = await fetch_rows(session, _build_names_query(model), {"ids": list(ids)})
+    return [(row_id, name) for row_id, name in rows]
+
+
+@cache
+def _build_names_query(model: type[Branch | Employee]) -> RowQuery:
+    return (
         select(col(model.id), col(model.name))
         .where(col(model.id) == any_(bindparam("ids", type_=ARRAY(Uuid))))
         .order_by(col(model.name), col(model.id))
     )
-    rows = await fetch_rows(session, statement, {"ids": list(ids)})
-    return [(row_id, name) for row_id, name in rows]
 
 
 def _sum_measures(source: FactSource, entries: list[TotalsEntry]) -> Sums:

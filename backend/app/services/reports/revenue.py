@@ -1,5 +1,6 @@
 """Money taken less refunds. Each counts on its own date, and a redemption takes no money."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 from itertools import groupby
 from uuid import UUID
@@ -26,7 +27,7 @@ from app.schemas.reports import (
     RevenueReport,
     TenderRevenue,
 )
-from app.services.queries import RowQuery, build_lookup, fetch_rows
+from app.services.queries import ResultRow, RowQuery, build_lookup, fetch_rows
 from app.services.reports.breakdowns import Breakdowns, Sums, fetch_breakdowns, load_names
 from app.services.reports.facts import (
     Dimension,
@@ -63,14 +64,19 @@ PAYMENT_FACTS = FactSource(
     full_access_permission=Permission.CUSTOMERS_ALL,
 )
 
+REFUND_DATE = build_local_date(col(Refund.created_at), col(Branch.timezone))
 # Refunds are few, so they are always read from their rows.
 REFUND_ROWS: RowQuery = (
     select()
     .join_from(Refund, Order)
     .join(Branch, col(Branch.id) == Refund.branch_id)
-    .where(col(Refund.amount) > 0)
+    .where(
+        col(Refund.amount) > 0,
+        col(Refund.branch_id) == any_(bindparam("branch_ids", type_=ARRAY(Uuid))),
+        col(Refund.created_at).between(bindparam("start_at"), bindparam("end_at")),
+        REFUND_DATE.between(bindparam("first_date"), bindparam("last_date")),
+    )
 )
-REFUND_DATE = build_local_date(col(Refund.created_at), col(Branch.timezone))
 REFUND_DIMENSIONS: NamedColumns = {
     "day": REFUND_DATE,
     "branch": col(Refund.branch_id),
@@ -78,6 +84,13 @@ REFUND_DIMENSIONS: NamedColumns = {
     "item": ITEM_ID,
     "staff": col(Order.staff_id),
 }
+REFUND_TOTAL_QUERY = REFUND_ROWS.add_columns(func.sum(col(Refund.amount)))
+REFUND_LINES_QUERY = (
+    REFUND_ROWS.join(LINE, true())
+    .add_columns(col(Refund.id), col(Refund.amount), col(Order.total), LINE.c.net_amount)
+    .add_columns(*(column.label(name) for name, column in REFUND_DIMENSIONS.items()))
+    .order_by(col(Refund.id), LINE.c.position)
+)
 
 ITEM_IDS = bindparam("item_ids", type_=ARRAY(Uuid))
 SERVICES_QUERY: RowQuery = select(
@@ -130,19 +143,24 @@ def _calculate_revenue(sums: Sums, currency: str) -> Decimal:
     return round_money(sums["taken"] - sums["refunded"], currency)
 
 
-def _build_refunds_source(scope: ReportScope, period: ReportPeriod) -> RowQuery:
+async def _fetch_refunds(
+    session: AsyncSession, statement: RowQuery, scope: ReportScope, period: ReportPeriod
+) -> Sequence[ResultRow]:
+    if conditions := PAYMENT_FACTS.build_visibility_filters(scope.branches):
+        statement = statement.where(*conditions)
     interval = scope.get_covering_interval(period)
-    return REFUND_ROWS.where(
-        col(Refund.branch_id).in_(scope.branch_ids),
-        col(Refund.created_at).between(interval.start, interval.end),
-        REFUND_DATE.between(period.first_date, period.last_date),
-        *PAYMENT_FACTS.build_visibility_filters(scope.branches),
-    )
+    parameters = {
+        "branch_ids": scope.branch_ids,
+        "start_at": interval.start,
+        "end_at": interval.end,
+        "first_date": period.first_date,
+        "last_date": period.last_date,
+    }
+    return await fetch_rows(session, statement, parameters)
 
 
 async def _sum_refunds(session: AsyncSession, scope: ReportScope, period: ReportPeriod) -> Decimal:
-    statement = _build_refunds_source(scope, period).add_columns(func.sum(col(Refund.amount)))
-    [(amount,)] = await fetch_rows(session, statement)
+    [(amount,)] = await _fetch_refunds(session, REFUND_TOTAL_QUERY, scope, period)
     return amount or Decimal(0)
 
 
@@ -150,14 +168,7 @@ async def _add_refunds(
     session: AsyncSession, scope: ReportScope, breakdowns: Breakdowns, currency: str
 ) -> None:
     """Add the measure `refunded`. A refund is spread over its order's lines like a discount."""
-    statement = (
-        _build_refunds_source(scope, scope.period)
-        .join(LINE, true())
-        .add_columns(col(Refund.id), col(Refund.amount), col(Order.total), LINE.c.net_amount)
-        .add_columns(*(column.label(name) for name, column in REFUND_DIMENSIONS.items()))
-        .order_by(col(Refund.id), LINE.c.position)
-    )
-    all_rows = await fetch_rows(session, statement)
+    all_rows = await _fetch_refunds(session, REFUND_LINES_QUERY, scope, scope.period)
     for _, refund_rows in groupby(all_rows, key=lambda row: row.id):
         rows = list(refund_rows)
         paid_amount, refund_amount = rows[0].total, rows[0].amount
