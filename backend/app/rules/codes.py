@@ -9,7 +9,14 @@ CODE_LENGTH = 10
 
 
 def generate_code() -> str:
-    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    # One draw for the whole code, because each draw is a system call.
+    base = len(CODE_ALPHABET)
+    number = secrets.randbelow(base**CODE_LENGTH)
+    characters = []
+    for _ in range(CODE_LENGTH):
+        number, digit = divmod(number, base)
+        characters.append(CODE_ALPHABET[digit])
+    return "".join(characters)
 
 
 def normalize_code(text: str) -> str:

@@ -14,11 +14,15 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     Subquery,
+    Uuid,
+    any_,
+    bindparam,
     cast,
     literal_column,
     null,
     union_all,
 )
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session, class_mapper
 from sqlalchemy.sql.selectable import LateralFromClause
 from sqlmodel import SQLModel, col, select
@@ -41,6 +45,11 @@ def get_response_columns(
     """Return the columns of `table_model` that `response_model` has a field for."""
     columns = class_mapper(table_model).columns
     return [column for column in columns if column.name in response_model.model_fields]
+
+
+def bind_any_id(parameter_name: str) -> ColumnElement[Any]:
+    """Compare a column with this to match a list of ids. Unlike IN, the SQL text is constant."""
+    return any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 
 
 def build_padded_union(*queries: RowQuery) -> Subquery:
@@ -76,6 +85,20 @@ async def fetch_rows(
 
     # Each awaited call of the session starts a greenlet, so the steps share one call.
     return await session.run_sync(flush_and_fetch)
+
+
+async def execute_statement(
+    session: AsyncSession,
+    statement: Executable,
+    parameters: Mapping[str, Any] | Sequence[Mapping[str, Any]],
+) -> None:
+    """Like `fetch_rows`, for a statement whose result is not needed."""
+
+    def flush_and_execute(sync_session: Session) -> None:
+        sync_session.flush()
+        sync_session.connection().execute(statement, parameters).close()
+
+    await session.run_sync(flush_and_execute)
 
 
 def build_models(model: type[ModelT], rows: Sequence[ResultRow]) -> list[ModelT]:

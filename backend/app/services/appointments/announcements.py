@@ -8,8 +8,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
 from app.rules.permissions import Permission
-from app.schemas.appointments import AppointmentSummary
 from app.schemas.events import EventType
+from app.services.appointments.reads import AppointmentRecord
 from app.services.appointments.staff_notifications import notify_reassignment, notify_staff
 from app.services.context import BranchContext
 from app.services.events import publish_event
@@ -22,13 +22,13 @@ async def announce_change(
     session: AsyncSession,
     context: BranchContext,
     event_type: EventType,
-    appointment: Appointment,
+    appointment: AppointmentRecord,
     *,
     previous_staff_id: UUID | None = None,
-    summary: AppointmentSummary | None = None,
 ) -> None:
-    """A caller that has read `appointment` back passes it as `summary`, which saves a query."""
-    concerns_customer = not _is_resource_change_only(appointment)
+    is_resource_change = isinstance(appointment, Appointment) and _is_resource_change_only(
+        appointment
+    )
     await publish_event(
         session,
         event_type,
@@ -40,9 +40,8 @@ async def announce_change(
     if previous_staff_id is not None and previous_staff_id != appointment.staff_id:
         await notify_reassignment(session, context, appointment, previous_staff_id)
     else:
-        summaries = [summary] if summary else None
-        await notify_staff(session, context, event_type, [appointment], summaries)
-    if concerns_customer:
+        await notify_staff(session, context, event_type, [appointment])
+    if not is_resource_change:
         await message_customers(session, context, event_type, [appointment])
 
 
@@ -50,7 +49,7 @@ async def announce_changes(
     session: AsyncSession,
     context: BranchContext,
     event_type: EventType,
-    appointments: Sequence[Appointment],
+    appointments: Sequence[AppointmentRecord],
 ) -> None:
     """Announce a batch, in a number of statements that does not depend on its size."""
     if not appointments:

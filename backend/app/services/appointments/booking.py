@@ -23,11 +23,15 @@ from app.schemas.appointments import (
 from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_change
 from app.services.appointments.reads import get_appointment, lock_appointment
-from app.services.appointments.reservation import build_appointment, reserve_booking
+from app.services.appointments.reservation import (
+    build_appointment_row,
+    reserve_booking,
+)
 from app.services.catalog.service_items import load_individual_service, load_service
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
 from app.services.idempotency import claim_request
+from app.services.inserts import insert_rows
 from app.services.sales.appointment_orders import apply_appointment_edit
 
 
@@ -49,14 +53,10 @@ async def create_appointment(
     booking = build_booking(service, request.staff_id, request.start_at, request.resource_id)
     booking = await reserve_booking(session, access, booking)
 
-    appointment = build_appointment(access, booking, service, customer.id)
-    appointment.id = claim.result_id
-    appointment.notes = request.notes
-    session.add(appointment)
-    detail = await get_appointment(session, access, appointment.id)
-    await announce_change(
-        session, access, EventType.APPOINTMENT_CREATED, appointment, summary=detail
-    )
+    row = build_appointment_row(access, booking, service.price, customer.id)
+    await insert_rows(session, Appointment, [row | {"id": claim.result_id, "notes": request.notes}])
+    detail = await get_appointment(session, access, claim.result_id)
+    await announce_change(session, access, EventType.APPOINTMENT_CREATED, detail)
     return detail
 
 

@@ -24,11 +24,19 @@ from app.schemas.copies import (
 from app.schemas.events import EventType
 from app.schemas.schedule import describe_conflict
 from app.services.appointments.announcements import announce_changes
-from app.services.appointments.reads import build_appointment_scope, list_appointment_summaries
-from app.services.appointments.reservation import build_appointment, load_target_calendar
+from app.services.appointments.reads import (
+    build_appointment_scope,
+    list_appointment_summaries,
+    load_summaries,
+)
+from app.services.appointments.reservation import (
+    build_appointment_row,
+    load_target_calendar,
+)
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customers
 from app.services.idempotency import claim_request
+from app.services.inserts import insert_rows
 from app.services.queries import load_entities
 
 
@@ -134,19 +142,20 @@ async def _create_copies(
     bookings = [candidate.booking for candidate in candidates]
     calendar = await load_target_calendar(session, access, bookings, for_update=True)
     _mark_conflicts(calendar, candidates)
-    copies = [
-        _build_copy(access, copy_id, candidate)
+    rows_by_id = {
+        copy_id: _build_copy_row(access, copy_id, candidate)
         for copy_id, candidate in candidates_by_id.items()
         if candidate.conflict is None
-    ]
-    session.add_all(copies)
+    }
+    await insert_rows(session, Appointment, list(rows_by_id.values()))
+    copies = await load_summaries(session, list(rows_by_id))
     await announce_changes(session, access, EventType.APPOINTMENT_CREATED, copies)
-    return {copy.id for copy in copies}
+    return set(rows_by_id)
 
 
-def _build_copy(access: BranchAccess, copy_id: UUID, candidate: CopyCandidate) -> Appointment:
-    source = candidate.source
-    copy = build_appointment(access, candidate.booking, candidate.service, source.customer_id)
-    copy.id = copy_id
-    copy.notes = source.notes
-    return copy
+def _build_copy_row(
+    access: BranchAccess, copy_id: UUID, candidate: CopyCandidate
+) -> dict[str, object]:
+    source, price = candidate.source, candidate.service.price
+    row = build_appointment_row(access, candidate.booking, price, source.customer_id)
+    return row | {"id": copy_id, "notes": source.notes}

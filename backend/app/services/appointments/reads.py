@@ -20,8 +20,9 @@ from app.rules.orders import OrderStatus
 from app.rules.permissions import Permission
 from app.schemas.appointments import AppointmentDetail, AppointmentSummary
 from app.services.context import BranchAccess
-from app.services.queries import fetch_models, get_response_columns, load_entity
+from app.services.queries import bind_any_id, fetch_models, get_response_columns, load_entity
 
+AppointmentRecord = Appointment | AppointmentSummary
 ScheduledModel = type[Appointment] | type[ClassSession]
 
 Creator = aliased(Employee)
@@ -39,6 +40,10 @@ SUMMARY_QUERY = (
     .join_from(Appointment, Customer, col(Customer.id) == Appointment.customer_id)
     .join(ServiceItem, col(ServiceItem.id) == Appointment.service_id)
     .join(Employee, col(Employee.id) == Appointment.staff_id)
+)
+
+SUMMARIES_BY_ID_QUERY = SUMMARY_QUERY.where(col(Appointment.id) == bind_any_id("ids")).order_by(
+    col(Appointment.start_at), col(Appointment.id)
 )
 
 VISIT_COUNT_QUERY = select(func.count()).where(
@@ -103,6 +108,11 @@ async def list_appointment_summaries(
         col(Appointment.start_at), col(Appointment.id)
     )
     return await fetch_models(session, AppointmentSummary, statement)
+
+
+async def load_summaries(session: AsyncSession, ids: list[UUID]) -> list[AppointmentSummary]:
+    """Applies no scope, so `ids` must be of appointments that the caller has loaded or created."""
+    return await fetch_models(session, AppointmentSummary, SUMMARIES_BY_ID_QUERY, {"ids": ids})
 
 
 async def get_appointment(

@@ -1,5 +1,7 @@
 """Reserving time: lock, load the calendar, apply the conflict rule."""
 
+from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
@@ -10,7 +12,10 @@ from app.models.appointments import Appointment
 from app.models.catalog import Resource, ServiceItem
 from app.models.organization import Employee
 from app.rules.availability import Booking, BranchCalendar
-from app.rules.conflicts import assign_resource, require_no_conflict
+from app.rules.codes import generate_code
+from app.rules.conflicts import assign_resource, find_conflict, require_no_conflict
+from app.schemas.catalog import ResourceResponse
+from app.schemas.schedule import StaffMember
 from app.services.appointments.calendar import (
     list_candidate_resources,
     list_resources,
@@ -34,6 +39,39 @@ async def reserve_booking(
 
     The staff member and the resources stay locked, so the caller can write the appointment.
     """
+    staff, resources = await _lock_staff_and_resources(session, context, booking)
+    calendar = await load_calendar(
+        session,
+        context,
+        booking.interval,
+        staff,
+        resources,
+        ignored_record_id=ignored_record_id,
+    )
+    booking = assign_resource(calendar, booking)
+    require_no_conflict(calendar, booking)
+    return booking
+
+
+async def reserve_weekly_bookings(
+    session: AsyncSession, context: BranchContext, bookings: list[Booking]
+) -> list[Booking]:
+    """Like `reserve_booking` for the first of `bookings`. A later one that conflicts is left out.
+
+    `bookings` differ only in their week, so they cannot conflict with each other.
+    """
+    staff, resources = await _lock_staff_and_resources(session, context, bookings[0])
+    intervals = [booking.interval for booking in bookings]
+    calendar = await load_sparse_calendar(session, context, intervals, staff, resources)
+    first_booking, *later_bookings = (assign_resource(calendar, booking) for booking in bookings)
+    require_no_conflict(calendar, first_booking)
+    free_bookings = [booking for booking in later_bookings if not find_conflict(calendar, booking)]
+    return [first_booking, *free_bookings]
+
+
+async def _lock_staff_and_resources(
+    session: AsyncSession, context: BranchContext, booking: Booking
+) -> tuple[list[StaffMember], list[ResourceResponse]]:
     staff = await list_bookable_staff(
         session, context.branch_id, [booking.staff_id], for_update=True
     )
@@ -48,17 +86,7 @@ async def reserve_booking(
         is_resource_required=booking.is_resource_required,
         for_update=True,
     )
-    calendar = await load_calendar(
-        session,
-        context,
-        booking.interval,
-        staff,
-        resources,
-        ignored_record_id=ignored_record_id,
-    )
-    booking = assign_resource(calendar, booking)
-    require_no_conflict(calendar, booking)
-    return booking
+    return staff, resources
 
 
 async def load_target_calendar(
@@ -81,15 +109,23 @@ async def load_target_calendar(
 def build_appointment(
     context: BranchContext, booking: Booking, service: ServiceItem, customer_id: UUID
 ) -> Appointment:
-    return Appointment(
-        branch_id=context.branch_id,
-        customer_id=customer_id,
-        service_id=service.id,
-        staff_id=booking.staff_id,
-        resource_id=booking.resource_id,
-        start_at=booking.interval.start,
-        end_at=booking.interval.end,
-        price=service.price,
-        created_by_id=context.actor_id,
-        created_at=context.now,
-    )
+    return Appointment(**build_appointment_row(context, booking, service.price, customer_id))
+
+
+def build_appointment_row(
+    context: BranchContext, booking: Booking, price: Decimal, customer_id: UUID
+) -> dict[str, Any]:
+    """The caller adds `id` before `insert_rows`."""
+    return {
+        "branch_id": context.branch_id,
+        "customer_id": customer_id,
+        "service_id": booking.service_id,
+        "staff_id": booking.staff_id,
+        "resource_id": booking.resource_id,
+        "start_at": booking.interval.start,
+        "end_at": booking.interval.end,
+        "check_in_code": generate_code(),
+        "price": price,
+        "created_by_id": context.actor_id,
+        "created_at": context.now,
+    }

@@ -5,26 +5,17 @@ from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.appointments import Appointment
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.local_time import format_local_time, get_local_date
 from app.rules.notifications import LinkTarget, NotificationKind, NotificationParams
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.events import EventType
 from app.schemas.notifications import NotificationLink
-from app.services.appointments.reads import SUMMARY_QUERY
+from app.services.appointments.reads import AppointmentRecord, load_summaries
 from app.services.context import BranchContext
 from app.services.notifications.sending import NotificationDraft, send_notifications
-from app.services.queries import fetch_models
-
-SUMMARIES_BY_ID_QUERY = SUMMARY_QUERY.where(
-    col(Appointment.id) == any_(bindparam("ids", type_=ARRAY(Uuid)))
-).order_by(col(Appointment.start_at))
 
 STATUS_CHANGE_KINDS = {
     AppointmentStatus.BOOKED: NotificationKind.APPOINTMENT_RESTORED,
@@ -37,13 +28,9 @@ async def notify_staff(
     session: AsyncSession,
     context: BranchContext,
     event_type: EventType,
-    appointments: Sequence[Appointment],
-    summaries: Sequence[AppointmentSummary] | None = None,
+    appointments: Sequence[AppointmentRecord],
 ) -> None:
-    """Several new bookings of one staff member make one notification.
-
-    `summaries` are those of `appointments`. For None they are loaded.
-    """
+    """Several new bookings of one staff member make one notification."""
     kinds_by_id = {
         appointment.id: kind
         for appointment in appointments
@@ -53,8 +40,11 @@ async def notify_staff(
     if not kinds_by_id:
         return
 
+    summaries = [record for record in appointments if isinstance(record, AppointmentSummary)]
+    if len(summaries) < len(appointments):
+        summaries = await load_summaries(session, list(kinds_by_id))
     groups: dict[tuple[UUID, NotificationKind], list[AppointmentSummary]] = {}
-    for summary in summaries or await _load_summaries(session, list(kinds_by_id)):
+    for summary in summaries:
         if kind := kinds_by_id.get(summary.id):
             groups.setdefault((summary.staff_id, kind), []).append(summary)
     drafts = []
@@ -67,9 +57,12 @@ async def notify_staff(
 
 
 async def notify_reassignment(
-    session: AsyncSession, context: BranchContext, appointment: Appointment, previous_staff_id: UUID
+    session: AsyncSession,
+    context: BranchContext,
+    appointment: AppointmentRecord,
+    previous_staff_id: UUID,
 ) -> None:
-    [summary] = await _load_summaries(session, [appointment.id])
+    [summary] = await load_summaries(session, [appointment.id])
     booking_draft = _build_draft(context, NotificationKind.APPOINTMENT_BOOKED, summary)
     reassignment_draft = replace(
         booking_draft,
@@ -99,10 +92,6 @@ def _choose_kind(
             return None
 
 
-async def _load_summaries(session: AsyncSession, ids: list[UUID]) -> list[AppointmentSummary]:
-    return await fetch_models(session, AppointmentSummary, SUMMARIES_BY_ID_QUERY, {"ids": ids})
-
-
 def _build_draft(
     context: BranchContext, kind: NotificationKind, summary: AppointmentSummary
 ) -> NotificationDraft:
@@ -119,7 +108,7 @@ def _build_draft(
 def _build_batch_draft(
     context: BranchContext, summaries: list[AppointmentSummary]
 ) -> NotificationDraft:
-    earliest = summaries[0]
+    earliest = min(summaries, key=lambda summary: summary.start_at)
     return NotificationDraft(
         kind=NotificationKind.APPOINTMENT_BATCH_BOOKED,
         params={"appointment_count": len(summaries), **describe_start(context, earliest.start_at)},

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,16 +12,16 @@ from app.rules.codes import format_code
 from app.rules.message_text import MESSAGE_TEXTS
 from app.rules.messages import MessageKind
 from app.schemas.events import EventType
-from app.services.appointments.reads import SUMMARY_QUERY
+from app.services.appointments.reads import SUMMARY_QUERY, AppointmentRecord
 from app.services.context import BranchContext
 from app.services.messaging.channel_settings import find_channel
 from app.services.messaging.sending import MessageDraft, queue_messages
-from app.services.queries import ResultRow, fetch_rows
+from app.services.queries import ResultRow, bind_any_id, fetch_rows
 
 APPOINTMENTS_QUERY = SUMMARY_QUERY.add_columns(col(Appointment.check_in_code)).order_by(
     col(Appointment.start_at)
 )
-APPOINTMENTS_BY_ID_QUERY = APPOINTMENTS_QUERY.where(col(Appointment.id).in_(bindparam("ids")))
+APPOINTMENTS_BY_ID_QUERY = APPOINTMENTS_QUERY.where(col(Appointment.id) == bind_any_id("ids"))
 
 # By the event and the status that it left the appointment in.
 MESSAGE_KINDS = {
@@ -38,7 +37,7 @@ async def message_customers(
     session: AsyncSession,
     context: BranchContext,
     event_type: EventType,
-    appointments: Sequence[Appointment],
+    appointments: Sequence[AppointmentRecord],
 ) -> None:
     """Send each customer one message about their appointments that have not started."""
     kinds_by_id = {

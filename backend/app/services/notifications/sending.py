@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -9,6 +10,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.auth import UserSession
+from app.models.base import generate_id
 from app.models.notifications import DeviceToken, Notification
 from app.models.organization import Branch, Employee
 from app.models.outbox import OutboxKind
@@ -19,6 +21,7 @@ from app.schemas.notifications import NotificationLink
 from app.services.auth.access import GRANTS_QUERY, build_branch_access
 from app.services.context import BranchAccess, BranchContext
 from app.services.events import publish_event
+from app.services.inserts import insert_rows
 from app.services.notifications.push import PushPayload
 from app.services.outbox import enqueue_entries
 from app.services.queries import ResultRow, fetch_rows
@@ -67,7 +70,7 @@ async def send_notifications(
     """
     members = await _load_candidates(session, context, drafts)
     deliveries = [
-        (member, _build_notification(draft, member.access))
+        (member, _build_notification_row(draft, member.access))
         for draft in drafts
         for member in members
         if _is_recipient(draft, member.access)
@@ -75,14 +78,14 @@ async def send_notifications(
     if not deliveries:
         return
 
-    session.add_all(notification for _, notification in deliveries)
+    await insert_rows(session, Notification, [row for _, row in deliveries])
     recipient_ids = {member.access.employee_id for member, _ in deliveries}
     await publish_event(
         session, EventType.NOTIFICATION_CREATED, context.branch_id, employee_ids=recipient_ids
     )
     payloads = [
-        PushPayload(notification_id=notification.id, device_token_id=device_token_id)
-        for member, notification in deliveries
+        PushPayload(notification_id=row["id"], device_token_id=device_token_id)
+        for member, row in deliveries
         for device_token_id in member.device_token_ids
     ]
     await enqueue_entries(session, OutboxKind.PUSH, payloads)
@@ -122,14 +125,15 @@ def _is_recipient(draft: NotificationDraft, access: BranchAccess) -> bool:
     )
 
 
-def _build_notification(draft: NotificationDraft, recipient: BranchAccess) -> Notification:
-    return Notification(
-        user_id=recipient.user_id,
-        employee_id=recipient.employee_id,
-        branch_id=recipient.branch_id,
-        kind=draft.kind,
-        params=draft.params,
-        link=draft.link.model_dump(mode="json"),
-        customer_id=draft.customer_id,
-        created_at=recipient.now,
-    )
+def _build_notification_row(draft: NotificationDraft, recipient: BranchAccess) -> dict[str, Any]:
+    return {
+        "id": generate_id(),
+        "user_id": recipient.user_id,
+        "employee_id": recipient.employee_id,
+        "branch_id": recipient.branch_id,
+        "kind": draft.kind,
+        "params": draft.params,
+        "link": draft.link.model_dump(mode="json"),
+        "customer_id": draft.customer_id,
+        "created_at": recipient.now,
+    }

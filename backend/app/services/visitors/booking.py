@@ -16,12 +16,14 @@ from app.rules.visitors import MAX_FUTURE_BOOKING_COUNT
 from app.schemas.events import EventType
 from app.schemas.visitors import VisitorBookingRequest
 from app.services.appointments.announcements import announce_change
-from app.services.appointments.reservation import build_appointment
+from app.services.appointments.reads import load_summaries
+from app.services.appointments.reservation import build_appointment_row
 from app.services.catalog.service_items import load_active_service
 from app.services.classes.enrollment import store_enrollment
 from app.services.classes.reads import IS_WAITING
 from app.services.customers.profiles import build_customer
 from app.services.idempotency import claim_request
+from app.services.inserts import insert_rows
 from app.services.queries import fetch_rows
 from app.services.visitors.access import VisitorAccess
 from app.services.visitors.classes import lock_offered_session
@@ -105,12 +107,14 @@ async def create_visitor_booking(
         return token
 
     booking = await reserve_slot(session, access, service, request.staff_id, request.start_at)
-    appointment = build_appointment(access, booking, service, customer_id)
-    appointment.id = claim.result_id
-    appointment.source = AppointmentSource.VISITOR
-    appointment.visitor_name = request.name
-    appointment.visitor_token = token
-    session.add(appointment)
+    row = build_appointment_row(access, booking, service.price, customer_id) | {
+        "id": claim.result_id,
+        "source": AppointmentSource.VISITOR,
+        "visitor_name": request.name,
+        "visitor_token": token,
+    }
+    await insert_rows(session, Appointment, [row])
+    [appointment] = await load_summaries(session, [claim.result_id])
     await announce_change(session, access, EventType.APPOINTMENT_CREATED, appointment)
     return token
 
