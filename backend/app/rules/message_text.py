@@ -6,6 +6,7 @@ from datetime import datetime
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
+from babel import Locale
 from babel.dates import format_datetime
 
 from app.rules.messages import MessageKind
@@ -20,7 +21,7 @@ class MessageTemplate(NamedTuple):
 class MessageTexts:
     """One language. Every body can use `{customer_name}` and `{business_name}`."""
 
-    locale: str
+    locale: Locale
     start_pattern: str
     business_name: str
     appointment_line: str
@@ -46,7 +47,7 @@ class MessageTexts:
 
 
 MESSAGE_TEXTS = MessageTexts(
-    locale="en",
+    locale=Locale("en"),
     start_pattern="EEE d MMM, HH:mm",
     business_name="{brand_name} {branch_name}",
     appointment_line="{start} · {service_name} with {staff_name}",

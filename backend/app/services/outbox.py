@@ -11,14 +11,14 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel, Field
-from sqlalchemy import delete, func, insert, select, update
+from sqlalchemy import bindparam, delete, func, insert, select, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import DeliveryError
 from app.models.outbox import OutboxEntry, OutboxKind
-from app.services.channels import Channel, notify_channel
-from app.services.queries import fetch_models, get_response_columns
+from app.services.channels import Channel
+from app.services.queries import execute_statement, fetch_models, get_response_columns
 from app.services.runtime import Runtime
 
 logger = logging.getLogger(__name__)
@@ -47,7 +47,13 @@ class DeliveryAttempt(BaseModel):
 # transaction while it waits for another system.
 DeliveryHandler = Callable[[Runtime, DeliveryAttempt], Awaitable[None]]
 
-ENQUEUE_STATEMENT = insert(OutboxEntry).values(next_attempt_at=func.now())
+# RETURNING wakes the workers. PostgreSQL merges the identical notifications of a transaction.
+ENQUEUE_STATEMENT = (
+    insert(OutboxEntry)
+    .values(next_attempt_at=func.now())
+    .returning(func.pg_notify(Channel.OUTBOX.value, ""))
+)
+DELETE_STATEMENT = delete(OutboxEntry).where(col(OutboxEntry.id) == bindparam("entry_id"))
 
 DUE_ENTRIES = (
     select(col(OutboxEntry.id))
@@ -75,8 +81,7 @@ async def enqueue_entries(
     if not payloads:
         return
     rows = [{"kind": kind, "payload": payload.model_dump(mode="json")} for payload in payloads]
-    await session.exec(ENQUEUE_STATEMENT, params=rows)
-    await notify_channel(session, Channel.OUTBOX)
+    await execute_statement(session, ENQUEUE_STATEMENT, rows)
 
 
 async def deliver_due_entries(
@@ -106,4 +111,4 @@ async def _run_attempt(
         if not attempt.is_last:
             return
     async with runtime.session_factory.begin() as session:
-        await session.exec(delete(OutboxEntry).where(col(OutboxEntry.id) == attempt.id))
+        await execute_statement(session, DELETE_STATEMENT, {"entry_id": attempt.id})

@@ -54,7 +54,7 @@ async def queue_due_reminders(session: AsyncSession, context: BranchContext) -> 
     statement = UNREMINDED_QUERY.where(
         col(Appointment.branch_id) == context.branch_id,
         build_start_filter(Interval(context.now, context.now + REMINDER_LEAD_TIME)),
-        build_reachable_filter(channel),
+        build_reachable_filter(channel.type),
     )
     drafts = [
         build_appointment_draft(context, MessageKind.REMINDER, [row])

@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -12,14 +13,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.base import generate_id
 from app.models.customers import Customer
-from app.models.messaging import BranchChannel, Message
+from app.models.messaging import BranchChannel, Message, generate_opt_out_token
 from app.models.organization import Branch, Brand
 from app.models.outbox import OutboxKind
 from app.rules.message_text import MESSAGE_TEXTS
 from app.rules.messages import STAFF_SENT_KINDS, ChannelType, MessageKind
 from app.services.context import BranchContext
+from app.services.inserts import insert_rows
 from app.services.outbox import enqueue_entries
-from app.services.queries import ResultRow, RowQuery, fetch_rows
+from app.services.queries import ResultRow, RowQuery, bind_any_id, fetch_rows
 
 RECIPIENTS_QUERY: RowQuery = (
     select(
@@ -31,7 +33,7 @@ RECIPIENTS_QUERY: RowQuery = (
     .join_from(Customer, Brand)
     .join(Branch, col(Branch.brand_id) == Brand.id)
     .where(
-        col(Customer.id).in_(bindparam("customer_ids")), col(Branch.id) == bindparam("branch_id")
+        col(Customer.id) == bind_any_id("customer_ids"), col(Branch.id) == bindparam("branch_id")
     )
     # The lock leaves out a customer whom a concurrent transaction deletes or merges.
     .order_by(col(Customer.id))
@@ -58,10 +60,10 @@ class MessagePayload(BaseModel):
     manual_retry_count: int
 
 
-def build_reachable_filter(channel: BranchChannel) -> ColumnElement[bool]:
-    """Match the customers who may be messaged through `channel`."""
+def build_reachable_filter(channel_type: ChannelType) -> ColumnElement[bool]:
+    """Match the customers who may be messaged through a channel of `channel_type`."""
     accepts_messages = ~col(Customer.is_opted_out) & ~col(Customer.is_anonymized)
-    if channel.type == ChannelType.EMAIL:
+    if channel_type == ChannelType.EMAIL:
         return accepts_messages & col(Customer.email).is_not(None)
     return accepts_messages
 
@@ -71,53 +73,54 @@ async def queue_messages(
     context: BranchContext,
     channel: BranchChannel,
     drafts: Sequence[MessageDraft],
-) -> list[Message]:
-    """Log messages in the caller's transaction, to be sent after its commit, and return them.
+) -> None:
+    """Log messages in the caller's transaction, to be sent after its commit.
 
     Drafts of a disabled kind or for an unreachable customer are left out. The number of
     statements does not depend on the number of drafts.
     """
     enabled_drafts = [draft for draft in drafts if draft.kind not in channel.disabled_kinds]
     if not enabled_drafts:
-        return []
+        return
     parameters = {
         "branch_id": context.branch_id,
         "customer_ids": list({draft.customer_id for draft in enabled_drafts}),
     }
-    statement = RECIPIENTS_QUERY.where(build_reachable_filter(channel))
+    statement = _build_recipients_query(channel.type)
     recipients = {row.id: row for row in await fetch_rows(session, statement, parameters)}
-    messages = [
-        _build_message(context, channel, draft, recipients[draft.customer_id])
-        for draft in enabled_drafts
-        if draft.customer_id in recipients
+    reachable_drafts = [draft for draft in enabled_drafts if draft.customer_id in recipients]
+    rows = [
+        _build_message_row(context, channel, draft, recipients[draft.customer_id])
+        for draft in reachable_drafts
     ]
-    session.add_all(messages)
-    await enqueue_deliveries(session, messages)
-    return messages
-
-
-async def enqueue_deliveries(session: AsyncSession, messages: Sequence[Message]) -> None:
+    await insert_rows(session, Message, rows)
     payloads = [
-        MessagePayload(message_id=message.id, manual_retry_count=message.manual_retry_count)
-        for message in messages
+        MessagePayload(message_id=draft.message_id, manual_retry_count=0)
+        for draft in reachable_drafts
     ]
     await enqueue_entries(session, OutboxKind.MESSAGE, payloads)
 
 
-def _build_message(
+@cache
+def _build_recipients_query(channel_type: ChannelType) -> RowQuery:
+    return RECIPIENTS_QUERY.where(build_reachable_filter(channel_type))
+
+
+def _build_message_row(
     context: BranchContext, channel: BranchChannel, draft: MessageDraft, recipient: ResultRow
-) -> Message:
+) -> dict[str, object]:
     business_name = MESSAGE_TEXTS.render_business_name(recipient.brand_name, recipient.branch_name)
     params = {"customer_name": recipient.name, "business_name": business_name, **draft.params}
-    return Message(
-        id=draft.message_id,
-        branch_id=context.branch_id,
-        customer_id=draft.customer_id,
-        appointment_id=draft.appointment_id,
-        appointment_start_at=draft.appointment_start_at,
-        sender_id=context.actor_id if draft.kind in STAFF_SENT_KINDS else None,
-        kind=draft.kind,
-        channel_type=channel.type,
-        body=MESSAGE_TEXTS.render_body(draft.kind, params),
-        created_at=context.now,
-    )
+    return {
+        "id": draft.message_id,
+        "branch_id": context.branch_id,
+        "customer_id": draft.customer_id,
+        "appointment_id": draft.appointment_id,
+        "appointment_start_at": draft.appointment_start_at,
+        "sender_id": context.actor_id if draft.kind in STAFF_SENT_KINDS else None,
+        "kind": draft.kind,
+        "channel_type": channel.type,
+        "body": MESSAGE_TEXTS.render_body(draft.kind, params),
+        "created_at": context.now,
+        "opt_out_token": generate_opt_out_token(),
+    }

@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import ConflictError, ErrorCode
 from app.models.customers import Customer
 from app.models.messaging import BranchChannel, Message
+from app.models.outbox import OutboxKind
 from app.rules.messages import ChannelType, MessageKind, MessageStatus
 from app.schemas.messaging import (
     ChannelTestRequest,
@@ -19,7 +20,8 @@ from app.services.customers.scope import load_customer, load_unlocked_customer
 from app.services.idempotency import claim_request
 from app.services.messaging.channel_settings import find_channel
 from app.services.messaging.log import build_message_scope, get_message
-from app.services.messaging.sending import MessageDraft, enqueue_deliveries, queue_messages
+from app.services.messaging.sending import MessageDraft, MessagePayload, queue_messages
+from app.services.outbox import enqueue_entries
 from app.services.queries import load_entity
 
 
@@ -60,7 +62,10 @@ async def retry_message(
         message.error_text = ""
         message.will_retry = False
         message.manual_retry_count += 1
-        await enqueue_deliveries(session, [message])
+        payload = MessagePayload(
+            message_id=message.id, manual_retry_count=message.manual_retry_count
+        )
+        await enqueue_entries(session, OutboxKind.MESSAGE, [payload])
     return await get_message(session, access, message_id)
 
 
