@@ -1,9 +1,10 @@
 """Finds the bookings that a change of hours, services or closures has left in conflict."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, and_, bindparam, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,12 +20,17 @@ from app.schemas.organization import AffectedAppointmentsResponse
 from app.services.appointments.calendar import load_calendar
 from app.services.appointments.reads import (
     IS_INDIVIDUAL,
+    SUMMARY_QUERY,
     ScheduledModel,
+    build_bound_scope,
+    build_bound_staff_filter,
+    get_scope_parameters,
     list_appointment_summaries,
 )
 from app.services.appointments.staff import list_bookable_staff
-from app.services.classes.reads import list_class_summaries
+from app.services.classes.reads import CLASS_SUMMARY_QUERY, list_class_summaries
 from app.services.context import BranchAccess
+from app.services.queries import RowQuery, fetch_models
 
 PENDING_FILTERS: dict[ScheduledModel, ColumnElement[bool]] = {
     Appointment: IS_INDIVIDUAL & (col(Appointment.status) == AppointmentStatus.BOOKED),
@@ -70,12 +76,13 @@ async def list_appointments_during(
     session: AsyncSession, access: BranchAccess, interval: Interval, staff_id: UUID | None = None
 ) -> AffectedAppointmentsResponse:
     """Return the upcoming appointments and classes of `staff_id`, or of all, in `interval`."""
+    parameters = get_scope_parameters(access) | _get_overlap_parameters(access, interval, staff_id)
     return AffectedAppointmentsResponse(
-        affected_appointments=await list_upcoming_appointments(
-            session, access, _build_overlap_filter(Appointment, interval, staff_id)
+        affected_appointments=await fetch_models(
+            session, AppointmentSummary, _build_overlap_query(Appointment), parameters
         ),
-        affected_class_sessions=await list_upcoming_class_sessions(
-            session, access, _build_overlap_filter(ClassSession, interval, staff_id)
+        affected_class_sessions=await fetch_models(
+            session, ClassSessionSummary, _build_overlap_query(ClassSession), parameters
         ),
     )
 
@@ -84,12 +91,11 @@ async def count_bookings_during(
     session: AsyncSession, access: BranchAccess, interval: Interval, staff_id: UUID
 ) -> int:
     """Count what `list_appointments_during` lists, at every branch and in any caller's scope."""
+    parameters = _get_overlap_parameters(access, interval, staff_id)
     total_count = 0
     for model in PENDING_FILTERS:
-        statement = select(func.count()).where(
-            _build_upcoming_filter(model, access), _build_overlap_filter(model, interval, staff_id)
-        )
-        total_count += (await session.exec(statement)).one()
+        statement = select(func.count()).where(_build_overlap_filter(model))
+        total_count += (await session.exec(statement, params=parameters)).one()
     return total_count
 
 
@@ -125,8 +131,31 @@ def _build_upcoming_filter(model: ScheduledModel, access: BranchAccess) -> Colum
     return PENDING_FILTERS[model] & (col(model.start_at) >= access.now)
 
 
-def _build_overlap_filter(
-    model: ScheduledModel, interval: Interval, staff_id: UUID | None
-) -> ColumnElement[bool]:
-    overlaps = (col(model.start_at) < interval.end) & (col(model.end_at) > interval.start)
-    return overlaps if staff_id is None else overlaps & (col(model.staff_id) == staff_id)
+@cache
+def _build_overlap_query(model: ScheduledModel) -> RowQuery:
+    query = SUMMARY_QUERY if model is Appointment else CLASS_SUMMARY_QUERY
+    return query.where(build_bound_scope(model), _build_overlap_filter(model)).order_by(
+        col(model.start_at), col(model.id)
+    )
+
+
+def _build_overlap_filter(model: ScheduledModel) -> ColumnElement[bool]:
+    """Match the upcoming bookings that `_get_overlap_parameters` describes."""
+    return and_(
+        PENDING_FILTERS[model],
+        col(model.start_at) >= bindparam("now"),
+        col(model.start_at) < bindparam("range_end"),
+        col(model.end_at) > bindparam("range_start"),
+        build_bound_staff_filter(model, "staff_id"),
+    )
+
+
+def _get_overlap_parameters(
+    access: BranchAccess, interval: Interval, staff_id: UUID | None
+) -> dict[str, object]:
+    return {
+        "now": access.now,
+        "range_start": interval.start,
+        "range_end": interval.end,
+        "staff_id": staff_id,
+    }

@@ -119,12 +119,12 @@ async def _build_calendar(
             for resource in resources
         },
     )
-    for row in busy_rows:
-        period = BusyPeriod(BusyKind(row.kind), Interval(row.start_at, row.end_at))
+    for kind, start_at, end_at, staff_id, resource_id, *_ in busy_rows:
+        period = BusyPeriod(BusyKind(kind), Interval(start_at, end_at))
         if period.kind == BusyKind.BRANCH_CLOSURE:
             calendar.closures.append(period.interval)
-        if staff_calendar := calendar.staff.get(row.staff_id):
+        if staff_calendar := calendar.staff.get(staff_id):
             staff_calendar.add_period(period)
-        if resource_calendar := calendar.resources.get(row.resource_id):
+        if resource_calendar := calendar.resources.get(resource_id):
             resource_calendar.used_intervals.append(period.interval)
     return calendar

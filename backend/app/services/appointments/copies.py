@@ -1,18 +1,21 @@
 """Copying appointments to a date or weekly. A copy that conflicts is skipped."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import ErrorCode
+from app.errors import ErrorCode, NotFoundError
 from app.models.appointments import Appointment
 from app.models.catalog import ServiceItem
 from app.rules.availability import Booking, BranchCalendar
 from app.rules.conflicts import Conflict, assign_resource, find_conflict
 from app.rules.copies import list_copy_start_times
 from app.rules.slots import build_booking
+from app.schemas.appointments import AppointmentSummary
+from app.schemas.catalog import ServiceResponse
 from app.schemas.copies import (
     CopyOptions,
     CopyPreviewResponse,
@@ -25,8 +28,9 @@ from app.schemas.events import EventType
 from app.schemas.schedule import describe_conflict
 from app.services.appointments.announcements import announce_changes
 from app.services.appointments.reads import (
-    build_appointment_scope,
-    list_appointment_summaries,
+    SUMMARIES_BY_ID_QUERY,
+    build_bound_scope,
+    get_scope_parameters,
     load_summaries,
 )
 from app.services.appointments.reservation import (
@@ -37,13 +41,24 @@ from app.services.context import BranchAccess
 from app.services.customers.scope import load_customers
 from app.services.idempotency import claim_request
 from app.services.inserts import insert_rows
-from app.services.queries import load_entities
+from app.services.queries import bind_any_id, fetch_models, get_response_columns
+
+SOURCES_QUERY = SUMMARIES_BY_ID_QUERY.add_columns(col(Appointment.notes)).where(
+    build_bound_scope(Appointment)
+)
+SERVICES_QUERY = select(*get_response_columns(ServiceItem, ServiceResponse)).where(
+    col(ServiceItem.id) == bind_any_id("ids")
+)
+
+
+class CopySource(AppointmentSummary):
+    notes: str
 
 
 @dataclass
 class CopyCandidate:
-    source: Appointment
-    service: ServiceItem
+    source: CopySource
+    service: ServiceResponse
     booking: Booking
     conflict: Conflict | None = None
 
@@ -55,9 +70,9 @@ async def preview_copies(
     bookings = [candidate.booking for candidate in candidates]
     calendar = await load_target_calendar(session, access, bookings, for_update=False)
     _mark_conflicts(calendar, candidates)
-    is_source = col(Appointment.id).in_(options.appointment_ids)
+    sources = {candidate.source.id: candidate.source for candidate in candidates}
     return CopyPreviewResponse(
-        sources=await list_appointment_summaries(session, access, is_source),
+        sources=list(sources.values()),
         copies=[
             PlannedCopy(
                 source_id=candidate.source.id,
@@ -96,14 +111,15 @@ async def copy_appointments(
 async def _list_candidates(
     session: AsyncSession, access: BranchAccess, options: CopyOptions
 ) -> list[CopyCandidate]:
-    scope = build_appointment_scope(access)
-    sources = (await load_entities(session, Appointment, options.appointment_ids, scope)).values()
-    service_ids = {source.service_id for source in sources}
-    is_branch_service = col(ServiceItem.branch_id) == access.branch_id
-    services = await load_entities(session, ServiceItem, service_ids, is_branch_service)
+    sources = await _load_sources(session, access, options.appointment_ids)
+    parameters = {"ids": list({source.service_id for source in sources})}
+    services = {
+        service.id: service
+        for service in await fetch_models(session, ServiceResponse, SERVICES_QUERY, parameters)
+    }
 
     candidates = []
-    for source in sorted(sources, key=lambda source: (source.start_at, source.id)):
+    for source in sources:
         service = services[source.service_id]
         start_times = list_copy_start_times(
             source.start_at,
@@ -115,6 +131,16 @@ async def _list_candidates(
             booking = build_booking(service, source.staff_id, start_at, source.resource_id)
             candidates.append(CopyCandidate(source, service, booking))
     return candidates
+
+
+async def _load_sources(
+    session: AsyncSession, access: BranchAccess, appointment_ids: Collection[UUID]
+) -> list[CopySource]:
+    parameters = get_scope_parameters(access) | {"ids": list(appointment_ids)}
+    sources = await fetch_models(session, CopySource, SOURCES_QUERY, parameters)
+    if missing_ids := set(appointment_ids) - {source.id for source in sources}:
+        raise NotFoundError("Appointment", min(missing_ids))
+    return sources
 
 
 def _mark_conflicts(calendar: BranchCalendar, candidates: list[CopyCandidate]) -> None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, select
+from sqlalchemy import ColumnElement, Uuid, bindparam, func, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -29,6 +29,19 @@ Creator = aliased(Employee)
 Visit = aliased(Appointment)
 
 IS_INDIVIDUAL = col(Appointment.class_session_id).is_(None)
+
+
+def build_bound_staff_filter(model: ScheduledModel, parameter_name: str) -> ColumnElement[bool]:
+    """Match the staff member whose id is bound to `parameter_name`, or all of them for None."""
+    staff_id = bindparam(parameter_name, type_=Uuid)
+    return staff_id.is_(None) | (col(model.staff_id) == staff_id)
+
+
+def build_bound_scope(model: ScheduledModel) -> ColumnElement[bool]:
+    """`build_schedule_scope` for a statement that is built once. Bind `get_scope_parameters`."""
+    is_at_branch = col(model.branch_id) == bindparam("branch_id")
+    return is_at_branch & build_bound_staff_filter(model, "own_staff_id")
+
 
 SUMMARY_QUERY = (
     select(
@@ -71,16 +84,17 @@ DETAIL_QUERY = (
     )
     .outerjoin(Resource, col(Resource.id) == Appointment.resource_id)
     .outerjoin(Creator, col(Creator.id) == Appointment.created_by_id)
-    .where(
-        col(Appointment.id) == bindparam("appointment_id"),
-        col(Appointment.branch_id) == bindparam("branch_id"),
-    )
+    .where(col(Appointment.id) == bindparam("appointment_id"), build_bound_scope(Appointment))
 )
 
 
 def get_own_staff_id(access: BranchAccess) -> UUID | None:
     """Return the only staff id whose appointments the caller may see, or None for all."""
     return None if Permission.APPOINTMENTS_ALL in access.permissions else access.employee_id
+
+
+def get_scope_parameters(access: BranchAccess) -> dict[str, object]:
+    return {"branch_id": access.branch_id, "own_staff_id": get_own_staff_id(access)}
 
 
 def build_schedule_scope(access: BranchAccess, model: ScheduledModel) -> ColumnElement[bool]:
@@ -118,11 +132,8 @@ async def load_summaries(session: AsyncSession, ids: list[UUID]) -> list[Appoint
 async def get_appointment(
     session: AsyncSession, access: BranchAccess, appointment_id: UUID
 ) -> AppointmentDetail:
-    statement = DETAIL_QUERY
-    if own_staff_id := get_own_staff_id(access):
-        statement = statement.where(col(Appointment.staff_id) == own_staff_id)
-    parameters = {"appointment_id": appointment_id, "branch_id": access.branch_id}
-    details = await fetch_models(session, AppointmentDetail, statement, parameters)
+    parameters = get_scope_parameters(access) | {"appointment_id": appointment_id}
+    details = await fetch_models(session, AppointmentDetail, DETAIL_QUERY, parameters)
     if not details:
         raise NotFoundError("Appointment", appointment_id)
     return details[0]

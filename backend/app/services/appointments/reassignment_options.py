@@ -1,6 +1,7 @@
 """An employee's upcoming appointments and class sessions, with the colleagues free for each."""
 
 from collections import Counter
+from collections.abc import Iterable, Iterator
 from dataclasses import replace
 from datetime import UTC, datetime
 from uuid import UUID
@@ -25,12 +26,18 @@ from app.services.appointments.calendar import load_sparse_calendar
 from app.services.appointments.staff import list_bookable_staff
 from app.services.context import BranchAccess
 from app.services.organization.employees import build_organization_filter
-from app.services.queries import load_entity
+from app.services.queries import bind_any_id, fetch_rows, load_entity
 
 Record = AppointmentSummary | ClassSessionSummary
 
 # The end of an interval without an upper bound. No request may name a later instant.
 MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
+
+PAID_IDS_QUERY = select(func.coalesce(Appointment.class_session_id, Appointment.id)).where(
+    (col(Appointment.id) == bind_any_id("ids"))
+    | (col(Appointment.class_session_id) == bind_any_id("ids")),
+    Appointment.payment_status == PaymentStatus.PAID,
+)
 
 
 async def list_reassignment_options(
@@ -60,7 +67,7 @@ async def find_free_colleagues(
     bookings = [
         ReassignableBooking(
             record=record,
-            free_staff_ids=_list_free_staff_ids(calendar, record),
+            free_staff_ids=list(_filter_free_staff(calendar, record, calendar.staff)),
             is_cancellable=record.id in cancellable_ids,
         )
         for record in records
@@ -71,13 +78,13 @@ async def find_free_colleagues(
     )
 
 
-def _list_free_staff_ids(calendar: BranchCalendar, record: Record) -> list[UUID]:
+def _filter_free_staff(
+    calendar: BranchCalendar, record: Record, staff_ids: Iterable[UUID]
+) -> Iterator[UUID]:
     booking = build_staff_booking(record)
-    return [
-        staff_id
-        for staff_id in calendar.staff
-        if find_conflict(calendar, replace(booking, staff_id=staff_id)) is None
-    ]
+    for staff_id in staff_ids:
+        if find_conflict(calendar, replace(booking, staff_id=staff_id)) is None:
+            yield staff_id
 
 
 def _suggest_staff(calendar: BranchCalendar, bookings: list[ReassignableBooking]) -> None:
@@ -86,15 +93,18 @@ def _suggest_staff(calendar: BranchCalendar, bookings: list[ReassignableBooking]
     staff_ids_by_group: dict[UUID, UUID] = {}
     for booking in bookings:
         record = booking.record
-        free_staff_ids = _list_free_staff_ids(calendar, record)
-        if not free_staff_ids:
-            continue
         group_id = (
             record.customer_id if isinstance(record, AppointmentSummary) else record.service_id
         )
-        staff_id = staff_ids_by_group.get(group_id)
-        if staff_id is None or staff_id not in free_staff_ids:
-            staff_id = min(free_staff_ids, key=lambda free_id: suggestion_counts[free_id])
+        group_staff_id = staff_ids_by_group.get(group_id)
+        ranked_ids = sorted(
+            booking.free_staff_ids,
+            key=lambda free_id: (free_id != group_staff_id, suggestion_counts[free_id]),
+        )
+        # An earlier suggestion may have taken a colleague's time.
+        staff_id = next(_filter_free_staff(calendar, record, ranked_ids), None)
+        if staff_id is None:
+            continue
         booking.suggested_staff_id = staff_id
         staff_ids_by_group[group_id] = staff_id
         suggestion_counts[staff_id] += 1
@@ -108,9 +118,5 @@ async def _list_cancellable_ids(
     if Permission.APPOINTMENTS_CANCEL not in access.permissions:
         return set()
     record_ids = {record.id for record in records}
-    appointment_id, class_session_id = col(Appointment.id), col(Appointment.class_session_id)
-    paid_ids_query = select(func.coalesce(class_session_id, appointment_id)).where(
-        appointment_id.in_(record_ids) | class_session_id.in_(record_ids),
-        Appointment.payment_status == PaymentStatus.PAID,
-    )
-    return record_ids.difference(await session.exec(paid_ids_query))
+    paid_rows = await fetch_rows(session, PAID_IDS_QUERY, {"ids": list(record_ids)})
+    return record_ids - {paid_id for (paid_id,) in paid_rows}

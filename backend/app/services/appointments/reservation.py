@@ -95,15 +95,21 @@ async def load_target_calendar(
     """Load the staff, resources and busy times that decide whether `bookings` fit."""
     staff_ids = list({booking.staff_id for booking in bookings})
     staff = await list_bookable_staff(session, context.branch_id, staff_ids, for_update=for_update)
+    resources = await _list_target_resources(session, context, bookings, for_update=for_update)
+    intervals = [booking.interval for booking in bookings]
+    return await load_sparse_calendar(session, context, intervals, staff, resources)
 
+
+async def _list_target_resources(
+    session: AsyncSession, context: BranchContext, bookings: list[Booking], *, for_update: bool
+) -> list[ResourceResponse]:
     resource_ids = {booking.resource_id for booking in bookings if booking.resource_id}
     is_needed: ColumnElement[bool] = col(Resource.id).in_(resource_ids)
     if any(booking.is_resource_required and not booking.resource_id for booking in bookings):
         is_needed |= ~col(Resource.is_archived)
-    resources = await list_resources(session, context, is_needed, for_update=for_update)
-
-    intervals = [booking.interval for booking in bookings]
-    return await load_sparse_calendar(session, context, intervals, staff, resources)
+    elif not resource_ids:
+        return []
+    return await list_resources(session, context, is_needed, for_update=for_update)
 
 
 def build_appointment(

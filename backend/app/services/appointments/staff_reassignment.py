@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,6 +25,14 @@ from app.services.organization.employees import build_organization_filter
 from app.services.organization.guards import Editor
 from app.services.queries import fetch_rows, load_entities
 
+BOOKING = PENDING_BOOKINGS.c
+IS_UPCOMING = (BOOKING.staff_id == bindparam("staff_id")) & (BOOKING.start_at >= bindparam("now"))
+BOOKED_BRANCHES_QUERY = (
+    select(col(Branch.id), col(Branch.name), col(Branch.timezone))
+    .where(exists().where(IS_UPCOMING, BOOKING.branch_id == Branch.id))
+    .order_by(col(Branch.name))
+)
+
 
 async def list_staff_bookings(
     session: AsyncSession,
@@ -34,15 +42,9 @@ async def list_staff_bookings(
     get_interval: Callable[[ZoneInfo], Interval],
 ) -> StaffBookings:
     """List the upcoming bookings that overlap `get_interval(timezone)` at each branch."""
-    booking = PENDING_BOOKINGS.c
-    is_upcoming = (booking.staff_id == staff_id) & (booking.start_at >= now)
-    branches_query = (
-        select(col(Branch.id), col(Branch.name), col(Branch.timezone))
-        .where(exists().where(is_upcoming, booking.branch_id == Branch.id))
-        .order_by(col(Branch.name))
-    )
+    parameters = {"staff_id": staff_id, "now": now}
     result = StaffBookings(branches=[], hidden_booking_count=0)
-    for branch_id, name, timezone in await fetch_rows(session, branches_query):
+    for branch_id, name, timezone in await fetch_rows(session, BOOKED_BRANCHES_QUERY, parameters):
         interval = get_interval(ZoneInfo(timezone))
         if access := _find_schedule_access(editor, branch_id):
             options = await find_free_colleagues(session, access, staff_id, interval)
@@ -54,12 +56,12 @@ async def list_staff_bookings(
                 )
         else:
             count_query = select(func.count()).where(
-                is_upcoming,
-                booking.branch_id == branch_id,
-                booking.start_at < interval.end,
-                booking.end_at > interval.start,
+                IS_UPCOMING,
+                BOOKING.branch_id == branch_id,
+                BOOKING.start_at < interval.end,
+                BOOKING.end_at > interval.start,
             )
-            [(booking_count,)] = await fetch_rows(session, count_query)
+            [(booking_count,)] = await fetch_rows(session, count_query, parameters)
             result.hidden_booking_count += booking_count
     return result
 
@@ -74,7 +76,7 @@ async def lock_staff_bookings(
     class_sessions = await load_entities(
         session, ClassSession, session_ids, col(ClassSession.staff_id) == staff_id, for_update=True
     )
-    await session.exec(SEAT_LOCK_QUERY.where(col(Appointment.class_session_id).in_(session_ids)))
+    await session.exec(SEAT_LOCK_QUERY, params={"class_session_ids": session_ids})
     appointments = await load_entities(
         session,
         Appointment,

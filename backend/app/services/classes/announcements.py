@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.catalog import ServiceItem
@@ -16,7 +16,11 @@ from app.services.appointments.staff_notifications import build_schedule_link, d
 from app.services.context import BranchContext
 from app.services.events import publish_event
 from app.services.notifications.sending import NotificationDraft, send_notifications
-from app.services.queries import load_entities
+from app.services.queries import bind_any_id, fetch_rows
+
+SERVICE_NAMES_QUERY = select(ServiceItem.id, ServiceItem.name).where(
+    col(ServiceItem.id) == bind_any_id("ids")
+)
 
 
 async def publish_class_change(
@@ -39,14 +43,14 @@ async def announce_to_coaches(
 ) -> None:
     """Publish the change, and send each session's current coach a notification of `kind`."""
     await publish_class_change(session, context, {record.staff_id for record in class_sessions})
-    service_ids = {record.service_id for record in class_sessions}
-    is_branch_service = col(ServiceItem.branch_id) == context.branch_id
-    services = await load_entities(session, ServiceItem, service_ids, is_branch_service)
+    service_ids = list({record.service_id for record in class_sessions})
+    service_rows = await fetch_rows(session, SERVICE_NAMES_QUERY, {"ids": service_ids})
+    service_names = {row.id: row.name for row in service_rows}
     drafts = [
         NotificationDraft(
             kind=kind,
             params={
-                "service_name": services[record.service_id].name,
+                "service_name": service_names[record.service_id],
                 **describe_start(context, record.start_at),
             },
             link=_build_link(context, kind, record),

@@ -124,7 +124,9 @@ async def _update_seats(session: AsyncSession, access: BranchAccess, roster: Ros
     """Cancelled seats follow too, so that a restored one matches its session."""
     class_session = roster.class_session
     for seat in roster.seats:
-        seat.sqlmodel_update(class_session.model_dump(include={"staff_id", "start_at", "end_at"}))
+        seat.staff_id = class_session.staff_id
+        seat.start_at = class_session.start_at
+        seat.end_at = class_session.end_at
         seat.version += 1
     orders = await lock_appointment_orders(session, [seat.id for seat in roster.seats])
     for order in orders.values():

@@ -13,12 +13,17 @@ from app.models.appointments import Appointment
 from app.models.classes import ClassSession, WaitlistEntry
 from app.services.appointments.reads import build_schedule_scope
 from app.services.context import BranchAccess, BranchContext
-from app.services.queries import load_entities
+from app.services.queries import bind_any_id, load_entities
 
 SESSION_LOCK_QUERY = (
     select(ClassSession).order_by(col(ClassSession.id)).with_for_update(key_share=True)
 )
-SEAT_LOCK_QUERY = select(Appointment).order_by(col(Appointment.id)).with_for_update(key_share=True)
+SEAT_LOCK_QUERY = (
+    select(Appointment)
+    .where(col(Appointment.class_session_id) == bind_any_id("class_session_ids"))
+    .order_by(col(Appointment.id))
+    .with_for_update(key_share=True)
+)
 
 
 @dataclass(frozen=True)
@@ -38,8 +43,7 @@ async def lock_rosters(
         session, ClassSession, class_session_ids, scope, for_update=True
     )
     rosters = {record.id: Roster(record) for record in class_sessions.values()}
-    is_seat = col(Appointment.class_session_id).in_(list(rosters))
-    for seat in await session.exec(SEAT_LOCK_QUERY.where(is_seat)):
+    for seat in await session.exec(SEAT_LOCK_QUERY, params={"class_session_ids": list(rosters)}):
         if seat.class_session_id is not None:
             rosters[seat.class_session_id].seats.append(seat)
     return rosters

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, bindparam, func, select
+from sqlalchemy import ColumnElement, String, and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 from sqlmodel import col
@@ -21,14 +21,20 @@ from app.schemas.classes import (
     RosterSeat,
     WaitlistEntryResponse,
 )
-from app.services.appointments.reads import SUMMARY_QUERY, build_schedule_scope
+from app.services.appointments.reads import (
+    SUMMARY_QUERY,
+    build_bound_scope,
+    build_schedule_scope,
+    get_scope_parameters,
+)
 from app.services.context import BranchAccess
 from app.services.queries import fetch_models, fetch_rows, get_response_columns, load_entity
 
 LaterSession = aliased(ClassSession)
 
 IS_SESSION_SEAT = col(Appointment.class_session_id) == ClassSession.id
-IS_SEAT_TAKEN = col(Appointment.status).not_in(RELEASED_STATUSES)
+# With NOT IN, SQLAlchemy would rewrite the SQL text on every execution.
+IS_SEAT_TAKEN = and_(*(col(Appointment.status) != status for status in RELEASED_STATUSES))
 IS_WAITING = ~col(WaitlistEntry.is_withdrawn)
 
 BOOKED_COUNT_QUERY = select(func.count()).where(IS_SESSION_SEAT, IS_SEAT_TAKEN)
@@ -57,11 +63,15 @@ CLASS_SUMMARY_QUERY = (
     .join(Employee, col(Employee.id) == ClassSession.staff_id)
 )
 
-DETAIL_QUERY = CLASS_SUMMARY_QUERY.add_columns(
-    col(Resource.name).label("resource_name"),
-    col(ServiceItem.price),
-    LATER_SESSION_COUNT_QUERY.label("later_session_count"),
-).outerjoin(Resource, col(Resource.id) == ClassSession.resource_id)
+DETAIL_QUERY = (
+    CLASS_SUMMARY_QUERY.add_columns(
+        col(Resource.name).label("resource_name"),
+        col(ServiceItem.price),
+        LATER_SESSION_COUNT_QUERY.label("later_session_count"),
+    )
+    .outerjoin(Resource, col(Resource.id) == ClassSession.resource_id)
+    .where(col(ClassSession.id) == bindparam("class_session_id"), build_bound_scope(ClassSession))
+)
 
 SEATS_QUERY = (
     SUMMARY_QUERY.add_columns(col(Appointment.payment_status))
@@ -93,12 +103,10 @@ async def list_class_summaries(
 async def get_class_session(
     session: AsyncSession, access: BranchAccess, class_session_id: UUID
 ) -> ClassSessionDetail:
-    scope = build_schedule_scope(access, ClassSession)
-    statement = DETAIL_QUERY.where(col(ClassSession.id) == class_session_id, scope)
-    rows = await fetch_rows(session, statement)
+    parameters = get_scope_parameters(access) | {"class_session_id": class_session_id}
+    rows = await fetch_rows(session, DETAIL_QUERY, parameters)
     if not rows:
         raise NotFoundError("ClassSession", class_session_id)
-    parameters = {"class_session_id": class_session_id}
     return ClassSessionDetail(
         **rows[0]._asdict(),
         seats=await fetch_models(session, RosterSeat, SEATS_QUERY, parameters),

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,8 +15,13 @@ from app.services.appointments.affected import build_staff_booking
 from app.services.appointments.reservation import build_appointment
 from app.services.classes.reads import IS_SEAT_TAKEN
 from app.services.context import BranchContext
+from app.services.queries import fetch_rows
 
 INHERITED_FIELDS = {"id", "class_session_id", "visitor_name", "visitor_token", "created_by_id"}
+
+ATTENDEES_QUERY = select(Appointment.customer_id).where(
+    Appointment.class_session_id == bindparam("class_session_id"), IS_SEAT_TAKEN
+)
 
 
 def require_not_cancelled(class_session: ClassSession) -> None:
@@ -28,10 +33,8 @@ def require_not_cancelled(class_session: ClassSession) -> None:
 
 async def list_attendee_ids(session: AsyncSession, class_session: ClassSession) -> list[UUID]:
     """Return the customer id of each taken seat."""
-    statement = select(Appointment.customer_id).where(
-        Appointment.class_session_id == class_session.id, IS_SEAT_TAKEN
-    )
-    return list(await session.exec(statement))
+    rows = await fetch_rows(session, ATTENDEES_QUERY, {"class_session_id": class_session.id})
+    return [row.customer_id for row in rows]
 
 
 async def is_seat_available(

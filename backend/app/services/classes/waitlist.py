@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists
+from sqlalchemy import bindparam, exists
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,6 +18,12 @@ from app.services.classes.reads import IS_WAITING, get_class_session, load_class
 from app.services.classes.seats import build_seat, list_attendee_ids, reserve_seat
 from app.services.context import BranchAccess, BranchContext
 from app.services.queries import has_matching_row, load_entity
+
+WAITING_ENTRIES_QUERY = (
+    select(WaitlistEntry)
+    .where(WaitlistEntry.class_session_id == bindparam("class_session_id"), IS_WAITING)
+    .order_by(col(WaitlistEntry.id))
+)
 
 
 async def add_waitlist_entry(
@@ -44,12 +50,13 @@ async def promote_waitlist(
     """Give the free seats of the locked `class_session` to the oldest entries, until it starts."""
     if class_session.start_at <= context.now:
         return
+    parameters = {"class_session_id": class_session.id}
+    entries = (await session.exec(WAITING_ENTRIES_QUERY, params=parameters)).all()
+    if not entries:
+        return
     attendee_ids = await list_attendee_ids(session, class_session)
-    statement = select(WaitlistEntry).where(
-        WaitlistEntry.class_session_id == class_session.id, IS_WAITING
-    )
     promoted_entries = []
-    for entry in await session.exec(statement.order_by(col(WaitlistEntry.id))):
+    for entry in entries:
         if entry.customer_id in attendee_ids:
             # Merging two customers can leave one with both a seat and an entry.
             entry.is_withdrawn = True

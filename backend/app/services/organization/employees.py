@@ -12,7 +12,7 @@ from app.models.organization import Employee, Role, RoleAssignment
 from app.rules.permissions import EmployeeStatus, Permission
 from app.schemas.employees import EmployeeResponse
 from app.services.context import BranchAccess, BranchContext
-from app.services.organization.guards import Editor, require_editable_employee
+from app.services.organization.guards import Editor, require_included_employee
 from app.services.queries import fetch_models, get_response_columns, load_entity
 
 EMPLOYEES_QUERY = (
@@ -72,7 +72,7 @@ async def load_editable_employee(
 ) -> Employee:
     scope = build_employee_scope(access)
     employee = await load_entity(session, Employee, employee_id, scope, for_update=for_update)
-    await require_editable_employee(session, access, employee_id)
+    await require_included_employee(session, editor, employee_id, access.now)
     editor.require_home_branch_permission(employee, Permission.EMPLOYEES_EDIT)
     return employee
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
@@ -90,5 +91,12 @@ async def require_editable_employee(
 ) -> None:
     """Refuse if the employee holds any access, at any branch, that the caller lacks there."""
     editor = await load_editor(session, access)
-    for target in (await load_access_by_branch(session, employee_id, access.now)).values():
+    await require_included_employee(session, editor, employee_id, access.now)
+
+
+async def require_included_employee(
+    session: AsyncSession, editor: Editor, employee_id: UUID, now: datetime
+) -> None:
+    """`require_editable_employee` for a caller whose `editor` is already loaded."""
+    for target in (await load_access_by_branch(session, employee_id, now)).values():
         require_included_access(editor, target)

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, bindparam, func, select, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,7 +25,7 @@ from app.services.appointments.reassignment_options import MAX_INSTANT
 from app.services.appointments.staff_reassignment import list_staff_bookings
 from app.services.organization.announcements import announce_brand_change
 from app.services.organization.guards import Editor
-from app.services.queries import RowQuery, fetch_models, fetch_rows
+from app.services.queries import RowQuery, bind_any_id, fetch_models, fetch_rows
 
 CUSTOMER_COUNTS_QUERY: RowQuery = (
     select(
@@ -34,8 +34,23 @@ CUSTOMER_COUNTS_QUERY: RowQuery = (
         func.count().label("customer_count"),
     )
     .join_from(Customer, Brand)
+    .where(col(Customer.coach_id) == bindparam("coach_id"))
     .group_by(col(Brand.id))
     .order_by(col(Brand.id))
+)
+
+COACHES_QUERY = (
+    select(col(Employee.id), col(Employee.name))
+    .join(RoleAssignment)
+    .where(
+        col(RoleAssignment.branch_id) == bind_any_id("branch_ids"),
+        col(Employee.id) != bindparam("departing_id"),
+        col(Employee.status) == EmployeeStatus.ACTIVE,
+        col(Employee.is_bookable),
+        col(Employee.last_day).is_(None),
+    )
+    .distinct()
+    .order_by(col(Employee.name))
 )
 
 
@@ -78,12 +93,12 @@ async def replace_coach(
 async def _list_brand_customers(
     session: AsyncSession, editor: Editor, employee_id: UUID
 ) -> list[BrandCustomers]:
-    statement = CUSTOMER_COUNTS_QUERY.where(col(Customer.coach_id) == employee_id)
+    parameters = {"coach_id": employee_id}
     return [
         BrandCustomers(
             **row._asdict(), coaches=await _list_coaches(session, editor, row.brand_id, employee_id)
         )
-        for row in await fetch_rows(session, statement)
+        for row in await fetch_rows(session, CUSTOMER_COUNTS_QUERY, parameters)
     ]
 
 
@@ -96,17 +111,5 @@ async def _list_coaches(
         for access in editor.access_by_branch.values()
         if access.brand_id == brand_id and Permission.CUSTOMERS_ALL in access.permissions
     ]
-    statement = (
-        select(col(Employee.id), col(Employee.name))
-        .join(RoleAssignment)
-        .where(
-            col(RoleAssignment.branch_id).in_(branch_ids),
-            col(Employee.id) != departing_id,
-            col(Employee.status) == EmployeeStatus.ACTIVE,
-            col(Employee.is_bookable),
-            col(Employee.last_day).is_(None),
-        )
-        .distinct()
-        .order_by(col(Employee.name))
-    )
-    return await fetch_models(session, EmployeeOption, statement)
+    parameters = {"branch_ids": branch_ids, "departing_id": departing_id}
+    return await fetch_models(session, EmployeeOption, COACHES_QUERY, parameters)
