@@ -134,6 +134,14 @@ async def test_preview_hides_the_time_of_a_booking_at_another_branch(branch, cli
     assert conflict == {"code": "staff_booked_elsewhere", "params": {"name": "Coach A"}}
 
 
+async def test_preview_omits_the_notes_of_its_sources(branch, client):
+    params = build_options([await create_appointment(branch, "10:00")], week_count=1)
+
+    preview = get_body(await client.get("/appointment-copies/preview", params=params))
+
+    assert "notes" not in preview["sources"][0]
+
+
 async def test_preview_stores_nothing(branch, client):
     await preview_conflicts(client, [await create_appointment(branch)], week_count=2)
 
