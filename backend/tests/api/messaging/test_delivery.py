@@ -1,8 +1,11 @@
 from unittest.mock import AsyncMock
 
 import pytest
+from sqlmodel import col, update
 
+from app.adapters.messaging.channel import SENT
 from app.jobs.outbox import drain_outbox
+from app.models.messaging import Message
 from app.rules.permissions import COACH_ROLE, FRONT_DESK_ROLE, Permission
 from app.services.outbox import MAX_ATTEMPT_COUNT
 from dev.messaging import RecordingChannel
@@ -71,6 +74,32 @@ async def test_repeated_manual_retry_sends_once(server, client, channel, custome
     await retry_outbox(server)
 
     assert len(channel.sent_messages) == 1
+
+
+@pytest.mark.parametrize(
+    ("concurrent_change", "result", "expected_status"),
+    [
+        ({"manual_retry_count": 1}, REJECTED, "queued"),
+        ({"manual_retry_count": 1}, SENT, "sent"),
+        ({"status": "sent"}, REJECTED, "sent"),
+    ],
+    ids=["failure-after-retry", "success-after-retry", "failure-after-success"],
+)
+async def test_superseded_attempt_stores_only_a_success(
+    server, client, customer, message, monkeypatch, concurrent_change, result, expected_status
+):
+    async def send_during_change(*_arguments):
+        statement = update(Message).where(col(Message.customer_id) == customer.id)
+        async with server.runtime.session_factory.begin() as session:
+            await session.exec(statement.values(concurrent_change))
+        return result
+
+    monkeypatch.setattr(RecordingChannel, "send", send_during_change)
+
+    await drain_outbox(server.runtime)
+
+    [logged_message] = await list_messages(client)
+    assert logged_message["status"] == expected_status
 
 
 async def test_sender_is_notified_once_after_the_last_attempt(
