@@ -122,7 +122,9 @@ async def reorder_templates(
     templates = await load_entities(session, ContractTemplate, template_ids, _build_scope(access))
     for position, template_id in enumerate(template_ids):
         templates[template_id].position = position
-    await publish_event(session, EventType.CONTRACT_CHANGED, access.branch_id)
+    await publish_event(
+        session, EventType.CONTRACT_CHANGED, access.branch_id, brand_id=access.brand_id
+    )
 
 
 def _build_scope(context: BranchContext) -> ColumnElement[bool]:
@@ -133,5 +135,7 @@ async def _record_change(
     session: AsyncSession, access: BranchAccess, action: AuditAction, template: ContractTemplate
 ) -> TemplateResponse:
     record_audit_entry(session, access, action, template.id, name=template.title)
-    await publish_event(session, EventType.CONTRACT_CHANGED, access.branch_id, template.id)
+    await publish_event(
+        session, EventType.CONTRACT_CHANGED, access.branch_id, template.id, brand_id=access.brand_id
+    )
     return TemplateResponse.model_validate(template)

@@ -1,10 +1,11 @@
-"""Customers, products and balances belong to the brand, so their events reach all its branches."""
+"""Events about the records of a brand reach all its branches."""
 
 import pytest
 
 from app.rules.permissions import Permission
 from app.schemas.events import EventType
 from tests.support.appointments import create_appointment
+from tests.support.contracts import archive_template, create_template
 from tests.support.customers import create_customer
 from tests.support.imports import CUSTOMERS_SAMPLE, import_file
 from tests.support.messaging import opt_out_customer
@@ -114,3 +115,14 @@ async def test_cash_payment_of_a_visit_stays_at_its_branch(
     await commit_event(EventType.CATALOG_CHANGED, riverside)
 
     assert (await receive_message(socket))["type"] == "catalog.changed"
+
+
+async def test_template_change_reaches_another_branch(
+    branch, client, riverside_manager, open_socket
+):
+    template = await create_template(branch)
+    socket = await open_socket(riverside_manager)
+
+    await archive_template(client, template)
+
+    assert (await receive_message(socket))["type"] == EventType.CONTRACT_CHANGED
