@@ -155,16 +155,13 @@ def _combine_fields(customer: Customer, duplicate: Customer) -> dict[str, Any]:
 
 
 async def _move_records(session: AsyncSession, duplicate_id: UUID, customer_id: UUID) -> None:
-    # An open editor still holds `duplicate_id`, so its save must be refused as stale.
-    await session.exec(
-        update(Appointment)
-        .where(col(Appointment.customer_id) == duplicate_id)
-        .values(version=Appointment.version + 1)
-    )
-    updates = [
-        update(column.class_).where(column == duplicate_id).values({column: customer_id}).cte()
-        for column in CUSTOMER_REFERENCES
-    ]
+    updates = []
+    for column in CUSTOMER_REFERENCES:
+        statement = update(column.class_).where(column == duplicate_id)
+        if column.class_ is Appointment:
+            # An open editor still holds `duplicate_id`, so its save must be refused as stale.
+            statement = statement.values(version=Appointment.version + 1)
+        updates.append(statement.values({column: customer_id}).cte())
     await fetch_rows(session, select(1).add_cte(*updates))
 
 

@@ -18,7 +18,7 @@ from app.services.queries import RowQuery, fetch_models, fetch_rows
 MAX_CANDIDATE_COUNT = 10
 MAX_SUGGESTION_COUNT = 100
 # Only the newest customers are compared with all the others, which bounds the cost of the list.
-SCANNED_CUSTOMER_COUNT = 2000
+SCANNED_CUSTOMER_COUNT = 1000
 
 
 async def list_merge_candidates(

@@ -1,8 +1,9 @@
 """Which customers an employee may reach."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, select, true, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel import select as select_entities
@@ -20,14 +21,28 @@ AssignedCustomer = aliased(Customer)
 OwnAppointment = aliased(Appointment)
 
 
-def build_own_customers_filter(employee_id: UUID) -> ColumnElement[bool]:
-    """Match the customers who are assigned to the employee or have booked with them."""
+def build_own_customer_ids_query(employee_id: UUID) -> CompoundSelect[UUID]:
+    """Select, with repeats, the customers who are assigned to the employee or booked with them."""
     # With OR in place of the union, a list would test every customer of the brand.
-    own_ids = union_all(
+    return union_all(
         select(col(AssignedCustomer.id)).where(col(AssignedCustomer.coach_id) == employee_id),
         select(col(OwnAppointment.customer_id)).where(col(OwnAppointment.staff_id) == employee_id),
     )
-    return col(Customer.id).in_(own_ids)
+
+
+def build_own_customers_filter(employee_id: UUID) -> ColumnElement[bool]:
+    return col(Customer.id).in_(build_own_customer_ids_query(employee_id))
+
+
+def build_customer_id_filter(
+    access: BranchAccess, customer_id: SQLColumnExpression[Any]
+) -> ColumnElement[bool]:
+    """Match where `customer_id` is in the caller's reach. The caller confines it to the brand."""
+    if Permission.CUSTOMERS_ALL in access.permissions:
+        return true()
+    # IS TRUE makes this a hash lookup for each scanned row. As a join, it would read and sort the
+    # whole history of every own customer for one page.
+    return customer_id.in_(build_own_customer_ids_query(access.employee_id)).is_(true())
 
 
 def build_customer_scope(access: BranchAccess) -> ColumnElement[bool]:

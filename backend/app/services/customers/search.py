@@ -2,17 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import ColumnElement, CompoundSelect, Select, func, select, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import InvalidInputError
 from app.models.customers import Customer
 from app.rules.customer_details import extract_phone_digits, normalize_phone, normalize_search_text
+from app.rules.permissions import Permission
 from app.schemas.common import LongText, Page, PageQuery
 from app.schemas.customers import CustomerListQuery, CustomerSummary
 from app.services.context import BranchAccess
-from app.services.customers.scope import build_active_customer_scope, build_own_customers_filter
+from app.services.customers.scope import (
+    build_active_customer_scope,
+    build_own_customer_ids_query,
+    build_own_customers_filter,
+)
 from app.services.customers.search_filters import (
     build_name_filter,
     build_phone_filter,
@@ -37,19 +42,23 @@ UNINDEXED_SORT_KEY = SortKey(
 async def list_customers(
     session: AsyncSession, access: BranchAccess, query: CustomerListQuery
 ) -> Page[CustomerSummary]:
-    condition = build_active_customer_scope(access)
-    if query.is_own:
-        condition &= build_own_customers_filter(access.employee_id)
+    scope = build_active_customer_scope(access)
+    can_see_all = Permission.CUSTOMERS_ALL in access.permissions
+    if query.is_own and can_see_all:
+        scope &= build_own_customers_filter(access.employee_id)
 
     search_text = normalize_search_text(query.search)
     if digits := extract_phone_digits(search_text):
-        condition &= build_phone_filter(digits, access.phone_region)
-
-    if search_text and not digits:
-        words = search_text.split()
-        rows = await _fetch_name_matches(session, access.brand_id, condition, words, query)
-    else:
+        condition = scope & build_phone_filter(digits, access.phone_region)
         rows = await _fetch_matches(session, access.brand_id, condition, query)
+    elif words := search_text.split():
+        rows = await _fetch_name_matches(session, access.brand_id, scope, words, query)
+    elif (can_see_all and not query.is_own) or await _has_many_rows(
+        session, build_own_customer_ids_query(access.employee_id)
+    ):
+        rows = await fetch_page_rows(session, _build_scan(access.brand_id, scope), SORT_KEY, query)
+    else:
+        rows = await _sort_matches(session, scope, query)
     return build_page(CustomerSummary, rows, SORT_KEY, query.limit)
 
 
@@ -99,10 +108,22 @@ async def _fetch_matches(
 
     The planner's estimates are too coarse for this choice, and a wrong one reads most of the table.
     """
-    # MATERIALIZED plans for all matches, which favours the indexes, and still stops at the limit.
-    matches = select(col(Customer.id)).where(condition).cte().prefix_with("MATERIALIZED")
-    if await fetch_rows(session, select(matches).offset(MAX_SORTED_MATCH_COUNT).limit(1)):
+    if await _has_many_rows(session, select(col(Customer.id)).where(condition)):
         return await fetch_page_rows(session, _build_scan(brand_id, condition), SORT_KEY, query)
+    return await _sort_matches(session, condition, query)
+
+
+async def _has_many_rows(
+    session: AsyncSession, ids_query: Select[UUID] | CompoundSelect[UUID]
+) -> bool:
+    # MATERIALIZED plans for all rows, which favours the indexes, and still stops at the limit.
+    ids = ids_query.cte().prefix_with("MATERIALIZED")
+    return bool(await fetch_rows(session, select(ids).offset(MAX_SORTED_MATCH_COUNT).limit(1)))
+
+
+async def _sort_matches(
+    session: AsyncSession, condition: ColumnElement[bool], query: PageQuery
+) -> list[ResultRow]:
     statement = CUSTOMERS_QUERY.where(condition)
     return await fetch_page_rows(session, statement, UNINDEXED_SORT_KEY, query)
 

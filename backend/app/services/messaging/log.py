@@ -10,11 +10,10 @@ from app.errors import NotFoundError
 from app.models.customers import Customer
 from app.models.messaging import Message
 from app.models.organization import Employee
-from app.rules.permissions import Permission
 from app.schemas.common import Instant, Page
 from app.schemas.messaging import MessageListQuery, MessageResponse
 from app.services.context import BranchAccess
-from app.services.customers.scope import build_customer_scope, load_unlocked_customer
+from app.services.customers.scope import build_customer_id_filter, load_unlocked_customer
 from app.services.pagination import SortKey, fetch_page
 from app.services.queries import fetch_models, get_response_columns
 
@@ -32,12 +31,8 @@ MESSAGES_QUERY = select(
 
 
 def build_message_scope(access: BranchAccess) -> ColumnElement[bool]:
-    scope = col(Message.branch_id) == access.branch_id
-    if Permission.CUSTOMERS_ALL not in access.permissions:
-        scope &= col(Message.customer_id).in_(
-            select(col(Customer.id)).where(build_customer_scope(access))
-        )
-    return scope
+    is_at_branch = col(Message.branch_id) == access.branch_id
+    return is_at_branch & build_customer_id_filter(access, col(Message.customer_id))
 
 
 async def list_messages(

@@ -21,7 +21,6 @@ from app.rules.balances import (
     USABLE_STATES,
     BalanceState,
 )
-from app.rules.permissions import Permission
 from app.schemas.balances import (
     BalanceDetail,
     BalanceListQuery,
@@ -31,7 +30,7 @@ from app.schemas.balances import (
 from app.schemas.common import Page
 from app.services.context import BranchAccess, BranchContext
 from app.services.customers.scope import (
-    build_active_customer_scope,
+    build_customer_id_filter,
     build_customer_scope,
     load_unlocked_customer,
 )
@@ -110,10 +109,10 @@ def build_balance_scope(access: BranchAccess) -> ColumnElement[bool]:
     """Match the balances that the caller may list."""
     is_in_brand = (col(Balance.brand_id) == access.brand_id) & _build_enabled_kinds_filter(access)
     is_holder = col(Customer.id) == Balance.customer_id
-    if Permission.CUSTOMERS_ALL not in access.permissions:
-        return is_in_brand & is_holder & build_active_customer_scope(access)
     # Excluding the few deleted customers is cheaper than joining all the others.
-    return is_in_brand & ~exists().where(is_holder, col(Customer.is_anonymized)).correlate(Balance)
+    has_deleted_holder = exists().where(is_holder, col(Customer.is_anonymized)).correlate(Balance)
+    is_in_reach = build_customer_id_filter(access, col(Balance.customer_id))
+    return is_in_brand & is_in_reach & ~has_deleted_holder
 
 
 def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement[bool]:

@@ -2,26 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
-from app.models.customers import Customer
 from app.models.orders import Order
 from app.rules.orders import ORDER_KIND_MODULES
-from app.rules.permissions import Permission
 from app.services.context import BranchAccess
-from app.services.customers.scope import build_customer_scope
+from app.services.customers.scope import build_customer_id_filter
 from app.services.queries import load_entity
 
 
 def build_order_scope(access: BranchAccess) -> ColumnElement[bool]:
     is_at_branch = col(Order.branch_id) == access.branch_id
-    if Permission.CUSTOMERS_ALL in access.permissions:
-        return is_at_branch
-    customer_ids = select(col(Customer.id)).where(build_customer_scope(access)).correlate(None)
-    return is_at_branch & col(Order.customer_id).in_(customer_ids)
+    return is_at_branch & build_customer_id_filter(access, col(Order.customer_id))
 
 
 async def lock_order(session: AsyncSession, access: BranchAccess, order_id: UUID) -> Order:
