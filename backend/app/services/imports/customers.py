@@ -10,7 +10,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, ColumnElement, Text, column, func, insert, literal, select, union
+from sqlalchemy import JSON, ColumnElement, Text, func, literal, select, union
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -23,6 +23,7 @@ from app.rules.imports.records import CustomerRecord
 from app.rules.local_time import get_instant
 from app.services.appointments.staff import list_bookable_staff
 from app.services.context import BranchContext
+from app.services.inserts import insert_rows
 from app.services.queries import fetch_rows
 
 CUSTOMER_COLUMNS = class_mapper(Customer).columns
@@ -59,18 +60,10 @@ async def insert_customers(
     coach_ids: Mapping[str, UUID],
 ) -> dict[str, UUID]:
     """Return the new ids by record key."""
-    if not records:
-        return {}
     rows = await asyncio.to_thread(
         lambda: [_build_row(context, record, coach_ids) for record in records]
     )
-    column_names = list(rows[0])
-    source = (
-        func.json_to_recordset(_bind_json(rows))
-        .table_valued(*(column(name, CUSTOMER_COLUMNS[name].type) for name in column_names))
-        .render_derived(with_types=True)
-    )
-    await session.exec(insert(Customer).from_select(column_names, select(source)))
+    await insert_rows(session, Customer, rows)
     return {record.key: row["id"] for record, row in zip(records, rows, strict=True)}
 
 
