@@ -22,6 +22,14 @@ CONNECTION_OPTIONS = {
     "tcp_user_timeout": "30000",
 }
 
+SESSION_SETTINGS = [
+    # psycopg loads timestamps fastest in this zone, which is also the one that the code uses.
+    "timezone=UTC",
+    # Compiling a plan, or starting workers for it, takes longer than any of our queries runs.
+    "jit=off",
+    "max_parallel_workers_per_gather=0",
+]
+
 
 def build_driver_url(database_url: str) -> URL:
     url = make_url(database_url)
@@ -36,8 +44,7 @@ def create_engine(database_url: str, pool_size: int = POOL_SIZE) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound parameters hold customer details, which must not reach an exception log.
         hide_parameters=True,
-        # psycopg loads timestamps fastest in this zone, which is also the one that the code uses.
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": " ".join(f"-c {setting}" for setting in SESSION_SETTINGS)},
     )
     event.listen(engine.sync_engine, "handle_error", _translate_connection_error)
     return engine

@@ -17,7 +17,6 @@ from app.services.queries import RowQuery, fetch_rows
 from app.services.reports.appointments import APPOINTMENT_FACTS
 from app.services.reports.breakdowns import INVALIDATED_DATE, build_stored_entries_query
 from app.services.reports.facts import (
-    DISABLE_JIT,
     REQUESTED_DATES,
     FactSource,
     build_entries_query,
@@ -50,7 +49,6 @@ async def refresh_branch(session: AsyncSession, branch_id: UUID) -> None:
     """
     if not await try_advisory_lock(session, f"branch totals {branch_id}"):
         return
-    await fetch_rows(session, DISABLE_JIT)
     claim = (
         delete(BranchInvalidation)
         .where(col(BranchInvalidation.branch_id) == Branch.id, col(Branch.id) == branch_id)

@@ -30,7 +30,6 @@ from app.models.organization import Branch, Employee
 from app.models.stored_totals import BranchInvalidation, BranchTotals, TotalsEntry
 from app.services.queries import RowQuery, fetch_rows
 from app.services.reports.facts import (
-    DISABLE_JIT,
     REQUESTED_DATES,
     FactSource,
     build_entries_query,
@@ -127,7 +126,6 @@ async def fetch_breakdowns(
         "last_dates": [period.last_date for period in periods],
         "dates": [day for period in periods for day in period.list_dates()],
     }
-    await fetch_rows(session, DISABLE_JIT)
     entries_by_first_date: dict[date, list[TotalsEntry]] = defaultdict(list)
     for first_date, entries in await fetch_rows(session, statement, parameters):
         entries_by_first_date[first_date] += entries

@@ -40,9 +40,6 @@ REQUESTED_DATES = (
     func.unnest(bindparam("dates", type_=ARRAY(Date))).table_valued("local_date").render_derived()
 )
 
-# The planner overestimates the rows of a few days, and would compile for longer than a query runs.
-DISABLE_JIT = select(func.set_config("jit", "off", True))
-
 
 class Dimension(NamedTuple):
     """`parse_value` converts a value of `column` back from its text form."""
