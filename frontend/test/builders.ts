@@ -16,6 +16,7 @@ export function buildMembership(overrides: Partial<Membership> = {}): Membership
       primary_color: '#0E7466',
       currency: 'TWD',
       phone_region: 'TW',
+      language: 'en',
     },
     branch: {
       id: 'branch',

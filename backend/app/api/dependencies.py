@@ -15,6 +15,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, ForbiddenError, UnauthenticatedError
+from app.rules.languages import Language, find_accepted_language
 from app.rules.permissions import EmployeeStatus, Module, Permission
 from app.services.auth.access import load_branch_access
 from app.services.auth.sessions import decode_session_id, load_user_access
@@ -60,6 +61,13 @@ async def get_client_address(connection: HTTPConnection) -> str:
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
+async def get_accepted_language(connection: HTTPConnection) -> Language | None:
+    return find_accepted_language(connection.headers.get("accept-language", ""))
+
+
+AcceptedLanguage = Annotated[Language | None, Depends(get_accepted_language)]
 
 
 def limit_per_address(limit: RateLimit) -> params.Depends:

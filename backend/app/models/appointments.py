@@ -9,6 +9,7 @@ from sqlmodel import Field
 from app.models.base import Entity, create_enum_type
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus, PaymentStatus
 from app.rules.codes import generate_code
+from app.rules.languages import Language
 
 # Predicates of partial indexes. A query repeats one as text, since the planner cannot match an
 # index predicate against the parameters of a prepared statement.
@@ -71,6 +72,8 @@ class Appointment(Entity, table=True):
     visitor_name: str | None = None
     # The secret in a visitor's private link.
     visitor_token: str | None = None
+    # The language that a visitor booked in. Null means that messages use the brand's.
+    visitor_language: Language | None = Field(default=None, sa_type=create_enum_type(Language))
     price: Decimal
     payment_status: PaymentStatus = Field(
         default=PaymentStatus.UNPAID, sa_type=create_enum_type(PaymentStatus)

@@ -5,7 +5,8 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlmodel import Field
 
-from app.models.base import Entity, generate_id
+from app.models.base import Entity, create_enum_type, generate_id
+from app.rules.languages import Language
 
 
 class ClassSession(Entity, table=True):
@@ -49,6 +50,7 @@ class WaitlistEntry(Entity, table=True):
     customer_id: UUID = Field(foreign_key="customers.id", index=True)
     visitor_name: str | None = None
     visitor_token: str | None = Field(default=None, unique=True)
+    visitor_language: Language | None = Field(default=None, sa_type=create_enum_type(Language))
     # A withdrawn entry is kept, so that its private link still resolves.
     is_withdrawn: bool = False
     # Null for a visitor.

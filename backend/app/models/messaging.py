@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
 from app.models.base import Entity, create_enum_type
+from app.rules.languages import Language
 from app.rules.messages import ChannelType, FailureReason, MessageKind, MessageStatus
 
 TOKEN_BYTE_COUNT = 16
@@ -49,6 +50,7 @@ class Message(Entity, table=True):
     kind: MessageKind = Field(sa_type=create_enum_type(MessageKind))
     channel_type: ChannelType = Field(sa_type=create_enum_type(ChannelType))
     body: str
+    language: Language = Field(default=Language.ENGLISH, sa_type=create_enum_type(Language))
     status: MessageStatus = Field(
         default=MessageStatus.QUEUED, sa_type=create_enum_type(MessageStatus)
     )

@@ -8,6 +8,7 @@ from sqlmodel import Field
 
 from app.models.base import Entity, create_enum_type
 from app.rules.codes import generate_code
+from app.rules.languages import Language
 from app.rules.permissions import EmployeeStatus
 
 
@@ -37,6 +38,8 @@ class Brand(Entity, table=True):
     primary_color: str
     currency: str
     phone_region: str
+    # For invitations, customer messages, contracts and default names.
+    language: Language = Field(default=Language.ENGLISH, sa_type=create_enum_type(Language))
     is_setup_checklist_hidden: bool = False
 
 

@@ -110,13 +110,13 @@ def get_enabled_modules(module_switches: Mapping[str, bool]) -> frozenset[Module
 
 @dataclass(frozen=True)
 class RoleTemplate:
-    name: str
+    name_key: str
     permissions: tuple[Permission, ...]
     report_groups: tuple[ReportGroup, ...] = ()
 
 
 COACH_ROLE = RoleTemplate(
-    "Coach",
+    "defaults.roles.coach",
     (
         Permission.APPOINTMENTS_OWN,
         Permission.CUSTOMERS_OWN,
@@ -127,7 +127,7 @@ COACH_ROLE = RoleTemplate(
     ),
 )
 FRONT_DESK_ROLE = RoleTemplate(
-    "Front desk",
+    "defaults.roles.front_desk",
     (
         *COACH_ROLE.permissions,
         Permission.APPOINTMENTS_ALL,
@@ -142,7 +142,7 @@ FRONT_DESK_ROLE = RoleTemplate(
     ),
 )
 MANAGER_ROLE = RoleTemplate(
-    "Manager",
+    "defaults.roles.manager",
     (
         *FRONT_DESK_ROLE.permissions,
         Permission.ORDERS_DISCOUNT,
@@ -161,6 +161,6 @@ MANAGER_ROLE = RoleTemplate(
         ReportGroup.ATTENDANCE,
     ),
 )
-OWNER_ROLE = RoleTemplate("Owner", tuple(Permission), tuple(ReportGroup))
+OWNER_ROLE = RoleTemplate("defaults.roles.owner", tuple(Permission), tuple(ReportGroup))
 
 DEFAULT_ROLES = (OWNER_ROLE, MANAGER_ROLE, FRONT_DESK_ROLE, COACH_ROLE)

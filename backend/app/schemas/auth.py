@@ -32,6 +32,7 @@ class BrandResponse(ResponseModel):
     primary_color: str
     currency: str
     phone_region: str
+    language: Language
 
 
 class BranchResponse(ResponseModel):

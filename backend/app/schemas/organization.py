@@ -8,6 +8,7 @@ from babel.numbers import is_currency
 from pydantic import AfterValidator, Field
 
 from app.rules.hours import DayHours, WeeklyHours
+from app.rules.languages import Language
 from app.rules.permissions import Module
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.catalog import ServiceDetails
@@ -42,12 +43,16 @@ def validate_phone_region(phone_region: str) -> str:
     return phone_region
 
 
-class BrandUpdateRequest(RequestModel):
+class BrandAppearance(RequestModel):
     name: Name
     primary_color: str = Field(pattern=r"^#[0-9A-Fa-f]{6}$")
 
 
-class BrandDetails(BrandUpdateRequest):
+class BrandUpdateRequest(BrandAppearance):
+    language: Language
+
+
+class BrandDetails(BrandAppearance):
     currency: Annotated[str, Field(min_length=3, max_length=3), AfterValidator(validate_currency)]
     phone_region: Annotated[
         str, Field(min_length=2, max_length=2), AfterValidator(validate_phone_region)

@@ -32,6 +32,7 @@ class BranchContext:
     timezone: ZoneInfo
     currency: str
     phone_region: str
+    brand_language: Language
     slot_interval_minutes: int
     modules: frozenset[Module]
     now: datetime

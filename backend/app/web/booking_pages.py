@@ -3,16 +3,19 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Query, Response
+from fastapi import APIRouter, Form, Query, Request, Response
 from fastapi.responses import RedirectResponse
 from pydantic import ValidationError
 
 from app.api.dependencies import DatabaseSession
 from app.api.visitor_dependencies import BOOKING_LIMIT, REQUEST_LIMIT, BookingCodeAccess
 from app.errors import AppError, ErrorCode
+from app.rules.languages import Language
+from app.rules.translation import get_text
 from app.services.visitors.booking import create_visitor_booking
 from app.services.visitors.links import build_private_path
-from app.web.messages import describe_error, get_message
+from app.web.error_text import describe_error
+from app.web.rendering import PageRenderer
 from app.web.steps import ContactForm, FormState, Selection, render_step
 
 router = APIRouter(dependencies=[REQUEST_LIMIT])
@@ -22,40 +25,48 @@ SelectionQuery = Annotated[Selection, Query()]
 
 @router.get("/{booking_code}")
 async def show_step(
-    selection: SelectionQuery, session: DatabaseSession, access: BookingCodeAccess
+    request: Request, selection: SelectionQuery, session: DatabaseSession, access: BookingCodeAccess
 ) -> Response:
-    return await render_step(session, access, selection, FormState())
+    renderer = PageRenderer(request, access.brand_language)
+    return await render_step(renderer, session, access, selection, FormState())
 
 
 @router.post("/{booking_code}", dependencies=[BOOKING_LIMIT])
 async def submit_booking(
+    request: Request,
     selection: SelectionQuery,
     contact: Annotated[ContactForm, Form()],
     session: DatabaseSession,
     access: BookingCodeAccess,
 ) -> Response:
+    renderer = PageRenderer(request, access.brand_language)
     try:
-        request = contact.build_request(selection)
+        booking_request = contact.build_request(selection)
         # A refusal is answered with the form, so the transaction commits. The savepoint discards
         # what the refused attempt wrote.
         async with session.begin_nested():
-            token = await create_visitor_booking(session, access, request)
+            token = await create_visitor_booking(
+                session, access, booking_request, renderer.language
+            )
     except (ValidationError, AppError) as error:
-        return await render_step(session, access, selection, _build_refused_form(contact, error))
+        form = _build_refused_form(renderer.language, contact, error)
+        return await render_step(renderer, session, access, selection, form)
     return RedirectResponse(build_private_path(token), HTTPStatus.SEE_OTHER)
 
 
-def _build_refused_form(contact: ContactForm, error: ValidationError | AppError) -> FormState:
+def _build_refused_form(
+    language: Language, contact: ContactForm, error: ValidationError | AppError
+) -> FormState:
     """Keep what was typed and drawn, under a new idempotency key."""
     values = ContactForm(**contact.model_dump(exclude={"idempotency_key"}))
     if isinstance(error, AppError):
         field = str(error.params.get("field", "form"))
-        message = describe_error(error.code, **error.params)
+        message = describe_error(language, error.code, **error.params)
         is_slot_unavailable = error.code == ErrorCode.SLOT_UNAVAILABLE
         return FormState(values, {field: message}, error.status_code, is_slot_unavailable)
     errors = {
-        str(issue["loc"][0]): get_message(
-            "details.invalid" if issue["input"] else "details.required"
+        str(issue["loc"][0]): get_text(
+            language, "web.details.invalid" if issue["input"] else "web.details.required"
         )
         for issue in error.errors()
     }

@@ -25,7 +25,7 @@ from app.services.visitors.access import VisitorAccess
 from app.services.visitors.catalog import get_visitor_catalog
 from app.services.visitors.contracts import find_visitor_draft
 from app.services.visitors.slots import list_visitor_slots
-from app.web.rendering import render_page
+from app.web.rendering import PageRenderer
 
 AFTERNOON_START_HOUR = 12
 EVENING_START_HOUR = 18
@@ -74,14 +74,18 @@ class FormState:
 
 
 async def render_step(
-    session: AsyncSession, access: VisitorAccess, selection: Selection, form: FormState
+    renderer: PageRenderer,
+    session: AsyncSession,
+    access: VisitorAccess,
+    selection: Selection,
+    form: FormState,
 ) -> HTMLResponse:
     """Render the first step that `selection` has no valid choice for."""
     catalog = await get_visitor_catalog(session, access)
     service = _find_service(catalog, selection.service_id)
     values: dict[str, object] = {"access": access, "form": form}
     if service is None:
-        return render_page(
+        return renderer.render_page(
             "service.html", form.status_code, **values, catalog=catalog, selection=selection
         )
 
@@ -97,7 +101,7 @@ async def render_step(
             start_date = _clamp_date(access, get_local_date(selection.start_at, access.timezone))
             day_slots = await list_visitor_slots(session, access, build_query(date=start_date))
         sessions_by_id = {offered.id: offered for offered in day_slots.class_sessions}
-        return render_page(
+        return renderer.render_page(
             "details.html",
             form.status_code,
             **values,
@@ -110,7 +114,7 @@ async def render_step(
 
     selected_date = _clamp_date(access, selection.date or access.today)
     slots = await list_visitor_slots(session, access, build_query(date=selected_date))
-    return render_page(
+    return renderer.render_page(
         "time.html",
         form.status_code,
         **values,

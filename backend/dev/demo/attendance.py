@@ -12,8 +12,10 @@ from app.models.base import generate_id
 from app.models.organization import Employee
 from app.rules.attendance_requests import RequestKind, RequestStatus
 from app.rules.availability import BusyKind, BusyPeriod
+from app.rules.languages import Language
 from app.rules.local_time import get_day_interval, get_instant, get_weekday
 from app.rules.punches import SLOT_KINDS, PunchKind
+from app.rules.translation import get_text
 from app.services.attendance.leave_types import DEFAULT_PAID_PERCENTS, build_default_leave_types
 from dev.demo.business import DEMO_TIMEZONE, DemoBusiness
 from dev.demo.staff import OWNER
@@ -26,13 +28,13 @@ OVERTIME_START_MINUTE = 1095
 # A day offset counts working days from today.
 # Username, day offset, type, status and reason.
 LEAVE = [
-    ("jonas", -17, "Personal leave", RequestStatus.APPROVED, "Moving house"),
-    ("jonas", -6, "Annual leave", RequestStatus.APPROVED, ""),
-    ("mia", -19, "Sick leave", RequestStatus.APPROVED, "Flu"),
-    ("theo", 3, "Annual leave", RequestStatus.APPROVED, "Sister’s wedding"),
-    ("jonas", 5, "Annual leave", RequestStatus.REJECTED, "Long weekend"),
-    ("priya", 2, "Personal leave", RequestStatus.PENDING, "Visa appointment"),
-    ("carla", 4, "Annual leave", RequestStatus.PENDING, ""),
+    ("jonas", -17, "personal", RequestStatus.APPROVED, "Moving house"),
+    ("jonas", -6, "annual", RequestStatus.APPROVED, ""),
+    ("mia", -19, "sick", RequestStatus.APPROVED, "Flu"),
+    ("theo", 3, "annual", RequestStatus.APPROVED, "Sister’s wedding"),
+    ("jonas", 5, "annual", RequestStatus.REJECTED, "Long weekend"),
+    ("priya", 2, "personal", RequestStatus.PENDING, "Visa appointment"),
+    ("carla", 4, "annual", RequestStatus.PENDING, ""),
 ]
 # Username, day offset, minutes, status and reason.
 OVERTIME = [
@@ -54,8 +56,9 @@ def get_month_start(demo: DemoBusiness, months_back: int) -> date:
 
 async def seed_attendance(session: AsyncSession, demo: DemoBusiness) -> None:
     """Runs before the appointments are seeded, so that they avoid approved leave."""
-    for brand_id in {demo_branch.brand.id for demo_branch in demo.branches.values()}:
-        session.add_all(build_default_leave_types(brand_id))
+    brands = {demo_branch.brand.id: demo_branch.brand for demo_branch in demo.branches.values()}
+    for brand in brands.values():
+        session.add_all(build_default_leave_types(brand))
     requests = [*_build_leave(demo), *_build_overtime(demo), _build_correction(demo)]
     session.add_all(requests)
     await session.flush()
@@ -112,12 +115,13 @@ def _build_request(
 
 
 def _build_leave(demo: DemoBusiness) -> Iterator[AttendanceRequest]:
-    for username, day_offset, type_name, status, reason in LEAVE:
+    for username, day_offset, leave_type, status, reason in LEAVE:
         request = _build_request(demo, RequestKind.LEAVE, username, day_offset, status, reason)
         interval = get_day_interval(request.first_date, DEMO_TIMEZONE)
         request.start_at, request.end_at = interval.start, interval.end
-        request.leave_type_name = type_name
-        request.paid_percent = DEFAULT_PAID_PERCENTS[type_name]
+        name_key = f"defaults.leave_types.{leave_type}"
+        request.leave_type_name = get_text(Language.ENGLISH, name_key)
+        request.paid_percent = DEFAULT_PAID_PERCENTS[name_key]
         for demo_branch in demo.branches.values():
             calendar = demo_branch.staff_calendars.get(request.employee_id)
             if calendar and status == RequestStatus.APPROVED:

@@ -35,7 +35,7 @@ async def seed_branches(session: AsyncSession, demo: DemoBusiness, owner_id: UUI
         )
         session.add(brand)
         await session.flush()
-        session.add_all(build_default_roles(brand.id))
+        session.add_all(build_default_roles(brand))
 
         for index, (name, address, open_hour, close_hour, breaks) in enumerate(branch_rows):
             branch = Branch(

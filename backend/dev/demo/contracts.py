@@ -133,7 +133,7 @@ async def _seed_signed_contracts(
         for title in ONBOARDING_TEMPLATES:
             await add_contract(
                 title,
-                build_employee_values(employee),
+                build_employee_values(build_branch_context(branch_row, hired_at), employee),
                 hired_at,
                 employee_id=employee.id,
                 origin=SigningOrigin.ONBOARDING,

@@ -7,7 +7,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.appointments import Appointment
 from app.models.messaging import BranchChannel, Message
 from app.rules.codes import format_code
-from app.rules.message_text import MESSAGE_TEXTS
+from app.rules.message_text import (
+    render_appointment_line,
+    render_body,
+    render_business_name,
+)
 from app.rules.messages import ChannelType, FailureReason, MessageKind, MessageStatus
 from dev.demo.business import DEMO_TIMEZONE, DemoBranch, DemoBusiness
 from dev.messaging import WEBHOOK_CREDENTIAL_REF
@@ -39,12 +43,14 @@ def _build_message(
     customer_names = {customer.id: customer.name for customer in demo_branch.customers}
     service_names = {service.id: service.name for service in demo_branch.services}
     staff_names = {employee.id: employee.name for employee in demo.employees.values()}
+    language = demo_branch.brand.language
     params = {
         "customer_name": customer_names[appointment.customer_id],
-        "business_name": MESSAGE_TEXTS.render_business_name(
-            demo_branch.brand.name, demo_branch.branch.name
+        "business_name": render_business_name(
+            language, demo_branch.brand.name, demo_branch.branch.name
         ),
-        "appointments": MESSAGE_TEXTS.render_appointment_line(
+        "appointments": render_appointment_line(
+            language,
             service_names[appointment.service_id],
             staff_names[appointment.staff_id],
             appointment.start_at,
@@ -61,7 +67,8 @@ def _build_message(
         appointment_start_at=appointment.start_at,
         kind=kind,
         channel_type=ChannelType.WEBHOOK,
-        body=MESSAGE_TEXTS.render_body(kind, params),
+        body=render_body(language, kind, params),
+        language=language,
         status=MessageStatus.SENT,
         created_at=sent_at,
         sent_at=sent_at,

@@ -15,6 +15,7 @@ from app.adapters.messaging import webhook
 from app.adapters.messaging.channel import SENT, MessageEnvelope, SendResult
 from app.adapters.messaging.provider import ConfiguredChannelProvider
 from app.config import EmailCredential, WebhookCredential
+from app.rules.languages import Language
 from app.rules.messages import FailureReason, MessageKind
 from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
 from tests.adapters.test_smtp_email_sender import create_sender
@@ -29,6 +30,7 @@ ENVELOPE = MessageEnvelope(
     message_id=uuid4(),
     kind=MessageKind.MANUAL,
     branch_id=uuid4(),
+    language=Language.ENGLISH,
     subject="A message from Northside",
     customer_name="陳小姐",
     phone="+886900123456",

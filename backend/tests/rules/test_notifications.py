@@ -3,16 +3,16 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from app.rules.languages import Language
 from app.rules.notifications import KIND_REQUIREMENTS, NotificationKind, find_due_summary_date
-from app.rules.push_text import PUSH_TEMPLATES, render_push_text
+from app.rules.push_text import render_push_text
 from tests.support.server import DEFAULT_TIMEZONE, get_instant
 
 TUESDAY = 2
 
 
-@pytest.mark.parametrize("table", [KIND_REQUIREMENTS, PUSH_TEMPLATES])
-def test_table_lists_every_kind(table):
-    assert table.keys() == set(NotificationKind)
+def test_every_kind_has_requirements():
+    assert KIND_REQUIREMENTS.keys() == set(NotificationKind)
 
 
 def test_braces_in_a_name_stay_text():
@@ -23,7 +23,7 @@ def test_braces_in_a_name_stay_text():
         "time": "10:00",
     }
 
-    text = render_push_text(NotificationKind.APPOINTMENT_BOOKED, params, "{date}")
+    text = render_push_text(Language.ENGLISH, NotificationKind.APPOINTMENT_BOOKED, params, "{date}")
 
     assert text == ("New booking · {date}", "{time} · Yoga · Tue 2 Mar, 10:00")
 

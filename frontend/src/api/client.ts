@@ -1,6 +1,7 @@
 import { type AxiosRequestConfig, HttpStatusCode } from 'axios';
 
 import type { PickedFile } from '../adapters/types';
+import { getLanguage } from '../i18n';
 import { client } from './generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -8,6 +9,12 @@ const FILE_TIMEOUT_MS = 120_000;
 
 /** The server refuses a larger body before it has read it, which can look like a lost connection. */
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+
+// The server words a first sign-in email and a visitor's messages in this language.
+client.instance.interceptors.request.use((request) => {
+  request.headers.set('Accept-Language', getLanguage());
+  return request;
+});
 
 export function configureApiClient(apiUrl: string): void {
   client.setConfig({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });

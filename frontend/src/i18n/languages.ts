@@ -9,6 +9,11 @@ const LANGUAGE_KEY = 'foyer.language';
 /** Each in its own language, so that its speakers can find it. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', 'zh-Hant': '繁體中文' };
 
+export const LANGUAGE_OPTIONS = Object.values(Language).map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
+
 /** Returns the first of the phone's preferred languages that Foyer has. */
 function getPhoneLanguage(): Language {
   const languageCodes = getLocales().map(({ languageCode }) => languageCode);

@@ -1,3 +1,9 @@
+import { i18n } from '../i18n';
+
+export function formatList(items: string[]): string {
+  return items.join(i18n.t('common.listSeparator'));
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
 
+from app.rules.languages import Language
 from app.rules.messages import ChannelType, FailureReason, MessageKind
 
 
@@ -14,6 +15,7 @@ class MessageEnvelope:
     message_id: UUID
     kind: MessageKind
     branch_id: UUID
+    language: Language
     subject: str
     customer_name: str
     phone: str | None

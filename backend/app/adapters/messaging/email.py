@@ -3,8 +3,8 @@ from uuid import UUID
 
 from app.adapters.email import EmailDeliveryError, EmailSender
 from app.adapters.messaging.channel import SENT, MessageEnvelope, SendResult
-from app.rules.message_text import MESSAGE_TEXTS
 from app.rules.messages import FailureReason
+from app.rules.translation import get_text
 
 MIN_PERMANENT_REPLY_CODE = 500
 
@@ -20,7 +20,9 @@ class EmailChannel:
             return SendResult(FailureReason.NO_EMAIL)
         # A name may hold U+2028, which the email package refuses in a header.
         subject = " ".join(envelope.subject.splitlines())
-        footer = MESSAGE_TEXTS.email_footer.format(opt_out_url=envelope.opt_out_url)
+        footer = get_text(
+            envelope.language, "messages.email_footer", opt_out_url=envelope.opt_out_url
+        )
         try:
             await self.email_sender.send(envelope.email, subject, f"{body}\n\n{footer}")
         except EmailDeliveryError as error:

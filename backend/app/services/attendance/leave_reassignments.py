@@ -133,7 +133,12 @@ async def _message_booked_customers(
         Appointment.end_at > interval.start,
     )
     drafts = [
-        MessageDraft(kind=MessageKind.MANUAL, customer_id=customer_id, params={"text": text})
+        MessageDraft(
+            kind=MessageKind.MANUAL,
+            customer_id=customer_id,
+            language=access.brand_language,
+            params={"text": text},
+        )
         for customer_id in await session.exec(statement.distinct())
     ]
     await queue_messages(session, access, channel, drafts)

@@ -7,19 +7,27 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.attendance import LeaveType
+from app.models.organization import Brand
 from app.rules.audit import AuditAction
+from app.rules.translation import get_text
 from app.schemas.attendance_requests import LeaveTypeRequest, LeaveTypeResponse
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.queries import fetch_models, get_response_columns, load_entity
 
-DEFAULT_PAID_PERCENTS = {"Annual leave": 100, "Sick leave": 50, "Personal leave": 0}
+DEFAULT_PAID_PERCENTS = {
+    "defaults.leave_types.annual": 100,
+    "defaults.leave_types.sick": 50,
+    "defaults.leave_types.personal": 0,
+}
 
 
-def build_default_leave_types(brand_id: UUID) -> list[LeaveType]:
+def build_default_leave_types(brand: Brand) -> list[LeaveType]:
     return [
-        LeaveType(brand_id=brand_id, name=name, paid_percent=paid_percent)
-        for name, paid_percent in DEFAULT_PAID_PERCENTS.items()
+        LeaveType(
+            brand_id=brand.id, name=get_text(brand.language, name_key), paid_percent=paid_percent
+        )
+        for name_key, paid_percent in DEFAULT_PAID_PERCENTS.items()
     ]
 
 

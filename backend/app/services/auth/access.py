@@ -38,6 +38,7 @@ GRANTS_QUERY: RowQuery = (
         col(Branch.slot_interval_minutes),
         col(Brand.currency),
         col(Brand.phone_region),
+        col(Brand.language).label("brand_language"),
         col(Role.permissions),
         col(Role.report_groups),
         IS_DEFAULT_MERCHANT.label("is_default_merchant"),

@@ -63,6 +63,7 @@ def _build_membership(grants: list[ResultRow], now: datetime) -> Membership:
             primary_color=row.primary_color,
             currency=row.currency,
             phone_region=row.phone_region,
+            language=row.brand_language,
         ),
         branch=BranchResponse(
             id=row.branch_id,

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlmodel import col
 
 from app.models.organization import Branch, Brand
+from app.rules.languages import Language
 from app.rules.permissions import get_enabled_modules
 from app.services.context import BranchContext
 from app.services.queries import ResultRow, RowQuery
@@ -15,6 +16,7 @@ BRANCH_CONTEXT_QUERY: RowQuery = select(
     col(Brand.organization_id),
     col(Brand.currency),
     col(Brand.phone_region),
+    col(Brand.language).label("brand_language"),
     col(Branch.brand_id),
     col(Branch.id).label("branch_id"),
     col(Branch.timezone),
@@ -32,6 +34,7 @@ def build_branch_context(row: ResultRow, now: datetime) -> BranchContext:
         timezone=ZoneInfo(row.timezone),
         currency=row.currency,
         phone_region=row.phone_region,
+        brand_language=Language(row.brand_language),
         slot_interval_minutes=row.slot_interval_minutes,
         modules=get_enabled_modules(row.modules),
         now=now,

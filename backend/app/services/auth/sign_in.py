@@ -8,13 +8,17 @@ from datetime import datetime, timedelta
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.adapters.email import EmailDeliveryError, EmailSender
+from app.adapters.email import EmailDeliveryError
 from app.config import Settings
 from app.errors import ErrorCode, InvalidInputError, UnavailableError
 from app.models.auth import SignInCode
+from app.rules.languages import Language
+from app.rules.translation import get_text
 from app.schemas.auth import SessionResponse, VerifyCodeRequest
 from app.services.auth.sessions import start_session
+from app.services.auth.users import find_account_language
 from app.services.rate_limits import RateLimit
+from app.services.runtime import Runtime
 
 logger = logging.getLogger(__name__)
 
@@ -28,24 +32,28 @@ ATTEMPTS_PER_ADDRESS = RateLimit("code_attempts_per_address", 120, timedelta(min
 
 
 async def send_sign_in_code(
-    session: AsyncSession, settings: Settings, email_sender: EmailSender, email: str, now: datetime
+    session: AsyncSession,
+    runtime: Runtime,
+    email: str,
+    app_language: Language | None,
+    now: datetime,
 ) -> None:
+    """`app_language` applies to an address that has never signed in."""
+    # `session` stays unused until the email is sent, so a slow mail server holds no connection.
+    async with runtime.session_factory.begin() as lookup_session:
+        account_language = await find_account_language(lookup_session, email)
+    language = account_language or app_language or Language.ENGLISH
     code = f"{secrets.randbelow(1_000_000):06d}"
-    # Sent before the first query, so that a slow mail server holds no database connection.
+    subject = get_text(language, "emails.sign_in.subject", code=code)
+    body = get_text(language, "emails.sign_in.body", code=code, minutes=CODE_LIFETIME_MINUTES)
     try:
-        await email_sender.send(
-            email,
-            f"{code} is your Foyer sign-in code",
-            f"Enter {code} in Foyer to sign in.\n\n"
-            f"The code works once, within {CODE_LIFETIME_MINUTES} minutes. "
-            "If you did not ask for it, you can ignore this email.\n",
-        )
+        await runtime.adapters.email_sender.send(email, subject, body)
     except EmailDeliveryError as error:
         logger.error("Sign-in email failed: %s", error)
         raise UnavailableError(ErrorCode.EMAIL_NOT_SENT, "the mail server failed") from error
 
     code_values = {
-        "code_hash": _hash_code(settings, email, code),
+        "code_hash": _hash_code(runtime.settings, email, code),
         "expires_at": now + timedelta(minutes=CODE_LIFETIME_MINUTES),
         "attempt_count": 0,
     }

@@ -17,7 +17,14 @@ from app.services.classes.reads import IS_SEAT_TAKEN
 from app.services.context import BranchContext
 from app.services.queries import fetch_rows
 
-INHERITED_FIELDS = {"id", "class_session_id", "visitor_name", "visitor_token", "created_by_id"}
+INHERITED_FIELDS = {
+    "id",
+    "class_session_id",
+    "visitor_name",
+    "visitor_token",
+    "visitor_language",
+    "created_by_id",
+}
 
 ATTENDEES_QUERY = select(Appointment.customer_id).where(
     Appointment.class_session_id == bindparam("class_session_id"), IS_SEAT_TAKEN

@@ -4,8 +4,6 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from babel.dates import format_date
-from babel.numbers import format_currency
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,25 +17,24 @@ from app.rules.contracts import (
     fill_placeholders,
     validate_placeholders,
 )
+from app.rules.formatting import format_date, format_money
 from app.rules.permissions import Module
 from app.schemas.contracts import ContractDraft, TemplateRequest
 from app.services.context import BranchAccess, BranchContext
-
-LOCALE = "en"
 
 
 def build_item_values(context: BranchContext, name: str, price: Decimal) -> PlaceholderValues:
     return {
         Placeholder.ITEM: name,
-        Placeholder.PRICE: format_currency(price, context.currency, locale=LOCALE),
+        Placeholder.PRICE: format_money(context.brand_language, price, context.currency),
     }
 
 
-def build_employee_values(employee: Employee) -> PlaceholderValues:
+def build_employee_values(context: BranchContext, employee: Employee) -> PlaceholderValues:
     return {
         Placeholder.NAME: employee.name,
         Placeholder.EMPLOYEE_NUMBER: employee.employee_number,
-        Placeholder.HIRE_DATE: _format_long_date(employee.hire_date),
+        Placeholder.HIRE_DATE: _format_long_date(context, employee.hire_date),
     }
 
 
@@ -54,7 +51,7 @@ async def build_draft(
     )
     brand_name, branch_name, address = (await session.exec(statement)).one()
     branch_values = {
-        Placeholder.DATE: _format_long_date(context.today),
+        Placeholder.DATE: _format_long_date(context, context.today),
         Placeholder.BRAND: brand_name,
         Placeholder.BRANCH: branch_name,
         Placeholder.ADDRESS: address,
@@ -79,7 +76,8 @@ async def preview_template(
 ) -> ContractDraft:
     """Fill an unsaved template with the caller as signer and the branch's first service."""
     validate_placeholders(request.kind, request.body)
-    values = dict(build_employee_values(await session.get_one(Employee, access.employee_id)))
+    employee = await session.get_one(Employee, access.employee_id)
+    values = dict(build_employee_values(access, employee))
     statement = (
         select(ServiceItem)
         .where(ServiceItem.branch_id == access.branch_id, ~col(ServiceItem.is_archived))
@@ -91,5 +89,5 @@ async def preview_template(
     return await build_draft(session, access, request, values)
 
 
-def _format_long_date(local_date: date) -> str:
-    return format_date(local_date, "d MMMM y", locale=LOCALE)
+def _format_long_date(context: BranchContext, local_date: date) -> str:
+    return format_date(context.brand_language, local_date, "day_month_year")

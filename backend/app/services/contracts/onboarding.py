@@ -39,7 +39,7 @@ async def list_documents(session: AsyncSession, access: BranchAccess) -> list[On
     documents = await fetch_models(session, OnboardingDocument, statement)
     if next_document := next((document for document in documents if not document.is_signed), None):
         template = await session.get_one(ContractTemplate, next_document.template_id)
-        values = build_employee_values(await session.get_one(Employee, access.employee_id))
+        values = build_employee_values(access, await session.get_one(Employee, access.employee_id))
         home_branch = await _load_home_branch(session, access)
         next_document.draft = await build_draft(session, home_branch, template, values)
     return documents

@@ -1,13 +1,12 @@
 """Writes sheets as an XLSX file. The type of a value decides the type of its cell."""
 
-import json
 import pickle
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import date, datetime, time
 from decimal import Decimal
 from enum import StrEnum
+from functools import partial
 from io import BytesIO
-from pathlib import Path
 from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -15,12 +14,7 @@ from xlsxwriter import Workbook
 from xlsxwriter.worksheet import Worksheet
 
 from app.rules.languages import Language
-
-# For each language: the text of `sheets`, `columns` and enum `values`, by key.
-LABELS: dict[Language, dict[str, dict[str, str]]] = {
-    language: json.loads((Path(__file__).parent / "locales" / f"{language}.json").read_bytes())
-    for language in Language
-}
+from app.rules.translation import get_text
 
 NUMBER_FORMATS = {
     Decimal: "#,##0.00#",
@@ -66,7 +60,7 @@ def write_workbook(sheets: list[PickledSheet], language: Language, timezone: Zon
 
 class WorkbookWriter:
     def __init__(self, language: Language, timezone: ZoneInfo) -> None:
-        self._labels = LABELS[language]
+        self._get_text = partial(get_text, language)
         self._timezone = timezone
         self._output = BytesIO()
         self._workbook = Workbook(self._output, {"constant_memory": True, "remove_timezone": True})
@@ -83,11 +77,12 @@ class WorkbookWriter:
         return self._output.getvalue()
 
     def _write_sheet(self, sheet: PickledSheet) -> None:
-        worksheet = self._workbook.add_worksheet(self._labels["sheets"][sheet.key])
+        worksheet = self._workbook.add_worksheet(self._get_text(f"exports.sheets.{sheet.key}"))
         worksheet.freeze_panes(1, 0)
         for index, key in enumerate(sheet.column_keys):
             worksheet.set_column(index, index, COLUMN_WIDTHS.get(key, DEFAULT_COLUMN_WIDTH))
-            worksheet.write_string(0, index, self._labels["columns"][key], self._header_format)
+            header = self._get_text(f"exports.columns.{key}")
+            worksheet.write_string(0, index, header, self._header_format)
         rows = (row for batch in sheet.row_batches for row in pickle.loads(batch))
         for row_index, row in enumerate(rows, start=1):
             for column_index, key in enumerate(sheet.column_keys):
@@ -100,9 +95,9 @@ class WorkbookWriter:
     def _convert_value(self, column_key: str, value: object) -> object:
         match value:
             case StrEnum():
-                return self._labels["values"][value]
+                return self._get_text(f"exports.values.{value}")
             case bool():
-                return self._labels["values"]["yes" if value else "no"]
+                return self._get_text("exports.values.yes" if value else "exports.values.no")
             case datetime():
                 return value.astimezone(self._timezone)
             case int() if column_key.endswith("_minutes"):

@@ -8,22 +8,17 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.auth import User
 from app.models.balances import Balance, Product
 from app.rules.balances import LedgerReason, PrepaidKind
 from app.rules.customer_details import normalize_search_text
 from app.rules.imports.matching import ImportedBalance, NewBalance
-from app.rules.languages import Language
 from app.rules.money import calculate_share
+from app.rules.translation import get_text
 from app.services.context import BranchAccess, BranchContext
 from app.services.queries import fetch_rows
 from app.services.sales.ledger import open_balances
 
 DEFAULT_VALIDITY = timedelta(days=365)
-DEFAULT_PROGRAM_NAMES = {
-    Language.ENGLISH: "Imported sessions",
-    Language.TRADITIONAL_CHINESE: "匯入的堂數",
-}
 # Building entities blocks the event loop, which other requests get between two batches.
 BATCH_SIZE = 500
 
@@ -51,7 +46,7 @@ async def insert_balances(
 ) -> None:
     """`new_customer_ids` holds, by record key, the customers whom this import created."""
     programs = await _load_programs(session, access)
-    user = await session.get_one(User, access.user_id)
+    default_name = get_text(access.brand_language, "defaults.imported_program")
 
     def build_balance(new_balance: NewBalance) -> Balance:
         customer_id, customer, record = new_balance
@@ -59,7 +54,7 @@ async def insert_balances(
             brand_id=access.brand_id,
             customer_id=customer_id or new_customer_ids[customer.key],
             kind=PrepaidKind.PROGRAM,
-            name=record.program_name or DEFAULT_PROGRAM_NAMES[user.language],
+            name=record.program_name or default_name,
             service_keys=[],
             uses_total=record.session_count,
             value=Decimal(0),

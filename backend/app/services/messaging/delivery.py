@@ -14,7 +14,10 @@ from app.models.customers import Customer
 from app.models.messaging import BranchChannel, Message
 from app.models.organization import Branch, Brand
 from app.rules.appointment_status import AppointmentStatus
-from app.rules.message_text import MESSAGE_TEXTS
+from app.rules.message_text import (
+    render_business_name,
+    render_subject,
+)
 from app.rules.messages import UNDELIVERED_STATUSES, FailureReason, MessageKind
 from app.rules.permissions import Module
 from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_context
@@ -36,6 +39,7 @@ DELIVERY_QUERY = (
         col(Message.customer_id),
         col(Message.kind),
         col(Message.body),
+        col(Message.language),
         col(Message.opt_out_token),
         col(Message.appointment_start_at),
         col(Customer.name).label("customer_name"),
@@ -118,12 +122,13 @@ async def _send_message(runtime: Runtime, row: ResultRow) -> SendResult:
 
 
 def _build_envelope(settings: Settings, row: ResultRow) -> MessageEnvelope:
-    business_name = MESSAGE_TEXTS.render_business_name(row.brand_name, row.branch_name)
+    business_name = render_business_name(row.language, row.brand_name, row.branch_name)
     return MessageEnvelope(
         message_id=row.message_id,
         kind=row.kind,
         branch_id=row.branch_id,
-        subject=MESSAGE_TEXTS.render_subject(row.kind, business_name),
+        language=row.language,
+        subject=render_subject(row.language, row.kind, business_name),
         customer_name=row.customer_name,
         phone=row.phone,
         email=row.email,

@@ -12,6 +12,7 @@ from app.errors import ErrorCode, UnrecognizedCodeError
 from app.models.customers import Customer
 from app.models.messaging import Message
 from app.models.organization import Brand
+from app.rules.languages import Language
 from app.schemas.customers import CustomerDetail
 from app.services.context import BranchAccess
 from app.services.customers.profiles import announce_customer_change, get_customer
@@ -24,6 +25,7 @@ class OptOutLink:
     customer: Customer
     branch_id: UUID
     brand_name: str
+    message_language: Language
 
 
 def build_opt_out_path(token: str) -> str:
@@ -46,7 +48,7 @@ async def set_opt_out(
 async def load_opt_out_link(session: AsyncSession, token: str) -> OptOutLink:
     """A link works while the messaging module is disabled, since it may be enabled again."""
     statement = (
-        select(Customer, Message.branch_id, Brand.name)
+        select(Customer, Message.branch_id, Brand.name, col(Message.language))
         .join(Message, col(Message.customer_id) == Customer.id)
         .join(Brand, col(Brand.id) == Customer.brand_id)
         .where(Message.opt_out_token == token)

@@ -16,7 +16,11 @@ from app.models.customers import Customer
 from app.models.messaging import BranchChannel, Message, generate_opt_out_token
 from app.models.organization import Branch, Brand
 from app.models.outbox import OutboxKind
-from app.rules.message_text import MESSAGE_TEXTS
+from app.rules.languages import Language
+from app.rules.message_text import (
+    render_body,
+    render_business_name,
+)
 from app.rules.messages import STAFF_SENT_KINDS, ChannelType, MessageKind
 from app.services.context import BranchContext
 from app.services.inserts import insert_rows
@@ -43,10 +47,11 @@ RECIPIENTS_QUERY: RowQuery = (
 
 @dataclass(frozen=True, kw_only=True)
 class MessageDraft:
-    """`params` fill the template of `kind` in `MESSAGE_TEXTS`."""
+    """`params` fill the template of `kind` in `language`."""
 
     kind: MessageKind
     customer_id: UUID
+    language: Language
     params: Mapping[str, str]
     appointment_id: UUID | None = None
     appointment_start_at: datetime | None = None
@@ -109,7 +114,9 @@ def _build_recipients_query(channel_type: ChannelType) -> RowQuery:
 def _build_message_row(
     context: BranchContext, channel: BranchChannel, draft: MessageDraft, recipient: ResultRow
 ) -> dict[str, object]:
-    business_name = MESSAGE_TEXTS.render_business_name(recipient.brand_name, recipient.branch_name)
+    business_name = render_business_name(
+        draft.language, recipient.brand_name, recipient.branch_name
+    )
     params = {"customer_name": recipient.name, "business_name": business_name, **draft.params}
     return {
         "id": draft.message_id,
@@ -120,7 +127,8 @@ def _build_message_row(
         "sender_id": context.actor_id if draft.kind in STAFF_SENT_KINDS else None,
         "kind": draft.kind,
         "channel_type": channel.type,
-        "body": MESSAGE_TEXTS.render_body(draft.kind, params),
+        "body": render_body(draft.language, draft.kind, params),
+        "language": draft.language,
         "created_at": context.now,
         "opt_out_token": generate_opt_out_token(),
     }

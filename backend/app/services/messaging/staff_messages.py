@@ -81,7 +81,11 @@ async def _queue_once(
         customer = await load_customer(session, access, request.customer_id, for_update=True)
         channel = await _require_channel_to(session, access, customer)
         draft = MessageDraft(
-            kind=kind, customer_id=customer.id, params=params, message_id=claim.result_id
+            kind=kind,
+            customer_id=customer.id,
+            language=access.brand_language,
+            params=params,
+            message_id=claim.result_id,
         )
         await queue_messages(session, access, channel, [draft])
     return await get_message(session, access, claim.result_id)

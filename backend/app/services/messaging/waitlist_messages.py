@@ -11,17 +11,21 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.catalog import ServiceItem
 from app.models.classes import ClassSession, WaitlistEntry
 from app.models.organization import Employee
-from app.rules.message_text import MESSAGE_TEXTS
 from app.rules.messages import MessageKind
 from app.services.classes.reads import IS_WAITING
 from app.services.context import BranchContext
+from app.services.messaging.appointment_messages import (
+    choose_message_language,
+    render_appointment_lines,
+)
 from app.services.messaging.channel_settings import find_channel
 from app.services.messaging.sending import MessageDraft, queue_messages
-from app.services.queries import RowQuery, fetch_rows
+from app.services.queries import ResultRow, RowQuery, fetch_rows
 
 WAITING_CUSTOMERS_QUERY: RowQuery = (
     select(
         col(WaitlistEntry.customer_id),
+        col(WaitlistEntry.visitor_language),
         col(ClassSession.start_at),
         col(ServiceItem.name).label("service_name"),
         col(Employee.name).label("staff_name"),
@@ -47,19 +51,19 @@ async def message_cancelled_waitlists(
         return
 
     parameters = {"class_session_ids": class_session_ids, "now": context.now}
-    lines_by_customer: dict[UUID, list[str]] = defaultdict(list)
+    rows_by_customer: dict[UUID, list[ResultRow]] = defaultdict(list)
     for row in await fetch_rows(session, WAITING_CUSTOMERS_QUERY, parameters):
-        lines_by_customer[row.customer_id].append(
-            MESSAGE_TEXTS.render_appointment_line(
-                row.service_name, row.staff_name, row.start_at, context.timezone
-            )
-        )
-    drafts = [
-        MessageDraft(
-            kind=MessageKind.WAITLIST_CANCELLATION,
-            customer_id=customer_id,
-            params={"appointments": "\n".join(lines)},
-        )
-        for customer_id, lines in lines_by_customer.items()
-    ]
+        rows_by_customer[row.customer_id].append(row)
+    drafts = [_build_draft(context, rows) for rows in rows_by_customer.values()]
     await queue_messages(session, context, channel, drafts)
+
+
+def _build_draft(context: BranchContext, rows: Sequence[ResultRow]) -> MessageDraft:
+    """`rows` are one customer's rows of `WAITING_CUSTOMERS_QUERY`."""
+    language = choose_message_language(context, rows)
+    return MessageDraft(
+        kind=MessageKind.WAITLIST_CANCELLATION,
+        customer_id=rows[0].customer_id,
+        language=language,
+        params={"appointments": render_appointment_lines(context, language, rows)},
+    )

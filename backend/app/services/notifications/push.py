@@ -7,6 +7,7 @@ from sqlalchemy import bindparam
 from sqlmodel import col, delete
 
 from app.adapters.push import InvalidPushTokenError, PushToken
+from app.models.auth import User, UserSession
 from app.models.notifications import DeviceToken, Notification
 from app.rules.push_text import render_push_text
 from app.schemas.notifications import NotificationReference
@@ -16,8 +17,12 @@ from app.services.queries import fetch_rows
 from app.services.runtime import Runtime
 
 PUSH_QUERY = (
-    NOTIFICATIONS_QUERY.add_columns(col(DeviceToken.token), col(DeviceToken.platform))
+    NOTIFICATIONS_QUERY.add_columns(
+        col(DeviceToken.token), col(DeviceToken.platform), col(User.language)
+    )
     .join(DeviceToken, col(DeviceToken.employee_id) == Notification.employee_id)
+    .join(UserSession, col(UserSession.id) == DeviceToken.session_id)
+    .join(User, col(User.id) == UserSession.user_id)
     .where(
         col(Notification.id) == bindparam("notification_id"),
         col(DeviceToken.id) == bindparam("device_token_id"),
@@ -39,7 +44,7 @@ async def deliver_push(runtime: Runtime, attempt: DeliveryAttempt) -> None:
         return
 
     [row] = rows
-    title, body = render_push_text(row.kind, row.params, row.branch_name)
+    title, body = render_push_text(row.language, row.kind, row.params, row.branch_name)
     data = NotificationReference.model_validate(row).model_dump(mode="json")
     device_token = PushToken(row.token, row.platform)
     try:

@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.auth import User
 from app.models.organization import Branch, Brand, Employee, RoleAssignment
 from app.models.outbox import OutboxKind
+from app.rules.translation import get_text
 from app.services.context import BranchAccess
 from app.services.organization.employees import build_branch_staff_filter
 from app.services.outbox import DeliveryAttempt, enqueue_entries
@@ -24,6 +25,7 @@ INVITATION_QUERY: RowQuery = (
     select(
         col(User.email),
         col(Employee.name),
+        col(Brand.language),
         col(Brand.name).label("brand_name"),
         col(Branch.name).label("branch_name"),
     )
@@ -60,12 +62,6 @@ async def deliver_invitation(runtime: Runtime, attempt: DeliveryAttempt) -> None
     async with runtime.session_factory.begin() as session:
         rows = await fetch_rows(session, INVITATION_QUERY, payload.model_dump())
     for row in rows:
-        await runtime.adapters.email_sender.send(
-            row.email,
-            f"Join {row.brand_name} on Foyer",
-            f"Hello {row.name},\n\n"
-            f"You have been added to the team at {row.brand_name}, {row.branch_name}.\n\n"
-            f"Install the Foyer app on your phone and sign in with {row.email}. "
-            "You need no password: Foyer emails you a code.\n\n"
-            "If you did not expect this, you can ignore this email.\n",
-        )
+        subject = get_text(row.language, "emails.invitation.subject", **row._asdict())
+        body = get_text(row.language, "emails.invitation.body", **row._asdict())
+        await runtime.adapters.email_sender.send(row.email, subject, body)

@@ -7,9 +7,10 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode, ForbiddenError
-from app.models.organization import Role, RoleAssignment
+from app.models.organization import Brand, Role, RoleAssignment
 from app.rules.audit import AuditAction
 from app.rules.permissions import DEFAULT_ROLES, Permission
+from app.rules.translation import get_text
 from app.schemas.roles import RoleRequest, RoleResponse
 from app.services.audit import apply_audited_update, record_audit_entry
 from app.services.context import BranchAccess
@@ -37,11 +38,11 @@ ROLES_QUERY = (
 )
 
 
-def build_default_roles(brand_id: UUID) -> list[Role]:
+def build_default_roles(brand: Brand) -> list[Role]:
     return [
         Role(
-            brand_id=brand_id,
-            name=template.name,
+            brand_id=brand.id,
+            name=get_text(brand.language, template.name_key),
             permissions=list(template.permissions),
             report_groups=list(template.report_groups),
         )

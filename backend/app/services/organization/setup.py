@@ -1,6 +1,5 @@
 """Creation of a business, and of its further brands and branches."""
 
-from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -9,10 +8,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.config import Settings
 from app.errors import ErrorCode, ForbiddenError
+from app.models.auth import User
 from app.models.base import generate_id
 from app.models.catalog import ServiceItem
 from app.models.organization import Branch, Brand, Employee, Organization, Role, RoleAssignment
 from app.rules.audit import AuditAction
+from app.rules.languages import Language
 from app.rules.local_time import get_local_date
 from app.rules.money import round_money
 from app.schemas.organization import (
@@ -39,7 +40,7 @@ async def set_up_business(
         )
     claim = await claim_request(session, user.user_id, request, user.now)
     if not claim.is_repeat:
-        await _create_business(session, user.user_id, request, claim.result_id, user.now)
+        await _create_business(session, user, request, claim.result_id)
     return SetupResponse(branch_id=claim.result_id)
 
 
@@ -53,8 +54,14 @@ async def add_brand(
         )
     claim = await claim_request(session, access.user_id, request, access.now)
     if not claim.is_repeat:
+        user = await session.get_one(User, access.user_id)
         brand = await _create_brand(
-            session, access.organization_id, access.employee_id, request, claim.result_id
+            session,
+            access.organization_id,
+            access.employee_id,
+            request,
+            claim.result_id,
+            user.language,
         )
         await _assign_first_role(session, access.employee_id, brand.id, claim.result_id)
         record_audit_entry(session, access, AuditAction.BRAND_CREATED, brand.id, name=brand.name)
@@ -75,27 +82,25 @@ async def add_branch(
 
 
 async def _create_business(
-    session: AsyncSession,
-    user_id: UUID,
-    request: BusinessSetupRequest,
-    head_office_id: UUID,
-    now: datetime,
+    session: AsyncSession, user: UserAccess, request: BusinessSetupRequest, head_office_id: UUID
 ) -> None:
-    organization = Organization(creator_user_id=user_id, created_at=now)
+    organization = Organization(creator_user_id=user.user_id, created_at=user.now)
     session.add(organization)
     await session.flush()
 
     owner_id = generate_id()
-    brand = await _create_brand(session, organization.id, owner_id, request, head_office_id)
+    brand = await _create_brand(
+        session, organization.id, owner_id, request, head_office_id, user.language
+    )
     session.add(
         Employee(
             id=owner_id,
             organization_id=organization.id,
-            user_id=user_id,
+            user_id=user.user_id,
             home_branch_id=head_office_id,
             name=request.owner_name,
             employee_number=await allocate_employee_number(session, organization.id),
-            hire_date=get_local_date(now, ZoneInfo(request.branch.timezone)),
+            hire_date=get_local_date(user.now, ZoneInfo(request.branch.timezone)),
         )
     )
     await _assign_first_role(session, owner_id, brand.id, head_office_id)
@@ -107,18 +112,20 @@ async def _create_brand(
     default_merchant_id: UUID,
     request: BrandSetupRequest,
     head_office_id: UUID,
+    language: Language,
 ) -> Brand:
     """Create a brand with its default roles and leave types, its head office and one service."""
     brand = Brand(
         organization_id=organization_id,
         default_merchant_id=default_merchant_id,
+        language=language,
         **request.brand.model_dump(),
     )
     session.add(brand)
     await session.flush()
 
-    session.add_all(build_default_roles(brand.id))
-    session.add_all(build_default_leave_types(brand.id))
+    session.add_all(build_default_roles(brand))
+    session.add_all(build_default_leave_types(brand))
     head_office = Branch(
         id=head_office_id, brand_id=brand.id, is_head_office=True, **request.branch.model_dump()
     )

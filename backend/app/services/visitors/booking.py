@@ -12,6 +12,7 @@ from app.models.appointments import Appointment
 from app.models.classes import ClassSession, WaitlistEntry
 from app.models.customers import Customer
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus
+from app.rules.languages import Language
 from app.rules.visitors import MAX_FUTURE_BOOKING_COUNT
 from app.schemas.events import EventType
 from app.schemas.visitors import VisitorBookingRequest
@@ -71,9 +72,12 @@ FUTURE_COUNT_QUERY = select(
 
 
 async def create_visitor_booking(
-    session: AsyncSession, access: VisitorAccess, request: VisitorBookingRequest
+    session: AsyncSession,
+    access: VisitorAccess,
+    request: VisitorBookingRequest,
+    language: Language | None,
 ) -> str:
-    """Return the token of the booking's private link."""
+    """Return the token of the booking's private link. Messages about it use `language`."""
     claim = await claim_request(session, access.branch_id, request, access.now)
     if claim.is_repeat:
         if stored_entry := await session.get(WaitlistEntry, claim.result_id):
@@ -94,6 +98,7 @@ async def create_visitor_booking(
             customer_id=customer_id,
             visitor_name=request.name,
             visitor_token=token,
+            visitor_language=language,
             created_at=access.now,
         )
         await store_enrollment(
@@ -112,6 +117,7 @@ async def create_visitor_booking(
         "source": AppointmentSource.VISITOR,
         "visitor_name": request.name,
         "visitor_token": token,
+        "visitor_language": language,
     }
     await insert_rows(session, Appointment, [row])
     [appointment] = await load_summaries(session, [claim.result_id])

@@ -221,6 +221,23 @@ main,
   font-weight: 600;
 }
 
+.title-row {
+  display: flex;
+  align-items: baseline;
+  justify-content: flex-end;
+  gap: 12px;
+}
+
+.title-row h1 {
+  flex: 1;
+}
+
+.language-switch {
+  flex: none;
+  margin-bottom: -8px;
+  line-height: 44px;
+}
+
 .logo {
   flex: none;
   width: 36px;

@@ -1,6 +1,6 @@
 {% set step_count = 3 %}
 <!doctype html>
-<html lang="{{ locale }}">
+<html lang="{{ language }}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -39,7 +39,14 @@
   </header>
   {% endif %}
   <main>
-    {% block heading %}<h1>{{ self.title() }}</h1>{% endblock %}
+    <div class="title-row">
+      {% block heading %}<h1>{{ self.title() }}</h1>{% endblock %}
+      {% block language_switch %}
+      {% for link in switch_links %}
+      <a class="action language-switch" href="{{ link.url }}" lang="{{ link.language }}" hreflang="{{ link.language }}">{{ link.name }}</a>
+      {% endfor %}
+      {% endblock %}
+    </div>
     {% if form is defined and "form" in form.errors %}
     <p class="banner" role="alert">{{ form.errors["form"] }}</p>
     {% endif %}

@@ -18,6 +18,9 @@
 
 {% block title %}{{ t("details.title") }}{% endblock %}
 
+{# Switching reloads the page, which would lose what was typed and drawn. #}
+{% block language_switch %}{% endblock %}
+
 {% block content %}
 {% set start_date = selection.start_at | local_date(access.timezone) %}
 {% set start_time = selection.start_at | local_time(access.timezone) %}
@@ -25,7 +28,7 @@
   <div class="row">{{ describe_service(service, access.currency) }}</div>
   <a class="row" href="{{ selection.build_link(date=start_date, start_at=None, class_session_id=None) }}">
     <span class="grow">
-      {{ start_date | date("long") }}, {{ start_time }}
+      {{ join_date_time(date=start_date | date("long"), time=start_time) }}
       <small>{{ class_session.staff_name if class_session else describe_staff(service, staff, selection.staff_id) }}</small>
     </span>
     <span class="action">{{ t("change") }}</span>

@@ -69,7 +69,7 @@
     {% if class_session.free_seat_count == 0 %}
     <span class="muted">{{ t("class.full") }}</span>
     {% else %}
-    <span class="action">{{ t("class.last_seat" if class_session.free_seat_count == 1 else "class.free_seats", count=class_session.free_seat_count) }}</span>
+    <span class="action">{{ t_plural("class.free_seats", class_session.free_seat_count) }}</span>
     {% endif %}
     <span class="chevron"></span>
   </a>

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.availability import create_closure
 from tests.support.classes import (
+    cancel_class,
     create_class_session,
     enroll_new_customers,
     get_roster,
@@ -12,6 +13,7 @@ from tests.support.classes import (
     update_class,
 )
 from tests.support.contracts import create_template
+from tests.support.messaging import connect_channel, list_messages
 from tests.support.server import get_body, get_error_code, get_instant
 from tests.support.visitors import open_page
 
@@ -179,3 +181,28 @@ async def test_web_form_joins_the_waitlist(visitor, class_session, seats):
     page = await submit_class_form(visitor, class_session, should_join_waitlist="true")
 
     assert "You’re number 3 in line" in page.text
+
+
+async def test_message_about_a_seat_follows_the_language_of_the_visitor(
+    branch, client, visitor, class_session
+):
+    await connect_channel(branch)
+    visitor.client.headers["Accept-Language"] = "zh-Hant"
+
+    get_body(await visitor.book_slot(class_session_id=class_session.id))
+
+    [message] = await list_messages(client)
+    assert "您已成功預約" in message["body"]
+
+
+async def test_message_to_the_waitlist_follows_the_language_of_the_visitor(
+    branch, client, visitor, class_session, seats
+):
+    await connect_channel(branch)
+    visitor.client.headers["Accept-Language"] = "zh-Hant"
+    get_body(await join_waitlist(visitor, class_session))
+
+    get_body(await cancel_class(client, class_session.id))
+
+    bodies = {message["customer_name"]: message["body"] for message in await list_messages(client)}
+    assert "候補的課程已取消" in bodies["Ivy Lin"]

@@ -39,7 +39,7 @@ async def test_signed_sale_stores_the_contract(branch, client, customer, program
     get_body(await sell_product(client, customer, program, signature=signature))
 
     [contract] = await list_stored_contracts(branch)
-    assert contract.text == "Hana Sato buys 10 sessions for NT$3,000.00."
+    assert contract.text == "Hana Sato buys 10 sessions for NT$3,000."
 
 
 async def test_unsigned_open_order_needs_a_signature_to_be_paid(client, customer, program):

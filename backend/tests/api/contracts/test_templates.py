@@ -59,7 +59,7 @@ async def test_preview_uses_the_caller_and_the_first_service(client, service):
 
     draft = get_body(await client.post("/contract-templates/preview", json=body))
 
-    assert draft["text_parts"] == ["Owner, Personal training, NT$1,200.00, Central, 2 March 2027"]
+    assert draft["text_parts"] == ["Owner, Personal training, NT$1,200, Central, 2 March 2027"]
 
 
 async def test_service_cannot_require_an_onboarding_document(branch, client, service):
@@ -67,3 +67,12 @@ async def test_service_cannot_require_an_onboarding_document(branch, client, ser
     body = service.model_dump() | {"contract_template_id": template.id}
 
     assert get_error_code(await client.put(f"/services/{service.id}", json=body)) == "not_found"
+
+
+async def test_date_and_price_follow_the_language_of_the_brand(server, branch, client, service):
+    await server.update_row(branch.brand, language="zh-Hant")
+    body = build_template_body(kind="customer", body="{{date}} {{price}}")
+
+    draft = get_body(await client.post("/contract-templates/preview", json=body))
+
+    assert draft["text_parts"] == ["2027年3月2日 $1,200"]

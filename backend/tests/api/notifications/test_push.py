@@ -108,3 +108,16 @@ async def test_malformed_token_is_refused(server, coach, token):
     response = await server.create_client(coach.token).put("/device-token", json=body)
 
     assert get_error_code(response) == "invalid_input"
+
+
+async def test_push_follows_the_language_of_the_account(
+    server, coach, device_token, book_and_deliver
+):
+    client = server.create_client(await server.create_token(coach.email))
+    get_body(await client.put("/account/language", json={"language": "zh-Hant"}))
+
+    await book_and_deliver()
+
+    [push] = server.adapters.push_sender.list_pushes(device_token)
+    assert push.title == "新預約 · Central"
+    assert push.body == "Hana Sato · Personal training · 3/2（二）10:00"

@@ -34,7 +34,7 @@ async def get_checklist(client):
 
 
 async def test_brand_change_reaches_employees(branch, client, coach):
-    body = {"name": "Southside", "primary_color": "#FFEE00"}
+    body = {"name": "Southside", "primary_color": "#FFEE00", "language": "zh-Hant"}
 
     get_body(await client.put("/brand", json=body))
 

@@ -130,3 +130,9 @@ async def test_employee_changes_their_own_name(branch, coach):
     get_body(await coach.client.put("/own-name", json={"name": "Jo"}))
 
     assert (await get_membership(branch, coach))["employee"]["name"] == "Jo"
+
+
+async def test_invitation_follows_the_language_of_the_brand(server, branch, invitee):
+    await server.update_row(branch.brand, language="zh-Hant")
+
+    assert await list_email_subjects(server, invitee["email"]) == ["Northside 邀請你加入 Foyer"]

@@ -143,3 +143,30 @@ async def test_logo_above_10_mb_is_refused(client):
     response = await client.put("/brand/logo", files={"file": bytes(11 * 1024 * 1024)})
 
     assert response.status_code == 413
+
+
+@pytest.fixture
+async def chinese_branch_path(user_client):
+    get_body(await user_client.put("/account/language", json={"language": "zh-Hant"}))
+    response = await user_client.post("/organizations", json=build_setup_body())
+    return f"/branches/{get_body(response)['branch_id']}"
+
+
+async def test_brand_takes_the_language_of_its_owner(user_client, chinese_branch_path):
+    [membership] = await list_memberships(user_client)
+
+    assert membership["brand"]["language"] == "zh-Hant"
+
+
+async def test_default_roles_follow_the_language_of_the_brand(user_client, chinese_branch_path):
+    [membership] = await list_memberships(user_client)
+
+    assert membership["role_names"] == ["負責人"]
+
+
+async def test_default_leave_types_follow_the_language_of_the_brand(
+    user_client, chinese_branch_path
+):
+    leave_types = get_body(await user_client.get(f"{chinese_branch_path}/leave-types"))
+
+    assert [leave_type["name"] for leave_type in leave_types] == ["特休", "病假", "事假"]

@@ -13,15 +13,16 @@ import {
 } from '../../api/generated/@tanstack/react-query.gen';
 import { zBrandUpdateRequest } from '../../api/generated/zod.gen';
 import { BrandTheme } from '../../components/app/BrandTheme';
-import { FormScreen, TextField } from '../../components/form';
+import { FormScreen, SelectField, TextField } from '../../components/form';
 import { BrandPreview } from '../../components/organization/brand/BrandPreview';
 import { BrandColorField } from '../../components/organization/BrandColorField';
 import { HeadOfficeNotice } from '../../components/organization/HeadOfficeNotice';
-import { ListRow, RowGroup, Screen, ScreenHeader } from '../../components/ui';
+import { AppText, ListRow, RowGroup, Screen, ScreenHeader, Stack } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useImagePicker } from '../../hooks/useImagePicker';
+import { LANGUAGE_OPTIONS } from '../../i18n/languages';
 
 const brandSchema = zBrandUpdateRequest.extend({
   logo: z.custom<PickedFile | 'unchanged' | 'removed'>(),
@@ -50,7 +51,12 @@ function BrandForm() {
   const logoRemoval = useMutation(removeBrandLogoMutation());
   const { control, submission } = useAppForm({
     schema: brandSchema,
-    defaultValues: { name: brand.name, primary_color: brand.primary_color, logo: 'unchanged' },
+    defaultValues: {
+      name: brand.name,
+      primary_color: brand.primary_color,
+      language: brand.language,
+      logo: 'unchanged',
+    },
     async onSubmit({ logo, ...body }) {
       if (logo === 'removed') {
         await logoRemoval.mutateAsync({ path });
@@ -104,6 +110,17 @@ function BrandForm() {
             />
           )}
         </RowGroup>
+        <Stack gap="xs">
+          <SelectField
+            control={control}
+            name="language"
+            label={t('business.brand.language')}
+            options={LANGUAGE_OPTIONS}
+          />
+          <AppText variant="small" color="onSurfaceVariant">
+            {t('business.brand.languageHint')}
+          </AppText>
+        </Stack>
       </FormScreen>
     </BrandTheme>
   );

@@ -5,6 +5,7 @@ import { formatDayHours, formatWeekday } from './weeklyHours';
 import type { AuditEntryResponse } from '../../api/generated';
 import {
   zDayHours,
+  zLanguage,
   zModule,
   zPermission,
   zPunchKind,
@@ -15,7 +16,9 @@ import {
 } from '../../api/generated/zod.gen';
 import { i18n } from '../../i18n';
 import type { en } from '../../i18n/en';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { formatMoney } from '../money';
+import { formatList } from '../text';
 import { formatDate, formatDateTime, formatDuration, formatMonth } from '../time';
 
 export interface AuditFact {
@@ -50,7 +53,7 @@ function defineFormatter<Value>(
 }
 
 const formatText = defineFormatter(z.union([z.string(), z.number()]), (value) => String(value));
-const formatNames = defineFormatter(z.array(z.string()), (names) => names.join(', '));
+const formatNames = defineFormatter(z.array(z.string()), formatList);
 const formatAmount = defineFormatter(z.string(), (amount, { currency }) =>
   formatMoney(amount, currency),
 );
@@ -123,6 +126,7 @@ const formatters: [DetailKey, Formatter][] = [
   ['tax_id', formatText],
   ['timezone', formatText],
   ['primary_color', formatText],
+  ['language', defineFormatter(zLanguage, (language) => LANGUAGE_NAMES[language])],
   ['duration_minutes', formatMinutes],
   ['slot_interval_minutes', formatMinutes],
   ['booking_window_days', formatText],

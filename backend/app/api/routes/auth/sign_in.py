@@ -3,6 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter, Response
 
 from app.api.dependencies import (
+    AcceptedLanguage,
     AppRuntime,
     ClientAddress,
     DatabaseSession,
@@ -25,13 +26,12 @@ async def request_code(
     runtime: AppRuntime,
     rate_limiter: RequestRateLimiter,
     client_address: ClientAddress,
+    app_language: AcceptedLanguage,
     now: RequestTime,
 ) -> None:
     await rate_limiter.count_request(sign_in.CODES_PER_ADDRESS, client_address)
     await rate_limiter.count_request(sign_in.CODES_PER_EMAIL, body.email)
-    await sign_in.send_sign_in_code(
-        session, runtime.settings, runtime.adapters.email_sender, body.email, now
-    )
+    await sign_in.send_sign_in_code(session, runtime, body.email, app_language, now)
 
 
 @router.post("/verify", response_model=SessionResponse)

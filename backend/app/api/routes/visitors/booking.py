@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from app.api.dependencies import AppRuntime, DatabaseSession
+from app.api.dependencies import AcceptedLanguage, AppRuntime, DatabaseSession
 from app.api.visitor_dependencies import (
     BOOKING_LIMIT,
     REQUEST_LIMIT,
@@ -52,8 +52,9 @@ async def create_visitor_booking(
     session: DatabaseSession,
     runtime: AppRuntime,
     access: BookingCodeAccess,
+    language: AcceptedLanguage,
 ) -> VisitorBooking:
-    token = await booking.create_visitor_booking(session, access, body)
+    token = await booking.create_visitor_booking(session, access, body, language)
     return await private_link.get_visitor_booking(session, runtime.settings, access, token)
 
 

@@ -34,7 +34,9 @@ CASES = [
     RouteCase("sign_out_device", Audience.SIGNED_IN_USER, path={"session_id": SESSION_ID}),
     RouteCase("update_own_name", Audience.BRANCH_MEMBER, body={"name": "Alex"}),
     RouteCase(
-        "update_brand", Audience.DEFAULT_MERCHANT, body={"name": "Lumi", "primary_color": "#9C3D54"}
+        "update_brand",
+        Audience.DEFAULT_MERCHANT,
+        body={"name": "Lumi", "primary_color": "#9C3D54", "language": "en"},
     ),
     RouteCase("remove_brand_logo", Audience.DEFAULT_MERCHANT),
     RouteCase("list_default_merchant_candidates", Audience.DEFAULT_MERCHANT),
