@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatDate } from './time';
@@ -19,7 +20,9 @@ export function countDays({ first_date, last_date }: DateRange): number {
   return differenceInCalendarDays(parseISO(last_date), parseISO(first_date)) + 1;
 }
 
-export function formatDateRange({ first_date, last_date }: DateRange): string {
+/** Shows the years of a range that spans two, or that lies outside the year of `today`. */
+export function formatDateRange({ first_date, last_date }: DateRange, today = first_date): string {
   const dates = first_date === last_date ? [first_date] : [first_date, last_date];
-  return dates.map((date) => formatDate(date, 'short')).join(' – ');
+  const isWithinYear = dates.every((date) => isSameYear(parseISO(date), parseISO(today)));
+  return dates.map((date) => formatDate(date, isWithinYear ? 'short' : 'dayMonthYear')).join(' – ');
 }
