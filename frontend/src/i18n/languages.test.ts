@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { formatDate, i18n } from '.';
 import { applyLanguage, loadLanguage } from './languages';
 import { formatMoney } from '../utils/money';
+import { formatList } from '../utils/text';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
@@ -44,4 +45,10 @@ test('amounts follow the language', () => {
   applyLanguage('zh-Hant');
 
   expect(formatMoney('1200', 'TWD')).toBe('$1,200');
+});
+
+test('lists follow the language', () => {
+  applyLanguage('zh-Hant');
+
+  expect(formatList(['店長', '教練'])).toBe('店長、教練');
 });

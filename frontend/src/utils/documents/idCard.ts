@@ -5,7 +5,7 @@ import type { IdCard } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { encodeIdCard } from '../codes';
 import { getInitials } from '../names';
-import { joinDetails } from '../text';
+import { formatList, joinDetails } from '../text';
 
 // 54 × 85.6 mm is the ID-1 size of bank cards and badge holders.
 const STYLES = `
@@ -19,7 +19,7 @@ const STYLES = `
 `;
 
 export function describePosition({ role_names, branch }: IdCard): string {
-  return joinDetails(role_names.join(', '), branch.name);
+  return joinDetails(formatList(role_names), branch.name);
 }
 
 export async function buildIdCardDocument(

@@ -2,6 +2,7 @@
 import { html, SafeHtml } from './html';
 import type { PrintableDocument } from '../../adapters/types';
 import type { BranchResponse, BrandResponse } from '../../api/generated';
+import { getLanguage } from '../../i18n';
 import { createColors, getReadableTextColor } from '../../theme/colors';
 import { getInitials } from '../names';
 import { joinDetails } from '../text';
@@ -63,7 +64,7 @@ export function buildDocument(
   ].join('; ');
 
   const page = html`<!doctype html>
-    <html style="${colorVariables}">
+    <html lang="${getLanguage()}" style="${colorVariables}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -7,7 +7,7 @@ import type {
   ProductResponse,
 } from '../../api/generated';
 import { i18n } from '../../i18n';
-import { joinDetails } from '../text';
+import { formatList , joinDetails } from '../text';
 import { formatDate } from '../time';
 
 /** The module of each kind, and the permissions of which any one opens its screen. */
@@ -41,7 +41,7 @@ export function formatValidity({ state, expires_on }: BalanceSummary): string {
 
 /** An empty `serviceNames` means every service. */
 export function formatCoveredServices(serviceNames: string[]): string {
-  return serviceNames.join(', ') || i18n.t('prepaid.allServices');
+  return formatList(serviceNames) || i18n.t('prepaid.allServices');
 }
 
 export function formatProductTerms({
