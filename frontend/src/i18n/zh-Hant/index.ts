@@ -32,7 +32,6 @@ import sales from './sales.json';
 import schedule from './schedule.json';
 import visitors from './visitors.json';
 
-/** A key that is missing here falls back to English. */
 export const zhHant = {
   account,
   appointments,

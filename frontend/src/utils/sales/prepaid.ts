@@ -7,7 +7,7 @@ import type {
   ProductResponse,
 } from '../../api/generated';
 import { i18n } from '../../i18n';
-import { formatList , joinDetails } from '../text';
+import { formatList, joinDetails } from '../text';
 import { formatDate } from '../time';
 
 /** The module of each kind, and the permissions of which any one opens its screen. */
