@@ -7,7 +7,7 @@ import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Touchable } from './Touchable';
-import { radius, spacing, useColors } from '../../theme';
+import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
 
 interface HeroCardProps extends PropsWithChildren {
   label: string;
@@ -87,7 +87,13 @@ export function HeroPerson({ name, description, hasChevron, onPress, children }:
   return (
     <Row gap="sm">
       <Stack isFlexible>
-        {onPress ? <Touchable onPress={onPress}>{identity}</Touchable> : identity}
+        {onPress ? (
+          <Touchable onPress={onPress} style={styles.person}>
+            {identity}
+          </Touchable>
+        ) : (
+          identity
+        )}
       </Stack>
       {children}
     </Row>
@@ -95,6 +101,7 @@ export function HeroPerson({ name, description, hasChevron, onPress, children }:
 }
 
 const styles = StyleSheet.create({
+  person: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   card: { padding: spacing.page, gap: spacing.sm, borderRadius: radius.hero },
   label: { flexShrink: 1 },
   footer: { marginTop: spacing.xs, paddingTop: spacing.lg, borderTopWidth: 1 },
