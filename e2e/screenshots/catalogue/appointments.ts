@@ -1,0 +1,155 @@
+import { getNextAppointment } from '../records';
+import {
+  chainSteps,
+  expectAlert,
+  expectText,
+  fillField,
+  openAs,
+  openNewBusiness,
+  scrollToText,
+  selectOption,
+  tapButtons,
+  tapFirst,
+  tapTab,
+} from '../steps';
+import type { AreaCatalogue } from '../types';
+
+const BOOKED_CARD = /, 11:00, Booked/;
+const openSchedule = openAs('Manager', '/schedule');
+const selectTwoAppointments = chainSteps(tapFirst('button', 'Select'), async ({ page }) => {
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(2).click();
+});
+
+export const appointmentScreens = {
+  Home: {
+    open: openAs('Manager', '/home'),
+    expectedText: 'Up next',
+    requestPath: '/home',
+    empty: { open: openNewBusiness('/home'), expectedText: 'Finish setting up' },
+    extras: [
+      {
+        'clocked-in': ({ page }) =>
+          page.getByLabel(/Jonas Berg, clocked in/).scrollIntoViewIfNeeded(),
+        'walk-in': chainSteps(
+          openAs('Front desk', '/home'),
+          tapButtons('Walk-in'),
+          fillField('Name', 'Han'),
+          selectOption('Stretch'),
+        ),
+        checklist: chainSteps(
+          openAs('Owner', '/home', 'Garden Street'),
+          tapButtons('Finish setting up'),
+        ),
+        coach: chainSteps(openAs('Coach', '/home'), expectText('Up next')),
+      },
+    ],
+  },
+  Schedule: {
+    open: openSchedule,
+    expectedText: 'Mat Pilates',
+    requestPath: '/schedule',
+    needsPermission: true,
+    empty: {
+      open: chainSteps(openNewBusiness('/schedule'), tapTab('List')),
+      expectedText: 'Nothing booked yet',
+    },
+    extras: [
+      {
+        dragging: ({ phone, page }) =>
+          phone.dragCard(page.getByRole('button', { name: BOOKED_CARD }).first(), {
+            right: 0.2,
+            down: 1,
+          }),
+        'drag-refused': chainSteps(({ phone }) => phone.releaseCard(), expectAlert),
+      },
+      {
+        blocks: ({ phone }) => phone.getButton('Not working').scrollIntoViewIfNeeded(),
+        'blocked-time': tapButtons('First aid course'),
+      },
+      {
+        calendar: tapTab('Calendar'),
+        list: tapTab('List'),
+        'list-selection': selectTwoAppointments,
+      },
+      {
+        options: chainSteps(selectOption('Friday 15 January'), tapButtons('View options')),
+        'list-no-matches': chainSteps(
+          tapFirst('checkbox', 'No-show'),
+          tapFirst('checkbox', 'Priya Nair'),
+          tapButtons('Done'),
+          tapTab('List'),
+        ),
+        'calendar-no-matches': tapTab('Calendar'),
+      },
+      {
+        editor: chainSteps(
+          openAs('Manager', '/schedule', 'Garden Street'),
+          tapButtons('New appointment'),
+        ),
+        'editor-customers': tapButtons('Choose a customer'),
+        'editor-filled': chainSteps(
+          tapButtons(/^Ben .* 0900/, 'Choose a service'),
+          selectOption('Cut and blow-dry'),
+          selectOption('Sunday 17 January'),
+          selectOption(/^\d\d:\d\d$/),
+        ),
+      },
+    ],
+  },
+  AppointmentDetail: {
+    open: openAs(
+      'Manager',
+      async (actor) => `/appointments/${(await getNextAppointment(actor)).id}`,
+    ),
+    expectedText: 'Move',
+    requestPath: '/appointments/*',
+    needsPermission: true,
+    extras: [
+      { 'check-in-code': tapButtons('Check-in code') },
+      {
+        started: chainSteps(async ({ phone, page, demo }) => {
+          await phone.setTime((await getNextAppointment(await demo.signInAs('Manager'))).start_at);
+          await page.reload();
+        }, expectText('Mark as completed')),
+      },
+    ],
+  },
+  ClassRoster: {
+    open: chainSteps(openSchedule, tapButtons('Mat Pilates')),
+    expectedText: /^Attendees/,
+    requestPath: '/class-sessions/*',
+    needsPermission: true,
+    extras: [
+      {
+        editor: tapButtons('Repeat'),
+        waitlist: chainSteps(
+          openSchedule,
+          tapButtons('HIIT circuit'),
+          scrollToText('Cancel class'),
+        ),
+        cancellation: tapButtons('Cancel class'),
+      },
+    ],
+  },
+  CopyAppointments: {
+    open: chainSteps(
+      openSchedule,
+      tapTab('List'),
+      selectTwoAppointments,
+      tapButtons('Copy 2 appointments'),
+    ),
+    expectedText: 'Thu 21 Jan',
+    requestPath: '/appointment-copies/preview',
+    isForm: true,
+    needsPermission: true,
+    extras: [
+      {
+        'four-weeks': chainSteps(
+          tapButtons('Increase Weeks', 'Increase Weeks', 'Increase Weeks'),
+          expectText('Thu 11 Feb'),
+        ),
+      },
+    ],
+  },
+} satisfies AreaCatalogue;

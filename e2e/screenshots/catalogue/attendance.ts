@@ -1,0 +1,130 @@
+import { DEMO_DATE } from '../fixtures';
+import {
+  chainSteps,
+  disconnectNetwork,
+  expectText,
+  fillField,
+  openAs,
+  openNewBusiness,
+  savePdf,
+  selectOption,
+  tapButtons,
+} from '../steps';
+import type { AreaCatalogue } from '../types';
+
+export const attendanceScreens = {
+  Clock: {
+    open: openAs('Coach', '/clock'),
+    expectedText: 'Start break',
+    requestPath: '/clock',
+    needsPermission: true,
+    extras: [
+      {
+        'queued-punch': chainSteps(
+          disconnectNetwork,
+          tapButtons(/^Start break$/),
+          expectText(/^No connection.*punch/),
+        ),
+      },
+    ],
+  },
+  Attendance: {
+    open: openAs('Coach', '/attendance'),
+    expectedText: 'Days',
+    requestPath: '/employees/*/attendance/*',
+    needsPermission: true,
+    empty: {
+      open: openAs('Coach', '/attendance?month=2027-03'),
+      expectedText: 'This month hasn’t started',
+    },
+  },
+  AttendanceDay: {
+    open: openAs('Coach', ({ employeeId }) => `/attendance/${employeeId}/${DEMO_DATE}`),
+    expectedText: 'Punches',
+    requestPath: '/employees/*/attendance/*',
+    needsPermission: true,
+    empty: {
+      open: openNewBusiness(({ employeeId }) => `/attendance/${employeeId}/${DEMO_DATE}`),
+      expectedText: 'No punches',
+    },
+    extras: [
+      { 'missing-punch': chainSteps(openAs('Coach', '/attendance'), tapButtons('Missing punch')) },
+    ],
+  },
+  TeamAttendance: {
+    open: openAs('Owner', '/team-attendance'),
+    expectedText: 'Jonas Berg',
+    requestPath: '/attendance/*',
+    needsPermission: true,
+    empty: {
+      open: chainSteps(openNewBusiness('/team-attendance'), tapButtons('Previous month')),
+      expectedText: 'Nobody in this month',
+    },
+  },
+  AttendanceRequests: {
+    open: openAs('Coach', '/requests'),
+    expectedText: /^(Approved|Pending|Waiting)/,
+    requestPath: '/requests',
+    needsPermission: true,
+    empty: { open: openNewBusiness('/requests'), expectedText: 'No requests yet' },
+    extras: [{ leave: tapButtons(/^Leave$/) }, { overtime: tapButtons(/^Overtime$/) }],
+  },
+  AttendanceRequest: {
+    open: chainSteps(openAs('Owner', '/approvals'), tapButtons('Priya Nair')),
+    expectedText: 'Reason',
+    requestPath: '/requests/*',
+    needsPermission: true,
+  },
+  Approvals: {
+    open: openAs('Owner', '/approvals'),
+    expectedText: /Priya Nair/,
+    requestPath: '/approvals',
+    needsPermission: true,
+    empty: { open: openNewBusiness('/approvals'), expectedText: 'Nothing to approve' },
+  },
+  LeaveReassignment: {
+    open: openAs('Manager', '/staff-reassignment'),
+    expectedText: 'Someone can’t come in?',
+    requestPath: '/staff',
+    isForm: true,
+    needsPermission: true,
+    extras: [
+      {
+        filled: chainSteps(
+          tapButtons('Who is away?'),
+          selectOption('Theo'),
+          selectOption('Sick leave'),
+        ),
+      },
+    ],
+  },
+  LeaveTypes: {
+    open: openAs('Owner', '/settings/leave-types'),
+    expectedText: 'Sick leave',
+    requestPath: '/leave-types',
+    needsPermission: true,
+    submitInvalid: chainSteps(tapButtons('Sick leave'), fillField('Name', ''), tapButtons(/^Save/)),
+  },
+  Payslip: {
+    open: openAs('Coach', '/payslip?month=2026-12'),
+    expectedText: /^Confirm Dec/,
+    requestPath: '/employees/*/payslips/*',
+    needsPermission: true,
+    empty: {
+      open: openNewBusiness('/payslip?month=2026-12'),
+      expectedText: 'No payslip for this month',
+    },
+    extras: [{ shared: savePdf('Share as PDF', 'payslip') }],
+  },
+  Settlement: {
+    open: openAs('Owner', '/settlement'),
+    expectedText: 'Total net pay',
+    requestPath: '/settlements/*',
+    needsPermission: true,
+    empty: {
+      open: openNewBusiness('/settlement?month=2026-12'),
+      expectedText: 'Nobody in this month',
+    },
+    extras: [{ lock: tapButtons('Review and lock') }],
+  },
+} satisfies AreaCatalogue;

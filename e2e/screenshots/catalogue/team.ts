@@ -1,0 +1,88 @@
+import { addEmployee, bookAppointment, createBusiness } from '../../support/business';
+import { DEMO_DATE } from '../fixtures';
+import { chainSteps, expectText, fillField, openAs, tapButtons } from '../steps';
+import type { AreaCatalogue, Step } from '../types';
+
+/** Opens the owner's view of the demo coach, or the screen at `subpath` below it. */
+function openCoach(subpath = ''): Step {
+  return async (context) => {
+    const { employeeId } = await context.demo.signInAs('Coach');
+    await openAs('Owner', `/settings/employees/${employeeId}${subpath}`)(context);
+  };
+}
+
+const openFormerEmployeeWithBooking: Step = async ({ phone, api }) => {
+  const business = await createBusiness(api);
+  const coach = await addEmployee(business.owner, 'Jonas Berg', 'Coach');
+  await bookAppointment(business, '10:00', { staff: coach, date: '2027-01-15' });
+  await business.owner.api.put(`/employees/${coach.employeeId}/departure`, {
+    last_day: DEMO_DATE,
+    should_end_access_now: true,
+    reassignments: [],
+    customer_handovers: [],
+  });
+  await phone.openApp(business.owner, `/settings/employees/${coach.employeeId}`);
+};
+
+export const teamScreens = {
+  Employees: {
+    open: openAs('Owner', '/settings/employees'),
+    expectedText: 'Jonas Berg',
+    requestPath: '/employees',
+    needsPermission: true,
+    submitInvalid: tapButtons('Add an employee', 'Add employee'),
+    extras: [{ invitation: tapButtons('Add an employee') }],
+  },
+  Employee: {
+    open: openCoach(),
+    expectedText: 'End employment',
+    requestPath: '/employees/*',
+    needsPermission: true,
+    extras: [{ 'pay-terms': tapButtons('Change pay') }],
+  },
+  StaffAvailability: {
+    open: openCoach('/availability'),
+    expectedText: 'Weekly hours',
+    requestPath: '/employees/*/availability',
+    isForm: true,
+    needsPermission: true,
+    extras: [
+      {
+        'own-hours': chainSteps(
+          openAs('Owner', '/schedule'),
+          tapButtons('Not working'),
+          expectText('Weekly hours'),
+        ),
+      },
+    ],
+  },
+  Departure: {
+    open: openCoach('/departure'),
+    expectedText: 'Last day',
+    requestPath: '/employees/*',
+    isForm: true,
+    needsPermission: true,
+  },
+  Reassignment: {
+    open: chainSteps(openFormerEmployeeWithBooking, tapButtons(/^1 booking/)),
+    expectedText: /Hana Sato/,
+    requestPath: '/reassignments/options',
+  },
+  Roles: {
+    open: openAs('Owner', '/settings/roles'),
+    expectedText: 'Front desk',
+    requestPath: '/roles',
+    needsPermission: true,
+  },
+  Role: {
+    open: openAs('Owner', async ({ api }) => {
+      const roles: { id: string; name: string }[] = await api.get('/roles');
+      return `/settings/role?roleId=${roles.find(({ name }) => name === 'Front desk')!.id}`;
+    }),
+    expectedText: 'Role name',
+    requestPath: '/roles',
+    isForm: true,
+    needsPermission: true,
+    submitInvalid: chainSteps(fillField('Role name', ''), tapButtons(/^Save/)),
+  },
+} satisfies AreaCatalogue;
