@@ -9,6 +9,7 @@ import {
 import { DeviceRow } from '../../components/auth/DeviceRow';
 import { LanguageSheet } from '../../components/auth/LanguageSheet';
 import { OwnNameSheet } from '../../components/auth/OwnNameSheet';
+import { PrivacyPolicyButton } from '../../components/auth/PrivacyPolicyButton';
 import { EmployeePhotoField } from '../../components/identity/EmployeePhotoField';
 import {
   AppText,
@@ -87,6 +88,7 @@ export function AccountScreen() {
           onPress={confirmSignOut}
         />
       </RowGroup>
+      <PrivacyPolicyButton />
       {openSheet === 'name' && <OwnNameSheet onClose={closeSheet} />}
       {openSheet === 'language' && (
         <LanguageSheet
