@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from './types';
 
@@ -10,10 +11,21 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
     useNativeReachability: false,
   });
   return {
-    subscribe: (listener) =>
+    subscribe(listener) {
       // Both fields are null until they are known, which must not count as offline.
-      NetInfo.addEventListener((state) =>
+      const unsubscribeFromNetInfo = NetInfo.addEventListener((state) =>
         listener(state.isConnected !== false && state.isInternetReachable !== false),
-      ),
+      );
+      // iOS reports no network change to an app in the background.
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') {
+          void NetInfo.refresh();
+        }
+      });
+      return () => {
+        unsubscribeFromNetInfo();
+        subscription.remove();
+      };
+    },
   };
 }
