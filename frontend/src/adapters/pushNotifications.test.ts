@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createPushNotifications } from './pushNotifications';
+import { i18n } from '../i18n';
 
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-notifications', () => ({
@@ -31,6 +32,7 @@ function subscribeToTaps() {
 }
 
 beforeEach(() => jest.resetAllMocks());
+afterEach(() => i18n.changeLanguage('en'));
 
 test.each([
   [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
@@ -58,6 +60,15 @@ test('Android gets its channel before the permission prompt', async () => {
   await createPushNotifications().requestPermission();
 
   expect(steps).toEqual(Platform.select({ android: ['channel', 'prompt'], ios: ['prompt'] }));
+});
+
+test('the Android channel is named in the language of the app', async () => {
+  await i18n.changeLanguage('zh-Hant');
+
+  await createPushNotifications().requestPermission();
+
+  const names = Notifications.setNotificationChannelAsync.mock.calls.map(([, { name }]) => name);
+  expect(names).toEqual(Platform.select({ android: ['通知'], ios: [] }));
 });
 
 test('the device token names its platform', async () => {
