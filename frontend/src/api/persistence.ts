@@ -81,3 +81,13 @@ export function removeBranchData(queryClient: QueryClient, branchIds: string[]):
   // The inbox mixes all branches.
   void queryClient.resetQueries({ predicate: (query) => hasTopic(query, 'notifications') });
 }
+
+/** Drops the queries that no mounted screen uses, except for the essential ones. */
+export function removeInactiveQueries(queryClient: QueryClient): void {
+  queryClient.removeQueries({ type: 'inactive', predicate: (query) => !isEssential(query) });
+}
+
+/** The session and queued punches are stored elsewhere, and stay. */
+export async function deleteStoredCache(): Promise<void> {
+  await persistOptions.persister.removeClient();
+}

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { AccessGuard } from './AccessGuard';
 import { TabBar } from './TabBar';
 import { getTabDefinition, type TabName } from './tabDefinitions';
+import { ScreenErrorBoundary } from '../components/app/ScreenErrorBoundary';
 import { PushHandler } from '../components/notifications/PushHandler';
 import { ScheduleScreen } from '../screens/appointments/ScheduleScreen';
 import { ClockScreen } from '../screens/attendance/ClockScreen';
@@ -15,7 +16,9 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screenLayout: ({ route, children }) => (
-    <AccessGuard requirement={getTabDefinition(route.name)}>{children}</AccessGuard>
+    <ScreenErrorBoundary>
+      <AccessGuard requirement={getTabDefinition(route.name)}>{children}</AccessGuard>
+    </ScreenErrorBoundary>
   ),
   screens: {
     Home: { screen: HomeScreen, linking: 'home' },

@@ -4,9 +4,8 @@ import { useAccount } from '../../contexts/AccountContext';
 import { i18n } from '../../i18n';
 import { applyLanguage, loadLanguage } from '../../i18n/languages';
 
-/** Starts in this phone's language, then follows the account's. Returns false until it has one. */
-export function useLanguageSync(): boolean {
-  const accountLanguage = useAccount().account?.language;
+/** Starts the app in this phone's language. Returns false until it has one. */
+export function useStoredLanguage(): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
@@ -15,11 +14,16 @@ export function useLanguageSync(): boolean {
       .finally(() => setIsLoaded(true));
   }, []);
 
-  useEffect(() => {
-    if (isLoaded && accountLanguage) {
-      applyLanguage(accountLanguage);
-    }
-  }, [accountLanguage, isLoaded]);
-
   return isLoaded;
+}
+
+/** Switches to the language of the signed-in account. */
+export function useAccountLanguage(): void {
+  const language = useAccount().account?.language;
+
+  useEffect(() => {
+    if (language) {
+      applyLanguage(language);
+    }
+  }, [language]);
 }
