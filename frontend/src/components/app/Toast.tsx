@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ToastContent } from '../../contexts/FeedbackContext';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { CONTROL_HEIGHT, radius, shadow, spacing, useColors } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { AppText, Icon, IconButton, Row, Stack, TextButton } from '../ui';
@@ -16,7 +17,7 @@ const BOTTOM_OFFSET = 84;
 export function Toast({ content, onDismiss }: { content: ToastContent; onDismiss(): void }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   const { title, message, isError, action } = content;
 
   useEffect(() => {
@@ -39,7 +40,7 @@ export function Toast({ content, onDismiss }: { content: ToastContent; onDismiss
       gap="md"
       style={[
         styles.toast,
-        { backgroundColor: colors.heroEnd, bottom: insets.bottom + BOTTOM_OFFSET },
+        { backgroundColor: colors.heroEnd, bottom: bottomInset + BOTTOM_OFFSET },
       ]}
     >
       <Icon

@@ -8,26 +8,19 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Row, Stack } from './Stack';
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { ScrollLockContext } from '../../contexts/ScrollLockContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { ANIMATION_DURATION_MS, radius, spacing, useColors } from '../../theme';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
@@ -58,11 +51,10 @@ export function Sheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE;
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const { dismissToast } = useFeedback();
   const sheetRef = useRef<BottomSheet>(null);
   const confirmDiscard = useDiscardGuard(hasUnsavedChanges);
-  const [isScrollLocked, setIsScrollLocked] = useState(false);
   // -1 while closed and 0 while open.
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -137,13 +129,7 @@ export function Sheet({
                 />
               </Row>
               {searchField && <View style={styles.pinned}>{searchField}</View>}
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                scrollEnabled={!isScrollLocked}
-                contentContainerStyle={styles.content}
-              >
-                <ScrollLockContext value={setIsScrollLocked}>{children}</ScrollLockContext>
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
               {footer && (
                 <Stack gap="sm" style={styles.pinned}>
                   {footer}
@@ -167,11 +153,5 @@ const styles = StyleSheet.create({
   handle: { width: 36, opacity: 0.5 },
   header: { paddingLeft: spacing.page, paddingRight: spacing.sm, paddingBottom: spacing.xs },
   title: { flex: 1 },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
   pinned: { paddingHorizontal: spacing.page, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });
