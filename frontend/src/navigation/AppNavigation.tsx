@@ -2,12 +2,17 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getServerUrl } from '../api/client';
 import { useColors } from '../theme';
 import { RootStack } from './RootStack';
 
-const Navigation = createStaticNavigation(RootStack);
+const Navigation = createStaticNavigation(
+  RootStack.with(function RootNavigator({ Navigator }) {
+    return <Navigator screenOptions={{ animation: useReducedMotion() ? 'fade' : 'default' }} />;
+  }),
+);
 
 function createLinking() {
   return {

@@ -45,7 +45,8 @@ function useNeedsBranch(): boolean {
 }
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // From iOS 26 the back swipe starts anywhere by default, also on a slider or a week strip.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screenLayout: renderSheetHost,
   groups: {
     SignedOut: {
