@@ -84,7 +84,24 @@ module.exports = defineConfig([
           message: 'Metro bundles the whole index. Import from date-fns/<function>.',
         },
       ],
-      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'crypto',
+        'document',
+        'localStorage',
+        'navigator',
+        'window',
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes may lack it. Sort a copy.' },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'Locale', 'NumberFormat', 'PluralRules'],
+          message: 'Hermes lacks it. Add a polyfill to i18n/polyfills.ts first.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value="web"]', message: 'Browser concerns belong in frontend/dev.' },
