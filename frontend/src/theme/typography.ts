@@ -47,3 +47,16 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 export type FontWeight = keyof typeof fontFamilies;
+
+/** How far text follows the phone's text size. Large variants grow less, as the platforms' own do. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.15,
+  title: 1.25,
+  heading: 1.5,
+  button: 1.6,
+  body: 1.6,
+  input: 1.6,
+  small: 1.6,
+  caption: 1.6,
+  label: 1.6,
+};

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import type { Confirmation } from '../../contexts/FeedbackContext';
 import { radius, spacing, useColors } from '../../theme';
 import { AppText, Button, Stack } from '../ui';
+
+/** Beyond this part of the window, as with enlarged text, the message scrolls. */
+const MAX_HEIGHT_RATIO = 0.75;
 
 interface ConfirmDialogProps extends Confirmation {
   onAnswer(isConfirmed: boolean): void;
@@ -20,6 +23,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   return (
     <Modal
       visible
@@ -27,13 +31,13 @@ export function ConfirmDialog({
       onDismiss={() => onAnswer(false)}
       contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
     >
-      <Stack role="alertdialog" aria-label={title} gap="page">
-        <Stack gap="sm">
+      <Stack role="alertdialog" aria-label={title} gap="page" style={{ maxHeight }}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
           <AppText color="onSurfaceVariant">{message}</AppText>
-        </Stack>
+        </ScrollView>
         <Stack gap="sm">
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -53,4 +57,5 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: { margin: spacing.xxl, padding: spacing.xl, borderRadius: radius.sheet },
+  text: { gap: spacing.sm },
 });

@@ -20,7 +20,7 @@ export function TimeHero({ appointment, timezone, currency, badge, footer }: Tim
   return (
     <HeroCard label={formatDate(start.date, 'long')} badge={badge} footer={footer}>
       <Stack>
-        <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.15}>
+        <AppText variant="display" color="onHero">
           {formatMinute(start.minute)}–{formatTime(appointment.end_at, timezone)}
         </AppText>
         <AppText color="onHeroVariant">

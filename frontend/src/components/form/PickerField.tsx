@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLineLimit } from '../../hooks/useLineLimit';
 import { useColors } from '../../theme';
 import { AppText, Icon, Stack, Touchable } from '../ui';
 import { FieldFrame, getFieldBoxStyle } from './FieldFrame';
@@ -16,6 +17,7 @@ interface PickerFieldProps {
 export function PickerField({ label, valueText, errorMessage, renderPicker }: PickerFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const lineLimit = useLineLimit(1);
   const [isOpen, setIsOpen] = useState(false);
   const text = valueText ?? t('common.actions.choose');
 
@@ -30,7 +32,7 @@ export function PickerField({ label, valueText, errorMessage, renderPicker }: Pi
           <AppText
             variant="input"
             color={valueText ? 'onSurface' : 'onSurfaceVariant'}
-            numberOfLines={1}
+            numberOfLines={lineLimit}
           >
             {text}
           </AppText>

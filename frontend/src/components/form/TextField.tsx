@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { CONTROL_HEIGHT, spacing, typography, useColors } from '../../theme';
+import { CONTROL_HEIGHT, maxFontScales, spacing, typography, useColors } from '../../theme';
 import { AppText, Row } from '../ui';
 import { type FieldBinding, FieldFrame, getFieldBoxStyle } from './FieldFrame';
 
@@ -63,6 +63,7 @@ export function TextField<Values extends FieldValues>({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         placeholderTextColor={colors.onSurfaceVariant}
+        maxFontSizeMultiplier={maxFontScales.input}
         selectionColor={colors.primary}
         returnKeyType="done"
         autoComplete="off"

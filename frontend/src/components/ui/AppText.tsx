@@ -4,6 +4,7 @@ import {
   type ColorName,
   fontFamilies,
   type FontWeight,
+  maxFontScales,
   type TextVariant,
   typography,
   useColors,
@@ -27,7 +28,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         styles.text,
         typography[variant],

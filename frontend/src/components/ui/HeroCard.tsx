@@ -52,7 +52,7 @@ export function HeroStats({ stats }: { stats: { label: string; value: string | n
           <AppText variant="title" color="onHero">
             {value}
           </AppText>
-          <AppText variant="small" color="onHeroVariant">
+          <AppText variant="small" color="onHeroVariant" maxFontSizeMultiplier={1.15}>
             {label}
           </AppText>
         </Stack>

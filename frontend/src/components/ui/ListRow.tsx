@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useLineLimit } from '../../hooks/useLineLimit';
 import { type ColorName, CONTROL_HEIGHT, spacing } from '../../theme';
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -40,20 +41,22 @@ export function ListRow({
   isDisabled,
   ...accessibilityProps
 }: ListRowProps) {
+  const titleLineLimit = useLineLimit(2);
+  const subtitleLineLimit = useLineLimit(3);
   const secondLine = errorMessage ?? subtitle;
   const content = (
     <>
       {icon && <Icon name={icon} color={titleColor} />}
       {leading}
       <Stack isFlexible>
-        <AppText weight="medium" color={titleColor} numberOfLines={2}>
+        <AppText weight="medium" color={titleColor} numberOfLines={titleLineLimit}>
           {title}
         </AppText>
         {secondLine ? (
           <AppText
             variant="small"
             color={errorMessage ? 'error' : 'onSurfaceVariant'}
-            numberOfLines={3}
+            numberOfLines={subtitleLineLimit}
           >
             {secondLine}
           </AppText>

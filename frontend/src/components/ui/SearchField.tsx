@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
-import { radius, shadow, spacing, typography, useColors } from '../../theme';
+import { maxFontScales, radius, shadow, spacing, typography, useColors } from '../../theme';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -23,6 +23,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps) 
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colors.onSurfaceVariant}
+        maxFontSizeMultiplier={maxFontScales.input}
         selectionColor={colors.primary}
         value={value}
         onChangeText={onChange}

@@ -36,6 +36,7 @@ export function SegmentedControl<Value>({
                 weight={isSelected ? 'semiBold' : 'medium'}
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
               >
                 {option.label}
               </AppText>

@@ -20,7 +20,7 @@ export function BalanceHero({ balance }: { balance: BalanceSummary }) {
   return (
     <HeroCard label={balance.name} badge={<BalanceStatePill balance={balance} />} footer={holder}>
       <Stack>
-        <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.15}>
+        <AppText variant="display" color="onHero">
           {formatUsesLeft(balance)}
         </AppText>
         {balance.state !== 'used_up' && (
