@@ -1,6 +1,7 @@
 """The connection pool and the session factory."""
 
 import psycopg
+from pydantic_core import from_json
 from sqlalchemy import URL, ExceptionContext, event, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -44,6 +45,7 @@ def create_engine(database_url: str, pool_size: int = POOL_SIZE) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound parameters hold customer details, which must not reach an exception log.
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"options": " ".join(f"-c {setting}" for setting in SESSION_SETTINGS)},
     )
     event.listen(engine.sync_engine, "handle_error", _translate_connection_error)
