@@ -1,5 +1,7 @@
 """Puts every route of openapi.json through the same access checks."""
 
+from uuid import uuid4
+
 import pytest
 
 from app.rules.permissions import EmployeeStatus, Permission, ReportGroup, get_effective_permissions
@@ -10,7 +12,7 @@ from tests.api.access.sending import (
     parametrize_cases,
     send_request,
 )
-from tests.api.access.table import Audience, Level, find_record_ids
+from tests.api.access.table import Audience, Level, find_record_ids, replace_record_ids
 from tests.support.openapi import OPERATIONS
 from tests.support.organization import (
     create_employee,
@@ -29,6 +31,19 @@ async def send_case(case, branch, token, branches_by_record_id=None, disabled_mo
     if disabled_module:
         await disable_module(branch, disabled_module)
     return await send_request(branch.server.create_client(token), case, values)
+
+
+async def list_unrefused_operations(cases, branch, token, expected_code):
+    """The ids in the requests are unknown, since the refusal must come before any lookup."""
+    client = branch.server.create_client(token)
+    operation_ids = []
+    for case in cases:
+        values = replace_record_ids(case.values, dict.fromkeys(case.list_record_ids(), uuid4()))
+        values["path"]["branch_id"] = branch.id
+        response = await send_request(client, case, values)
+        if response.is_success or get_error_code(response) != expected_code:
+            operation_ids.append(case.operation_id)
+    return operation_ids
 
 
 def test_table_lists_every_route():
@@ -74,11 +89,8 @@ async def test_default_merchant_is_admitted(case, branch):
     assert response.is_success, response.text
 
 
-@parametrize_cases(SIGNED_IN_CASES)
-async def test_request_without_token_is_refused(case, branch):
-    response = await send_case(case, branch, token=None)
-
-    assert get_error_code(response) == "unauthenticated"
+async def test_request_without_token_is_refused(branch):
+    assert await list_unrefused_operations(SIGNED_IN_CASES, branch, None, "unauthenticated") == []
 
 
 @parametrize_cases([case for case in CASES if not isinstance(case.requirement, Audience)])
@@ -121,23 +133,26 @@ async def test_onboarding_employee_is_admitted(case, branch):
     assert response.is_success, response.text
 
 
-@parametrize_cases([case for case in BRANCH_CASES if not case.admits_onboarding])
-async def test_onboarding_employee_is_refused(case, branch):
+async def test_onboarding_employee_is_refused(branch):
+    cases = [case for case in BRANCH_CASES if not case.admits_onboarding]
     new_hire = await create_employee(branch, Permission, status=EmployeeStatus.ONBOARDING)
 
-    response = await send_case(case, branch, new_hire.token)
+    unrefused = await list_unrefused_operations(
+        cases, branch, new_hire.token, "onboarding_required"
+    )
 
-    assert get_error_code(response) == "onboarding_required"
+    assert unrefused == []
 
 
 @pytest.mark.parametrize("level", Level, ids=lambda level: level.name)
-@parametrize_cases(BRANCH_CASES)
-async def test_employee_from_elsewhere_is_refused(case, level, branch):
+async def test_employee_from_elsewhere_is_refused(level, branch):
     outsider = await create_employee(await create_foreign_branch(branch, level), Permission)
 
-    response = await send_case(case, branch, outsider.token)
+    unrefused = await list_unrefused_operations(
+        BRANCH_CASES, branch, outsider.token, "branch_access_denied"
+    )
 
-    assert get_error_code(response) == "branch_access_denied"
+    assert unrefused == []
 
 
 @pytest.mark.parametrize(
