@@ -8,6 +8,12 @@ import { APP_PORT, SERVER_PORT, SERVER_URL } from './support/environment';
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost/foyer_dev');
 databaseUrl.pathname += '_e2e';
 
+// The headless shell opens no browser window for each test, which takes far less CPU.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   outputDir: 'output/results',
   fullyParallel: true,
@@ -27,7 +33,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath: chromiumPath,
       // Phones do not hint fonts.
       args: ['--font-render-hinting=none'],
     },
