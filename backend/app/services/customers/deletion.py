@@ -22,6 +22,7 @@ from app.models.outbox import OutboxEntry
 from app.rules.appointment_status import AppointmentStatus, PaymentStatus
 from app.rules.audit import AuditAction
 from app.rules.orders import OrderKind, OrderStatus
+from app.rules.translation import get_text
 from app.schemas.customers import CustomerDeletionPreview
 from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_changes
@@ -38,8 +39,6 @@ from app.services.customers.tombstones import store_tombstones
 from app.services.queries import fetch_rows, has_matching_row
 from app.services.sales.appointment_orders import mark_order_void
 from app.services.sales.balances import list_balance_summaries
-
-VOID_REASON = "The customer was deleted"
 
 
 async def preview_deletion(
@@ -173,5 +172,6 @@ async def _void_undelivered_orders(
         Order.status == OrderStatus.OPEN,
         (col(Order.kind) != OrderKind.APPOINTMENT) | col(Order.appointment_id).in_(cancelled_ids),
     )
+    reason = get_text(access.brand_language, "defaults.deleted_customer.void_reason")
     for order in await session.exec(statement):
-        mark_order_void(access, order, reason=VOID_REASON)
+        mark_order_void(access, order, reason=reason)

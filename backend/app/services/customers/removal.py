@@ -9,13 +9,12 @@ from app.models.appointments import Appointment
 from app.models.balances import Balance
 from app.models.customers import Customer
 from app.models.orders import Order
+from app.rules.translation import get_text
 from app.services.classes.locks import lock_customer_sessions
 from app.services.context import BranchAccess, BranchContext
 from app.services.customers.profiles import build_customer, replace_personal_fields
 from app.services.customers.scope import build_active_customer_scope
 from app.services.queries import load_entities
-
-ANONYMIZED_NAME = "Deleted customer"
 
 
 async def lock_customer_records(
@@ -39,6 +38,7 @@ async def lock_customer_records(
 
 
 def anonymize_customer(context: BranchContext, customer: Customer) -> None:
-    replace_personal_fields(customer, build_customer(context, ANONYMIZED_NAME, phone=""))
+    name = get_text(context.brand_language, "defaults.deleted_customer.name")
+    replace_personal_fields(customer, build_customer(context, name, phone=""))
     customer.coach_id = None
     customer.is_anonymized = True

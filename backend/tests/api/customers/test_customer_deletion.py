@@ -180,3 +180,13 @@ async def test_deletion_is_audited(branch, client, customer):
 
     details = await list_audit_details(branch, AuditAction.CUSTOMER_DELETED)
     assert details == [{"is_anonymized": False}]
+
+
+async def test_anonymous_name_follows_the_language_of_the_brand(
+    server, branch, client, customer, paid_order
+):
+    await server.update_row(branch.brand, language="zh-Hant")
+
+    await delete_customer(client, customer)
+
+    assert (await get_order(client, paid_order.id))["customer_name"] == "已刪除的顧客"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Membership } from '../../api/generated';
 import { useAccount } from '../../contexts/AccountContext';
 import { useOpenBranch } from '../../hooks/auth/useOpenBranch';
+import { formatList } from '../../utils/text';
 import { BrandLogo, Icon, ListRow, RowGroup, Section, StatusPill } from '../ui';
 
 export function BranchList({ memberships }: { memberships: Membership[] }) {
@@ -29,7 +30,7 @@ function BranchRow({ membership: { brand, branch, role_names } }: { membership: 
     <ListRow
       leading={<BrandLogo brand={brand} />}
       title={branch.name}
-      subtitle={role_names.join(', ')}
+      subtitle={formatList(role_names)}
       hasChevron={!isCurrent}
       onPress={() => openBranch(branch.id)}
       trailing={

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Language } from '../../api/generated';
+import type { Language } from '../../api/generated';
 import { getLanguage } from '../../i18n';
-import { LANGUAGE_NAMES } from '../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../i18n/languages';
 import { SelectSheet, type SelectSheetProps } from '../ui';
 
 export function LanguageSheet(
@@ -13,7 +13,7 @@ export function LanguageSheet(
     <SelectSheet
       {...sheetProps}
       title={t('account.language')}
-      options={Object.values(Language).map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+      options={LANGUAGE_OPTIONS}
       value={getLanguage()}
     />
   );

@@ -28,7 +28,7 @@ export function VisitRow({ appointment, onPress }: VisitRowProps) {
 
   return (
     <ListRow
-      title={`${day}, ${formatMinute(minute)}`}
+      title={t('common.dateTime', { date: day, time: formatMinute(minute) })}
       subtitle={joinDetails(
         appointment.service_name,
         getFirstName(appointment.staff_name),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBranch } from '../../contexts/BranchContext';
 import { getFirstName } from '../../utils/names';
-import { joinDetails } from '../../utils/text';
+import { formatList, joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 import { AppText, HeroCard, ListRow, RowGroup } from '../ui';
 
@@ -19,7 +19,7 @@ export function GreetingCard({ date }: { date: string }) {
         <AppText role="heading" variant="title" color="onHero">
           {t('home.greeting', { name: getFirstName(employee.name) })}
         </AppText>
-        <AppText color="onHeroVariant">{joinDetails(branch.name, role_names.join(', '))}</AppText>
+        <AppText color="onHeroVariant">{joinDetails(branch.name, formatList(role_names))}</AppText>
       </HeroCard>
       <RowGroup>
         {canUse('punches_own', 'attendance') && (

@@ -19,7 +19,7 @@ import {
   SearchField,
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
-import { joinDetails } from '../../utils/text';
+import { formatList, joinDetails } from '../../utils/text';
 
 export function EmployeesScreen() {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ export function EmployeesScreen() {
       <ListRow
         leading={<EmployeeAvatar employeeId={employee.id} name={employee.name} />}
         title={employee.name}
-        subtitle={joinDetails(employee.role_names.join(', '), employee.employee_number)}
+        subtitle={joinDetails(formatList(employee.role_names), employee.employee_number)}
         trailing={<EmployeeStatusPill employee={employee} />}
         onPress={() => navigation.navigate('Employee', { employeeId: employee.id })}
       />

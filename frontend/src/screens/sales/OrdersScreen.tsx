@@ -23,6 +23,7 @@ import {
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useDaySections } from '../../hooks/useDaySections';
+import { useToday } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { formatDateRange } from '../../utils/dateRange';
 import {
@@ -35,6 +36,7 @@ import { joinDetails } from '../../utils/text';
 
 export function OrdersScreen({ route }: StaticScreenProps<OrderFilter | undefined>) {
   const { t } = useTranslation();
+  const today = useToday();
   const { path, report_groups } = useBranch();
   const [filter, setFilter] = useState(route.params ?? {});
   const [isFiltering, setIsFiltering] = useState(false);
@@ -57,7 +59,7 @@ export function OrdersScreen({ route }: StaticScreenProps<OrderFilter | undefine
     filter.tender && t(`sales.tenders.${filter.tender}`),
     filter.customerId && (filter.customerName ?? t('sales.filter.oneCustomer')),
     staff.find(({ id }) => id === filter.staffId)?.name,
-    dateRange && formatDateRange(dateRange),
+    dateRange && formatDateRange(dateRange, today),
   );
   const clearFilter = () => setFilter({});
   const headerActions = (

@@ -49,7 +49,10 @@ export function AppointmentEditorSheet({
     if (minute === null) {
       return t('appointments.editor.book');
     }
-    const when = `${formatDate(date, 'short')}, ${formatMinute(minute)}`;
+    const when = t('common.dateTime', {
+      date: formatDate(date, 'short'),
+      time: formatMinute(minute),
+    });
     return t(mode === 'move' ? 'appointments.editor.moveTo' : 'appointments.editor.bookAt', {
       when,
     });

@@ -5,6 +5,7 @@ import { BranchRolesSheet } from './BranchRolesSheet';
 import type { EmployeeBranch, EmployeeDetail, Membership } from '../../../api/generated';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useBranch } from '../../../contexts/BranchContext';
+import { formatList } from '../../../utils/text';
 import { ListRow, RowGroup, Section, SelectSheet } from '../../ui';
 
 export function BranchRolesSection({ employee }: { employee: EmployeeDetail }) {
@@ -31,7 +32,7 @@ export function BranchRolesSection({ employee }: { employee: EmployeeDetail }) {
       <ListRow
         key={id}
         title={name}
-        detail={role_names.join(', ') || t('employment.roles.none')}
+        detail={formatList(role_names) || t('employment.roles.none')}
         onPress={membership && (() => setEditedMembership(membership))}
       />
     );

@@ -7,6 +7,7 @@ import { listBrandServicesOptions } from '../../../api/generated/@tanstack/react
 import { useBranch } from '../../../contexts/BranchContext';
 import { toggleItem } from '../../../utils/lists';
 import { formatCoveredServices } from '../../../utils/sales/prepaid';
+import { formatList } from '../../../utils/text';
 import { type FieldBinding, PickerField } from '../../form';
 import { Button, ChoiceRow, QueryView, RowGroup, Sheet } from '../../ui';
 
@@ -39,7 +40,7 @@ export function CoveredServicesField<Values extends FieldValues>(
               key={service.service_key}
               role="checkbox"
               title={service.name}
-              subtitle={service.branch_names.join(', ')}
+              subtitle={formatList(service.branch_names)}
               isSelected={isSelected(service)}
               onPress={() => field.onChange(toggleItem(selectedKeys, service.service_key))}
             />
