@@ -1,4 +1,5 @@
 import { memo, useId } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
@@ -46,6 +47,8 @@ export const GridBackground = memo(function GridBackground({
 
 function UnavailableBlock({ block, geometry }: { block: GridBlock; geometry: GridGeometry }) {
   const colors = useColors();
+  // `describeBlock` translates, and the memoized parent does not re-render on a language change.
+  useTranslation();
   const patternId = useId();
   const rectangle = getBlockRectangle(geometry, block);
 
