@@ -38,6 +38,7 @@ export function CardFrame({
 
   return (
     <Animated.View
+      aria-disabled={isLifted}
       style={[
         styles.card,
         rectangle,
