@@ -54,7 +54,7 @@ export function BookingSettings({ settings }: { settings: BookingSettingsRespons
 
   return (
     <Section title={t('visitors.settings.title')}>
-      <HeadOfficeNotice />
+      {isHeadOfficeLocked && <HeadOfficeNotice />}
       <RowGroup>
         <NumberSettingRow
           title={t('visitors.settings.slotInterval')}

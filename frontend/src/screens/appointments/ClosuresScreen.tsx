@@ -64,7 +64,7 @@ export function ClosuresScreen() {
       fab={query.data?.length ? addAction : undefined}
       query={query}
     >
-      <HeadOfficeNotice />
+      {isHeadOfficeLocked && <HeadOfficeNotice />}
       <QueryView query={query}>{renderClosures}</QueryView>
       {editor.isOpen && <ClosureSheet closure={editor.item} onClose={editor.close} />}
     </Screen>
