@@ -28,7 +28,6 @@ export const test = baseTest.extend<{ stepContext: StepContext }, { demo: Demo }
   ],
   stepContext: async ({ phone, page, api, demo }, provide, { title }) => {
     const outputDirectory = join(__dirname, '../output/screenshots', title.split(' ')[0]!);
-    await page.emulateMedia({ reducedMotion: 'reduce' });
     await provide({ phone, page, api, demo, outputDirectory });
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },

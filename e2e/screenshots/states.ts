@@ -93,6 +93,8 @@ async function captureProfileVariants(context: StepContext, entry: ScreenEntry):
   // A signed-out screen has no account, and reads the language that is stored on the phone.
   await page.addInitScript(() => localStorage.setItem('foyer.language', 'zh-Hant'));
   await applyProfile(context, entry, { language: 'zh-Hant' });
+  // The app stores the language as it applies it. Text alone could be a customer's Chinese name.
+  await page.waitForFunction(() => localStorage.getItem('foyer.language') === 'zh-Hant');
   await captureState(context, 'chinese', CHINESE_TEXT);
 
   if (entry.needsPermission) {
@@ -103,6 +105,7 @@ async function captureProfileVariants(context: StepContext, entry: ScreenEntry):
 
 /** Captures every state and variant that one page load can show. */
 export async function captureStates(context: StepContext, entry: ScreenEntry): Promise<void> {
+  await context.page.emulateMedia({ reducedMotion: 'reduce' });
   if (entry.requestPath) {
     await capturePendingStates(context, entry, entry.requestPath);
   } else {

@@ -64,7 +64,9 @@ export const appointmentScreens = {
         'drag-refused': chainSteps(({ phone }) => phone.releaseCard(), expectAlert),
       },
       {
-        blocks: ({ phone }) => phone.getButton('Not working').scrollIntoViewIfNeeded(),
+        blocks: chainSteps(openAs('Owner', '/schedule'), ({ phone }) =>
+          phone.getButton('Not working').scrollIntoViewIfNeeded(),
+        ),
         'blocked-time': tapButtons('First aid course'),
       },
       {
