@@ -30,7 +30,7 @@ export async function captureIdleFrame(context: StepContext, name: string): Prom
 
 export async function captureSequence(context: StepContext, sequence: StepSequence): Promise<void> {
   for (const [name, runStep] of Object.entries(sequence)) {
-    await runStep(context);
+    await runStep?.(context);
     await captureIdleFrame(context, name);
   }
 }

@@ -61,7 +61,7 @@ async function captureDeviceVariants(context: StepContext): Promise<void> {
 /** Returns the text and background colours in use, except those of a colour picker's options. */
 function listColors(page: Page): Promise<string[]> {
   return page.evaluate(() => {
-    const colors = [...document.querySelectorAll('#root *')]
+    const colors = Array.from(document.querySelectorAll('#root *'))
       .filter((element) => element.checkVisibility() && !element.closest('[role=radio]'))
       .map((element) => getComputedStyle(element))
       .flatMap(({ color, backgroundColor }) => [color, backgroundColor]);

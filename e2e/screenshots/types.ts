@@ -27,7 +27,7 @@ export interface StepContext {
 export type Step = (context: StepContext) => Promise<unknown>;
 
 /** Steps that run in order on one page. Each is followed by a capture named after its key. */
-export type StepSequence = Record<string, Step>;
+export type StepSequence = Partial<Record<string, Step>>;
 
 export interface ScreenState {
   open: Step;
