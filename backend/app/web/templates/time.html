@@ -52,6 +52,8 @@
   <a aria-current="{{ (day == selected_date) | lower }}"
      {% if access.today <= day <= access.last_bookable_date %}
      href="{{ selection.build_link(date=day) }}" aria-label="{{ day | date('long') }}"
+     {% else %}
+     role="link" aria-disabled="true"
      {% endif %}>
     <small>{{ day | date("weekday") }}</small>{{ day | date("day") }}
   </a>

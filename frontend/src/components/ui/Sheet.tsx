@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
 import {
   type PropsWithChildren,
   type ReactNode,
@@ -106,7 +109,8 @@ export function Sheet({
           overDragResistanceFactor={0}
           onClose={onClose}
           backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
-          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
           <BottomSheetView>
             <View
@@ -143,6 +147,15 @@ export function Sheet({
   );
 }
 
+// The library's own background and handle are announced as sliders, in English, that do nothing.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View aria-hidden style={style} />;
+}
+
+function SheetHandle() {
+  return <View aria-hidden style={[styles.handle, { backgroundColor: useColors().outline }]} />;
+}
+
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: 'black' },
   background: {
@@ -150,7 +163,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  handle: { width: 36, opacity: 0.5 },
+  handle: { width: 36, height: 4, margin: 10, alignSelf: 'center', borderRadius: 2, opacity: 0.5 },
   header: { paddingLeft: spacing.page, paddingRight: spacing.sm, paddingBottom: spacing.xs },
   title: { flex: 1 },
   pinned: { paddingHorizontal: spacing.page, paddingTop: spacing.xs, paddingBottom: spacing.md },
