@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
 import { readStoredCache } from '../support/network';
 
+test.use({ allowsConsoleErrors: true });
+
 test('the tabs outlive a screen that fails to render', async ({ phone, page, business }) => {
   await page.route(/branches\/[^/]+\/customers\?/, (route) =>
     route.fulfill({ json: { items: [null], next_cursor: null } }),

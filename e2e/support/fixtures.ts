@@ -5,7 +5,12 @@ import { type Business, createBusiness } from './business';
 import { getInstant } from './environment';
 import { Phone } from './phone';
 
+// Chromium logs these itself for a refused request or a lost connection.
+const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
 interface Fixtures {
+  /** An error that a boundary catches reaches only the console, and fails a test by default. */
+  allowsConsoleErrors: boolean;
   /** Stands still at 08:00 until a test calls `phone.setTime`. */
   clock: TestClock;
   api: ApiClient;
@@ -15,14 +20,22 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  allowsConsoleErrors: [false, { option: true }],
   clock: ({}, provide) => provide({ now: getInstant('08:00') }),
   api: ({ clock }, provide) => provide(new ApiClient(clock)),
   business: async ({ api }, provide) => provide(await createBusiness(api)),
-  phone: async ({ page, clock }, provide) => {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error));
+  phone: async ({ page, clock, allowsConsoleErrors }, provide) => {
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.message));
+    page.on('console', (message) => {
+      const isAppError =
+        message.type() === 'error' && !NETWORK_MESSAGE_PATTERN.test(message.text());
+      if (isAppError && !allowsConsoleErrors) {
+        errorMessages.push(message.text());
+      }
+    });
     await provide(new Phone(page, clock));
-    expect(uncaughtErrors).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
   secondPhone: async ({ browser, clock }, provide) => {
     const context = await browser.newContext();
