@@ -52,6 +52,7 @@ class ErrorCode(StrEnum):
     REHIRE_DATE_TOO_EARLY = auto()
     OWN_DEPARTURE = auto()
     DEFAULT_MERCHANT_NOT_REMOVABLE = auto()
+    BRAND_TRANSFER_REQUIRED = auto()
     ROLE_NAME_TAKEN = auto()
     ROLE_IN_USE = auto()
 

@@ -39,3 +39,14 @@ test('another device follows a new name, until it is signed out', async ({
 
   await expect(secondPhone.getButton('Email me a code')).toBeVisible();
 });
+
+test('deleting the account returns to the sign-in screen', async ({ phone, business }) => {
+  await phone.openApp(await addEmployee(business.owner, 'Jonas Berg', 'Coach'), '/account');
+  await phone.tapButton('Delete my account');
+  await expect(phone.getText('Delete your account?')).toBeVisible();
+
+  await phone.tapButton('Delete my account');
+
+  await expect(phone.getText('Account deleted')).toBeVisible();
+  await expect(phone.getButton('Email me a code')).toBeVisible();
+});

@@ -10,7 +10,8 @@ from app.rules.languages import Language
 class User(Entity, table=True):
     __tablename__ = "users"
 
-    email: str = Field(unique=True)
+    # None once the account is deleted. The row stays, because employees refer to it.
+    email: str | None = Field(unique=True)
     language: Language = Field(default=Language.ENGLISH, sa_type=create_enum_type(Language))
     created_at: datetime
     # None while the address has only been invited.

@@ -80,6 +80,6 @@ export const authScreens = {
       ({ page }) => page.getByRole('textbox').clear(),
       tapButtons(/^Save/),
     ),
-    extras: [{ language: tapButtons('Language') }],
+    extras: [{ language: tapButtons('Language') }, { deletion: tapButtons('Delete my account') }],
   },
 } satisfies AreaCatalogue;

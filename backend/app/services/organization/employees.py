@@ -18,7 +18,7 @@ from app.services.queries import fetch_models, get_response_columns, load_entity
 EMPLOYEES_QUERY = (
     select(
         *get_response_columns(Employee, EmployeeResponse),
-        col(User.email),
+        func.coalesce(User.email, "").label("email"),
         col(User.first_signed_in_at).is_not(None).label("has_signed_in"),
     )
     .join_from(Employee, User)

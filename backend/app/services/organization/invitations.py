@@ -34,6 +34,7 @@ INVITATION_QUERY: RowQuery = (
     .join(Branch, col(Branch.id) == RoleAssignment.branch_id)
     .join(Brand, col(Brand.id) == Branch.brand_id)
     .where(col(User.id) == bindparam("user_id"), col(Branch.id) == bindparam("branch_id"))
+    .where(col(User.email).is_not(None))
     .limit(1)
 )
 
@@ -57,7 +58,7 @@ async def resend_invitation(session: AsyncSession, access: BranchAccess, employe
 
 
 async def deliver_invitation(runtime: Runtime, attempt: DeliveryAttempt) -> None:
-    """Send nothing if the address was corrected, or the role removed, after it was queued."""
+    """Send nothing if the address was changed, or the role removed, after it was queued."""
     payload = InvitationPayload.model_validate(attempt.payload)
     async with runtime.session_factory.begin() as session:
         rows = await fetch_rows(session, INVITATION_QUERY, payload.model_dump())

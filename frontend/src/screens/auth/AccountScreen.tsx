@@ -6,6 +6,7 @@ import {
   listSignedInDevicesOptions,
   updateLanguageMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
+import { DeleteAccountButton } from '../../components/auth/DeleteAccountButton';
 import { DeviceRow } from '../../components/auth/DeviceRow';
 import { LanguageSheet } from '../../components/auth/LanguageSheet';
 import { OwnNameSheet } from '../../components/auth/OwnNameSheet';
@@ -89,6 +90,7 @@ export function AccountScreen() {
         />
       </RowGroup>
       <PrivacyPolicyButton />
+      <DeleteAccountButton />
       {openSheet === 'name' && <OwnNameSheet onClose={closeSheet} />}
       {openSheet === 'language' && (
         <LanguageSheet

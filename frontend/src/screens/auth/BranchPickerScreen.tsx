@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { AccountResponse } from '../../api/generated';
 import { getAccountOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BranchList } from '../../components/auth/BranchList';
+import { DeleteAccountButton } from '../../components/auth/DeleteAccountButton';
 import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
 import { AppText, EmptyState, QueryView, Screen, ScreenHeader } from '../../components/ui';
 import { useAccount } from '../../contexts/AccountContext';
@@ -55,6 +56,7 @@ export function BranchPickerScreen() {
   return (
     <Screen header={isSwitching && <ScreenHeader />} footer={<SignedInUserRow />} query={query}>
       <QueryView query={query}>{renderAccount}</QueryView>
+      {query.data?.memberships.length === 0 && <DeleteAccountButton />}
     </Screen>
   );
 }

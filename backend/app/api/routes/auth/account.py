@@ -6,7 +6,7 @@ from fastapi import APIRouter
 from app.api.dependencies import AppRuntime, DatabaseSession, SignedInUser
 from app.schemas.auth import AccountResponse, LanguageRequest, SignedInDevice
 from app.schemas.events import Topic
-from app.services.auth import account, devices, users
+from app.services.auth import account, account_deletion, devices, users
 
 router = APIRouter(prefix="/account", tags=[Topic.ACCOUNT])
 
@@ -16,6 +16,11 @@ async def get_account(
     session: DatabaseSession, runtime: AppRuntime, user: SignedInUser
 ) -> AccountResponse:
     return await account.get_account(session, runtime.settings, user)
+
+
+@router.delete("", status_code=HTTPStatus.NO_CONTENT)
+async def delete_account(session: DatabaseSession, user: SignedInUser) -> None:
+    await account_deletion.delete_account(session, user)
 
 
 @router.put("/language", status_code=HTTPStatus.NO_CONTENT)

@@ -33,4 +33,5 @@ CASES = [
     RouteCase("verify_code", Audience.ANYONE, body={"email": EMAIL, "code": CODE}),
     RouteCase("sign_out", Audience.SIGNED_IN_USER),
     RouteCase("get_account", Audience.SIGNED_IN_USER),
+    RouteCase("delete_account", Audience.SIGNED_IN_USER),
 ]

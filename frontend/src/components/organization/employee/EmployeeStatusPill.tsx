@@ -14,6 +14,9 @@ export function EmployeeStatusPill({ employee }: { employee: EmployeeResponse })
     const date = formatDate(employee.last_day, 'dayMonth');
     return <StatusPill tone="error" label={t('employment.leaving', { date })} />;
   }
+  if (employee.email === '') {
+    return <StatusPill label={t('account.deletion.deleted')} />;
+  }
   if (employee.status === 'onboarding') {
     return <StatusPill tone="warning" label={t('organization.employees.status.onboarding')} />;
   }

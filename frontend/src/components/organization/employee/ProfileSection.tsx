@@ -32,8 +32,11 @@ export function ProfileSection({ employee }: { employee: EmployeeDetail }) {
   return (
     <Section title={t('employment.profile')} action={employee.is_editable ? editAction : undefined}>
       <RowGroup>
-        <ValueRow label={t('organization.employees.email')} value={employee.email} />
-        {hasRoleHere && !employee.has_signed_in && (
+        <ValueRow
+          label={t('organization.employees.email')}
+          value={employee.email || t('account.deletion.deleted')}
+        />
+        {hasRoleHere && employee.email !== '' && !employee.has_signed_in && (
           <ListRow
             title={t('employment.invitation.resend')}
             titleColor="primary"
