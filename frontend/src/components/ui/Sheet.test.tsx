@@ -33,6 +33,32 @@ beforeEach(() => {
   });
 });
 
+describe('a sheet in a container of height 800 that reports index -1', () => {
+  async function reportClosedAt(position) {
+    await renderScreen(<NestedSheets />);
+    fireEvent(screen.getByLabelText('Form'), 'layout', {
+      nativeEvent: { layout: { height: 800 } },
+    });
+    const { onChange, onClose } = screen.UNSAFE_getByType(BottomSheet).props;
+    await act(async () => {
+      onChange(-1, position);
+      onClose();
+    });
+  }
+
+  test('stays open while it is on screen', async () => {
+    await reportClosedAt(300);
+
+    expect(listHeadings()).toEqual(['Form']);
+  });
+
+  test('closes once it is dragged off screen', async () => {
+    await reportClosedAt(800);
+
+    expect(listHeadings()).toEqual([]);
+  });
+});
+
 describe('a keyboard that shrinks the sheet', () => {
   async function openKeyboard({ fieldTop }) {
     await renderScreen(<NestedSheets />);

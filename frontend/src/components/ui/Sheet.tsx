@@ -2,14 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -21,6 +14,7 @@ import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Row, Stack } from './Stack';
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { useBottomSheet } from '../../hooks/useBottomSheet';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
@@ -56,7 +50,14 @@ export function Sheet({
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE;
   const keyboardHeight = useKeyboardHeight();
   const { dismissToast } = useFeedback();
-  const sheetRef = useRef<BottomSheet>(null);
+  const {
+    sheetRef,
+    closeSheet,
+    handleChange,
+    handleClose,
+    handleContainerLayout,
+    handleContentLayout,
+  } = useBottomSheet(onClose);
   const confirmDiscard = useDiscardGuard(hasUnsavedChanges);
   // -1 while closed and 0 while open.
   const animatedIndex = useSharedValue(-1);
@@ -66,16 +67,9 @@ export function Sheet({
 
   async function requestClose(): Promise<void> {
     if (await confirmDiscard()) {
-      sheetRef.current?.forceClose();
+      closeSheet();
     }
   }
-
-  // BottomSheet can miss a height change that arrives during its resize animation.
-  const [contentHeight, setContentHeight] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => sheetRef.current?.snapToIndex(0), 2 * ANIMATION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [contentHeight]);
 
   useHardwareBack(requestClose);
   // Either would cover the sheet. This runs before the portal mounts the content, so a field in
@@ -87,7 +81,13 @@ export function Sheet({
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onLayout={handleContainerLayout}
+        style={StyleSheet.absoluteFill}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -107,14 +107,15 @@ export function Sheet({
           enableContentPanningGesture={false}
           enableOverDrag={false}
           overDragResistanceFactor={0}
-          onClose={onClose}
+          onChange={handleChange}
+          onClose={handleClose}
           backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >
           <BottomSheetView>
             <View
-              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+              onLayout={handleContentLayout}
               style={{
                 maxHeight,
                 height: searchField ? maxHeight : undefined,
