@@ -19,7 +19,7 @@ module.exports = {
     roots: ['<rootDir>/src'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/failOnConsole.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/clock.ts', '<rootDir>/test/failOnConsole.ts'],
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   })),
 };

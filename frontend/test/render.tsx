@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { buildMembership } from './builders';
+import { clock } from './clock';
 import type { Adapters } from '../src/adapters/types';
 import type { Membership } from '../src/api/generated';
 import { createQueryClient } from '../src/api/queryClient';
@@ -24,7 +25,6 @@ interface RenderOptions {
 
 /** Renders `element` as a screen at a Taipei branch, at 08:00 on 2027-03-02. */
 export function renderScreen(element: ReactElement, { adapters, membership }: RenderOptions = {}) {
-  const clock = { getNow: () => new Date('2027-03-02T08:00:00+08:00') };
   const queryClient = createQueryClient();
   // A finite gcTime starts a timer that would keep Jest from exiting.
   const { queries, mutations } = queryClient.getDefaultOptions();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from './useNow';
 import { useBranch } from '../contexts/BranchContext';
 import { groupByKey } from '../utils/lists';
-import { formatDate, getLocalTime, type Instant } from '../utils/time';
+import { formatDate, getLocalTime, type Instant, shiftDate } from '../utils/time';
 
 /** Returns a `PagedList`'s `buildSections`, which gives each of the branch's days a section. */
 export function useDaySections<Item>(getInstant: (item: Item) => Instant) {
@@ -12,10 +12,12 @@ export function useDaySections<Item>(getInstant: (item: Item) => Instant) {
   const today = useToday();
 
   function formatDay(date: string): string {
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return date === today
-      ? t('common.today')
-      : formatDate(date, isThisYear ? 'long' : 'dayMonthYear');
+    if (date === today) {
+      return t('common.today');
+    }
+    return date === shiftDate(today, { days: -1 })
+      ? t('common.yesterday')
+      : formatDate(date, 'long');
   }
 
   return (items: Item[]) => {

@@ -1,5 +1,6 @@
 import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhTW } from 'date-fns/locale/zh-TW';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,6 +9,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 import { zhHant } from './zh-Hant';
+import type { Clock } from '../adapters/types';
 import type { Language } from '../api/generated';
 
 declare module 'i18next' {
@@ -35,9 +37,21 @@ export function getLanguage(): Language {
 
 export type DateStyle = keyof typeof en.common.dateFormats;
 
-/** Formats a calendar date (`YYYY-MM-DD`). No time zone is involved. */
+let dateClock: Clock = { getNow: () => new Date() };
+
+/** Sets the clock from which `formatDate` reads the current year. */
+export function setDateClock(clock: Clock): void {
+  dateClock = clock;
+}
+
+/**
+ * Formats a calendar date (`YYYY-MM-DD`). No time zone is involved.
+ * Outside the current year, the style's `_otherYear` pattern applies if it has one.
+ */
 export function formatDate(date: string, style: DateStyle): string {
-  return format(parseISO(date), i18n.t(`common.dateFormats.${style}`), {
+  const day = parseISO(date);
+  const context = isSameYear(day, dateClock.getNow()) ? undefined : 'otherYear';
+  return format(day, i18n.t(`common.dateFormats.${style}`, { context }), {
     locale: DATE_LOCALES[getLanguage()],
   });
 }

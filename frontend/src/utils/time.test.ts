@@ -1,4 +1,5 @@
-import { formatDuration, getInstant, getLocalTime, getWeekDates } from './time';
+import { formatDate, formatDuration, getInstant, getLocalTime, getWeekDates } from './time';
+import { i18n } from '../i18n';
 
 test('an instant falls on the date of the branch, not of UTC', () => {
   expect(getLocalTime('2027-03-01T16:30:00Z', 'Asia/Taipei')).toEqual({
@@ -16,6 +17,19 @@ test.each([
 
 test('minute 1440 is midnight at the end of the date', () => {
   expect(getInstant('2027-03-02', 1440, 'Asia/Taipei')).toBe('2027-03-02T16:00:00.000Z');
+});
+
+test.each([
+  ['2027-12-31', 'Fri 31 Dec'],
+  ['2028-01-01', 'Sat 1 Jan 2028'],
+])('in 2027, %s reads as %s', (date, expectedText) => {
+  expect(formatDate(date, 'short')).toBe(expectedText);
+});
+
+test('a date in a sentence names a year that is not the current one', () => {
+  expect(i18n.t('schedule.calendar.empty', { date: '2026-12-31' })).toBe(
+    'Nothing is booked on 31 December 2026.',
+  );
 });
 
 test('a Sunday is the last day of its week', () => {

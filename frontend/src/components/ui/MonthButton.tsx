@@ -14,7 +14,7 @@ import { formatDate } from '../../utils/time';
 export function MonthButton(selection: DateSelectionProps) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const monthName = formatDate(selection.date, 'month');
+  const monthName = formatDate(selection.date, 'monthTitle');
   const title = t('common.datePicker.title');
 
   return (

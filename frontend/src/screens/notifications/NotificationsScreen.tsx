@@ -11,41 +11,20 @@ import {
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { PushPermissionCard } from '../../components/notifications/PushPermissionCard';
 import { EmptyState, PagedList, Screen, ScreenHeader, TextButton } from '../../components/ui';
-import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
-import { useToday } from '../../hooks/useNow';
+import { useDaySections } from '../../hooks/useDaySections';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { groupByKey } from '../../utils/lists';
-import { formatDate, getLocalTime, shiftDate } from '../../utils/time';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const { timezone } = useBranch();
   const { showError } = useFeedback();
-  const today = useToday();
   const query = usePagedQuery(listNotificationsInfiniteOptions());
   const unreadCount = useQuery(getUnreadSummaryOptions()).data?.count ?? 0;
   const markOne = useMutation({ ...markNotificationReadMutation(), onError: showError });
   const markAll = useMutation({ ...markAllNotificationsReadMutation(), onError: showError });
   const openNotification = useOpenNotification();
-
-  function formatDayTitle(date: string): string {
-    if (date === today) {
-      return t('common.today');
-    }
-    return date === shiftDate(today, { days: -1 })
-      ? t('notifications.yesterday')
-      : formatDate(date, 'long');
-  }
-
-  function groupByDay(notifications: NotificationResponse[]) {
-    const days = groupByKey(
-      notifications,
-      ({ created_at }) => getLocalTime(created_at, timezone).date,
-    );
-    return [...days].map(([date, items]) => ({ key: date, title: formatDayTitle(date), items }));
-  }
+  const buildSections = useDaySections(({ created_at }: NotificationResponse) => created_at);
 
   const markAllButton = unreadCount > 0 && (
     <TextButton
@@ -64,7 +43,7 @@ export function NotificationsScreen() {
       <PagedList
         query={query}
         header={<PushPermissionCard />}
-        buildSections={groupByDay}
+        buildSections={buildSections}
         renderRow={(notification) => (
           <NotificationRow
             notification={notification}
