@@ -4,6 +4,14 @@ export function formatList(items: string[]): string {
   return items.join(i18n.t('common.listSeparator'));
 }
 
+export function joinPhrases(...phrases: string[]): string {
+  return phrases.join(i18n.t('common.phraseSeparator'));
+}
+
+export function formatLabelValue(label: string, value: string | number): string {
+  return i18n.t('common.labelValue', { label, value });
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -6,6 +6,7 @@ import type { AppointmentDetail, PaymentStatus } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
 import type { Tone } from '../../theme';
 import { formatCode } from '../../utils/codes';
+import { joinPhrases } from '../../utils/text';
 import { formatDate, formatTime, getLocalTime } from '../../utils/time';
 import { AppText, Card, ListRow, RowGroup, StatusPill, ValueRow } from '../ui';
 import { CheckInCodeSheet } from './CheckInCodeSheet';
@@ -37,7 +38,7 @@ export function AppointmentFacts({ appointment }: { appointment: AppointmentDeta
         )}
         <ValueRow
           label={t('appointments.detail.bookedBy')}
-          value={`${creator}, ${formatDate(createdDate, 'dayMonth')}`}
+          value={joinPhrases(creator, formatDate(createdDate, 'dayMonth'))}
         />
         {appointment.checked_in_at && (
           <ValueRow

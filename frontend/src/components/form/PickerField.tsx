@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLineLimit } from '../../hooks/useLineLimit';
 import { useColors } from '../../theme';
+import { formatLabelValue } from '../../utils/text';
 import { AppText, Icon, Stack, Touchable } from '../ui';
 import { FieldFrame, getFieldBoxStyle } from './FieldFrame';
 
@@ -24,7 +25,7 @@ export function PickerField({ label, valueText, errorMessage, renderPicker }: Pi
   return (
     <FieldFrame label={label} errorMessage={errorMessage}>
       <Touchable
-        aria-label={`${label}: ${text}`}
+        aria-label={formatLabelValue(label, text)}
         onPress={() => setIsOpen(true)}
         style={getFieldBoxStyle(colors, Boolean(errorMessage))}
       >

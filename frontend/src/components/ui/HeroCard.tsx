@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
+import { formatLabelValue } from '../../utils/text';
 
 interface HeroCardProps extends PropsWithChildren {
   label: string;
@@ -46,7 +47,7 @@ export function HeroStats({ stats }: { stats: { label: string; value: string | n
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${value}`}
+          aria-label={formatLabelValue(label, value)}
           style={styles.stat}
         >
           <AppText variant="title" color="onHero">

@@ -8,6 +8,7 @@ import type { DateSelectionProps } from './DayStrip';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { joinPhrases } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 
 /** Names the month of the selected date, and opens the date picker. */
@@ -20,7 +21,7 @@ export function MonthButton(selection: DateSelectionProps) {
   return (
     <>
       <Touchable
-        aria-label={`${monthName}, ${title}`}
+        aria-label={joinPhrases(monthName, title)}
         onPress={() => setIsPickerOpen(true)}
         style={styles.button}
       >

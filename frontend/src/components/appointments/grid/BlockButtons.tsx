@@ -5,6 +5,7 @@ import { useBranch } from '../../../contexts/BranchContext';
 import { useColors } from '../../../theme';
 import { describeBlock, type GridBlock } from '../../../utils/appointments/gridBlocks';
 import { getBlockRectangle, type GridGeometry } from '../../../utils/appointments/gridGeometry';
+import { joinPhrases } from '../../../utils/text';
 import { formatMinuteRange } from '../../../utils/time';
 
 interface BlockButtonsProps {
@@ -33,7 +34,7 @@ export function BlockButtons({ blocks, geometry, onPressPeriod }: BlockButtonsPr
       <Pressable
         key={index}
         role="button"
-        aria-label={`${describeBlock(block)}, ${formatMinuteRange(startMinute, endMinute)}`}
+        aria-label={joinPhrases(describeBlock(block), formatMinuteRange(startMinute, endMinute))}
         onPress={() => onPressPeriod(period)}
         style={({ pressed }) => [
           styles.button,
