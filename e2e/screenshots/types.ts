@@ -29,7 +29,7 @@ export type Step = (context: StepContext) => Promise<unknown>;
 /** Steps that run in order on one page. Each is followed by a capture named after its key. */
 export type StepSequence = Partial<Record<string, Step>>;
 
-export interface ScreenState {
+interface ScreenState {
   open: Step;
   /** Visible only once the screen is in this state. */
   expectedText: string | RegExp;

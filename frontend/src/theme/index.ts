@@ -25,7 +25,7 @@ export function createTheme(brandColor: string, isDark: boolean) {
   };
 }
 
-export type AppTheme = ReturnType<typeof createTheme>;
+type AppTheme = ReturnType<typeof createTheme>;
 
 export function useColors(): AppColors {
   return useTheme<AppTheme>().colors;

@@ -6,7 +6,7 @@ const PRIVATE_LINK_PATTERN = /^https?:\/\/[^/]+\/book\/manage\/(\w+)\/?(?:[?#].*
 const ID_CARD_PATTERN = /^foyer-employee\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/i;
 const CODE_PATTERN = /^[a-z0-9]+$/i;
 
-export type ScannedContent =
+type ScannedContent =
   | { kind: 'bookingLink'; bookingCode: string }
   | { kind: 'privateLink'; token: string }
   | { kind: 'idCard'; employeeId: string }

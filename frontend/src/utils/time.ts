@@ -85,13 +85,21 @@ export function formatTime(instant: Instant, timezone: string): string {
   return formatMinute(getLocalTime(instant, timezone).minute);
 }
 
+export function formatDateAndMinute(
+  date: string,
+  minute: number,
+  style: DateStyle = 'short',
+): string {
+  return i18n.t('common.dateTime', { date: formatDate(date, style), time: formatMinute(minute) });
+}
+
 export function formatDateTime(
   instant: Instant,
   timezone: string,
   style: DateStyle = 'short',
 ): string {
   const { date, minute } = getLocalTime(instant, timezone);
-  return i18n.t('common.dateTime', { date: formatDate(date, style), time: formatMinute(minute) });
+  return formatDateAndMinute(date, minute, style);
 }
 
 export function formatDuration(totalMinutes: number): string {

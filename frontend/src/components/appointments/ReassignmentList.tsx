@@ -9,10 +9,10 @@ import {
   type ReassignmentChoices,
 } from '../../hooks/appointments/useReassignmentChoices';
 import { formatAttendeeName } from '../../utils/appointments/checkIn';
-import { isClassSession } from '../../utils/appointments/reassignment';
+import { isClassSession } from '../../utils/appointments/scheduleEntry';
 import { getFirstName } from '../../utils/names';
 import { formatDateTime } from '../../utils/time';
-import { EmployeeAvatar } from '../identity/EmployeeAvatar';
+import { buildEmployeeOption } from '../identity/employeeOption';
 import {
   Banner,
   ListRow,
@@ -51,11 +51,7 @@ export function ReassignmentList({
   const coverableBookings = bookings.filter(({ free_staff_ids }) => free_staff_ids.length > 0);
 
   const options: SelectOption<string>[] = [
-    ...staff.map(({ id, name }) => ({
-      value: id,
-      label: name,
-      leading: <EmployeeAvatar employeeId={id} name={name} />,
-    })),
+    ...staff.map(buildEmployeeOption),
     { value: KEEP_CHOICE, label: t('reassignment.keep'), description: t('reassignment.keepHint') },
     { value: CANCEL_CHOICE, label: t('reassignment.cancel') },
   ];

@@ -10,8 +10,10 @@ import {
   MAX_WEEK_COUNT,
   useClassForm,
 } from '../../hooks/classes/useClassForm';
-import { formatDate, formatMinute, shiftDate } from '../../utils/time';
-import { ResourceRow, ServiceRow, StaffRow } from '../appointments/editor/ChoiceRows';
+import { formatDate, formatDateAndMinute, shiftDate } from '../../utils/time';
+import { ResourceRow } from '../appointments/editor/ResourceRow';
+import { ServiceRow } from '../appointments/editor/ServiceRow';
+import { StaffRow } from '../appointments/editor/StaffRow';
 import { StartTimeFields } from '../appointments/editor/StartTimeFields';
 import { FormSheet, StepperField, SwitchField } from '../form';
 import { Banner, RowGroup } from '../ui';
@@ -33,12 +35,9 @@ export function ClassEditorSheet(formOptions: ClassFormOptions) {
     if (minute === null) {
       return t('classes.editor.submit');
     }
-    const day = formatDate(date, 'short');
     return isWeekly
-      ? t('classes.editor.submitSeries', { weekCount, when: day })
-      : t('classes.editor.submitAt', {
-          when: t('common.dateTime', { date: day, time: formatMinute(minute) }),
-        });
+      ? t('classes.editor.submitSeries', { weekCount, when: formatDate(date, 'short') })
+      : t('classes.editor.submitAt', { when: formatDateAndMinute(date, minute) });
   }
 
   return (

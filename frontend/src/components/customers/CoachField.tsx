@@ -6,7 +6,7 @@ import { listCoachesOptions } from '../../api/generated/@tanstack/react-query.ge
 import { useBranch } from '../../contexts/BranchContext';
 import type { CustomerForm } from '../../hooks/customers/useCustomerForm';
 import { SelectField } from '../form';
-import { EmployeeAvatar } from '../identity/EmployeeAvatar';
+import { buildEmployeeOption } from '../identity/employeeOption';
 
 interface CoachFieldProps extends Pick<CustomerForm, 'control'> {
   customer?: CustomerDetail;
@@ -20,11 +20,7 @@ export function CoachField({ control, customer }: CoachFieldProps) {
   if (customer?.coach_id && customer.coach_name) {
     namesById.set(customer.coach_id, customer.coach_name);
   }
-  const coachOptions = Array.from(namesById, ([id, name]) => ({
-    value: id,
-    label: name,
-    leading: <EmployeeAvatar employeeId={id} name={name} />,
-  }));
+  const coachOptions = Array.from(namesById, ([id, name]) => buildEmployeeOption({ id, name }));
 
   return (
     <SelectField

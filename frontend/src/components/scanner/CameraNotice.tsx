@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Icon, Stack } from '../ui';
 
-export type CameraProblem = 'denied' | 'blocked' | 'failed';
+type CameraProblem = 'denied' | 'blocked' | 'failed';
 
 /** Explains why there is no camera picture, and offers the remedy. */
 export function CameraNotice({

@@ -6,7 +6,7 @@ import { describePosition } from '../../utils/documents/idCard';
 import { EmployeeAvatar } from '../identity/EmployeeAvatar';
 import { Banner, ListRow, RowGroup } from '../ui';
 
-const STATUS_TONES: Record<EmployeeStatus, Tone> = {
+const statusTones: Record<EmployeeStatus, Tone> = {
   active: 'success',
   onboarding: 'warning',
   left: 'error',
@@ -17,7 +17,7 @@ export function IdCardResult({ card }: { card: IdCard }) {
   return (
     <>
       <Banner
-        tone={STATUS_TONES[card.status]}
+        tone={statusTones[card.status]}
         title={t(`identity.statuses.${card.status}`)}
         message={t('identity.card.number', { number: card.employee_number })}
       />

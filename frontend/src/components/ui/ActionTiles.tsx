@@ -8,7 +8,7 @@ import { radius, shadow, spacing, useColors } from '../../theme';
 
 const MAX_COLUMN_COUNT = 4;
 
-export interface TileAction {
+interface TileAction {
   label: string;
   icon: IconName;
   onPress(): void;

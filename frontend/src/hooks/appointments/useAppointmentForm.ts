@@ -22,7 +22,7 @@ const appointmentSchema = slotSchema.extend({
   notes: zAppointmentCreateRequest.shape.notes,
 });
 
-export type AppointmentValues = z.input<typeof appointmentSchema>;
+type AppointmentValues = z.input<typeof appointmentSchema>;
 
 /** The values that a new appointment starts with. */
 export type AppointmentDraft = Partial<AppointmentValues>;

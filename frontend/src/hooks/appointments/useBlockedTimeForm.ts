@@ -37,7 +37,7 @@ const blockedTimeSchema = zBlockedTimeRequest
 type StoredBlockedTime = BlockedTimeRequest & { id: string };
 
 /** The values that new blocked time starts with. */
-export interface BlockedTimeDraft {
+interface BlockedTimeDraft {
   staff_id: string | null;
   date: string;
   minute: number | null;

@@ -40,8 +40,8 @@ export function useCardDrag(
   const scrollY = viewport.vertical.offset;
   // Relative to the viewport.
   const pointer = useSharedValue({ x: 0, y: 0, hasMoved: false });
-  // Where the pointer holds the card, relative to the card.
-  const grip = useSharedValue<{ entryId: string; x: number; y: number } | null>(null);
+  // The lifted entry, and the offset of the pointer within its card.
+  const dragAnchor = useSharedValue<{ entryId: string; x: number; y: number } | null>(null);
 
   const movableAreas = cards
     .filter(({ entry }) => isOpenEntry(entry))
@@ -49,12 +49,10 @@ export function useCardDrag(
 
   function getDragPosition(): DragPosition | null {
     'worklet';
-    const currentGrip = grip.get();
+    const anchor = dragAnchor.get();
     const x = pointer.get().x + scrollX.get();
     const y = pointer.get().y + scrollY.get();
-    return (
-      currentGrip && { ...snapToGrid(geometry, x, y - currentGrip.y), left: x - currentGrip.x }
-    );
+    return anchor && { ...snapToGrid(geometry, x, y - anchor.y), left: x - anchor.x };
   }
 
   const findCard = (entryId?: string) => cards.find(({ entry }) => entry.id === entryId);
@@ -85,7 +83,7 @@ export function useCardDrag(
       const area = movableAreas.find((rectangle) => containsPoint(rectangle, x, y));
       if (area) {
         pointer.set({ x: event.x - GUTTER_WIDTH, y: event.y, hasMoved: false });
-        grip.set({
+        dragAnchor.set({
           entryId: area.entryId,
           x: x % geometry.columnWidth,
           y: y - area.top,
@@ -99,14 +97,14 @@ export function useCardDrag(
       pointer.set({ x: x - GUTTER_WIDTH, y, hasMoved });
     })
     .onEnd((_event, isCompleted) => {
-      const entryId = grip.get()?.entryId;
+      const entryId = dragAnchor.get()?.entryId;
       if (entryId) {
         scheduleOnRN(
           releaseCard,
           entryId,
           isCompleted && pointer.get().hasMoved ? getDragPosition() : null,
         );
-        grip.set(null);
+        dragAnchor.set(null);
       }
     });
 

@@ -18,9 +18,9 @@ export function useCopySelection() {
   const [selectedIds, setSelectedIds] = useState<string[]>();
   const isActive = selectedIds !== undefined;
   const ids = selectedIds ?? [];
-  const stop = () => setSelectedIds(undefined);
+  const stopSelecting = () => setSelectedIds(undefined);
 
-  useHardwareBack(stop, isActive);
+  useHardwareBack(stopSelecting, isActive);
   useEffect(() => {
     const successFilter = { mutationKey: COPY_MUTATION_KEY, status: 'success' } as const;
     return queryClient.getMutationCache().subscribe((event) => {
@@ -46,8 +46,8 @@ export function useCopySelection() {
   return {
     isActive,
     ids,
-    start: () => setSelectedIds([]),
-    stop,
+    startSelecting: () => setSelectedIds([]),
+    stopSelecting,
     toggleId: (id: string) => selectIds(toggleItem(ids, id)),
     addIds: (addedIds: string[]) => selectIds([...new Set([...ids, ...addedIds])]),
   };

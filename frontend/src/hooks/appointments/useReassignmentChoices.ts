@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { ReassignableBooking, Reassignment } from '../../api/generated';
-import { isClassSession } from '../../utils/appointments/reassignment';
+import { isClassSession } from '../../utils/appointments/scheduleEntry';
 
 export const CANCEL_CHOICE = 'cancel';
 export const KEEP_CHOICE = 'keep';

@@ -48,7 +48,7 @@ function BranchSchedule({ pickedDate }: { pickedDate?: string }) {
   function changeView(newView: ScheduleView): void {
     setView(newView);
     if (newView === 'day') {
-      selection.stop();
+      selection.stopSelecting();
     }
   }
 

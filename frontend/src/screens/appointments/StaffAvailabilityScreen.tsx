@@ -13,15 +13,9 @@ import {
 import { zBusinessHoursRequest } from '../../api/generated/zod.gen';
 import { AffectedAppointmentsSheet } from '../../components/appointments/AffectedAppointmentsSheet';
 import { ChecklistField, FormScreen, SwitchField } from '../../components/form';
+import { EmployeeAvatar } from '../../components/identity/EmployeeAvatar';
 import { WeeklyHoursField } from '../../components/organization/WeeklyHoursField';
-import {
-  Avatar,
-  ListRow,
-  PendingScreen,
-  RowGroup,
-  ScreenHeader,
-  Section,
-} from '../../components/ui';
+import { ListRow, PendingScreen, RowGroup, ScreenHeader, Section } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useAvailabilityFeedback } from '../../hooks/appointments/useAvailabilityFeedback';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
@@ -109,7 +103,7 @@ function AvailabilityForm({ staff, branchHours, services }: AvailabilityFormProp
       submitLabel={t('common.actions.save')}
     >
       <ListRow
-        leading={<Avatar name={staff.name} />}
+        leading={<EmployeeAvatar employeeId={staff.id} name={staff.name} />}
         title={staff.name}
         subtitle={t('availability.staff.atBranch', { branch: branch.name })}
       />

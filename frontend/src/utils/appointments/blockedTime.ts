@@ -9,7 +9,7 @@ const DEFAULT_DURATION_MINUTES = 60;
 type InstantRange = Pick<BlockedTimeRequest, 'start_at' | 'end_at'>;
 
 /** With `isAllDay` the period is all of `dates`. Otherwise it is the minutes of the first date. */
-export interface LocalPeriod {
+interface LocalPeriod {
   isAllDay: boolean;
   dates: DateRange;
   startMinute: number;

@@ -1,12 +1,6 @@
-import type { ClassSessionSummary, ReassignableBooking, Reassignment } from '../../api/generated';
+import type { Reassignment } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../text';
-
-export function isClassSession(
-  record: ReassignableBooking['record'],
-): record is ClassSessionSummary {
-  return 'capacity' in record;
-}
 
 /** `bookingCount` includes the bookings that stay as they are. */
 export function summarizeReassignments(

@@ -17,7 +17,7 @@ import {
   TextField,
   TimeField,
 } from '../../form';
-import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
+import { buildEmployeeOption } from '../../identity/employeeOption';
 import { Grid, RowGroup } from '../../ui';
 import { AffectedAppointmentsSheet } from '../AffectedAppointmentsSheet';
 
@@ -65,11 +65,7 @@ export function BlockedTimeSheet({ target, onClose }: BlockedTimeFormOptions) {
           control={control}
           name="staff_id"
           label={t('availability.blockedTime.staff')}
-          options={staff.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            leading: <EmployeeAvatar employeeId={id} name={name} />,
-          }))}
+          options={staff.map(buildEmployeeOption)}
         />
       )}
       <RowGroup>

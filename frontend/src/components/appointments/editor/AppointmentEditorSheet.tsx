@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CustomerRow, ResourceRow, ServiceRow, StaffRow } from './ChoiceRows';
+import { CustomerRow } from './CustomerRow';
+import { ResourceRow } from './ResourceRow';
+import { ServiceRow } from './ServiceRow';
+import { StaffRow } from './StaffRow';
 import { StartTimeFields } from './StartTimeFields';
 import {
   type AppointmentFormOptions,
@@ -10,7 +13,7 @@ import {
 } from '../../../hooks/appointments/useAppointmentForm';
 import { isClassService, useCatalog } from '../../../hooks/catalog/useCatalog';
 import { isOpenStatus } from '../../../utils/appointments/status';
-import { formatDate, formatMinute } from '../../../utils/time';
+import { formatDateAndMinute } from '../../../utils/time';
 import { ClassEditorSheet } from '../../classes/ClassEditorSheet';
 import { FormSheet, TextField } from '../../form';
 import { RowGroup, TextButton } from '../../ui';
@@ -49,10 +52,7 @@ export function AppointmentEditorSheet({
     if (minute === null) {
       return t('appointments.editor.book');
     }
-    const when = t('common.dateTime', {
-      date: formatDate(date, 'short'),
-      time: formatMinute(minute),
-    });
+    const when = formatDateAndMinute(date, minute);
     return t(mode === 'move' ? 'appointments.editor.moveTo' : 'appointments.editor.bookAt', {
       when,
     });

@@ -29,8 +29,10 @@ export function ColumnHeaders({
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 
   function getLabel(name: string): string {
-    const namesakes = columns.filter((column) => getFirstName(column.name) === getFirstName(name));
-    return mode === 'staff' && namesakes.length === 1 ? getFirstName(name) : name;
+    const matchingColumns = columns.filter(
+      (column) => getFirstName(column.name) === getFirstName(name),
+    );
+    return mode === 'staff' && matchingColumns.length === 1 ? getFirstName(name) : name;
   }
 
   function renderHeader({ id, name }: GridColumn) {

@@ -51,7 +51,7 @@ export function AppointmentList({
       return undefined;
     }
     if (!selection.isActive) {
-      return { label: t('schedule.selection.start'), onPress: selection.start };
+      return { label: t('schedule.selection.start'), onPress: selection.startSelecting };
     }
     const ids = appointments.filter(({ status }) => status !== 'cancelled').map(({ id }) => id);
     return isFullyLoaded && ids.length > 0

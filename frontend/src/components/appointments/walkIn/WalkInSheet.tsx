@@ -8,7 +8,7 @@ import { useWalkInForm } from '../../../hooks/appointments/useWalkInForm';
 import { type Catalog, isClassService, useCatalog } from '../../../hooks/catalog/useCatalog';
 import { ChipField, FormSheet, SelectField } from '../../form';
 import { BlockSkeleton, QueryView } from '../../ui';
-import { buildServiceOption, NoServices } from '../editor/ChoiceRows';
+import { buildServiceOption, NoServices } from '../editor/ServiceRow';
 
 /** More services than this are picked from a list, which takes one more tap. */
 const MAX_SERVICE_CHIP_COUNT = 8;
