@@ -63,9 +63,10 @@ test('an appointment moves without dragging', async ({ phone, business }) => {
   await openAppointment(phone, business);
 
   await phone.tapButton('Move');
-  await phone.selectOption('Friday 5 March');
+  await phone.tapButton('Next week');
+  await phone.selectOption('Friday 12 March');
   await phone.selectOption('14:30');
-  await phone.tapButton('Move to Fri 5 Mar, 14:30');
+  await phone.tapButton('Move to Fri 12 Mar, 14:30');
 
   await expect(phone.getText('14:30–15:30')).toBeVisible();
 });

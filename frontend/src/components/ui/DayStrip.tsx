@@ -27,16 +27,22 @@ export function getDayTextColor(
   return isMuted ? 'onSurfaceVariant' : 'onSurface';
 }
 
+/** Returns the same weekday `weeks` away or, if that is disabled, its week's first enabled date. */
+export function findDateInWeek(
+  { date, isDateDisabled }: DateSelectionProps,
+  weeks: number,
+): string | undefined {
+  const sameWeekday = shiftDate(date, { weeks });
+  return [sameWeekday, ...getWeekDates(sameWeekday)].find((day) => !isDateDisabled?.(day));
+}
+
 /** The week of `date`. A horizontal swipe moves by one week. */
 export function DayStrip(selection: DateSelectionProps) {
   const { date, onChange, isDateDisabled } = selection;
   const colors = useColors();
 
   function changeWeek(weeks: number): void {
-    const sameWeekday = shiftDate(date, { weeks });
-    const newDate = [sameWeekday, ...getWeekDates(sameWeekday)].find(
-      (day) => !isDateDisabled?.(day),
-    );
+    const newDate = findDateInWeek(selection, weeks);
     if (newDate) {
       onChange(newDate);
     }

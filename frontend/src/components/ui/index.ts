@@ -44,3 +44,4 @@ export * from './SwitchRow';
 export * from './TextButton';
 export * from './TimePickerSheet';
 export * from './Touchable';
+export * from './WeekPicker';

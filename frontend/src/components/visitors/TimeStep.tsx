@@ -13,13 +13,11 @@ import {
   Avatar,
   BlockSkeleton,
   type DateSelectionProps,
-  DayStrip,
-  MonthButton,
   QueryView,
   RowGroup,
   type SelectOption,
   SelectSheet,
-  Stack,
+  WeekPicker,
 } from '../ui';
 
 interface TimeStepProps {
@@ -96,10 +94,7 @@ export function TimeStep({
           onPress={() => setIsChoosingStaff(true)}
         />
       </RowGroup>
-      <Stack>
-        <MonthButton {...dateSelection} />
-        <DayStrip {...dateSelection} />
-      </Stack>
+      <WeekPicker {...dateSelection} />
       <QueryView query={query} skeleton={<BlockSkeleton heights={[44, 44, 44]} />}>
         {(slots) =>
           slots.class_sessions.length > 0 ? (
