@@ -148,7 +148,11 @@ export function DayGrid({
               >
                 <GestureDetector gesture={emptyTimeTap} touchAction="manipulation">
                   <View collapsable={false} style={StyleSheet.absoluteFill}>
-                    <GridBackground blocks={blocks} geometry={geometry} />
+                    <GridBackground
+                      blocks={blocks}
+                      geometry={geometry}
+                      scrollX={horizontal.offset}
+                    />
                   </View>
                 </GestureDetector>
                 <BlockButtons blocks={blocks} geometry={geometry} onPressPeriod={onPressPeriod} />

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { makeMutable } from 'react-native-reanimated';
 
 import { GridBackground } from './GridBackground';
 import { renderScreen } from '../../../../test/render';
@@ -12,6 +13,7 @@ test('a block’s label follows a change of language', async () => {
     <GridBackground
       blocks={[{ ...range, kind: 'closed' }]}
       geometry={{ ...range, columnCount: 1, columnWidth: 200 }}
+      scrollX={makeMutable(0)}
     />,
   );
   await screen.findByText('Closed');

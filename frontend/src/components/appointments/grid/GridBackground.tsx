@@ -1,6 +1,7 @@
 import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { CARD_RADIUS } from './CardFace';
@@ -14,14 +15,18 @@ import {
 } from '../../../utils/appointments/gridGeometry';
 import { AppText } from '../../ui';
 
+interface GridBackgroundProps {
+  blocks: GridBlock[];
+  geometry: GridGeometry;
+  scrollX: SharedValue<number>;
+}
+
 /** The open hours, the unavailable blocks, and the hour and column lines. */
 export const GridBackground = memo(function GridBackground({
   blocks,
   geometry,
-}: {
-  blocks: GridBlock[];
-  geometry: GridGeometry;
-}) {
+  scrollX,
+}: GridBackgroundProps) {
   const colors = useColors();
   const lineColor = { backgroundColor: colors.outlineVariant };
   return (
@@ -39,18 +44,27 @@ export const GridBackground = memo(function GridBackground({
         />
       ))}
       {blocks.map((block, index) => (
-        <UnavailableBlock key={index} block={block} geometry={geometry} />
+        <UnavailableBlock key={index} block={block} geometry={geometry} scrollX={scrollX} />
       ))}
     </View>
   );
 });
 
-function UnavailableBlock({ block, geometry }: { block: GridBlock; geometry: GridGeometry }) {
+interface UnavailableBlockProps extends Omit<GridBackgroundProps, 'blocks'> {
+  block: GridBlock;
+}
+
+function UnavailableBlock({ block, geometry, scrollX }: UnavailableBlockProps) {
   const colors = useColors();
   // `describeBlock` translates, and the memoized parent does not re-render on a language change.
   useTranslation();
   const patternId = useId();
   const rectangle = getBlockRectangle(geometry, block);
+  // The label of a block across all columns stays in view while the grid scrolls sideways.
+  const spansAllColumns = block.columnIndex === undefined;
+  const labelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: spansAllColumns ? scrollX.get() : 0 }],
+  }));
 
   return (
     <View
@@ -74,9 +88,11 @@ function UnavailableBlock({ block, geometry }: { block: GridBlock; geometry: Gri
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.blockLabel}>
-        {describeBlock(block)}
-      </AppText>
+      <Animated.View style={labelStyle}>
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.blockLabel}>
+          {describeBlock(block)}
+        </AppText>
+      </Animated.View>
     </View>
   );
 }

@@ -48,6 +48,14 @@ export function CalendarView({ dateSelection, filter, selection, onBook }: Calen
     );
   }
 
+  function formatDayTitle(dayDate: string): string {
+    const count = countEntries(daysByDate.get(dayDate));
+    return joinDetails(
+      formatDate(dayDate, 'short'),
+      count > 0 && t('schedule.calendar.bookingCount', { count }),
+    );
+  }
+
   const monthGrid = (
     <SwipeArea onSwipe={(months) => onChange(shiftDate(date, { months }))}>
       <MonthGrid
@@ -79,7 +87,7 @@ export function CalendarView({ dateSelection, filter, selection, onBook }: Calen
       lastDate={date}
       filter={filter}
       selection={selection}
-      getDayTitle={(day) => joinDetails(formatDate(day, 'short'), describeDate(day))}
+      getDayTitle={formatDayTitle}
       header={monthGrid}
       emptyState={emptyState}
     />
