@@ -47,7 +47,7 @@ test('disabling a module hides its tab on an open phone', async ({ phone, page, 
 
 test('a revoked session returns an open phone to sign-in', async ({ phone, clock, business }) => {
   await openLiveApp(phone, business.owner);
-  await expect(phone.getText('Nobody else is booked today.')).toBeVisible();
+  await expect(phone.getText('Nobody is booked today.')).toBeVisible();
 
   await new ApiClient(clock, business.owner.api.token).post('/auth/sign-out');
 

@@ -16,3 +16,8 @@ export function formatLabelValue(label: string, value: string | number): string 
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Replaces the spaces of `text` with no-break spaces. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -45,6 +45,7 @@ export function ClassCancellationSheet({ classSession, onClose }: ClassCancellat
       title={t('classes.cancellation.title')}
       submission={submission}
       submitLabel={t('classes.cancellation.submit', { count: sessionCount })}
+      isDestructive
       onClose={onClose}
     >
       <Banner tone="warning" title={t('classes.cancellation.message')} />

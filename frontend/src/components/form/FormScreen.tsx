@@ -5,13 +5,20 @@ import { SubmitButton, type SubmitProps } from './SubmitButton';
 export function FormScreen({
   submission,
   submitLabel,
+  isDestructive,
   ...screenProps
 }: SubmitProps & Pick<ScreenProps, 'header' | 'query' | 'children'>) {
   useDiscardGuard(submission.hasUnsavedChanges);
   return (
     <Screen
       {...screenProps}
-      footer={<SubmitButton submission={submission} submitLabel={submitLabel} />}
+      footer={
+        <SubmitButton
+          submission={submission}
+          submitLabel={submitLabel}
+          isDestructive={isDestructive}
+        />
+      }
     />
   );
 }

@@ -8,6 +8,7 @@ interface FormSheetProps extends SubmitProps, Pick<SheetProps, 'title' | 'onClos
 export function FormSheet({
   submission,
   submitLabel,
+  isDestructive,
   destructiveAction,
   children,
   ...sheetProps
@@ -16,7 +17,13 @@ export function FormSheet({
     <Sheet
       {...sheetProps}
       hasUnsavedChanges={submission.hasUnsavedChanges}
-      footer={<SubmitButton submission={submission} submitLabel={submitLabel} />}
+      footer={
+        <SubmitButton
+          submission={submission}
+          submitLabel={submitLabel}
+          isDestructive={isDestructive}
+        />
+      }
     >
       {children}
       {destructiveAction && (

@@ -7,6 +7,8 @@ export interface SubmitProps {
   submission: FormSubmission;
   /** Names the result of submitting. */
   submitLabel: string;
+  /** For a result that cannot be undone. */
+  isDestructive?: boolean;
 }
 
 interface SubmitButtonProps extends SubmitProps {
@@ -15,7 +17,12 @@ interface SubmitButtonProps extends SubmitProps {
 }
 
 /** A form's primary action, below the reason why its last attempt failed. */
-export function SubmitButton({ submission, submitLabel, retryHint }: SubmitButtonProps) {
+export function SubmitButton({
+  submission,
+  submitLabel,
+  isDestructive,
+  retryHint,
+}: SubmitButtonProps) {
   const { t } = useTranslation();
   const { errorMessage, hasLostConnection, isSubmitting, submit } = submission;
   return (
@@ -29,6 +36,7 @@ export function SubmitButton({ submission, submitLabel, retryHint }: SubmitButto
         />
       ) : null}
       <Button
+        variant={isDestructive ? 'destructive' : 'primary'}
         label={hasLostConnection ? t('common.actions.tryAgain') : submitLabel}
         isLoading={isSubmitting}
         onPress={submit}

@@ -22,7 +22,9 @@ export function TodayCard({
   const footer = nextAppointment ? (
     <NextAppointment key={nextAppointment.id} appointment={nextAppointment} />
   ) : (
-    <AppText color="onHeroVariant">{t('home.noneLeft')}</AppText>
+    <AppText color="onHeroVariant">
+      {t(appointments.total_count === 0 ? 'home.noneBooked' : 'home.noneLeft')}
+    </AppText>
   );
 
   return (

@@ -6,17 +6,19 @@ interface ChoiceRowProps extends Omit<ListRowProps, 'role' | 'trailing'> {
   isSelected: boolean;
 }
 
-export function ChoiceRow({ role, isSelected, ...rowProps }: ChoiceRowProps) {
-  const emptyMark = role === 'checkbox' && (
-    <Icon name="ellipse-outline" size={24} color="outline" />
-  );
+export function ChoiceRow({ isSelected, ...rowProps }: ChoiceRowProps) {
   return (
     <ListRow
       {...rowProps}
-      role={role}
       aria-checked={isSelected}
       hasChevron={false}
-      trailing={isSelected ? <Icon name="checkmark-circle" size={24} color="primary" /> : emptyMark}
+      trailing={
+        isSelected ? (
+          <Icon name="checkmark-circle" size={24} color="primary" />
+        ) : (
+          <Icon name="ellipse-outline" size={24} color="outline" />
+        )
+      }
     />
   );
 }

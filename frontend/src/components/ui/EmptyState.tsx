@@ -45,13 +45,14 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
   );
 }
 
-export function NoResults({ search }: { search: string }) {
+export function NoResults({ search, action }: { search: string; action?: ButtonProps }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       illustration="telescope"
       title={t('common.states.noResultsTitle')}
       message={t('common.states.noResultsMessage', { search })}
+      action={action}
     />
   );
 }

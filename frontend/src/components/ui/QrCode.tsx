@@ -57,6 +57,6 @@ export function QrCodeCard({
 
 const styles = StyleSheet.create({
   quietZone: { padding: spacing.page, borderRadius: radius.field, backgroundColor: 'white' },
-  card: { alignItems: 'center', gap: spacing.xs },
+  card: { alignItems: 'center' },
   code: { letterSpacing: 2 },
 });

@@ -48,7 +48,7 @@ export function QueryView<Data>({
     <EmptyState
       illustration={isOffline ? 'cloud-offline' : 'warning'}
       title={t(isOffline ? 'common.states.offlineTitle' : 'common.states.errorTitle')}
-      message={isOffline ? t('errors.no_connection') : getErrorMessage(query.error)}
+      message={isOffline ? t('common.states.offlineMessage') : getErrorMessage(query.error)}
       action={{
         label: t('common.actions.tryAgain'),
         isLoading: query.isFetching,

@@ -49,7 +49,10 @@ export function CustomersScreen() {
 
   const scope = canSeeAll && !isOwnSelected ? 'all' : 'own';
   const emptyState = search ? (
-    <NoResults search={search} />
+    <NoResults
+      search={search}
+      action={{ ...addAction, label: t('customers.picker.addNamed', { search }) }}
+    />
   ) : (
     <EmptyState
       illustration="people"

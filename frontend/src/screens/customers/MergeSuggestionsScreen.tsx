@@ -16,7 +16,7 @@ import {
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { formatPhone } from '../../utils/phone';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventWrapping } from '../../utils/text';
 
 export function MergeSuggestionsScreen() {
   const { t } = useTranslation();
@@ -25,7 +25,9 @@ export function MergeSuggestionsScreen() {
   const query = useQuery(listMergeSuggestionsOptions({ path }));
 
   function describePhone({ phone }: CustomerSummary): string {
-    return phone ? formatPhone(phone, brand.phone_region) : t('customerMerge.noPhone');
+    return phone
+      ? preventWrapping(formatPhone(phone, brand.phone_region))
+      : t('customerMerge.noPhone');
   }
 
   function renderSuggestion({ customer, duplicate }: CustomerMergeSuggestion) {

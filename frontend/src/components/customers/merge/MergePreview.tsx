@@ -4,7 +4,7 @@ import type { CustomerMergePreview } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
 import { formatPhone } from '../../../utils/phone';
 import { formatUsesLeft, formatValidity } from '../../../utils/sales/prepaid';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventWrapping } from '../../../utils/text';
 import { formatDate, getLocalTime } from '../../../utils/time';
 import { Avatar, Banner, ChoiceRow, ListRow, RowGroup, Section, ValueRow } from '../../ui';
 
@@ -36,7 +36,9 @@ export function MergePreview({ preview, onSelectKept }: MergePreviewProps) {
                 phone && formatPhone(phone, brand.phone_region),
                 email,
                 t('customerMerge.since', {
-                  date: formatDate(getLocalTime(created_at, timezone).date, 'dayMonthYear'),
+                  date: preventWrapping(
+                    formatDate(getLocalTime(created_at, timezone).date, 'dayMonthYear'),
+                  ),
                 }),
               )}
               isSelected={id === result.id}
