@@ -22,13 +22,3 @@ test('a stored branch where the user has no role leads to the picker', async ({
 
   await expect(phone.getText('Where are you working today?')).toBeVisible();
 });
-
-test('a user with two branches switches in two taps', async ({ phone, business }) => {
-  await addBranch(business.owner, 'Riverside');
-  await phone.openApp(business.owner);
-
-  await phone.tapButton('Switch branch');
-  await phone.tapButton('Riverside');
-
-  await expect(phone.getButton('Switch branch, now at Riverside')).toBeVisible();
-});

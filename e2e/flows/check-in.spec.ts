@@ -1,11 +1,7 @@
 import { bookAppointment } from '../support/business';
 import { expect, test } from '../support/fixtures';
 
-test('one tap on Home checks the next customer in, and Undo takes it back', async ({
-  phone,
-  page,
-  business,
-}) => {
+test('a check-in from Home can be undone', async ({ phone, page, business }) => {
   await bookAppointment(business, '09:00');
   await bookAppointment(business, '10:00', { customerName: 'Noor Aziz' });
   await phone.openApp(business.owner);
