@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { captureIdleFrame, captureSequence } from './capture';
 import { screens } from './catalogue';
+import { recoverySequence } from './catalogue/recovery';
 import { webPages } from './catalogue/webPages';
 import { test } from './fixtures';
 import { captureState, captureStates } from './states';
@@ -46,3 +47,9 @@ for (const [name, { open, expectedText, extras = [] }] of entries) {
 for (const [name, sequence] of Object.entries(webPages)) {
   test(`${name} pages`, ({ stepContext }) => captureSequence(stepContext, sequence));
 }
+
+test.describe(() => {
+  test.use({ allowsConsoleErrors: true });
+
+  test('Recovery screens', ({ stepContext }) => captureSequence(stepContext, recoverySequence));
+});

@@ -59,6 +59,10 @@ export function selectOption(name: Name): Step {
   return ({ phone }) => phone.selectOption(name);
 }
 
+export function toggleSwitch(name: string): Step {
+  return ({ phone }) => phone.toggleSwitch(name);
+}
+
 export function fillField(label: string, text: string): Step {
   return ({ phone }) => phone.fillField(label, text);
 }

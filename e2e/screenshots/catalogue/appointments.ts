@@ -1,3 +1,5 @@
+import { getInstant } from '../../support/environment';
+import { DEMO_DATE } from '../fixtures';
 import { getNextAppointment } from '../records';
 import {
   chainSteps,
@@ -8,6 +10,7 @@ import {
   openNewBusiness,
   scrollToText,
   selectOption,
+  setSmallViewport,
   tapButtons,
   tapFirst,
   tapTab,
@@ -21,12 +24,33 @@ const selectTwoAppointments = chainSteps(tapFirst('button', 'Select'), async ({ 
   await page.getByRole('checkbox').nth(2).click();
 });
 
+const openEmptyClass = openNewBusiness(async ({ api, employeeId }) => {
+  const service = await api.post('/services', {
+    name: 'Mat Pilates',
+    duration_minutes: 60,
+    price: '600',
+    category_id: null,
+    is_resource_required: false,
+    class_capacity: 12,
+  });
+  const { created_ids } = await api.post('/class-sessions', {
+    service_id: service.id,
+    staff_id: employeeId,
+    resource_id: null,
+    start_at: getInstant('14:00', DEMO_DATE),
+    capacity: 12,
+    repeat_week_count: 0,
+  });
+  return `/classes/${created_ids[0]}`;
+});
+
 export const appointmentScreens = {
   Home: {
     open: openAs('Manager', '/home'),
     expectedText: 'Up next',
     requestPath: '/home',
     empty: { open: openNewBusiness('/home'), expectedText: 'Finish setting up' },
+    submitInvalid: tapButtons('Walk-in', 'Check in now'),
     extras: [
       {
         'clocked-in': ({ page }) =>
@@ -54,6 +78,7 @@ export const appointmentScreens = {
       open: chainSteps(openNewBusiness('/schedule'), tapTab('List')),
       expectedText: 'Nothing booked yet',
     },
+    submitInvalid: tapButtons('New appointment', /^Book$/),
     extras: [
       {
         dragging: ({ phone, page }) =>
@@ -68,6 +93,23 @@ export const appointmentScreens = {
           phone.getButton('Not working').scrollIntoViewIfNeeded(),
         ),
         'blocked-time': tapButtons('First aid course'),
+        'blocked-time-invalid': chainSteps(
+          tapButtons(/^Until/),
+          ({ phone }) => phone.pickTime('13:00'),
+          tapButtons(/^Save/),
+          expectAlert,
+        ),
+      },
+      {
+        'calendar-small': chainSteps(setSmallViewport, tapTab('Calendar')),
+        'other-year': chainSteps(
+          openAs('Manager', '/schedule?date=2026-12-30'),
+          tapTab('Calendar'),
+        ),
+        'class-invalid': chainSteps(
+          tapButtons('New appointment', 'Schedule a class instead', 'Schedule class'),
+          expectAlert,
+        ),
       },
       {
         calendar: tapTab('Calendar'),
@@ -122,6 +164,7 @@ export const appointmentScreens = {
     expectedText: /^Attendees/,
     requestPath: '/class-sessions/*',
     needsPermission: true,
+    empty: { open: openEmptyClass, expectedText: 'Nobody is booked yet' },
     extras: [
       {
         editor: tapButtons('Repeat'),

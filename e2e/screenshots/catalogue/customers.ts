@@ -4,6 +4,7 @@ import { sellTicket } from '../../support/prepaid';
 import { getFirstItem } from '../records';
 import {
   chainSteps,
+  expectAlert,
   expectText,
   fillField,
   openAs,
@@ -12,6 +13,7 @@ import {
   setSmallViewport,
   tapButtons,
   tapTab,
+  toggleSwitch,
 } from '../steps';
 import type { AreaCatalogue } from '../types';
 
@@ -62,10 +64,8 @@ export const customerScreens = {
         visits: tapTab('Visits'),
         orders: tapTab('Orders'),
         contracts: tapTab('Contracts'),
-        message: chainSteps(
-          tapButtons(/^Message$/),
-          fillField('Message', 'You left your towel here. It’s at the desk.'),
-        ),
+        'message-invalid': chainSteps(tapButtons(/^Message$/, 'Send message'), expectAlert),
+        message: fillField('Message', 'You left your towel here. It’s at the desk.'),
       },
       {
         'long-name': chainSteps(
@@ -103,9 +103,7 @@ export const customerScreens = {
           expectText('Check the columns'),
         ),
         'date-order': chainSteps(tapButtons('Preview the import'), expectText(/4 May 2027/)),
-        preview: chainSteps(tapButtons('4 May 2027'), ({ phone }) =>
-          phone.toggleSwitch('Leave these rows out'),
-        ),
+        preview: chainSteps(tapButtons('4 May 2027'), toggleSwitch('Leave these rows out')),
         'preview-rows': scrollToText('12 sessions'),
         result: chainSteps(tapButtons(/^Import 2 customers/), expectText('Import complete')),
       },

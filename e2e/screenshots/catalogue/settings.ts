@@ -56,6 +56,11 @@ export const settingsScreens = {
     requestPath: '/closures',
     needsPermission: true,
     empty: { open: openNewBusiness('/settings/closures'), expectedText: 'No closures planned' },
+    submitInvalid: chainSteps(
+      tapButtons('New flooring'),
+      fillField('Reason', 'New flooring. '.repeat(20)),
+      tapButtons(/^Save/),
+    ),
     extras: [{ editor: tapButtons('New flooring') }],
   },
   Brand: {

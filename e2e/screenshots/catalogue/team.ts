@@ -1,6 +1,15 @@
 import { addEmployee, bookAppointment, createBusiness } from '../../support/business';
 import { DEMO_DATE } from '../fixtures';
-import { chainSteps, expectText, fillField, openAs, tapButtons } from '../steps';
+import {
+  chainSteps,
+  expectText,
+  fillField,
+  openAs,
+  openNewBusiness,
+  tapButtons,
+  tapFirst,
+  toggleSwitch,
+} from '../steps';
 import type { AreaCatalogue, Step } from '../types';
 
 /** Opens the owner's view of the demo coach, or the screen at `subpath` below it. */
@@ -46,6 +55,12 @@ export const teamScreens = {
     requestPath: '/employees/*/availability',
     isForm: true,
     needsPermission: true,
+    submitInvalid: chainSteps(
+      openNewBusiness(({ employeeId }) => `/settings/employees/${employeeId}/availability`),
+      toggleSwitch('Offers every service'),
+      tapFirst('checkbox', 'Personal training'),
+      tapButtons(/^Save/),
+    ),
     extras: [
       {
         'own-hours': chainSteps(
@@ -67,6 +82,18 @@ export const teamScreens = {
     open: chainSteps(openFormerEmployeeWithBooking, tapButtons(/^1 booking/)),
     expectedText: /Hana Sato/,
     requestPath: '/reassignments/options',
+    empty: {
+      // As when a colleague has handed the booking over in the meantime.
+      open: chainSteps(
+        openFormerEmployeeWithBooking,
+        ({ page }) =>
+          page.route(/reassignments\/options/, (route) =>
+            route.fulfill({ json: { staff: [], bookings: [] } }),
+          ),
+        tapButtons(/^1 booking/),
+      ),
+      expectedText: 'No bookings to hand over',
+    },
   },
   Roles: {
     open: openAs('Owner', '/settings/roles'),

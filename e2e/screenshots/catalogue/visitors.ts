@@ -1,4 +1,4 @@
-import { bookAppointment, createBusiness } from '../../support/business';
+import { addBranch, bookAppointment, createBusiness } from '../../support/business';
 import { getInstant } from '../../support/environment';
 import { bookAsVisitor } from '../../support/visitors';
 import { DEMO_DATE } from '../fixtures';
@@ -23,6 +23,12 @@ function openVisitorBooking(branchName: string): Step {
     await phone.openApp(undefined, `/book/${booking_code}`);
   };
 }
+
+const openBranchWithoutServices: Step = async ({ phone, api }) => {
+  const owner = await addBranch((await createBusiness(api)).owner, 'Harbour');
+  const { booking_code } = await owner.api.get('/booking-settings');
+  await phone.openApp(undefined, `/book/${booking_code}`);
+};
 
 const fillVisitorDetails = chainSteps(
   tapButtons('Continue with'),
@@ -79,6 +85,7 @@ export const visitorScreens = {
     requestPath: '/public/branches/*',
     isForm: true,
     needsReopen: true,
+    empty: { open: openBranchWithoutServices, expectedText: 'Nothing to book yet' },
     submitInvalid: chainSteps(
       tapButtons('HIIT circuit'),
       selectOption('17:00'),
