@@ -150,7 +150,14 @@ export const appointmentScreens = {
     requestPath: '/appointments/*',
     needsPermission: true,
     extras: [
-      { 'check-in-code': tapButtons('Check-in code') },
+      {
+        'check-in-code': tapButtons('Check-in code'),
+        early: chainSteps(
+          openSchedule,
+          tapFirst('button', /, 13:00, Booked/),
+          expectText(/^Check-in opens/),
+        ),
+      },
       {
         started: chainSteps(async ({ phone, page, demo }) => {
           await phone.setTime((await getNextAppointment(await demo.signInAs('Manager'))).start_at);

@@ -6,6 +6,7 @@ import { useBranch } from '../../contexts/BranchContext';
 import { useNow } from '../../hooks/useNow';
 import { formatAttendeeName, getCheckInOpeningTime } from '../../utils/appointments/checkIn';
 import { getFirstName } from '../../utils/names';
+import { preventWrapping } from '../../utils/text';
 import { formatDate, formatDuration, formatTime, getMinutesBetween } from '../../utils/time';
 import { CheckInButton } from '../appointments/CheckInButton';
 import { AppText, HeroCard, HeroPerson, HeroStats } from '../ui';
@@ -53,7 +54,7 @@ function NextAppointment({ appointment }: { appointment: AppointmentSummary }) {
   const description = t(minutesUntilStart === 0 ? 'home.nextNow' : timingKey, {
     time: formatTime(appointment.start_at, timezone),
     staff: getFirstName(appointment.staff_name),
-    duration: formatDuration(Math.abs(minutesUntilStart)),
+    duration: preventWrapping(formatDuration(Math.abs(minutesUntilStart))),
   });
 
   return (

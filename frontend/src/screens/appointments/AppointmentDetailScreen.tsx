@@ -13,6 +13,7 @@ import {
 } from '../../components/appointments/editor/AppointmentEditorSheet';
 import {
   ActionTiles,
+  AppText,
   BlockSkeleton,
   Button,
   getCurrentData,
@@ -25,13 +26,15 @@ import {
 import { useBranch } from '../../contexts/BranchContext';
 import { useStatusActions } from '../../hooks/appointments/useStatusActions';
 import { useNow } from '../../hooks/useNow';
+import { getCheckInOpeningTime } from '../../utils/appointments/checkIn';
 import { isOpenStatus } from '../../utils/appointments/status';
+import { formatDateTime } from '../../utils/time';
 
 export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointmentId: string }>) {
   const { appointmentId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { path, canUse, hasPermission } = useBranch();
+  const { path, timezone, canUse, hasPermission } = useBranch();
   const now = useNow();
   const query = useQuery(
     getAppointmentOptions({ path: { ...path, appointment_id: appointmentId } }),
@@ -58,6 +61,7 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
   const canCancel = hasPermission('appointments_cancel');
   const canCheckIn = hasPermission('appointments_check_in');
   const isAwaitingCheckIn = canCheckIn && status === 'booked' && now < new Date(appointment.end_at);
+  const checkInOpeningTime = getCheckInOpeningTime(appointment);
   const canComplete = status === 'checked_in' || isOverdue;
   const canRestore = status === 'no_show' || (status === 'cancelled' && canCancel);
   const canCheckOut =
@@ -68,34 +72,41 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
   const completionVariant = isAwaitingCheckIn || canRestore ? 'secondary' : 'primary';
 
   const footer = (canCheckOut || canComplete || canRestore || isAwaitingCheckIn) && (
-    <Row gap="sm">
-      {canCheckOut && (
-        <Button
-          variant={completionVariant}
-          label={t('sales.checkout.title')}
-          isFlexible
-          onPress={() => navigation.navigate('Checkout', { appointmentId })}
-        />
+    <>
+      {isAwaitingCheckIn && now < checkInOpeningTime && (
+        <AppText variant="small" color="onSurfaceVariant" align="center">
+          {t('checkIn.opensAt', { when: formatDateTime(checkInOpeningTime, timezone) })}
+        </AppText>
       )}
-      {canComplete && !canCheckOut && (
-        <Button
-          variant={completionVariant}
-          label={t('appointments.detail.complete')}
-          isFlexible
-          isLoading={actions.isPending}
-          onPress={actions.completeAppointment}
-        />
-      )}
-      {canRestore && (
-        <Button
-          label={t('appointments.detail.restore')}
-          isFlexible
-          isLoading={actions.isPending}
-          onPress={actions.restoreAppointment}
-        />
-      )}
-      {isAwaitingCheckIn && <CheckInButton appointment={appointment} isFlexible />}
-    </Row>
+      <Row gap="sm">
+        {canCheckOut && (
+          <Button
+            variant={completionVariant}
+            label={t('sales.checkout.title')}
+            isFlexible
+            onPress={() => navigation.navigate('Checkout', { appointmentId })}
+          />
+        )}
+        {canComplete && !canCheckOut && (
+          <Button
+            variant={completionVariant}
+            label={t('appointments.detail.complete')}
+            isFlexible
+            isLoading={actions.isPending}
+            onPress={actions.completeAppointment}
+          />
+        )}
+        {canRestore && (
+          <Button
+            label={t('appointments.detail.restore')}
+            isFlexible
+            isLoading={actions.isPending}
+            onPress={actions.restoreAppointment}
+          />
+        )}
+        {isAwaitingCheckIn && <CheckInButton appointment={appointment} isFlexible />}
+      </Row>
+    </>
   );
   const editButton = (
     <TextButton label={t('common.actions.edit')} onPress={() => setEditorMode('edit')} />
