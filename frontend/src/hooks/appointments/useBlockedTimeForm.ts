@@ -14,11 +14,14 @@ import { useBranch } from '../../contexts/BranchContext';
 import { i18n } from '../../i18n';
 import {
   buildDefaultPeriod,
+  getDefaultStartMinute,
   getInstantRange,
   getLocalPeriod,
 } from '../../utils/appointments/blockedTime';
+import { getLocalTime } from '../../utils/time';
 import { useAppForm } from '../useAppForm';
 import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useNow } from '../useNow';
 import { useUndoableRemoval } from '../useUndoableRemoval';
 
 const blockedTimeSchema = zBlockedTimeRequest
@@ -51,6 +54,7 @@ export interface BlockedTimeFormOptions {
 export function useBlockedTimeForm({ target, onClose }: BlockedTimeFormOptions) {
   const { t } = useTranslation();
   const { path, timezone, employee, hasPermission } = useBranch();
+  const now = getLocalTime(useNow(), timezone);
   const idempotencyKey = useIdempotencyKey();
   const creation = useMutation(createBlockedTimeMutation());
   const update = useMutation(updateBlockedTimeMutation());
@@ -69,7 +73,7 @@ export function useBlockedTimeForm({ target, onClose }: BlockedTimeFormOptions) 
     return {
       staff_id: target.staff_id ?? (hasPermission('appointments_all') ? '' : employee.id),
       reason: '',
-      ...buildDefaultPeriod(target.date, target.minute ?? undefined),
+      ...buildDefaultPeriod(target.date, target.minute ?? getDefaultStartMinute(target.date, now)),
     };
   }
 

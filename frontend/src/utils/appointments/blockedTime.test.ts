@@ -1,4 +1,4 @@
-import { getInstantRange, getLocalPeriod } from './blockedTime';
+import { getDefaultStartMinute, getInstantRange, getLocalPeriod } from './blockedTime';
 
 const TIMEZONE = 'America/New_York';
 
@@ -20,3 +20,15 @@ test('the 23 hours on which daylight saving starts are one whole day', () => {
     dates: { first_date: '2027-03-14', last_date: '2027-03-14' },
   });
 });
+
+test.each([
+  ['2027-03-02', 480, 540],
+  ['2027-03-02', 642, 660],
+  ['2027-03-02', 1430, 1380],
+  ['2027-03-03', 642, 540],
+])(
+  'for %s, at minute %d of 2027-03-02, the default start is minute %d',
+  (date, minute, expectedMinute) => {
+    expect(getDefaultStartMinute(date, { date: '2027-03-02', minute })).toBe(expectedMinute);
+  },
+);

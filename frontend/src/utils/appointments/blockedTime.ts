@@ -16,6 +16,12 @@ interface LocalPeriod {
   endMinute: number;
 }
 
+/** Returns 09:00, or the next full hour if `date` is today and 09:00 has passed. */
+export function getDefaultStartMinute(date: string, now: { date: string; minute: number }): number {
+  const nextHourMinute = Math.min(Math.ceil(now.minute / 60), 23) * 60;
+  return date === now.date ? Math.max(DEFAULT_START_MINUTE, nextHourMinute) : DEFAULT_START_MINUTE;
+}
+
 export function buildDefaultPeriod(date: string, startMinute = DEFAULT_START_MINUTE): LocalPeriod {
   return {
     isAllDay: false,

@@ -8,12 +8,12 @@ import { listOpenSlotsOptions } from '../../../api/generated/@tanstack/react-que
 import { useBranch } from '../../../contexts/BranchContext';
 import type { SlotValues } from '../../../hooks/appointments/slotSchema';
 import { useNow } from '../../../hooks/useNow';
+import { getDefaultStartMinute } from '../../../utils/appointments/blockedTime';
 import { formatMinute, getLocalTime } from '../../../utils/time';
 import { AppText, BlockSkeleton, Chip, Grid, QueryView, Section, TimePickerSheet } from '../../ui';
 
 /** A slot that began this recently is still offered. Earlier times are under "Other time". */
 const RECENT_SLOT_MINUTES = 15;
-const DEFAULT_MINUTE = 9 * 60;
 
 export interface OpenTimesProps {
   /** The appointment or class being edited, whose own time counts as open. */
@@ -103,7 +103,7 @@ export function OpenTimes({ editedRecord }: OpenTimesProps) {
       {isPickerOpen && (
         <TimePickerSheet
           title={t('appointments.editor.startTime')}
-          value={field.value ?? DEFAULT_MINUTE}
+          value={field.value ?? getDefaultStartMinute(date, now)}
           onChange={field.onChange}
           onClose={() => setIsPickerOpen(false)}
         />
