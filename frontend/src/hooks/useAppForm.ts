@@ -16,6 +16,8 @@ interface AppFormOptions<Input extends FieldValues, Output extends FieldValues> 
   defaultValues: DefaultValues<NoInfer<Input>>;
   /** When a field is first validated. By default that is on submit. */
   mode?: Mode;
+  /** A field that can be scrolled out of view. Its error becomes the `errorMessage`. */
+  footerErrorField?: FieldPath<NoInfer<Input>>;
   onSubmit(values: Output): Promise<unknown> | void;
 }
 
@@ -23,7 +25,7 @@ export interface FormSubmission {
   submit(): Promise<void>;
   isSubmitting: boolean;
   hasUnsavedChanges: boolean;
-  /** The reason of a failed submission that belongs to no field. */
+  /** The reason of a failed submission that no field shows. */
   errorMessage: string | undefined;
   hasLostConnection: boolean;
 }
@@ -33,6 +35,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
   schema,
   defaultValues,
   mode = 'onSubmit',
+  footerErrorField,
   onSubmit,
 }: AppFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({
@@ -60,11 +63,13 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
     }
   }
 
+  const footerError =
+    footerErrorField && form.getFieldState(footerErrorField, form.formState).error;
   const submission: FormSubmission = {
     submit: () => form.handleSubmit(submitValues)(),
     isSubmitting,
     hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
-    errorMessage: errors.root?.message,
+    errorMessage: (errors.root ?? footerError)?.message,
     hasLostConnection: errors.root?.type === 'connection',
   };
   return { form, control: form.control, submission };

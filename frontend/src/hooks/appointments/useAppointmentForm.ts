@@ -63,6 +63,7 @@ export function useAppointmentForm({ appointment, draft, onClose }: AppointmentF
 
   return useAppForm({
     schema: appointmentSchema,
+    footerErrorField: 'minute',
     defaultValues: original ? getStoredValues(original, timezone) : { ...emptyValues, ...draft },
     async onSubmit({ customer, date, minute, ...values }) {
       const fields = {

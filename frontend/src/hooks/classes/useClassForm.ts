@@ -75,6 +75,7 @@ export function useClassForm({ classSession, draft, onClose }: ClassFormOptions)
 
   return useAppForm({
     schema: classSchema,
+    footerErrorField: 'minute',
     defaultValues: {
       ...buildEmptySlot(today),
       capacity: DEFAULT_CAPACITY,

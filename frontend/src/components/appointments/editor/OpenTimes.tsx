@@ -26,7 +26,7 @@ export function OpenTimes({ editedRecord }: OpenTimesProps) {
   const { path, timezone } = useBranch();
   const now = getLocalTime(useNow(), timezone);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name: 'minute' });
+  const { field } = useController({ control, name: 'minute' });
   const [date, service_id, staff_id, resource_id] = useWatch({
     control,
     name: ['date', 'service_id', 'staff_id', 'resource_id'],
@@ -88,11 +88,6 @@ export function OpenTimes({ editedRecord }: OpenTimesProps) {
       title={t('appointments.editor.openTimes')}
       action={{ label: t('appointments.editor.otherTime'), onPress: () => setIsPickerOpen(true) }}
     >
-      {fieldState.error && (
-        <AppText role="alert" variant="small" color="error">
-          {fieldState.error.message}
-        </AppText>
-      )}
       {service_id === null ? (
         renderSlots([])
       ) : (

@@ -11,7 +11,7 @@ export function StaffRow() {
   const { control } = useFormContext<SlotValues>();
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'staff_id' });
-  const serviceId = useWatch({ control, name: 'service_id' });
+  const [serviceId, minute] = useWatch({ control, name: ['service_id', 'minute'] });
   const staffOptions = useBookableStaff()
     .filter(
       ({ id, service_ids }) =>
@@ -30,7 +30,8 @@ export function StaffRow() {
       title={t('appointments.editor.chooseStaff')}
       options={[anyStaffOption, ...staffOptions]}
       value={field.value}
-      errorMessage={fieldState.error?.message}
+      // Choosing an open time also chooses a free staff member.
+      errorMessage={minute === null ? undefined : fieldState.error?.message}
       onSelect={field.onChange}
     />
   );
