@@ -1,17 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { DraftCard } from './DraftCard';
 import type { TemplateGroup, TemplateResponse } from '../../api/generated';
-import { setTemplateArchivedMutation } from '../../api/generated/@tanstack/react-query.gen';
-import { useBranch } from '../../contexts/BranchContext';
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { useTemplateForm } from '../../hooks/contracts/useTemplateForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { spacing } from '../../theme';
 import { SubmitButton, TextField } from '../form';
-import { AppText, Banner, Button, Screen, ScreenHeader, Sheet, Stack, TextButton } from '../ui';
+import { AppText, Banner, Button, Screen, ScreenHeader, Sheet, TextButton } from '../ui';
+import { TemplateArchiveButton } from './TemplateArchiveButton';
 
 interface TemplateFormProps {
   group: TemplateGroup;
@@ -86,7 +83,7 @@ export function TemplateForm({ group: { kind, placeholders }, template }: Templa
         hint={t('contracts.editor.bodyHint')}
         onSelectionChange={(event) => setBodySelection(event.nativeEvent.selection)}
       />
-      {template && <ArchiveButton template={template} />}
+      {template && <TemplateArchiveButton template={template} />}
       {preview.data && (
         <Sheet title={preview.data.title} onClose={preview.reset}>
           <DraftCard draft={preview.data} />
@@ -96,47 +93,6 @@ export function TemplateForm({ group: { kind, placeholders }, template }: Templa
         </Sheet>
       )}
     </Screen>
-  );
-}
-
-function ArchiveButton({
-  template: { id, kind, title, is_archived },
-}: {
-  template: TemplateResponse;
-}) {
-  const { t } = useTranslation();
-  const { path } = useBranch();
-  const { confirmAction, showError, showToast } = useFeedback();
-  const archiving = useMutation({
-    ...setTemplateArchivedMutation(),
-    onSuccess: (template) =>
-      showToast({
-        title: t(template.is_archived ? 'contracts.editor.archived' : 'contracts.editor.restored'),
-      }),
-    onError: showError,
-  });
-
-  async function toggleArchived(): Promise<void> {
-    const question = {
-      title: t('contracts.editor.archiveTitle', { title }),
-      message: t(`contracts.templates.${kind}.archiveMessage`),
-      confirmLabel: t('contracts.editor.archive'),
-      isDestructive: true,
-    };
-    if (is_archived || (await confirmAction(question))) {
-      archiving.mutate({ path: { ...path, template_id: id }, body: { is_archived: !is_archived } });
-    }
-  }
-
-  return (
-    <Stack align="center">
-      <TextButton
-        color={is_archived ? 'primary' : 'error'}
-        label={t(is_archived ? 'contracts.editor.restore' : 'contracts.editor.archive')}
-        isDisabled={archiving.isPending}
-        onPress={toggleArchived}
-      />
-    </Stack>
   );
 }
 

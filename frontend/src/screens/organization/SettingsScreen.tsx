@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Permission } from '../../api/generated';
-import { getBusinessHoursOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { BranchSettings } from '../../components/organization/BranchSettings';
 import { BusinessSettings } from '../../components/organization/BusinessSettings';
 import { ModuleSwitches } from '../../components/organization/ModuleSwitches';
 import { TEAM_PERMISSIONS, TeamSettings } from '../../components/organization/TeamSettings';
-import { ListRow, RowGroup, Screen, ScreenHeader, Section } from '../../components/ui';
-import { BookingCodeRow } from '../../components/visitors/BookingCodeRow';
+import { Screen, ScreenHeader } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
-import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { summarizeWeeklyHours } from '../../utils/organization/weeklyHours';
 
 /** Each of these opens a section of the screen. */
 export const SETTINGS_PERMISSIONS: Permission[] = ['settings_edit', ...TEAM_PERMISSIONS];
@@ -27,70 +22,5 @@ export function SettingsScreen() {
       {hasPermission('settings_edit') && <BusinessSettings />}
       {hasPermission('settings_edit') && <ModuleSwitches />}
     </Screen>
-  );
-}
-
-function BranchSettings() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { path, branch, hasModule } = useBranch();
-  const catalog = useCatalog().data;
-  const hours = useQuery(getBusinessHoursOptions({ path })).data;
-
-  return (
-    <Section title={branch.name}>
-      <RowGroup>
-        <ListRow
-          icon="location-outline"
-          title={t('business.branch.title')}
-          onPress={() => navigation.navigate('BranchProfile')}
-        />
-        <ListRow
-          icon="pricetags-outline"
-          title={t('catalog.services.title')}
-          detail={catalog?.activeServices.length.toString()}
-          onPress={() => navigation.navigate('Services')}
-        />
-        <ListRow
-          icon="cube-outline"
-          title={t('catalog.resources.title')}
-          detail={catalog?.activeResources.length.toString()}
-          onPress={() => navigation.navigate('Resources')}
-        />
-        <ListRow
-          icon="time-outline"
-          title={t('organization.hours.title')}
-          detail={hours && summarizeWeeklyHours(hours.weekly_hours)}
-          onPress={() => navigation.navigate('BusinessHours')}
-        />
-        <ListRow
-          icon="calendar-clear-outline"
-          title={t('availability.closures.title')}
-          onPress={() => navigation.navigate('Closures')}
-        />
-        {hasModule('attendance') && (
-          <ListRow
-            icon="sunny-outline"
-            title={t('attendance.leaveTypes.title')}
-            onPress={() => navigation.navigate('LeaveTypes')}
-          />
-        )}
-        {hasModule('contracts') && (
-          <ListRow
-            icon="document-text-outline"
-            title={t('contracts.templates.title')}
-            onPress={() => navigation.navigate('Templates')}
-          />
-        )}
-        {hasModule('visitor_booking') && <BookingCodeRow />}
-        {hasModule('messaging') && (
-          <ListRow
-            icon="chatbubble-outline"
-            title={t('messaging.settings.title')}
-            onPress={() => navigation.navigate('ChannelSettings')}
-          />
-        )}
-      </RowGroup>
-    </Section>
   );
 }

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PaymentBanner, PaymentFooter } from '../../components/sales/checkout/PaymentConfirmation';
 import { OrderActions } from '../../components/sales/orders/OrderActions';
-import {
-  OrderFacts,
-  OrderLines,
-  OrderLinks,
-  OrderRefunds,
-} from '../../components/sales/orders/OrderFacts';
+import { OrderFacts } from '../../components/sales/orders/OrderFacts';
 import { OrderHero } from '../../components/sales/orders/OrderHero';
+import { OrderLines } from '../../components/sales/orders/OrderLines';
+import { OrderLinks } from '../../components/sales/orders/OrderLinks';
+import { OrderRefunds } from '../../components/sales/orders/OrderRefunds';
 import {
   Banner,
   BlockSkeleton,

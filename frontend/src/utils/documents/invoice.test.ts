@@ -1,4 +1,4 @@
-import { buildInvoiceDocument } from './invoiceDocument';
+import { buildInvoiceDocument } from './invoice';
 
 const INVOICE = {
   number: 'RIV-000128',

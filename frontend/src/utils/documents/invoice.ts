@@ -1,10 +1,10 @@
-import { formatDeduction } from './orders';
-import { isPositiveAmount } from './pricing';
+import { html, type SafeHtml } from './html';
+import type { DocumentContent } from './layout';
 import type { InvoiceResponse, OrderSummary } from '../../api/generated';
 import { i18n } from '../../i18n';
-import { html, type SafeHtml } from '../documents/html';
-import type { DocumentContent } from '../documents/layout';
 import { formatMoney } from '../money';
+import { formatDeduction } from '../sales/orders';
+import { isPositiveAmount } from '../sales/pricing';
 import { formatDateTime } from '../time';
 
 const STYLES = `

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import type { AttendanceRequestDetail } from '../../../api/generated';
+import { AppointmentRow } from '../../appointments/AppointmentRow';
+import { ClassSessionRow } from '../../classes/ClassSessionRow';
+import { Banner, ListRow, RowGroup, Section } from '../../ui';
+
+export function AffectedBookings({ request }: { request: AttendanceRequestDetail }) {
+  const { t } = useTranslation();
+  const { affected_appointments, affected_class_sessions, other_appointment_count } = request;
+  const count =
+    affected_appointments.length + affected_class_sessions.length + other_appointment_count;
+
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('attendance.requests.affected', { count })}>
+      <Banner tone="warning" title={t('attendance.requests.affectedHint')} />
+      <RowGroup>
+        {affected_class_sessions.map((classSession) => (
+          <ClassSessionRow key={classSession.id} classSession={classSession} hasDate />
+        ))}
+        {affected_appointments.map((appointment) => (
+          <AppointmentRow key={appointment.id} appointment={appointment} hasDate />
+        ))}
+        {other_appointment_count > 0 && (
+          <ListRow
+            icon="business-outline"
+            title={t('attendance.requests.affectedElsewhere', { count: other_appointment_count })}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
