@@ -70,7 +70,7 @@ test('a retry after a lost response records one sale', async ({ phone, page, bus
   const program = await createProgram(business);
   await phone.openApp(
     business.owner,
-    `/checkout?customerId=${customer.id}&programId=${program.id}`,
+    `/checkout?customerId=${customer.id}&productId=${program.id}`,
   );
   await page.route('**/branches/*/checkout', (route) => route.fetch().then(() => route.abort()), {
     times: 1,

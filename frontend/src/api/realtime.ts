@@ -1,6 +1,6 @@
 /** The connection to /ws, which reports changes at every branch of the signed-in user. */
+import { getServerUrl } from './client';
 import type { RealtimeEvent, SocketCredentials } from './generated';
-import { client } from './generated/client.gen';
 import { zControlMessage, zRealtimeEvent } from './generated/zod.gen';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -10,7 +10,7 @@ const CONNECT_TIMEOUT_MS = 15_000;
 const HEARTBEAT_TIMEOUT_MS = 40_000;
 const ACCESS_ENDED_CLOSE_CODES = [4401, 4403];
 
-export interface RealtimeHandlers {
+interface RealtimeHandlers {
   onEvent(event: RealtimeEvent): void;
   /** Events may have been missed, or the session or a role has ended. */
   onOutOfSync(): void;
@@ -44,7 +44,7 @@ export class RealtimeConnection {
   }
 
   private openSocket(): void {
-    const socket = new WebSocket(`${client.getConfig().baseURL}/ws`.replace(/^http/, 'ws'));
+    const socket = new WebSocket(`${getServerUrl()}/ws`.replace(/^http/, 'ws'));
     const credentials: SocketCredentials = { token: this.token };
     socket.onopen = () => socket.send(JSON.stringify(credentials));
     socket.onmessage = ({ data }) => this.handleMessage(JSON.parse(data));

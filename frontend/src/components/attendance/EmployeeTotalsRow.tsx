@@ -3,7 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import type { EmployeeAttendance } from '../../api/generated';
 import { spacing } from '../../theme';
-import { describeOpenItems, formatDayCount, formatHours } from '../../utils/attendance/text';
+import {
+  describeOpenItems,
+  describeOvertimeAndLeave,
+  formatHours,
+} from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { EmployeeAvatar } from '../identity/EmployeeAvatar';
 import { AppText, Icon, Row, Stack, Touchable } from '../ui';
@@ -27,13 +31,11 @@ export function EmployeeTotalsRow({
   onPress,
 }: EmployeeTotalsRowProps) {
   const { t } = useTranslation();
-  const { worked_minutes, approved_overtime_minutes, leave_day_count } = employee.totals;
-  const openItems = joinDetails(warning, describeOpenItems(employee.totals));
+  const { totals } = employee;
+  const openItems = joinDetails(warning, describeOpenItems(totals));
   const summary = joinDetails(
-    formatHours(worked_minutes),
-    approved_overtime_minutes > 0 &&
-      t('attendance.team.overtime', { hours: formatHours(approved_overtime_minutes) }),
-    leave_day_count > 0 && t('attendance.team.leave', { days: formatDayCount(leave_day_count) }),
+    formatHours(totals.worked_minutes),
+    describeOvertimeAndLeave(totals),
     status,
   );
 

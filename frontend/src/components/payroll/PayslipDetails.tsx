@@ -10,6 +10,7 @@ import { formatMoney } from '../../utils/money';
 import { buildDeductionLine, buildSummaryLines } from '../../utils/payroll/payslipLines';
 import { formatDate, formatDuration } from '../../utils/time';
 import { AppText, Banner, HeroCard, HeroStats, ListRow, RowGroup, Section, Sheet } from '../ui';
+import { LockedMonthBanner } from '../attendance/LockedMonthBanner';
 
 export interface PayslipProps {
   payslip: PayslipResponse;
@@ -84,9 +85,7 @@ export function PayslipDetails({ payslip, calculation }: PayslipProps) {
           />
         )}
       </RowGroup>
-      {payslip.is_locked && (
-        <Banner tone="neutral" icon="lock-closed-outline" title={t('attendance.lockedNotice')} />
-      )}
+      {payslip.is_locked && <LockedMonthBanner />}
       {isOvertimeOpen && (
         <Sheet title={lines.overtime.title} onClose={() => setIsOvertimeOpen(false)}>
           <AppText color="onSurfaceVariant">{t('payroll.payslip.overtimeHint')}</AppText>

@@ -9,51 +9,39 @@ import type { AttendanceReport, AttendanceTotals } from '../../api/generated';
 import { getAttendanceReportOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useRecordLinks } from '../../hooks/reports/useRecordLinks';
 import type { ReportSelection } from '../../hooks/reports/useReportSelection';
-import { describeOpenItems, formatDayCount, formatHours } from '../../utils/attendance/text';
+import {
+  describeOpenItems,
+  describeOvertimeAndLeave,
+  formatDayCount,
+  formatHours,
+} from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { ListRow, RowGroup } from '../ui';
 
 const MINUTES_PER_HOUR = 60;
 
 function hasNoActivity(totals: AttendanceTotals): boolean {
-  const {
-    worked_minutes,
-    approved_overtime_minutes,
-    leave_day_count,
-    absent_day_count,
-    unpaired_day_count,
-  } = totals;
   return [
-    worked_minutes,
-    approved_overtime_minutes,
-    leave_day_count,
-    absent_day_count,
-    unpaired_day_count,
+    totals.worked_minutes,
+    totals.approved_overtime_minutes,
+    totals.leave_day_count,
+    totals.absent_day_count,
+    totals.unpaired_day_count,
   ].every((total) => total === 0);
+}
+
+function getFigure(totals: AttendanceTotals): RowFigure {
+  return {
+    size: totals.worked_minutes,
+    valueText: formatHours(totals.worked_minutes),
+    details: joinDetails(describeOvertimeAndLeave(totals), describeOpenItems(totals)),
+  };
 }
 
 export function AttendanceReportView({ selection }: { selection: ReportSelection }) {
   const { t } = useTranslation();
   const query = useQuery(getAttendanceReportOptions(selection.request));
   const { getAttendanceLink } = useRecordLinks(selection);
-
-  function getFigure(totals: AttendanceTotals): RowFigure {
-    const {
-      worked_minutes,
-      approved_overtime_minutes: overtimeMinutes,
-      leave_day_count: leaveDayCount,
-    } = totals;
-    return {
-      size: worked_minutes,
-      valueText: formatHours(worked_minutes),
-      details: joinDetails(
-        overtimeMinutes > 0 &&
-          t('attendance.team.overtime', { hours: formatHours(overtimeMinutes) }),
-        leaveDayCount > 0 && t('attendance.team.leave', { days: formatDayCount(leaveDayCount) }),
-        describeOpenItems(totals),
-      ),
-    };
-  }
 
   return (
     <ReportFrame<AttendanceReport> selection={selection} query={query} isEmpty={hasNoActivity}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Breakdown } from './Breakdown';
 import { exportPrepaidReport, type PrepaidReport } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
-import { useExport } from '../../hooks/exports/useExport';
+import { useExportAction } from '../../hooks/reports/useExportAction';
 import { useToday } from '../../hooks/useNow';
 import { formatMoney } from '../../utils/money';
 import { formatUseCount } from '../../utils/sales/prepaid';
@@ -12,15 +12,11 @@ import { AppText, Banner, HeroCard, HeroStats } from '../ui';
 export function PrepaidSummary({ report }: { report: PrepaidReport }) {
   const { t } = useTranslation();
   const { brand, hasPermission } = useBranch();
-  const { canExport, isExporting, startExport } = useExport({
+  const exportAction = useExportAction({
     nameParts: [t('reports.prepaid.title'), useToday(), brand.name],
     sendRequest: (options) => exportPrepaidReport(options),
   });
-  const exportAction = {
-    label: t(isExporting ? 'exports.inProgress' : 'exports.action'),
-    isDisabled: isExporting,
-    onPress: startExport,
-  };
+
   const stats = [
     { label: t('reports.prepaid.balanceCount'), value: report.balance_count },
     { label: t('reports.prepaid.usesLeft'), value: report.uses_left },
@@ -40,7 +36,7 @@ export function PrepaidSummary({ report }: { report: PrepaidReport }) {
       </HeroCard>
       <Breakdown
         title={t('reports.prepaid.byProduct')}
-        action={canExport ? exportAction : undefined}
+        action={exportAction}
         rows={report.by_product.map((row) => ({
           id: `${row.kind} ${row.name}`,
           name: row.name,

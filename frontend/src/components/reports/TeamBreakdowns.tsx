@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Breakdown, type RowFigure } from './Breakdown';
-import { useReportExport } from '../../hooks/exports/useReportExport';
+import { exportReport } from '../../api/generated';
+import { useExportAction } from '../../hooks/reports/useExportAction';
 import type { ReportSelection } from '../../hooks/reports/useReportSelection';
 
 interface TeamBreakdownsProps<Row> {
@@ -19,10 +20,15 @@ export function TeamBreakdowns<Row extends { id: string; name: string }>({
   getStaffLink,
 }: TeamBreakdownsProps<Row>) {
   const { t } = useTranslation();
-  const exportAction = useReportExport(selection);
+  const { group, scope, month, request } = selection;
+  const exportAction = useExportAction({
+    nameParts: [t(`reports.groups.${group}`), month, scope.label],
+    sendRequest: (options) =>
+      exportReport({ ...options, path: { ...options.path, group }, query: request.query }),
+  });
   return (
     <>
-      {selection.scope.branchIds && (
+      {scope.branchIds && (
         <Breakdown
           title={t('reports.byBranch')}
           rows={report.by_branch.map((row) => ({

@@ -7,8 +7,7 @@ import { useBranch } from '../../contexts/BranchContext';
 export type CheckoutParams =
   | { appointmentId: string; balanceId?: string }
   | { orderId: string }
-  | { customerId: string; programId: string }
-  | { customerId: string; ticketProductId: string };
+  | { customerId: string; productId: string };
 
 export type CheckoutTarget = NonNullable<GetCheckoutDraftData['query']>;
 
@@ -19,10 +18,7 @@ export function buildCheckoutTarget(params: CheckoutParams): CheckoutTarget {
   if ('orderId' in params) {
     return { order_id: params.orderId };
   }
-  return {
-    customer_id: params.customerId,
-    product_id: 'programId' in params ? params.programId : params.ticketProductId,
-  };
+  return { customer_id: params.customerId, product_id: params.productId };
 }
 
 /** Preselects the balance that the checkout was opened from, if it can pay for the order. */

@@ -24,6 +24,7 @@ import { buildMissingPunch, getDayRecords } from '../../utils/attendance/days';
 import { formatDayCount, getPunchLabel } from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatDateTime, formatDuration, formatTime, getMonth } from '../../utils/time';
+import { LockedMonthBanner } from '../../components/attendance/LockedMonthBanner';
 
 export function AttendanceDayScreen({
   route,
@@ -91,9 +92,7 @@ export function AttendanceDayScreen({
           )}
         </AppText>
       </HeroCard>
-      {attendance.is_locked && (
-        <Banner tone="neutral" icon="lock-closed-outline" title={t('attendance.lockedNotice')} />
-      )}
+      {attendance.is_locked && <LockedMonthBanner />}
       {day.flags.map((flag) => (
         <Banner
           key={flag}

@@ -10,7 +10,6 @@ import {
 import { RequestStatusPill } from '../../components/attendance/requests/RequestRow';
 import {
   AppText,
-  Banner,
   getCurrentData,
   HeroCard,
   HeroPerson,
@@ -24,6 +23,7 @@ import { formatDateRange } from '../../utils/dateRange';
 import { formatDateTime } from '../../utils/time';
 import { RequestFacts } from '../../components/attendance/requests/RequestFacts';
 import { AffectedBookings } from '../../components/attendance/requests/AffectedBookings';
+import { LockedMonthBanner } from '../../components/attendance/LockedMonthBanner';
 
 export function RequestDetailScreen({ route }: StaticScreenProps<{ requestId: string }>) {
   const { t } = useTranslation();
@@ -67,9 +67,7 @@ export function RequestDetailScreen({ route }: StaticScreenProps<{ requestId: st
           </AppText>
         ) : null}
       </HeroCard>
-      {request.is_locked && (
-        <Banner tone="neutral" icon="lock-closed-outline" title={t('attendance.lockedNotice')} />
-      )}
+      {request.is_locked && <LockedMonthBanner />}
       <RequestFacts request={request} />
       <AffectedBookings request={request} />
     </Screen>

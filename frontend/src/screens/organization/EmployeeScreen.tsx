@@ -49,7 +49,7 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
                   {employee.name}
                 </AppText>
                 <AppText color="onSurfaceVariant">
-                  {t('payroll.payslip.employeeNumber', { number: employee.employee_number })}
+                  {t('identity.card.number', { number: employee.employee_number })}
                 </AppText>
                 <EmployeeStatusPill employee={employee} />
               </Stack>

@@ -22,7 +22,7 @@ export const closingKinds: Partial<Record<PunchKind, PunchKind>> = {
 
 export type NewPunch = Pick<ClockPunch, 'kind' | 'punched_at'>;
 
-export type PunchEvaluation =
+type PunchEvaluation =
   | { status: 'accepted'; workDate: string }
   | { status: 'duplicate' }
   | { status: 'refused'; code: ErrorCode };

@@ -37,6 +37,19 @@ export function buildMonthStats(
   ];
 }
 
+/** Returns an empty string for a month with neither. */
+export function describeOvertimeAndLeave({
+  approved_overtime_minutes,
+  leave_day_count,
+}: AttendanceTotals): string {
+  return joinDetails(
+    approved_overtime_minutes > 0 &&
+      i18n.t('attendance.team.overtime', { hours: formatHours(approved_overtime_minutes) }),
+    leave_day_count > 0 &&
+      i18n.t('attendance.team.leave', { days: formatDayCount(leave_day_count) }),
+  );
+}
+
 /** Returns an empty string when nothing in the month needs attention. */
 export function describeOpenItems(totals: AttendanceTotals): string {
   const fields = [

@@ -56,7 +56,7 @@ export function buildPayslipDocument(
     ({ label, value }) =>
       html`<div><strong>${value}</strong><span class="muted">${label}</span></div>`,
   );
-  const employeeNumber = i18n.t('payroll.payslip.employeeNumber', {
+  const employeeNumber = i18n.t('identity.card.number', {
     number: payslip.employee_number,
   });
 

@@ -21,7 +21,7 @@ import { formatMoney } from '../money';
 import { formatList } from '../text';
 import { formatDate, formatDateTime, formatDuration, formatMonth } from '../time';
 
-export interface AuditFact {
+interface AuditFact {
   label: string;
   text: string;
   /** True when `text` holds a previous and a new value. */

@@ -14,7 +14,7 @@ import { formatMoney } from '../money';
 export const MONEY_TENDERS = ['cash', 'terminal', 'transfer'] as const satisfies Tender[];
 
 export type MoneyTender = (typeof MONEY_TENDERS)[number];
-export type PrepaidTender = Exclude<Tender, MoneyTender>;
+type PrepaidTender = Exclude<Tender, MoneyTender>;
 
 export const orderKindModules: Record<OrderKind, Module> = {
   appointment: 'appointments',

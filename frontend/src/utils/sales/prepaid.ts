@@ -28,7 +28,10 @@ export function formatUseCount(kind: PrepaidKind, count: number): string {
   return i18n.t(`prepaid.${kind}.useCount`, { count });
 }
 
-export function formatUsesLeft({ uses_left, uses_total }: BalanceSummary): string {
+export function formatUsesLeft({
+  uses_left,
+  uses_total,
+}: Pick<BalanceSummary, 'uses_left' | 'uses_total'>): string {
   return i18n.t('sales.usesLeftOfTotal', { left: uses_left, total: uses_total });
 }
 

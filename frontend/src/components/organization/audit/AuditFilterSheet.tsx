@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { EmployeeOption } from '../../../api/generated';
-import { PickerField } from '../../form';
 import { OrderDateFilter } from '../../sales/orders/OrderDateFilter';
-import { FilterSheetFooter, SelectSheet, Sheet } from '../../ui';
+import { FilterSheetFooter, Sheet } from '../../ui';
+import { EmployeeFilterField } from '../employee/EmployeeFilterField';
 
 export interface AuditFilter {
   actorId?: string;
@@ -20,10 +20,6 @@ interface AuditFilterSheetProps {
 
 export function AuditFilterSheet({ filter, actors, onChange, onClose }: AuditFilterSheetProps) {
   const { t } = useTranslation();
-  const actorOptions = [
-    { value: undefined, label: t('sales.filter.anyone') },
-    ...actors.map(({ id, name }) => ({ value: id, label: name })),
-  ];
 
   return (
     <Sheet
@@ -37,18 +33,11 @@ export function AuditFilterSheet({ filter, actors, onChange, onClose }: AuditFil
       }
       onClose={onClose}
     >
-      <PickerField
+      <EmployeeFilterField
         label={t('audit.actor')}
-        valueText={actorOptions.find(({ value }) => value === filter.actorId)?.label}
-        renderPicker={(closePicker) => (
-          <SelectSheet
-            title={t('audit.actor')}
-            options={actorOptions}
-            value={filter.actorId}
-            onSelect={(actorId) => onChange({ ...filter, actorId })}
-            onClose={closePicker}
-          />
-        )}
+        employees={actors}
+        employeeId={filter.actorId}
+        onChange={(actorId) => onChange({ ...filter, actorId })}
       />
       <OrderDateFilter dates={filter} onChange={(dates) => onChange({ ...filter, ...dates })} />
     </Sheet>

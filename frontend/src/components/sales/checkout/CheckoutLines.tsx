@@ -13,6 +13,7 @@ import { formatAttendeeName } from '../../../utils/appointments/checkIn';
 import { formatMoney } from '../../../utils/money';
 import { getFirstName } from '../../../utils/names';
 import { formatDeduction, formatDiscountLabel, formatLineName } from '../../../utils/sales/orders';
+import { formatUseCount } from '../../../utils/sales/prepaid';
 import { calculateLineAmount } from '../../../utils/sales/pricing';
 import { joinDetails } from '../../../utils/text';
 import { formatDate, formatMinute, getLocalTime } from '../../../utils/time';
@@ -124,7 +125,7 @@ function MainLineRow({ draft }: { draft: CheckoutDraft }) {
   const subtitle =
     terms && kind !== 'appointment'
       ? joinDetails(
-          t(`sales.useCount.${kind}`, { count: terms.use_count }),
+          formatUseCount(kind, terms.use_count),
           t('sales.checkout.validity', { count: terms.validity_days }),
         )
       : undefined;

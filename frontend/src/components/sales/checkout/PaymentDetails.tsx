@@ -4,6 +4,7 @@ import { zInvoiceIssueRequest } from '../../../api/generated/zod.gen';
 import { useBranch } from '../../../contexts/BranchContext';
 import type { Checkout } from '../../../hooks/sales/useCheckoutForm';
 import { formatMoney } from '../../../utils/money';
+import { formatUsesLeft } from '../../../utils/sales/prepaid';
 import { calculateChange } from '../../../utils/sales/pricing';
 import { formatDate } from '../../../utils/time';
 import { MoneyField, SwitchField, TextField } from '../../form';
@@ -22,14 +23,13 @@ export function PaymentDetails({ checkout }: { checkout: Checkout }) {
       <RowGroup>
         <ListRow
           title={balance.name}
-          subtitle={t('sales.validUntil', { date: formatDate(balance.expires_on, 'dayMonthYear') })}
+          subtitle={t('prepaid.balance.validUntil', {
+            date: formatDate(balance.expires_on, 'dayMonthYear'),
+          })}
         />
         <ValueRow
           label={t('sales.checkout.afterVisit')}
-          value={t('sales.usesLeftOfTotal', {
-            left: balance.uses_left - 1,
-            total: balance.uses_total,
-          })}
+          value={formatUsesLeft({ ...balance, uses_left: balance.uses_left - 1 })}
         />
       </RowGroup>
     );

@@ -7,7 +7,8 @@ import { isOrderFilterActive, type OrderFilter } from '../../../utils/sales/orde
 import { isPrepaidTender, orderKindModules } from '../../../utils/sales/orders';
 import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
 import { PickerField } from '../../form';
-import { Chip, FilterSheetFooter, Grid, Section, SelectSheet, Sheet } from '../../ui';
+import { EmployeeFilterField } from '../../organization/employee/EmployeeFilterField';
+import { Chip, FilterSheetFooter, Grid, Section, Sheet } from '../../ui';
 
 interface OrderFilterSheetProps {
   filter: OrderFilter;
@@ -22,11 +23,7 @@ export function OrderFilterSheet({ filter, staff, onChange, onClose }: OrderFilt
   const { hasModule } = useBranch();
   const updateFilter = (changes: OrderFilter) => onChange({ ...filter, ...changes });
   const isKindEnabled = (kind: OrderKind) => hasModule(orderKindModules[kind]);
-  const staffLabel = t('appointments.detail.staff');
-  const staffOptions = [
-    { value: undefined, label: t('sales.filter.anyone') },
-    ...staff.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+
   const footer = (
     <FilterSheetFooter
       isFilterActive={isOrderFilterActive(filter)}
@@ -37,21 +34,21 @@ export function OrderFilterSheet({ filter, staff, onChange, onClose }: OrderFilt
 
   return (
     <Sheet title={t('sales.filter.title')} footer={footer} onClose={onClose}>
-      <FilterChips
+      <ChipSection
         title={t('sales.filter.status')}
         options={Object.values(OrderStatus)}
         value={filter.status}
         getLabel={(status) => t(`sales.statuses.${status}`)}
         onChange={(status) => updateFilter({ status })}
       />
-      <FilterChips
+      <ChipSection
         title={t('sales.filter.kind')}
         options={Object.values(OrderKind).filter(isKindEnabled)}
         value={filter.kind}
         getLabel={(kind) => t(`sales.filter.kinds.${kind}`)}
         onChange={(kind) => updateFilter({ kind })}
       />
-      <FilterChips
+      <ChipSection
         title={t('sales.paidWith')}
         options={Object.values(Tender).filter(
           (tender) => !isPrepaidTender(tender) || isKindEnabled(tender),
@@ -64,7 +61,7 @@ export function OrderFilterSheet({ filter, staff, onChange, onClose }: OrderFilt
       <Grid columnCount={2}>
         <PickerField
           label={t('sales.customer')}
-          valueText={filter.customerName}
+          valueText={filter.customerId ? filter.customerName : t('sales.filter.anyone')}
           renderPicker={(closePicker) => (
             <CustomerPickerSheet
               onSelect={({ id, name }) => updateFilter({ customerId: id, customerName: name })}
@@ -72,25 +69,18 @@ export function OrderFilterSheet({ filter, staff, onChange, onClose }: OrderFilt
             />
           )}
         />
-        <PickerField
-          label={staffLabel}
-          valueText={staff.find(({ id }) => id === filter.staffId)?.name}
-          renderPicker={(closePicker) => (
-            <SelectSheet
-              title={staffLabel}
-              options={staffOptions}
-              value={filter.staffId}
-              onSelect={(staffId) => updateFilter({ staffId })}
-              onClose={closePicker}
-            />
-          )}
+        <EmployeeFilterField
+          label={t('appointments.detail.staff')}
+          employees={staff}
+          employeeId={filter.staffId}
+          onChange={(staffId) => updateFilter({ staffId })}
         />
       </Grid>
     </Sheet>
   );
 }
 
-interface FilterChipsProps<Value extends string> {
+interface ChipSectionProps<Value extends string> {
   title: string;
   options: Value[];
   value: Value | undefined;
@@ -99,13 +89,13 @@ interface FilterChipsProps<Value extends string> {
 }
 
 /** Tapping the selected chip clears the choice. */
-function FilterChips<Value extends string>({
+function ChipSection<Value extends string>({
   title,
   options,
   value,
   getLabel,
   onChange,
-}: FilterChipsProps<Value>) {
+}: ChipSectionProps<Value>) {
   return (
     <Section title={title}>
       <Grid columnCount={options.length % 2 === 0 ? 2 : 3}>

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import type { OrderDetail } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
 import { orderKindModules } from '../../../utils/sales/orders';
+import { formatUsesLeft } from '../../../utils/sales/prepaid';
 import { ListRow, RowGroup, StatusPill } from '../../ui';
 
 /** The order's invoices, its appointment, and the balance that it granted or used. */
@@ -27,10 +29,7 @@ export function OrderLinks({ order }: { order: OrderDetail }) {
           icon={balance.kind === 'ticket' ? 'ticket-outline' : 'ribbon-outline'}
           title={balance.name}
           onPress={() => navigation.navigate('BalanceDetail', { balanceId: balance.id })}
-          detail={t('sales.usesLeftOfTotal', {
-            left: balance.uses_left,
-            total: balance.uses_total,
-          })}
+          detail={formatUsesLeft(balance)}
         />
       )}
       {appointmentId && canUse('appointments_own', 'appointments') && (

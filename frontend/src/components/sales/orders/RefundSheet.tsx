@@ -12,6 +12,7 @@ import { useAppForm } from '../../../hooks/useAppForm';
 import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { formatMoney } from '../../../utils/money';
 import { isPrepaidTender, MONEY_TENDERS } from '../../../utils/sales/orders';
+import { formatUseCount } from '../../../utils/sales/prepaid';
 import { isPositiveAmount, trimAmount } from '../../../utils/sales/pricing';
 import { FormSheet, MoneyField, SelectField, TextField } from '../../form';
 import { Banner } from '../../ui';
@@ -50,9 +51,7 @@ export function RefundSheet({ order, quote, onClose }: RefundSheetProps) {
       return t(`sales.refund.restores.${balance.kind}`, { name: balance.name });
     }
     if (balance && balance.uses_left > 0) {
-      return t('sales.refund.removes', {
-        uses: t(`sales.useCount.${balance.kind}`, { count: balance.uses_left }),
-      });
+      return t('sales.refund.removes', { uses: formatUseCount(balance.kind, balance.uses_left) });
     }
     return t('sales.refund.recordsOnly');
   }

@@ -29,10 +29,8 @@ export function SaleSheet({ kind, customerId, onClose }: SaleSheetProps) {
   const [selectedProduct, setSelectedProduct] = useState<ProductResponse>();
 
   function openCheckout(product: ProductResponse, buyerId: string): void {
-    const productParams =
-      product.kind === 'program' ? { programId: product.id } : { ticketProductId: product.id };
     onClose();
-    navigation.navigate('Checkout', { customerId: buyerId, ...productParams });
+    navigation.navigate('Checkout', { customerId: buyerId, productId: product.id });
   }
 
   function selectProduct(product: ProductResponse): void {
