@@ -15,6 +15,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { FormSheet, MoneyField, SelectField, SwitchField, TextField } from '../form';
 import { RowGroup } from '../ui';
 import { DurationField } from './DurationField';
+import { trimAmount } from '../../utils/sales/pricing';
 import { ClassCapacityFields } from '../classes/ClassCapacityFields';
 import { RequiredContractField } from '../contracts/RequiredContractField';
 
@@ -44,7 +45,7 @@ export function ServiceSheet({ service, categories, onClose }: ServiceSheetProps
   const confirmRemoval = useCatalogRemoval(onClose);
   const { control, submission } = useAppForm({
     schema: zServiceRequest,
-    defaultValues: service ?? NEW_SERVICE,
+    defaultValues: service ? { ...service, price: trimAmount(service.price) } : NEW_SERVICE,
     async onSubmit(body) {
       await (service
         ? update.mutateAsync({ path: { ...path, service_id: service.id }, body })

@@ -18,6 +18,7 @@ import { formatWeekday, WEEKDAYS } from '../../utils/organization/weeklyHours';
 import { formatMonth } from '../../utils/time';
 import { FieldFrame, FormSheet, MoneyField, StepperField } from '../form';
 import { Chip, Grid, MonthStepper, RowGroup } from '../ui';
+import { trimAmount } from '../../utils/sales/pricing';
 
 const STEP_MINUTES = 30;
 const MAX_MINUTES_PER_DAY = zPayTermsRequest.shape.minutes_per_day.maxValue ?? Infinity;
@@ -40,7 +41,11 @@ export function PayTermsSheet({ employeeId, terms, isStored, onClose }: PayTerms
   const path = { ...branchPath, employee_id: employeeId, first_month: firstMonth };
   const { control, submission } = useAppForm({
     schema: zPayTermsRequest,
-    defaultValues: terms,
+    defaultValues: {
+      ...terms,
+      monthly_salary: trimAmount(terms.monthly_salary),
+      hourly_overtime_rate: trimAmount(terms.hourly_overtime_rate),
+    },
     async onSubmit(body) {
       await saving.mutateAsync({ path, body });
       onClose();

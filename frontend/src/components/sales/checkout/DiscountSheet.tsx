@@ -7,7 +7,12 @@ import { useBranch } from '../../../contexts/BranchContext';
 import type { Checkout } from '../../../hooks/sales/useCheckoutForm';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { formatMoney } from '../../../utils/money';
-import { calculateTotals, isPositiveAmount, type Totals } from '../../../utils/sales/pricing';
+import {
+  calculateTotals,
+  isPositiveAmount,
+  type Totals,
+  trimAmount,
+} from '../../../utils/sales/pricing';
 import { ChipField, FormSheet, MoneyField } from '../../form';
 
 /** A value of zero, or one that is still being typed, means no discount. */
@@ -38,7 +43,9 @@ export function DiscountSheet({ checkout, onClose }: { checkout: Checkout; onClo
       path: ['value'],
       error: t('errors.discount_above_subtotal'),
     }),
-    defaultValues: currentDiscount ?? { kind: 'amount', value: '' },
+    defaultValues: currentDiscount
+      ? { ...currentDiscount, value: trimAmount(currentDiscount.value) }
+      : { kind: 'amount', value: '' },
     onSubmit: (discount) => applyDiscount(parseDiscount(discount)),
   });
   const [kind, value] = useWatch({ control, name: ['kind', 'value'] });

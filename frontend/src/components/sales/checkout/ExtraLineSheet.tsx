@@ -7,7 +7,7 @@ import { useBranch } from '../../../contexts/BranchContext';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { formatMoney } from '../../../utils/money';
-import { roundAmount } from '../../../utils/sales/pricing';
+import { roundAmount, trimAmount } from '../../../utils/sales/pricing';
 import { FormSheet, MoneyField, SelectField, StepperField, TextField } from '../../form';
 import { RowGroup, ValueRow } from '../../ui';
 
@@ -34,7 +34,9 @@ export function ExtraLineSheet({
   const services = useCatalog().data?.activeServices ?? [];
   const { form, control, submission } = useAppForm({
     schema: zExtraLineRequest,
-    defaultValues: line ?? { service_id: null, name: '', unit_price: '', quantity: 1 },
+    defaultValues: line
+      ? { ...line, unit_price: trimAmount(line.unit_price) }
+      : { service_id: null, name: '', unit_price: '', quantity: 1 },
     onSubmit(values) {
       onSave({ ...values, unit_price: roundAmount(values.unit_price, minorUnitDigits) });
       onClose();

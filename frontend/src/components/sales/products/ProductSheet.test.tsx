@@ -17,3 +17,18 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
+
+test('a whole price is edited without decimals', async () => {
+  const product = {
+    name: '10 cuts',
+    price: '9000.00',
+    use_count: 10,
+    validity_days: 90,
+    service_keys: [],
+  };
+  stubServer(() => ({ data: [] }));
+
+  await renderScreen(<ProductSheet kind="program" product={product} onClose={jest.fn()} />);
+
+  expect(await screen.findByLabelText('Price')).toHaveDisplayValue('9000');
+});

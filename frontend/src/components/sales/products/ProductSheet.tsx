@@ -13,6 +13,7 @@ import { zProductRequest } from '../../../api/generated/zod.gen';
 import { useBranch } from '../../../contexts/BranchContext';
 import { useCatalogRemoval } from '../../../hooks/catalog/useCatalogRemoval';
 import { useAppForm } from '../../../hooks/useAppForm';
+import { trimAmount } from '../../../utils/sales/pricing';
 import { RequiredContractField } from '../../contracts/RequiredContractField';
 import { FormSheet, MoneyField, TextField } from '../../form';
 import { AppText, Grid } from '../../ui';
@@ -27,6 +28,7 @@ function getFormValues(product: ProductResponse | undefined): z.input<typeof pro
   return product
     ? {
         ...product,
+        price: trimAmount(product.price),
         use_count: String(product.use_count),
         validity_days: String(product.validity_days),
       }
