@@ -15,7 +15,7 @@ const MAX_ADDED_USE_COUNT = 100;
 
 const adjustmentSchema = zBalanceAdjustmentRequest
   .omit({ use_change: true })
-  .extend({ isIncrease: z.boolean(), useCount: zBalanceAdjustmentRequest.shape.use_change });
+  .extend({ isIncrease: z.boolean(), changeCount: zBalanceAdjustmentRequest.shape.use_change });
 
 export function AdjustmentSheet({ balance, onClose }: BalanceSheetProps) {
   const { t } = useTranslation();
@@ -23,20 +23,20 @@ export function AdjustmentSheet({ balance, onClose }: BalanceSheetProps) {
   const adjustment = useMutation(adjustBalanceMutation());
   const { control, submission } = useAppForm({
     schema: adjustmentSchema,
-    defaultValues: { ...defaultValues, isIncrease: true, useCount: 1 },
-    async onSubmit({ isIncrease, useCount, ...values }) {
-      const body = { ...values, use_change: isIncrease ? useCount : -useCount };
+    defaultValues: { ...defaultValues, isIncrease: true, changeCount: 1 },
+    async onSubmit({ isIncrease, changeCount, ...values }) {
+      const body = { ...values, use_change: isIncrease ? changeCount : -changeCount };
       await adjustment.mutateAsync({ path, body });
       closeWithToast(t('balanceAdjustment.adjustment.done'));
     },
   });
-  const [isIncrease, useCount] = useWatch({ control, name: ['isIncrease', 'useCount'] });
+  const [isIncrease, changeCount] = useWatch({ control, name: ['isIncrease', 'changeCount'] });
 
   return (
     <FormSheet
       title={t('balanceAdjustment.adjustment.title')}
       submitLabel={t(`balanceAdjustment.adjustment.${isIncrease ? 'increase' : 'decrease'}`, {
-        uses: formatUseCount(balance.kind, useCount),
+        uses: formatUseCount(balance.kind, changeCount),
       })}
       submission={submission}
       onClose={onClose}
@@ -58,7 +58,7 @@ export function AdjustmentSheet({ balance, onClose }: BalanceSheetProps) {
       <RowGroup>
         <StepperField
           control={control}
-          name="useCount"
+          name="changeCount"
           title={t(`prepaid.${balance.kind}.useCountLabel`)}
           min={1}
           max={isIncrease ? MAX_ADDED_USE_COUNT : balance.uses_left}

@@ -16,6 +16,10 @@ export function BalancesTab({ kind, header }: PrepaidTabProps) {
   const { t } = useTranslation();
   const { path } = useBranch();
   const [state, setState] = useState<BalanceState>();
+  // Only a program can be suspended.
+  const states = Object.values(BalanceState).filter(
+    (value) => kind === 'program' || value !== 'suspended',
+  );
   const query = usePagedQuery(
     listBalancesInfiniteOptions({ path, query: { kind, states: state && [state] } }),
   );
@@ -25,7 +29,7 @@ export function BalancesTab({ kind, header }: PrepaidTabProps) {
       header={header}
       query={query}
       renderRow={(balance) => <BalanceRow balance={balance} />}
-      filterOptions={Object.values(BalanceState).map((value) => ({
+      filterOptions={states.map((value) => ({
         value,
         label: t(`prepaid.states.${value}`),
       }))}
