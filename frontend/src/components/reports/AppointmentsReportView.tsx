@@ -9,7 +9,7 @@ import { type AppointmentsReport, AppointmentStatus } from '../../api/generated'
 import { getAppointmentsReportOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useRecordLinks } from '../../hooks/reports/useRecordLinks';
 import type { ReportSelection } from '../../hooks/reports/useReportSelection';
-import { formatCount, formatPercent } from '../../utils/reports/text';
+import { formatAppointmentSubject, formatCount, formatPercent } from '../../utils/reports/text';
 import { ListRow, RowGroup } from '../ui';
 
 const COUNTED_STATUSES = Object.values(AppointmentStatus).filter(
@@ -59,25 +59,29 @@ export function AppointmentsReportView({ selection }: { selection: ReportSelecti
           title={t('reports.appointments.byStatus')}
           rows={report.by_status
             .filter((row) => row.appointment_count > 0)
-            .map((row) => {
-              const name = t(`appointments.status.${row.status}`);
-              const onPress = getAppointmentsLink({ ...filter, statuses: [row.status] }, name);
-              return { id: row.status, name, ...getFigure(row), onPress };
-            })}
+            .map(({ status, ...counts }) => ({
+              id: status,
+              name: formatAppointmentSubject({ status }),
+              ...getFigure(counts),
+              onPress: getAppointmentsLink({ ...filter, statuses: [status] }, { status }),
+            }))}
         />
         <Breakdown
           title={t('reports.appointments.bySource')}
-          rows={report.by_source.map((row) => {
-            const name = t(`reports.appointments.sources.${row.source}`);
-            const onPress = getAppointmentsLink({ ...filter, source: row.source }, name);
-            return { id: row.source, name, ...getFigure(row), onPress };
-          })}
+          rows={report.by_source.map(({ source, ...counts }) => ({
+            id: source,
+            name: formatAppointmentSubject({ source }),
+            ...getFigure(counts),
+            onPress: getAppointmentsLink({ ...filter, source }, { source }),
+          }))}
         />
         <TeamBreakdowns
           report={report}
           selection={selection}
           getFigure={getFigure}
-          getStaffLink={({ id, name }) => getAppointmentsLink({ ...filter, staff_ids: [id] }, name)}
+          getStaffLink={({ id, name }) =>
+            getAppointmentsLink({ ...filter, staff_ids: [id] }, { name })
+          }
         />
       </>
     );

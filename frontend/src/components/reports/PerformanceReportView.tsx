@@ -66,7 +66,9 @@ export function PerformanceReportView({ selection }: { selection: ReportSelectio
           report={report}
           selection={selection}
           getFigure={getFigure}
-          getStaffLink={({ id, name }) => getAppointmentsLink({ ...filter, staff_ids: [id] }, name)}
+          getStaffLink={({ id, name }) =>
+            getAppointmentsLink({ ...filter, staff_ids: [id] }, { name })
+          }
         />
       </>
     );

@@ -62,21 +62,23 @@ export function ReportFrame<Report>({
     </>
   );
   const emptyState = (
-    <EmptyState
-      illustration="stats-chart"
-      title={t('reports.emptyTitle', { month: formatMonth(month) })}
-      message={t(`reports.${group}.empty`)}
-      action={{
-        label: t('reports.showMonth', { month: formatMonth(previousMonth, 'month') }),
-        onPress: () => setMonth(previousMonth),
-      }}
-    />
+    <>
+      <EmptyState
+        illustration="stats-chart"
+        title={t('reports.emptyTitle', { month: formatMonth(month) })}
+        message={t(`reports.${group}.empty`)}
+        action={{
+          label: t('reports.showMonth', { month: formatMonth(previousMonth, 'month') }),
+          onPress: () => setMonth(previousMonth),
+        }}
+      />
+      {group === 'revenue' && <PrepaidReportRow />}
+    </>
   );
 
   return (
     <Screen header={header} query={query}>
       {ownScopeNotice ? <Banner tone="neutral" title={ownScopeNotice} /> : null}
-      {group === 'revenue' && <PrepaidReportRow />}
       {/* The key resets the chart's selected day, which another month may not have. */}
       <QueryView
         key={`${month} ${scope.label}`}

@@ -13,6 +13,7 @@ import type { ReportSelection } from '../../hooks/reports/useReportSelection';
 import { formatMoney } from '../../utils/money';
 import { orderKindModules } from '../../utils/sales/orders';
 import { ListRow, RowGroup } from '../ui';
+import { PrepaidReportRow } from './PrepaidReportRow';
 
 export function RevenueReportView({ selection }: { selection: ReportSelection }) {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function RevenueReportView({ selection }: { selection: ReportSelection })
     if (kind === 'service') {
       return getAppointmentsLink(
         { ...period, service_id: id, statuses: ['completed'] },
-        name ?? undefined,
+        name ? { name } : undefined,
       );
     }
     return kind !== 'other' && hasModule(orderKindModules[kind])
@@ -63,6 +64,7 @@ export function RevenueReportView({ selection }: { selection: ReportSelection })
             />
           )}
         </RowGroup>
+        <PrepaidReportRow />
         <TeamBreakdowns
           report={report}
           selection={selection}

@@ -4,6 +4,7 @@ import type { ReportSelection } from './useReportSelection';
 import type { ListAppointmentsData, Module, Permission } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
 import type { DateRange } from '../../utils/dateRange';
+import type { AppointmentSubject } from '../../utils/reports/text';
 import type { OrderFilter } from '../../utils/sales/orderFilter';
 
 export type AppointmentFilter = ListAppointmentsData['query'];
@@ -25,9 +26,9 @@ export function useRecordLinks({ scope, month }: ReportSelection) {
       buildLink('orders_checkout', 'checkout', () =>
         navigation.navigate('Orders', { ...filter, firstDate: first_date, lastDate: last_date }),
       ),
-    getAppointmentsLink: (filter: AppointmentFilter, title?: string) =>
+    getAppointmentsLink: (filter: AppointmentFilter, subject?: AppointmentSubject) =>
       buildLink('appointments_own', 'appointments', () =>
-        navigation.navigate('ReportAppointments', { filter, title }),
+        navigation.navigate('ReportAppointments', { filter, subject }),
       ),
     getAttendanceLink: (employeeId: string) =>
       buildLink('punches_edit', 'attendance', () =>

@@ -9,13 +9,15 @@ import { useBranch } from '../../contexts/BranchContext';
 import type { AppointmentFilter } from '../../hooks/reports/useRecordLinks';
 import { useDaySections } from '../../hooks/useDaySections';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { type AppointmentSubject, formatAppointmentSubject } from '../../utils/reports/text';
 
 /** The appointments behind a figure of a report. */
 export function ReportAppointmentsScreen({
   route,
-}: StaticScreenProps<{ filter: AppointmentFilter; title?: string }>) {
+}: StaticScreenProps<{ filter: AppointmentFilter; subject?: AppointmentSubject }>) {
   const { t } = useTranslation();
-  const { filter, title = t('reports.appointments.figure') } = route.params;
+  const { filter, subject } = route.params;
+  const title = subject ? formatAppointmentSubject(subject) : t('reports.appointments.figure');
   const { path } = useBranch();
   const query = usePagedQuery(listAppointmentsInfiniteOptions({ path, query: filter }));
   const buildSections = useDaySections((appointment: AppointmentSummary) => appointment.start_at);

@@ -1,4 +1,4 @@
-import type { ReportPeriod } from '../../api/generated';
+import type { AppointmentSource, AppointmentStatus, ReportPeriod } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { formatDate, getMonth, shiftDate } from '../time';
 
@@ -20,4 +20,17 @@ export function formatPeriod({ first_date, last_date }: ReportPeriod): string {
   return first_date === last_date
     ? formatDate(last_date, 'dayLongMonth')
     : i18n.t('reports.firstDays', { month, lastDay: formatDate(last_date, 'day') });
+}
+
+/** What the appointments of a list have in common. `name` is that of an employee or a service. */
+export type AppointmentSubject =
+  { name: string } | { status: AppointmentStatus } | { source: AppointmentSource };
+
+export function formatAppointmentSubject(subject: AppointmentSubject): string {
+  if ('status' in subject) {
+    return i18n.t(`appointments.status.${subject.status}`);
+  }
+  return 'source' in subject
+    ? i18n.t(`reports.appointments.sources.${subject.source}`)
+    : subject.name;
 }
