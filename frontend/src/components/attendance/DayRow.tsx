@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { AttendanceDay, AttendanceMonthResponse, DayFlag } from '../../api/generated';
 import { spacing, type Tone } from '../../theme';
-import { describePunchTimes, getDayRecords } from '../../utils/attendance/days';
+import { describePunchTimes, getDayRecords, isShiftInProgress } from '../../utils/attendance/days';
 import { getRequestTitle } from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatDuration } from '../../utils/time';
@@ -47,7 +47,11 @@ export function DayRow({
       <Stack isFlexible>
         {punches.length > 0 ? (
           <>
-            <AppText weight="medium">{formatDuration(day.worked_minutes)}</AppText>
+            <AppText weight="medium">
+              {isShiftInProgress(day, punches)
+                ? t('attendance.clock.status.onShift')
+                : formatDuration(day.worked_minutes)}
+            </AppText>
             <AppText variant="small" color="onSurfaceVariant">
               {describePunchTimes(punches, attendance.timezone)}
             </AppText>

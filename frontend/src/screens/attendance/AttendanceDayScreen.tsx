@@ -20,7 +20,7 @@ import {
 import { useBranch } from '../../contexts/BranchContext';
 import { useAttendanceMonth } from '../../hooks/attendance/useAttendanceMonth';
 import { useItemEditor } from '../../hooks/useItemEditor';
-import { buildMissingPunch, getDayRecords } from '../../utils/attendance/days';
+import { buildMissingPunch, getDayRecords, isShiftInProgress } from '../../utils/attendance/days';
 import { formatDayCount, getPunchLabel } from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatDateTime, formatDuration, formatTime, getMonth } from '../../utils/time';
@@ -93,6 +93,14 @@ export function AttendanceDayScreen({
         </AppText>
       </HeroCard>
       {attendance.is_locked && <LockedMonthBanner />}
+      {isShiftInProgress(day, punches) && (
+        <Banner
+          tone="primary"
+          icon="time-outline"
+          title={t('attendance.clock.status.onShift')}
+          message={t('attendance.day.inProgressHint')}
+        />
+      )}
       {day.flags.map((flag) => (
         <Banner
           key={flag}

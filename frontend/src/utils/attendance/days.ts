@@ -1,5 +1,5 @@
 import { closingKinds, SLOT_KINDS } from './punchRules';
-import type { AttendanceMonthResponse, ClockPunch } from '../../api/generated';
+import type { AttendanceDay, AttendanceMonthResponse, ClockPunch } from '../../api/generated';
 import { joinDetails } from '../text';
 import { formatTime, getInstant } from '../time';
 
@@ -10,6 +10,12 @@ export function getDayRecords({ punches, requests }: AttendanceMonthResponse, da
     punches: punches.filter((punch) => punch.work_date === date),
     requests: requests.filter((request) => request.first_date <= date && date <= request.last_date),
   };
+}
+
+/** True while the last interval of `day` is still running, and so is not in its worked time. */
+export function isShiftInProgress(day: AttendanceDay, punches: ClockPunch[]): boolean {
+  const lastSlot = punches.filter(({ kind }) => SLOT_KINDS.includes(kind)).at(-1);
+  return lastSlot !== undefined && lastSlot.kind in closingKinds && !day.flags.includes('unpaired');
 }
 
 /** Returns text such as "09:00–12:00 · 13:00", in which an unpaired punch stands alone. */

@@ -1,6 +1,5 @@
 import type { AttendanceRequestSummary, AttendanceTotals, PunchKind } from '../../api/generated';
 import { i18n } from '../../i18n';
-import { formatDateRange } from '../dateRange';
 import { joinDetails } from '../text';
 import { formatDuration, formatTime } from '../time';
 
@@ -82,8 +81,4 @@ export function describeRequestTime(request: AttendanceRequestSummary): string |
   return start_at && end_at
     ? `${formatTime(start_at, timezone)}–${formatTime(end_at, timezone)}`
     : formatDuration(minutes);
-}
-
-export function describeRequestPeriod(request: AttendanceRequestSummary): string {
-  return joinDetails(formatDateRange(request), describeRequestTime(request));
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { AttendanceRequestDetail } from '../../../api/generated';
 import { AppointmentRow } from '../../appointments/AppointmentRow';
 import { ClassSessionRow } from '../../classes/ClassSessionRow';
@@ -7,8 +8,10 @@ import { Banner, ListRow, RowGroup, Section } from '../../ui';
 export function AffectedBookings({ request }: { request: AttendanceRequestDetail }) {
   const { t } = useTranslation();
   const { affected_appointments, affected_class_sessions, other_appointment_count } = request;
-  const count =
-    affected_appointments.length + affected_class_sessions.length + other_appointment_count;
+  const bookings = [...affected_class_sessions, ...affected_appointments].sort(
+    (first, second) => Date.parse(first.start_at) - Date.parse(second.start_at),
+  );
+  const count = bookings.length + other_appointment_count;
 
   if (count === 0) {
     return null;
@@ -17,12 +20,13 @@ export function AffectedBookings({ request }: { request: AttendanceRequestDetail
     <Section title={t('attendance.requests.affected', { count })}>
       <Banner tone="warning" title={t('attendance.requests.affectedHint')} />
       <RowGroup>
-        {affected_class_sessions.map((classSession) => (
-          <ClassSessionRow key={classSession.id} classSession={classSession} hasDate />
-        ))}
-        {affected_appointments.map((appointment) => (
-          <AppointmentRow key={appointment.id} appointment={appointment} hasDate />
-        ))}
+        {bookings.map((booking) =>
+          'capacity' in booking ? (
+            <ClassSessionRow key={booking.id} classSession={booking} hasDate />
+          ) : (
+            <AppointmentRow key={booking.id} appointment={booking} hasDate />
+          ),
+        )}
         {other_appointment_count > 0 && (
           <ListRow
             icon="business-outline"

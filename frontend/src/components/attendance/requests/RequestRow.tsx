@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { AttendanceRequestSummary, RequestKind, RequestStatus } from '../../../api/generated';
 import type { Tone } from '../../../theme';
-import { describeRequestPeriod, getRequestTitle } from '../../../utils/attendance/text';
+import { describeRequestTime, getRequestTitle } from '../../../utils/attendance/text';
+import { formatDateRange } from '../../../utils/dateRange';
 import { joinDetails } from '../../../utils/text';
 import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
 import { type IconName, ListRow, StatusPill } from '../../ui';
@@ -38,14 +39,15 @@ interface RequestRowProps {
 export function RequestRow({ request, hasEmployee }: RequestRowProps) {
   const navigation = useNavigation();
   const title = getRequestTitle(request);
-  const period = describeRequestPeriod(request);
+  const dateText = formatDateRange(request);
+  const timeText = describeRequestTime(request);
   const content = hasEmployee
     ? {
         leading: <EmployeeAvatar employeeId={request.employee_id} name={request.employee_name} />,
         title: request.employee_name,
-        subtitle: joinDetails(title, period),
+        subtitle: `${joinDetails(title, dateText)}\n${timeText ?? ''}`.trim(),
       }
-    : { icon: requestIcons[request.kind], title, subtitle: period };
+    : { icon: requestIcons[request.kind], title, subtitle: joinDetails(dateText, timeText) };
 
   return (
     <ListRow
