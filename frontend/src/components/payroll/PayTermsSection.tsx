@@ -2,32 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { PayTermsSheet } from './PayTermsSheet';
-import type { PayTermsRequest, PayTermsResponse } from '../../api/generated';
+import type { PayTermsResponse } from '../../api/generated';
 import { listPayTermsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../contexts/BranchContext';
 import { useItemEditor } from '../../hooks/useItemEditor';
 import { useToday } from '../../hooks/useNow';
 import { formatHours } from '../../utils/attendance/text';
 import { formatMoney } from '../../utils/money';
-import { formatMonth, getMonth, shiftMonth } from '../../utils/time';
+import { buildNewTerms } from '../../utils/payroll/payTerms';
+import { formatMonth, getMonth } from '../../utils/time';
 import { ListRow, ListSkeleton, QueryView, RowGroup, Section } from '../ui';
-
-const EMPTY_TERMS: PayTermsRequest = {
-  monthly_salary: '',
-  hourly_overtime_rate: '',
-  working_weekdays: [1, 2, 3, 4, 5],
-  minutes_per_day: 8 * 60,
-};
-
-/** The first terms start this month. A change starts after this month and the latest terms. */
-function buildNewTerms(latestTerms: PayTermsResponse | undefined, currentMonth: string) {
-  if (!latestTerms) {
-    return { ...EMPTY_TERMS, first_month: currentMonth };
-  }
-  const latestMonth =
-    latestTerms.first_month > currentMonth ? latestTerms.first_month : currentMonth;
-  return { ...latestTerms, first_month: shiftMonth(latestMonth, 1) };
-}
 
 export function PayTermsSection({ employeeId }: { employeeId: string }) {
   const { t } = useTranslation();

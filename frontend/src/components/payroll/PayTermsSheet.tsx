@@ -15,10 +15,10 @@ import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
 import { formatHours } from '../../utils/attendance/text';
 import { toggleItem } from '../../utils/lists';
 import { formatWeekday, WEEKDAYS } from '../../utils/organization/weeklyHours';
+import { trimAmount } from '../../utils/sales/pricing';
 import { formatMonth } from '../../utils/time';
 import { FieldFrame, FormSheet, MoneyField, StepperField } from '../form';
 import { Chip, Grid, MonthStepper, RowGroup } from '../ui';
-import { trimAmount } from '../../utils/sales/pricing';
 
 const STEP_MINUTES = 30;
 const MAX_MINUTES_PER_DAY = zPayTermsRequest.shape.minutes_per_day.maxValue ?? Infinity;
@@ -83,6 +83,7 @@ export function PayTermsSheet({ employeeId, terms, isStored, onClose }: PayTerms
         control={control}
         name="hourly_overtime_rate"
         label={t('payroll.terms.overtimeRate')}
+        hint={t('payroll.terms.overtimeRateHint')}
         currency={currency}
       />
       <FieldFrame

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingPayTermsNotice } from './MissingPayTermsNotice';
 import { SettlementStatusPill } from './SettlementStatusPill';
 import type { PayCalculation, PayslipResponse } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
@@ -9,8 +10,8 @@ import { buildMonthStats } from '../../utils/attendance/text';
 import { formatMoney } from '../../utils/money';
 import { buildDeductionLine, buildSummaryLines } from '../../utils/payroll/payslipLines';
 import { formatDate, formatDuration } from '../../utils/time';
-import { AppText, Banner, HeroCard, HeroStats, ListRow, RowGroup, Section, Sheet } from '../ui';
 import { LockedMonthBanner } from '../attendance/LockedMonthBanner';
+import { AppText, Banner, HeroCard, HeroStats, ListRow, RowGroup, Section, Sheet } from '../ui';
 
 export interface PayslipProps {
   payslip: PayslipResponse;
@@ -48,7 +49,7 @@ export function PayslipDetails({ payslip, calculation }: PayslipProps) {
           {formatMoney(calculation.net, calculation.currency)}
         </AppText>
       </HeroCard>
-      {!calculation.has_pay_terms && <Banner tone="warning" title={t('payroll.payslip.noTerms')} />}
+      {!calculation.has_pay_terms && <MissingPayTermsNotice payslip={payslip} />}
       {status === 'estimate' && (
         <Banner tone="neutral" title={t('payroll.payslip.statusNotes.estimate')} />
       )}
