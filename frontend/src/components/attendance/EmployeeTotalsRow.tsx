@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EmployeeAttendance } from '../../api/generated';
@@ -16,8 +16,8 @@ interface EmployeeTotalsRowProps {
   employee: EmployeeAttendance;
   /** A strong figure beside the name. */
   value?: string;
-  /** Follows the totals. */
-  status?: string;
+  /** Shown below the totals. */
+  badge?: ReactNode;
   /** Precedes the month's open items. */
   warning?: string;
   onPress?(): void;
@@ -26,18 +26,13 @@ interface EmployeeTotalsRowProps {
 export function EmployeeTotalsRow({
   employee,
   value,
-  status,
+  badge,
   warning,
   onPress,
 }: EmployeeTotalsRowProps) {
-  const { t } = useTranslation();
   const { totals } = employee;
   const openItems = joinDetails(warning, describeOpenItems(totals));
-  const summary = joinDetails(
-    formatHours(totals.worked_minutes),
-    describeOvertimeAndLeave(totals),
-    status,
-  );
+  const summary = joinDetails(formatHours(totals.worked_minutes), describeOvertimeAndLeave(totals));
 
   const content = (
     <Row gap="md" style={styles.row}>
@@ -59,6 +54,7 @@ export function EmployeeTotalsRow({
             {openItems}
           </AppText>
         ) : null}
+        {badge && <Row style={styles.badge}>{badge}</Row>}
       </Stack>
       {onPress && <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />}
     </Row>
@@ -66,4 +62,7 @@ export function EmployeeTotalsRow({
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  badge: { paddingTop: spacing.xs },
+});

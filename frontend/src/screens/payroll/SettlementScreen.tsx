@@ -26,6 +26,7 @@ import { useToday } from '../../hooks/useNow';
 import { describeOpenItems } from '../../utils/attendance/text';
 import { formatMoney } from '../../utils/money';
 import { formatMonth, getMonth, shiftMonth } from '../../utils/time';
+import { SettlementStatusPill } from '../../components/payroll/SettlementStatusPill';
 
 /** Without a parameter it shows last month, which is the one usually being settled. */
 export function SettlementScreen({ route }: StaticScreenProps<{ month?: string } | undefined>) {
@@ -150,7 +151,7 @@ function SettlementRow({ employee, month }: { employee: EmployeeSettlement; mont
     <EmployeeTotalsRow
       employee={employee}
       value={net === null ? undefined : formatMoney(net, currency)}
-      status={t(`payroll.status.${status}`)}
+      badge={<SettlementStatusPill status={status} isOwn={false} />}
       warning={employee.has_pay_terms ? undefined : t('payroll.terms.none')}
       onPress={net === null ? openAttendance : () => navigation.navigate('Payslip', params)}
     />
