@@ -9,7 +9,7 @@ import { useImagePicker } from '../../hooks/useImagePicker';
 import { buildTimezoneOptions } from '../../utils/organization/timezones';
 import { DurationField } from '../catalog/DurationField';
 import { MoneyField, SelectField, TextField } from '../form';
-import { BrandLogo, Grid, ListRow, RowGroup } from '../ui';
+import { BrandLogo, Grid, Icon, ListRow, RowGroup } from '../ui';
 
 interface SetupStepProps {
   kind: SetupKind;
@@ -48,7 +48,13 @@ export function BrandStep({ kind, form: { control, setValue }, options }: SetupS
       />
       <RowGroup>
         <ListRow
-          leading={<BrandLogo brand={{ ...brand, logo_file_id: null }} previewUri={logo?.uri} />}
+          leading={
+            logo || brand.name ? (
+              <BrandLogo brand={{ ...brand, logo_file_id: null }} previewUri={logo?.uri} />
+            ) : (
+              <Icon name="image-outline" />
+            )
+          }
           title={t(logo ? 'organization.setup.changeLogo' : 'organization.setup.addLogo')}
           subtitle={t('organization.setup.logoHint')}
           onPress={logoPicker.openLibrary}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { PunchResponse } from '../../api/generated';
 import { flagTones } from '../../components/attendance/DayRow';
+import { LockedMonthBanner } from '../../components/attendance/LockedMonthBanner';
 import { PunchSheet } from '../../components/attendance/PunchSheet';
 import { RequestRow } from '../../components/attendance/requests/RequestRow';
 import {
   AppText,
   Banner,
+  BlockSkeleton,
   Button,
   HeroCard,
   ListRow,
@@ -24,7 +26,6 @@ import { buildMissingPunch, getDayRecords, isShiftInProgress } from '../../utils
 import { formatDayCount, getPunchLabel } from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatDateTime, formatDuration, formatTime, getMonth } from '../../utils/time';
-import { LockedMonthBanner } from '../../components/attendance/LockedMonthBanner';
 
 export function AttendanceDayScreen({
   route,
@@ -39,7 +40,13 @@ export function AttendanceDayScreen({
   const day = attendance?.days.find((candidate) => candidate.date === date);
 
   if (!attendance || !day) {
-    return <PendingScreen title={title} query={query} />;
+    return (
+      <PendingScreen
+        title={title}
+        query={query}
+        skeleton={<BlockSkeleton heights={[136, 240]} />}
+      />
+    );
   }
   const { timezone, clock_mode } = attendance;
   const { punches, requests } = getDayRecords(attendance, date);

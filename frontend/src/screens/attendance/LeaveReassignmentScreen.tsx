@@ -15,6 +15,7 @@ import { SelectField, SubmitButton, TextField } from '../../components/form';
 import { EmployeeAvatar } from '../../components/identity/EmployeeAvatar';
 import {
   Banner,
+  BlockSkeleton,
   EmptyState,
   ListSkeleton,
   PendingScreen,
@@ -72,7 +73,13 @@ export function LeaveReassignmentScreen({ route }: StaticScreenProps<LeaveReassi
   }
 
   if (!staffQuery.data) {
-    return <PendingScreen title={title} query={staffQuery} />;
+    return (
+      <PendingScreen
+        title={title}
+        query={staffQuery}
+        skeleton={<BlockSkeleton heights={[76, 52, 76]} />}
+      />
+    );
   }
   return (
     <Screen

@@ -3,13 +3,17 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getAttendanceRequestOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { LockedMonthBanner } from '../../components/attendance/LockedMonthBanner';
+import { AffectedBookings } from '../../components/attendance/requests/AffectedBookings';
 import {
   getAvailableActions,
   RequestActions,
 } from '../../components/attendance/requests/RequestActions';
+import { RequestFacts } from '../../components/attendance/requests/RequestFacts';
 import { RequestStatusPill } from '../../components/attendance/requests/RequestRow';
 import {
   AppText,
+  BlockSkeleton,
   getCurrentData,
   HeroCard,
   HeroPerson,
@@ -21,9 +25,6 @@ import { useBranch } from '../../contexts/BranchContext';
 import { describeRequestTime, getRequestTitle } from '../../utils/attendance/text';
 import { formatDateRange } from '../../utils/dateRange';
 import { formatDateTime } from '../../utils/time';
-import { RequestFacts } from '../../components/attendance/requests/RequestFacts';
-import { AffectedBookings } from '../../components/attendance/requests/AffectedBookings';
-import { LockedMonthBanner } from '../../components/attendance/LockedMonthBanner';
 
 export function RequestDetailScreen({ route }: StaticScreenProps<{ requestId: string }>) {
   const { t } = useTranslation();
@@ -35,7 +36,13 @@ export function RequestDetailScreen({ route }: StaticScreenProps<{ requestId: st
   const title = t('attendance.requests.detailTitle');
 
   if (!request) {
-    return <PendingScreen title={title} query={query} />;
+    return (
+      <PendingScreen
+        title={title}
+        query={query}
+        skeleton={<BlockSkeleton heights={[172, 104]} />}
+      />
+    );
   }
   const hasActions = Object.values(getAvailableActions(request, employee.id)).includes(true);
   const timeText = describeRequestTime(request);

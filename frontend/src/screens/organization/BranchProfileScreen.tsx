@@ -15,6 +15,7 @@ import { FormScreen, SelectField, TextField } from '../../components/form';
 import { HeadOfficeNotice } from '../../components/organization/HeadOfficeNotice';
 import {
   Banner,
+  BlockSkeleton,
   PendingScreen,
   RowGroup,
   Screen,
@@ -44,6 +45,7 @@ export function BranchProfileScreen() {
       <PendingScreen
         title={t('business.branch.title')}
         query={profileQuery.data ? timezonesQuery : profileQuery}
+        skeleton={<BlockSkeleton heights={[76, 76, 76, 76]} />}
       />
     );
   }

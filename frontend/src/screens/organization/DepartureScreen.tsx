@@ -9,6 +9,7 @@ import { DateField, SubmitButton, SwitchField } from '../../components/form';
 import { EmployeeAvatar } from '../../components/identity/EmployeeAvatar';
 import { CustomerHandoverField } from '../../components/organization/employee/CustomerHandoverField';
 import {
+  BlockSkeleton,
   ListRow,
   ListSkeleton,
   PendingScreen,
@@ -29,7 +30,11 @@ export function DepartureScreen({ route }: StaticScreenProps<{ employeeId: strin
   return query.data ? (
     <DepartureEditor employee={query.data} />
   ) : (
-    <PendingScreen title={t('employment.departure.title')} query={query} />
+    <PendingScreen
+      title={t('employment.departure.title')}
+      query={query}
+      skeleton={<BlockSkeleton heights={[72, 76, 60]} />}
+    />
   );
 }
 

@@ -16,6 +16,7 @@ import { PayTermsSection } from '../../components/payroll/PayTermsSection';
 import {
   AppText,
   Banner,
+  BlockSkeleton,
   ListRow,
   QueryView,
   Row,
@@ -35,7 +36,7 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
 
   return (
     <Screen header={<ScreenHeader title={t('employment.employee')} />} query={query}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<BlockSkeleton heights={[64, 52, 168, 104]} />}>
         {(employee) => (
           <>
             <Row gap="lg">

@@ -3,9 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { listRolesOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { EmptyState, PendingScreen, Screen, ScreenHeader } from '../../components/ui';
-import { useBranch } from '../../contexts/BranchContext';
 import { RoleForm } from '../../components/organization/roles/RoleForm';
+import {
+  BlockSkeleton,
+  EmptyState,
+  PendingScreen,
+  Screen,
+  ScreenHeader,
+} from '../../components/ui';
+import { useBranch } from '../../contexts/BranchContext';
 
 /** Without `roleId` it creates a role. */
 export function RoleScreen({ route }: StaticScreenProps<{ roleId: string } | undefined>) {
@@ -18,7 +24,7 @@ export function RoleScreen({ route }: StaticScreenProps<{ roleId: string } | und
     return <RoleForm role={role} />;
   }
   if (!query.data) {
-    return <PendingScreen query={query} />;
+    return <PendingScreen query={query} skeleton={<BlockSkeleton heights={[76, 208, 208]} />} />;
   }
   return (
     <Screen header={<ScreenHeader />}>

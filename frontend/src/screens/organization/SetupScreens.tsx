@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getRegionalOptionsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { SetupWizard } from '../../components/organization/SetupWizard';
-import { PendingScreen } from '../../components/ui';
+import { BlockSkeleton, PendingScreen } from '../../components/ui';
 import type { SetupKind } from '../../hooks/organization/useSetupForm';
 
 function SetupScreen({ kind }: { kind: SetupKind }) {
@@ -10,7 +10,7 @@ function SetupScreen({ kind }: { kind: SetupKind }) {
   return query.data ? (
     <SetupWizard kind={kind} options={query.data} />
   ) : (
-    <PendingScreen query={query} />
+    <PendingScreen query={query} skeleton={<BlockSkeleton heights={[48, 76, 76, 76]} />} />
   );
 }
 

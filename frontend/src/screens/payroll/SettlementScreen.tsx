@@ -8,8 +8,10 @@ import { getBranchSettlementOptions } from '../../api/generated/@tanstack/react-
 import { EmployeeTotalsRow } from '../../components/attendance/EmployeeTotalsRow';
 import { PayrollExportButton } from '../../components/exports/ExportButtons';
 import { SettlementActions } from '../../components/payroll/SettlementActions';
+import { SettlementStatusPill } from '../../components/payroll/SettlementStatusPill';
 import {
   AppText,
+  BlockSkeleton,
   EmptyState,
   HeroCard,
   HeroStats,
@@ -26,7 +28,6 @@ import { useToday } from '../../hooks/useNow';
 import { describeOpenItems } from '../../utils/attendance/text';
 import { formatMoney } from '../../utils/money';
 import { formatMonth, getMonth, shiftMonth } from '../../utils/time';
-import { SettlementStatusPill } from '../../components/payroll/SettlementStatusPill';
 
 /** Without a parameter it shows last month, which is the one usually being settled. */
 export function SettlementScreen({ route }: StaticScreenProps<{ month?: string } | undefined>) {
@@ -85,7 +86,11 @@ export function SettlementScreen({ route }: StaticScreenProps<{ month?: string }
         }
         getKey={(employee) => employee.employee_id}
         renderRow={(employee) => <SettlementRow employee={employee} month={month} />}
-        emptyState={<QueryView query={query}>{() => emptyState}</QueryView>}
+        emptyState={
+          <QueryView query={query} skeleton={<BlockSkeleton heights={[192, 280]} />}>
+            {() => emptyState}
+          </QueryView>
+        }
         refetch={query.refetch}
       />
     </Screen>
