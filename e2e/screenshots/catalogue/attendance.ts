@@ -2,6 +2,7 @@ import { DEMO_DATE } from '../fixtures';
 import {
   chainSteps,
   disconnectNetwork,
+  expectAlert,
   expectText,
   fillField,
   openAs,
@@ -47,6 +48,7 @@ export const attendanceScreens = {
       open: openNewBusiness(({ employeeId }) => `/attendance/${employeeId}/${DEMO_DATE}`),
       expectedText: 'No punches',
     },
+    submitInvalid: tapButtons('Request a correction', 'Send request'),
     extras: [
       { 'missing-punch': chainSteps(openAs('Coach', '/attendance'), tapButtons('Missing punch')) },
     ],
@@ -67,7 +69,14 @@ export const attendanceScreens = {
     requestPath: '/requests',
     needsPermission: true,
     empty: { open: openNewBusiness('/requests'), expectedText: 'No requests yet' },
-    extras: [{ leave: tapButtons(/^Leave$/) }, { overtime: tapButtons(/^Overtime$/) }],
+    submitInvalid: tapButtons(/^Leave$/, 'Send request'),
+    extras: [
+      { leave: tapButtons(/^Leave$/) },
+      {
+        overtime: tapButtons(/^Overtime$/),
+        'overtime-error': chainSteps(tapButtons('Send request'), expectAlert),
+      },
+    ],
   },
   AttendanceRequest: {
     open: chainSteps(openAs('Owner', '/approvals'), tapButtons('Priya Nair')),
@@ -88,6 +97,11 @@ export const attendanceScreens = {
     requestPath: '/staff',
     isForm: true,
     needsPermission: true,
+    submitInvalid: chainSteps(
+      tapButtons('Who is away?'),
+      selectOption('Theo'),
+      tapButtons(/^Record leave/),
+    ),
     extras: [
       {
         filled: chainSteps(
@@ -103,6 +117,15 @@ export const attendanceScreens = {
     expectedText: 'Sick leave',
     requestPath: '/leave-types',
     needsPermission: true,
+    empty: {
+      open: openNewBusiness(async ({ api }) => {
+        for (const { id } of await api.get('/leave-types')) {
+          await api.delete(`/leave-types/${id}`);
+        }
+        return '/settings/leave-types';
+      }),
+      expectedText: /^No leave types/,
+    },
     submitInvalid: chainSteps(tapButtons('Sick leave'), fillField('Name', ''), tapButtons(/^Save/)),
   },
   Payslip: {
@@ -114,7 +137,12 @@ export const attendanceScreens = {
       open: openNewBusiness('/payslip?month=2026-12'),
       expectedText: 'No payslip for this month',
     },
-    extras: [{ shared: savePdf('Share as PDF', 'payslip') }],
+    extras: [
+      {
+        shared: savePdf('Share as PDF', 'payslip'),
+        'no-pay-terms': chainSteps(openNewBusiness('/payslip'), expectText('Set pay')),
+      },
+    ],
   },
   Settlement: {
     open: openAs('Owner', '/settlement'),

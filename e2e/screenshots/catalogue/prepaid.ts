@@ -44,6 +44,7 @@ export const prepaidScreens = {
     expectedText: 'History',
     requestPath: '/balances/*',
     needsPermission: true,
+    submitInvalid: tapButtons('Extend', /^Extend (to|until)/),
     extras: [
       {
         redemption: tapButtons('Redeem'),

@@ -5,6 +5,7 @@ import { getFirstItem, getNextAppointment } from '../records';
 import {
   chainSteps,
   disconnectNetwork,
+  expectAlert,
   expectText,
   fillField,
   openAs,
@@ -105,7 +106,19 @@ export const salesScreens = {
     expectedText: /^Refund/,
     requestPath: '/orders/*',
     needsPermission: true,
-    extras: [{ refund: tapButtons('Refund') }],
+    submitInvalid: chainSteps(
+      tapButtons('Refund'),
+      fillField('Amount', '999999'),
+      fillField('Reason', 'Injury'),
+      tapButtons(/^Refund NT/),
+    ),
+    extras: [
+      {
+        refund: tapButtons('Refund'),
+        void: tapButtons('Close', 'Void order'),
+        'void-error': chainSteps(tapButtons('Void order'), expectAlert),
+      },
+    ],
   },
   Invoice: {
     open: openInvoice,

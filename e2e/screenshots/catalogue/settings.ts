@@ -1,5 +1,13 @@
 import { addBranch, createBusiness } from '../../support/business';
-import { chainSteps, fillField, openAs, openNewBusiness, tapButtons } from '../steps';
+import {
+  chainSteps,
+  expectText,
+  fillField,
+  openAs,
+  openNewBusiness,
+  selectOption,
+  tapButtons,
+} from '../steps';
 import type { AreaCatalogue } from '../types';
 
 export const settingsScreens = {
@@ -48,7 +56,15 @@ export const settingsScreens = {
     requestPath: '/business-hours',
     isForm: true,
     needsPermission: true,
-    extras: [{ editor: tapButtons('Monday') }],
+    extras: [
+      {
+        editor: tapButtons('Monday'),
+        'validation-error': chainSteps(
+          tapButtons('Add a break', 'Done', 'Save hours'),
+          expectText('Two breaks overlap.'),
+        ),
+      },
+    ],
   },
   Closures: {
     open: openAs('Owner', '/settings/closures'),
@@ -101,6 +117,10 @@ export const settingsScreens = {
     expectedText: /Alex Chen/,
     requestPath: '/audit-log',
     needsPermission: true,
+    empty: {
+      open: chainSteps(openNewBusiness('/settings/audit-log'), selectOption('Sales')),
+      expectedText: 'No matches',
+    },
     extras: [{ filter: tapButtons('Filter the log') }],
   },
 } satisfies AreaCatalogue;

@@ -1,4 +1,4 @@
-import { addEmployee, bookAppointment, createBusiness } from '../../support/business';
+import { addEmployee, bookAppointment, createBusiness, signInActor } from '../../support/business';
 import { DEMO_DATE } from '../fixtures';
 import {
   chainSteps,
@@ -33,12 +33,35 @@ const openFormerEmployeeWithBooking: Step = async ({ phone, api }) => {
   await phone.openApp(business.owner, `/settings/employees/${coach.employeeId}`);
 };
 
+/** Opens `path` in a second brand that has no roles, as its default merchant, who needs none. */
+function openUnstaffedBrand(path: string): Step {
+  return async ({ phone, api }) => {
+    const { owner } = await createBusiness(api);
+    await owner.api.post('/organization/brands', {
+      brand: { name: 'Lumi', primary_color: '#9C3D54', currency: 'TWD', phone_region: 'TW' },
+      branch: { name: 'Harbour', address: '', timezone: 'Asia/Taipei' },
+      weekly_hours: [],
+      service: { name: 'Haircut', duration_minutes: 60, price: '1200' },
+    });
+    const merchant = await signInActor(api, owner.email, 'Harbour');
+    await merchant.api.put(`/employees/${merchant.employeeId}/roles`, { role_ids: [] });
+    for (const { id } of await merchant.api.get('/roles')) {
+      await merchant.api.delete(`/roles/${id}`);
+    }
+    await phone.openApp(merchant, path);
+  };
+}
+
 export const teamScreens = {
   Employees: {
     open: openAs('Owner', '/settings/employees'),
     expectedText: 'Jonas Berg',
     requestPath: '/employees',
     needsPermission: true,
+    empty: {
+      open: openUnstaffedBrand('/settings/employees'),
+      expectedText: 'Nobody works here yet',
+    },
     submitInvalid: tapButtons('Add an employee', 'Add employee'),
     extras: [{ invitation: tapButtons('Add an employee') }],
   },
@@ -47,6 +70,11 @@ export const teamScreens = {
     expectedText: 'End employment',
     requestPath: '/employees/*',
     needsPermission: true,
+    submitInvalid: chainSteps(
+      tapButtons('Change pay'),
+      fillField('Monthly salary', ''),
+      tapButtons(/^Save/),
+    ),
     extras: [{ 'pay-terms': tapButtons('Change pay') }],
   },
   StaffAvailability: {
@@ -100,6 +128,7 @@ export const teamScreens = {
     expectedText: 'Front desk',
     requestPath: '/roles',
     needsPermission: true,
+    empty: { open: openUnstaffedBrand('/settings/roles'), expectedText: 'No roles yet' },
   },
   Role: {
     open: openAs('Owner', async ({ api }) => {

@@ -74,7 +74,7 @@ export function EmployeesScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('organization.employees.title')} />}
-      fab={inviteAction}
+      fab={query.data?.length ? inviteAction : undefined}
       query={query}
       isScrollable={false}
     >

@@ -59,7 +59,11 @@ export function RolesScreen() {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('roles.title')} />} fab={addAction} query={query}>
+    <Screen
+      header={<ScreenHeader title={t('roles.title')} />}
+      fab={query.data?.length ? addAction : undefined}
+      query={query}
+    >
       <QueryView query={query}>{renderRoles}</QueryView>
     </Screen>
   );
