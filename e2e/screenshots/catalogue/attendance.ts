@@ -20,6 +20,7 @@ export const attendanceScreens = {
     requestPath: '/clock',
     needsPermission: true,
     extras: [
+      { 'early-clock-out': tapButtons('Clock out') },
       {
         'queued-punch': chainSteps(
           disconnectNetwork,

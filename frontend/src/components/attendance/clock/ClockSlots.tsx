@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ClockViewProps } from './ClockHero';
+import type { PunchKind } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
+import { useFeedback } from '../../../contexts/FeedbackContext';
 import type { DisplayedPunch } from '../../../utils/attendance/clockState';
 import { OVERTIME_KINDS, SLOT_KINDS } from '../../../utils/attendance/punchRules';
 import { getPunchLabel } from '../../../utils/attendance/text';
@@ -11,16 +13,29 @@ import { Button, Icon, ListRow, Row, RowGroup, StatusPill } from '../../ui';
 /** The day's slots and overtime punches, and the overtime buttons. */
 export function ClockSlots({ state, clockMode, onPunch }: ClockViewProps) {
   const { t } = useTranslation();
+  const { confirmAction } = useFeedback();
   const isOnOvertime = state.status === 'onOvertime';
   const overtimePunches = state.dayPunches.filter(({ kind }) => OVERTIME_KINDS.includes(kind));
+  const slotKinds = SLOT_KINDS.slice(0, clockMode);
+
+  /** Slots cannot be skipped, so an early clock-out is recorded as the start of the next break. */
+  async function handleSlotPress(kind: PunchKind): Promise<void> {
+    const { status, nextKind = kind } = state;
+    const isEarlyClockOut = status === 'onShift' && kind === slotKinds.at(-1) && kind !== nextKind;
+    if (!isEarlyClockOut) {
+      onPunch(kind);
+    } else if (await confirmAction(t('attendance.clock.earlyClockOut', { returnObjects: true }))) {
+      onPunch(nextKind);
+    }
+  }
 
   return (
     <>
       <RowGroup>
-        {SLOT_KINDS.slice(0, clockMode).map((kind) => {
+        {slotKinds.map((kind) => {
           const label = getPunchLabel(kind, clockMode);
           const punch = state.dayPunches.find((candidate) => candidate.kind === kind);
-          const canEndDayEarly = kind === 'slot2' && state.nextKind === kind;
+
           return punch ? (
             <RecordedPunchRow key={kind} label={label} punch={punch} />
           ) : (
@@ -30,9 +45,9 @@ export function ClockSlots({ state, clockMode, onPunch }: ClockViewProps) {
               leading={<Icon name="ellipse-outline" color="outline" />}
               title={label}
               titleColor="onSurfaceVariant"
-              subtitle={canEndDayEarly ? t('attendance.clock.hints.noBreak') : undefined}
+
               hasChevron={false}
-              onPress={() => onPunch(kind)}
+              onPress={() => handleSlotPress(kind)}
             />
           );
         })}

@@ -1,0 +1,18 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ClockSlots } from './ClockSlots';
+import { renderScreen } from '../../../../test/render';
+
+test.each([
+  [4, 'slot2'],
+  [6, 'slot4'],
+])('in %s-punch mode, clocking out before %s records that slot', async (clockMode, nextKind) => {
+  const onPunch = jest.fn();
+  const state = { status: 'onShift', dayPunches: [], nextKind };
+  await renderScreen(<ClockSlots state={state} clockMode={clockMode} onPunch={onPunch} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Clock out, not punched yet' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Clock out now' }));
+
+  expect(onPunch.mock.calls).toEqual([[nextKind]]);
+});
