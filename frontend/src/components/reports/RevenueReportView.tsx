@@ -11,7 +11,7 @@ import { useBranch } from '../../contexts/BranchContext';
 import { useRecordLinks } from '../../hooks/reports/useRecordLinks';
 import type { ReportSelection } from '../../hooks/reports/useReportSelection';
 import { formatMoney } from '../../utils/money';
-import { orderKindModules } from '../../utils/sales/orders';
+import { formatDeduction, orderKindModules } from '../../utils/sales/orders';
 import { ListRow, RowGroup } from '../ui';
 import { PrepaidReportRow } from './PrepaidReportRow';
 
@@ -60,7 +60,7 @@ export function RevenueReportView({ selection }: { selection: ReportSelection })
           {Number(report.refunded) > 0 && (
             <ListRow
               title={t('reports.revenue.refunded')}
-              value={formatMoney(`-${report.refunded}`, currency)}
+              value={formatDeduction(report.refunded, currency)}
             />
           )}
         </RowGroup>

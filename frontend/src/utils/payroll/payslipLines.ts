@@ -3,6 +3,7 @@ import type { DeductionLine, PayCalculation } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { formatDateRange } from '../dateRange';
 import { formatMoney } from '../money';
+import { formatDeduction } from '../sales/orders';
 import { joinDetails } from '../text';
 import { formatDuration } from '../time';
 
@@ -39,7 +40,7 @@ export function buildSummaryLines(calculation: PayCalculation) {
     },
     deductions: {
       title: i18n.t('payroll.payslip.totalDeductions'),
-      value: formatMoney(`-${calculation.deductions}`, currency),
+      value: formatDeduction(calculation.deductions, currency),
     },
   } satisfies Record<string, PayslipLine>;
 }
@@ -56,6 +57,6 @@ export function buildDeductionLine(line: DeductionLine, calculation: PayCalculat
       line.paid_percent > 0 &&
         i18n.t('attendance.leaveTypes.paidPercent', { percent: line.paid_percent }),
     ),
-    value: formatMoney(`-${line.amount}`, calculation.currency),
+    value: formatDeduction(line.amount, calculation.currency),
   };
 }

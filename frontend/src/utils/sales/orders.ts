@@ -43,7 +43,7 @@ export function formatLineName({
 }
 
 export function formatDeduction(amount: string, currency: string): string {
-  return formatMoney(`-${amount}`, currency);
+  return formatMoney(Big(amount).eq(0) ? amount : `-${amount}`, currency);
 }
 
 /** A redemption takes no money, so it reads as the one use that it cost. */
