@@ -32,5 +32,5 @@ test('cash is reconciled with a variance, and again after a late sale', async ({
   await expect(phone.getButton('Count again')).toBeVisible();
 
   await phone.tapButton('Past days');
-  await expect(phone.getButton(/Tuesday 2 March.*NT\$4,200.*Cash matches/)).toBeVisible();
+  await expect(phone.getButton(/Tue 2 Mar.*NT\$4,200.*Cash matches/)).toBeVisible();
 });

@@ -69,6 +69,7 @@ export function AttendanceMenu() {
           <ListRow
             icon="lock-closed-outline"
             title={t('payroll.settlement.title')}
+            subtitle={t('payroll.settlement.hint')}
             onPress={() => navigation.navigate('Settlement')}
           />
         )}

@@ -58,6 +58,9 @@ export function LockMonthSheet({ month, employees, onClose }: LockMonthSheetProp
       {isCurrentMonth && (
         <Banner tone="warning" title={t('payroll.settlement.notOver', { month: monthName })} />
       )}
+      {openEmployees.some(({ totals }) => totals.absent_day_count > 0) && (
+        <Banner tone="warning" title={t('payroll.settlement.absencesPaid')} />
+      )}
       {openEmployees.length === 0 ? (
         <Banner tone="success" title={t('payroll.settlement.nothingOpen')} />
       ) : (

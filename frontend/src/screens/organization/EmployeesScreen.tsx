@@ -9,6 +9,7 @@ import { EmployeeAvatar } from '../../components/identity/EmployeeAvatar';
 import { EmployeeStatusPill } from '../../components/organization/employee/EmployeeStatusPill';
 import { InvitationSheet } from '../../components/organization/employee/InvitationSheet';
 import {
+  Button,
   EmptyState,
   ListRow,
   NoResults,
@@ -33,6 +34,7 @@ export function EmployeesScreen() {
     onPress: () => setIsInviting(true),
   };
 
+  const employeeCount = query.data?.length ?? 0;
   const matches = (query.data ?? []).filter(({ name, email, employee_number }) =>
     `${name} ${email} ${employee_number}`.toLowerCase().includes(search.trim().toLowerCase()),
   );
@@ -74,7 +76,8 @@ export function EmployeesScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('organization.employees.title')} />}
-      fab={query.data?.length ? inviteAction : undefined}
+      fab={employeeCount > 1 ? inviteAction : undefined}
+      footer={employeeCount === 1 && <Button {...inviteAction} />}
       query={query}
       isScrollable={false}
     >

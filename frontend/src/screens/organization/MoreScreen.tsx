@@ -15,7 +15,7 @@ import { listReportGroups } from '../../utils/reports/access';
 export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { branch, hasModule, hasPermission } = useBranch();
+  const { branch, canUse, hasModule, hasPermission } = useBranch();
   const hasReports = listReportGroups(useBranch()).length > 0;
 
   return (
@@ -23,27 +23,19 @@ export function MoreScreen() {
       <AppText role="heading" variant="title">
         {t('common.tabs.more')}
       </AppText>
-      <AttendanceMenu />
       <RowGroup>
-        {hasModule('checkout') && hasPermission('orders_checkout') && (
+        {canUse('orders_checkout', 'checkout') && (
           <ListRow
             icon="receipt-outline"
             title={t('sales.orders.title')}
             onPress={() => navigation.navigate('Orders')}
           />
         )}
-        {hasModule('checkout') && hasPermission('cash_reconcile') && (
+        {canUse('cash_reconcile', 'checkout') && (
           <ListRow
             icon="cash-outline"
             title={t('cashReconciliation.title')}
             onPress={() => navigation.navigate('CashReconciliation')}
-          />
-        )}
-        {hasPermission('customers_merge') && (
-          <ListRow
-            icon="git-merge-outline"
-            title={t('customerMerge.suggestions.title')}
-            onPress={() => navigation.navigate('MergeSuggestions')}
           />
         )}
         {hasReports && (
@@ -53,9 +45,20 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('Reports')}
           />
         )}
-        {hasModule('messaging') && hasPermission('messages_send') && <MessageLogRow />}
+      </RowGroup>
+      <AttendanceMenu />
+      <RowGroup>
+        {hasPermission('customers_merge') && (
+          <ListRow
+            icon="git-merge-outline"
+            title={t('customerMerge.suggestions.title')}
+            onPress={() => navigation.navigate('MergeSuggestions')}
+          />
+        )}
+        {canUse('messages_send', 'messaging') && <MessageLogRow />}
         {hasModule('visitor_booking') && <BookingCodeRow />}
-        <IdCardRow />
+      </RowGroup>
+      <RowGroup>
         {SETTINGS_PERMISSIONS.some(hasPermission) && (
           <ListRow
             icon="settings-outline"
@@ -72,6 +75,7 @@ export function MoreScreen() {
       </RowGroup>
       <RowGroup>
         <SignedInUserRow />
+        <IdCardRow />
         <ListRow
           icon="person-circle-outline"
           title={t('account.title')}

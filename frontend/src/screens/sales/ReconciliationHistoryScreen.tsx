@@ -47,7 +47,7 @@ export function ReconciliationHistoryScreen() {
         query={query}
         renderRow={({ business_date, actor_name, revenue, variance }) => (
           <ListRow
-            title={formatDate(business_date, 'long')}
+            title={formatDate(business_date, 'short')}
             subtitle={t('cashReconciliation.reconciledBy', { name: actor_name })}
             trailing={
               <Stack align="flex-end" gap="xs">

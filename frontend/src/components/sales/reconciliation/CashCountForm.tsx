@@ -35,12 +35,14 @@ export function CashCountForm({ day, onSaved, ...screenProps }: CashCountFormPro
             control={control}
             name="opening_float"
             label={t('cashReconciliation.openingFloat')}
+            hint={t('cashReconciliation.openingFloatHint')}
             currency={currency}
           />
           <MoneyField
             control={control}
             name="counted_cash"
             label={t('cashReconciliation.countedCash')}
+            hint={t('cashReconciliation.countedCashHint')}
             currency={currency}
           />
         </Grid>
