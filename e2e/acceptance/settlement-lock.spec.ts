@@ -28,7 +28,7 @@ test('a punch edit succeeds before the lock and is refused after it', async ({
   await phone.tapButton('Save punch');
 
   await expect(
-    phone.getText('February 2027 is locked. An admin must unlock it first.'),
+    phone.getText('February 2027 is locked. An owner must unlock it first.'),
   ).toBeVisible();
   await expect(phone.getText('3 h 30 min')).toBeVisible();
 });

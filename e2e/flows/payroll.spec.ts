@@ -49,7 +49,7 @@ test('the hire date and pay terms of the employee screen reach the payslip', asy
   await expect(phone.getText('Deductions')).toBeHidden();
 });
 
-test('an admin unlocks a month with a reason', async ({ phone, business }) => {
+test('an owner unlocks a month with a reason', async ({ phone, business }) => {
   await business.owner.api.post('/settlements/2027-03/lock');
   await phone.openApp(business.owner, '/settlement?month=2027-03');
 
