@@ -60,7 +60,9 @@ function DepartureEditor({ employee }: { employee: EmployeeDetail }) {
     <Screen
       header={<ScreenHeader title={t('employment.departure.title')} />}
       footer={
-        previewQuery.data && <SubmitButton submission={submission} submitLabel={submitLabel} />
+        previewQuery.data && (
+          <SubmitButton submission={submission} submitLabel={submitLabel} isDestructive />
+        )
       }
     >
       <ListRow

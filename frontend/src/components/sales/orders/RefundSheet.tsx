@@ -65,6 +65,7 @@ export function RefundSheet({ order, quote, onClose }: RefundSheetProps) {
           : t('sales.refund.submit')
       }
       submission={submission}
+      isDestructive
       onClose={onClose}
     >
       <Banner tone="warning" title={t('sales.irreversible')} message={describeConsequence()} />

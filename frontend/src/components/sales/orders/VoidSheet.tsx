@@ -27,7 +27,13 @@ export function VoidSheet({ title, consequence, sendRequest, onClose }: VoidShee
   });
 
   return (
-    <FormSheet title={title} submitLabel={title} submission={submission} onClose={onClose}>
+    <FormSheet
+      title={title}
+      submitLabel={title}
+      isDestructive
+      submission={submission}
+      onClose={onClose}
+    >
       <Banner tone="warning" title={t('sales.irreversible')} message={consequence} />
       <TextField control={control} name="reason" label={t('sales.reason')} autoFocus />
     </FormSheet>
