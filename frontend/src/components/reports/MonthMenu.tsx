@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/useNow';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
 import { formatMonth, getMonth, shiftMonth } from '../../utils/time';
 import { AppText, Icon, SelectSheet, Touchable } from '../ui';
+import { joinPhrases } from '../../utils/text';
 
 const LISTED_MONTH_COUNT = 60;
 
@@ -28,7 +29,7 @@ export function MonthMenu({ month, onChange }: { month: string; onChange(month: 
   return (
     <>
       <Touchable
-        aria-label={`${monthName}, ${title}`}
+        aria-label={joinPhrases(monthName, title)}
         onPress={() => setIsOpen(true)}
         style={[
           styles.button,

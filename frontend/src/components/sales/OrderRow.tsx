@@ -34,7 +34,7 @@ export function OrderRow({ order, hasCustomer = true, hasDate = true }: OrderRow
   const navigation = useNavigation();
   const { currency, timezone } = useBranch();
   const time = hasDate
-    ? formatDateTime(order.effective_at, timezone, 'dayMonthYear')
+    ? formatDateTime(order.effective_at, timezone, 'dayMonth')
     : formatTime(order.effective_at, timezone);
 
   return (

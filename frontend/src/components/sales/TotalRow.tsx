@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Row } from '../ui';
+import { formatLabelValue } from '../../utils/text';
 
 export function TotalRow({ text, variant }: { text: string; variant: 'display' | 'title' }) {
   const { t } = useTranslation();
   const label = t('sales.total');
   return (
-    <Row accessible role="group" aria-label={`${label}: ${text}`} gap="md">
+    <Row accessible role="group" aria-label={formatLabelValue(label, text)} gap="md">
       <AppText variant="heading">{label}</AppText>
       <AppText
         variant={variant}

@@ -12,7 +12,6 @@ import {
 } from '../../components/attendance/requests/LeaveFields';
 import { RequestRow } from '../../components/attendance/requests/RequestRow';
 import { SelectField, SubmitButton, TextField } from '../../components/form';
-import { EmployeeAvatar } from '../../components/identity/EmployeeAvatar';
 import {
   Banner,
   BlockSkeleton,
@@ -31,6 +30,7 @@ import {
   useLeaveReassignmentForm,
 } from '../../hooks/attendance/useLeaveReassignmentForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { buildEmployeeOption } from '../../components/identity/employeeOption';
 
 export function LeaveReassignmentScreen({ route }: StaticScreenProps<LeaveReassignmentParams>) {
   const { t } = useTranslation();
@@ -91,11 +91,7 @@ export function LeaveReassignmentScreen({ route }: StaticScreenProps<LeaveReassi
           control={form.control}
           name="staff_id"
           label={t('reassignment.leave.staff')}
-          options={staffQuery.data.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            leading: <EmployeeAvatar employeeId={id} name={name} />,
-          }))}
+          options={staffQuery.data.map(buildEmployeeOption)}
         />
         <LeavePeriodFields />
         {staffId ? (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BrandCustomers } from '../../../api/generated';
 import type { DepartureForm } from '../../../hooks/organization/useDepartureForm';
-import { EmployeeAvatar } from '../../identity/EmployeeAvatar';
 import { ListRow, RowGroup, SelectSheet } from '../../ui';
+import { buildEmployeeOption } from '../../identity/employeeOption';
 
 /** Chooses the new coach of a departing employee's customers in one brand. */
 export function CustomerHandoverField({
@@ -38,11 +38,7 @@ export function CustomerHandoverField({
         <SelectSheet
           title={t('employment.departure.newCoach')}
           options={[
-            ...coaches.map(({ id, name }) => ({
-              value: id,
-              label: name,
-              leading: <EmployeeAvatar employeeId={id} name={name} />,
-            })),
+            ...coaches.map(buildEmployeeOption),
             { value: null, label: t('customers.form.noCoach') },
           ]}
           value={coachId}

@@ -28,7 +28,7 @@ export function LedgerRow({ entry }: { entry: LedgerEntryResponse }) {
     newExpiry && t('prepaid.balance.validUntil', { date: formatDate(newExpiry, 'dayMonthYear') }),
   );
   const origin = joinDetails(
-    formatDateTime(entry.created_at, timezone, 'dayMonthYear'),
+    formatDateTime(entry.created_at, timezone, 'dayMonth'),
     getFirstName(entry.actor_name),
     entry.branch_name !== branch.name && entry.branch_name,
   );
