@@ -60,8 +60,10 @@ export const settingsScreens = {
       {
         editor: tapButtons('Monday'),
         'validation-error': chainSteps(
-          tapButtons('Add a break', 'Done', 'Save hours'),
-          expectText('Two breaks overlap.'),
+          tapButtons(/^Break ends/),
+          ({ phone }) => phone.pickTime('11:00'),
+          tapButtons('Done', 'Save hours'),
+          expectText('A break must end after it starts.'),
         ),
       },
     ],

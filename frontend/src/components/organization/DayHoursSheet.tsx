@@ -7,6 +7,7 @@ import { zDayHours } from '../../api/generated/zod.gen';
 import { useAppForm } from '../../hooks/useAppForm';
 import {
   buildDefaultDayHours,
+  buildNextBreak,
   formatWeekday,
   HOURS_TEXT_KEYS,
   type HoursOwner,
@@ -14,7 +15,6 @@ import {
 import { FormSheet, SwitchField, TimeField } from '../form';
 import { Grid, IconButton, Row, RowGroup, Stack, TextButton } from '../ui';
 
-const LUNCH_BREAK = { start_minute: 12 * 60, end_minute: 13 * 60 };
 const MAX_BREAK_COUNT = 4;
 
 const dayHoursSchema = zDayHours.extend({ isOpen: z.boolean(), appliesToAllDays: z.boolean() });
@@ -31,7 +31,7 @@ interface DayHoursSheetProps {
 
 export function DayHoursSheet({ owner, weekday, day, onSave, onClose }: DayHoursSheetProps) {
   const { t } = useTranslation();
-  const { control, submission } = useAppForm({
+  const { form, control, submission } = useAppForm({
     schema: dayHoursSchema,
     defaultValues: {
       ...(day ?? buildDefaultDayHours(weekday)),
@@ -97,7 +97,7 @@ export function DayHoursSheet({ owner, weekday, day, onSave, onClose }: DayHours
             <TextButton
               icon="add"
               label={t('organization.hours.addBreak')}
-              onPress={() => breaks.append(LUNCH_BREAK)}
+              onPress={() => breaks.append(buildNextBreak(form.getValues('breaks')))}
             />
           )}
           <RowGroup>

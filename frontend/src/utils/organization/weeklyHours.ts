@@ -1,6 +1,6 @@
-import type { DayHours } from '../../api/generated';
+import type { BreakTime, DayHours } from '../../api/generated';
 import { i18n } from '../../i18n';
-import { formatDate, formatMinuteRange, shiftDate } from '../time';
+import { formatDate, formatMinuteRange, MINUTES_PER_DAY, shiftDate } from '../time';
 
 /** Monday first. Weekday 0 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
@@ -26,13 +26,22 @@ export function buildDefaultDayHours(weekday: number): DayHours {
   return { weekday, open_minute: 9 * 60, close_minute: 18 * 60, breaks: [] };
 }
 
+/** Proposes a lunch break, or else an hour that starts an hour after the last of `breaks`. */
+export function buildNextBreak(breaks: BreakTime[]): BreakTime {
+  const lastBreak = breaks.at(-1);
+  const startMinute = lastBreak
+    ? Math.min(lastBreak.end_minute + 60, MINUTES_PER_DAY - 60)
+    : 12 * 60;
+  return { start_minute: startMinute, end_minute: startMinute + 60 };
+}
+
 export function formatDayHours(day: DayHours | undefined, owner: HoursOwner = 'branch'): string {
   return day
     ? formatMinuteRange(day.open_minute, day.close_minute)
     : i18n.t(`${HOURS_TEXT_KEYS[owner]}.closed`);
 }
 
-export function formatBreak({ start_minute, end_minute }: DayHours['breaks'][number]): string {
+export function formatBreak({ start_minute, end_minute }: BreakTime): string {
   return i18n.t('organization.hours.break', { range: formatMinuteRange(start_minute, end_minute) });
 }
 
