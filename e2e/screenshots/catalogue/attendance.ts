@@ -1,3 +1,4 @@
+import { addPaidCoach } from '../../support/attendance';
 import { DEMO_DATE } from '../fixtures';
 import {
   chainSteps,
@@ -154,6 +155,17 @@ export const attendanceScreens = {
       open: openNewBusiness('/settlement?month=2026-12'),
       expectedText: 'Nobody in this month',
     },
-    extras: [{ lock: tapButtons('Review and lock') }],
+    extras: [
+      {
+        lock: tapButtons('Review and lock'),
+        'lock-with-absences': chainSteps(
+          openNewBusiness(async (owner) => {
+            await addPaidCoach(owner);
+            return '/settlement?month=2027-01';
+          }),
+          tapButtons('Review and lock'),
+        ),
+      },
+    ],
   },
 } satisfies AreaCatalogue;

@@ -1,3 +1,4 @@
+import { bookAppointment, createBusiness } from '../../support/business';
 import {
   chainSteps,
   openAs,
@@ -7,9 +8,17 @@ import {
   tapButtons,
   tapTab,
 } from '../steps';
-import type { AreaCatalogue } from '../types';
+import type { AreaCatalogue, Step } from '../types';
 
 const openReports = openAs('Manager', '/reports?month=2026-12');
+
+const openDayWithoutAppointments: Step = async ({ phone, page, api }) => {
+  const business = await createBusiness(api);
+  await bookAppointment(business, '10:00', { date: '2027-01-13' });
+  await phone.openApp(business.owner, '/reports?group=appointments');
+  await page.getByRole('slider').click({ position: { x: 4, y: 60 } });
+  await phone.tapButton('Fri 1 Jan');
+};
 
 export const reportScreens = {
   Reports: {
@@ -34,6 +43,7 @@ export const reportScreens = {
     expectedText: /\d\d:\d\d/,
     requestPath: '/appointments',
     needsPermission: true,
+    empty: { open: openDayWithoutAppointments, expectedText: 'No matches' },
   },
   PrepaidReport: {
     open: openAs('Manager', '/reports/prepaid'),

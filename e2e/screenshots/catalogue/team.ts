@@ -63,7 +63,12 @@ export const teamScreens = {
       expectedText: 'Nobody works here yet',
     },
     submitInvalid: tapButtons('Add an employee', 'Add employee'),
-    extras: [{ invitation: tapButtons('Add an employee') }],
+    extras: [
+      {
+        invitation: tapButtons('Add an employee'),
+        'owner-only': chainSteps(openNewBusiness('/settings/employees'), expectText('Alex Chen')),
+      },
+    ],
   },
   Employee: {
     open: openCoach(),
