@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { useToday } from '../../hooks/useNow';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
+import { joinPhrases } from '../../utils/text';
 import { formatMonth, getMonth, shiftMonth } from '../../utils/time';
 import { AppText, Icon, SelectSheet, Touchable } from '../ui';
-import { joinPhrases } from '../../utils/text';
 
 const LISTED_MONTH_COUNT = 60;
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Row } from '../ui';
 import { formatLabelValue } from '../../utils/text';
+import { AppText, Row } from '../ui';
 
 export function TotalRow({ text, variant }: { text: string; variant: 'display' | 'title' }) {
   const { t } = useTranslation();

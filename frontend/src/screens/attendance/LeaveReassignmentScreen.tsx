@@ -12,6 +12,7 @@ import {
 } from '../../components/attendance/requests/LeaveFields';
 import { RequestRow } from '../../components/attendance/requests/RequestRow';
 import { SelectField, SubmitButton, TextField } from '../../components/form';
+import { buildEmployeeOption } from '../../components/identity/employeeOption';
 import {
   Banner,
   BlockSkeleton,
@@ -30,7 +31,6 @@ import {
   useLeaveReassignmentForm,
 } from '../../hooks/attendance/useLeaveReassignmentForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { buildEmployeeOption } from '../../components/identity/employeeOption';
 
 export function LeaveReassignmentScreen({ route }: StaticScreenProps<LeaveReassignmentParams>) {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BrandCustomers } from '../../../api/generated';
 import type { DepartureForm } from '../../../hooks/organization/useDepartureForm';
-import { ListRow, RowGroup, SelectSheet } from '../../ui';
 import { buildEmployeeOption } from '../../identity/employeeOption';
+import { ListRow, RowGroup, SelectSheet } from '../../ui';
 
 /** Chooses the new coach of a departing employee's customers in one brand. */
 export function CustomerHandoverField({
