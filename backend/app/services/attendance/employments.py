@@ -81,6 +81,16 @@ async def load_employment(
     return employments[0]
 
 
+async def load_home_employment(
+    session: AsyncSession, access: BranchAccess, employee_id: UUID, *, for_update: bool = False
+) -> Employment:
+    """Unlike `load_employment`, it does not find the caller outside their own home branch."""
+    employment = await load_employment(session, access, employee_id, for_update=for_update)
+    if employment.home_branch_id != access.branch_id:
+        raise NotFoundError("Employee", employee_id)
+    return employment
+
+
 async def list_employments(session: AsyncSession, employee_ids: list[UUID]) -> list[Employment]:
     parameters = {"employee_ids": employee_ids}
     return await fetch_models(session, Employment, EMPLOYMENTS_BY_ID_QUERY, parameters)

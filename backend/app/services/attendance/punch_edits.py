@@ -11,7 +11,7 @@ from app.rules.audit import AuditAction
 from app.rules.punches import SLOT_INDEXES, PunchRecord, validate_manual_punch
 from app.schemas.punches import ManualPunchCreateRequest, ManualPunchRequest
 from app.services.attendance.clock import publish_punch_change
-from app.services.attendance.employments import Employment, load_employment
+from app.services.attendance.employments import Employment, load_employment, load_home_employment
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.idempotency import claim_request
@@ -29,7 +29,7 @@ async def add_punch(
 ) -> None:
     claim = await claim_request(session, access.branch_id, request, access.now)
     if not claim.is_repeat:
-        employment = await load_employment(session, access, employee_id, for_update=True)
+        employment = await load_home_employment(session, access, employee_id, for_update=True)
         await write_punch(session, access, employment, request, replaced_punch=None)
 
 

@@ -13,7 +13,7 @@ from app.rules.audit import AuditAction
 from app.rules.local_time import list_month_dates
 from app.rules.money import round_money
 from app.schemas.payroll import PayTermsRequest, PayTermsResponse
-from app.services.attendance.employments import Employment, load_employment
+from app.services.attendance.employments import load_home_employment
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.organization.guards import require_editable_employee
@@ -24,7 +24,7 @@ async def list_pay_terms(
     session: AsyncSession, access: BranchAccess, employee_id: UUID
 ) -> list[PayTermsResponse]:
     """Return the employee's terms, latest first."""
-    await _load_home_employment(session, access, employee_id)
+    await load_home_employment(session, access, employee_id)
     terms_by_month = await _load_terms_by_month(session, employee_id)
     return [PayTermsResponse.model_validate(terms) for terms in terms_by_month.values()]
 
@@ -36,7 +36,7 @@ async def save_pay_terms(
     first_month: str,
     request: PayTermsRequest,
 ) -> PayTermsResponse:
-    employment = await _load_home_employment(session, access, employee_id, for_update=True)
+    employment = await load_home_employment(session, access, employee_id, for_update=True)
     await require_editable_employee(session, access, employee_id)
     terms_by_month = await _load_terms_by_month(session, employee_id)
     values: dict[str, Any] = {
@@ -60,7 +60,7 @@ async def save_pay_terms(
 async def remove_pay_terms(
     session: AsyncSession, access: BranchAccess, employee_id: UUID, first_month: str
 ) -> None:
-    employment = await _load_home_employment(session, access, employee_id, for_update=True)
+    employment = await load_home_employment(session, access, employee_id, for_update=True)
     await require_editable_employee(session, access, employee_id)
     terms_by_month = await _load_terms_by_month(session, employee_id)
     terms = terms_by_month.get(first_month)
@@ -70,16 +70,6 @@ async def remove_pay_terms(
     async with edit_period(session, access, employment, first_date, last_date):
         await session.delete(terms)
     _record_change(session, access, AuditAction.PAY_TERMS_REMOVED, terms)
-
-
-async def _load_home_employment(
-    session: AsyncSession, access: BranchAccess, employee_id: UUID, *, for_update: bool = False
-) -> Employment:
-    """Unlike `load_employment`, it does not find the caller outside their own home branch."""
-    employment = await load_employment(session, access, employee_id, for_update=for_update)
-    if employment.home_branch_id != access.branch_id:
-        raise NotFoundError("Employee", employee_id)
-    return employment
 
 
 async def _load_terms_by_month(session: AsyncSession, employee_id: UUID) -> dict[str, PayTerms]:

@@ -2,6 +2,7 @@ import pytest
 from sqlmodel import select
 
 from app.models.audit import AuditEntry
+from app.rules.permissions import Permission
 from tests.support.attendance import (
     AFTER_MARCH,
     build_manual_punch_body,
@@ -10,6 +11,7 @@ from tests.support.attendance import (
     get_attendance,
     get_attendance_day,
 )
+from tests.support.organization import assign_role, create_branch
 from tests.support.server import get_body, get_error_code
 
 
@@ -89,5 +91,16 @@ async def test_correction_cannot_name_the_punch_of_a_colleague(other_coach, punc
     body = build_manual_punch_body("slot1", "10:00") | {"punch_id": punch.id}
 
     response = await other_coach.client.post("/requests/correction", json=body)
+
+    assert get_error_code(response) == "not_found"
+
+
+async def test_manager_cannot_add_their_own_punch_outside_their_home_branch(branch, coach):
+    other_branch = await create_branch(branch)
+    await assign_role(other_branch, coach, [Permission.PUNCHES_EDIT])
+    manager_client = other_branch.create_client(coach)
+    body = build_manual_punch_body("slot2", "12:00")
+
+    response = await manager_client.post(f"/employees/{coach.id}/punches", json=body)
 
     assert get_error_code(response) == "not_found"
