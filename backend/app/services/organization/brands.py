@@ -17,7 +17,7 @@ from app.schemas.employees import EmployeeOption
 from app.schemas.organization import BrandUpdateRequest
 from app.services.audit import apply_audited_update, record_audit_entry
 from app.services.context import BranchAccess
-from app.services.files import store_image
+from app.services.files import delete_files, store_image
 from app.services.organization.announcements import announce_brand_change
 from app.services.organization.guards import lock_organization
 from app.services.queries import fetch_models, load_entity
@@ -60,8 +60,10 @@ async def replace_brand_logo(
         file_id = await store_image(
             session, upload, max_side_length=LOGO_SIDE_LENGTH, is_public=True
         )
-    brand = await session.get_one(Brand, access.brand_id)
+    brand = await session.get_one(Brand, access.brand_id, with_for_update={"key_share": True})
+    previous_file_id = brand.logo_file_id
     brand.logo_file_id = file_id
+    await delete_files(session, [previous_file_id])
     record_audit_entry(session, access, AuditAction.BRAND_LOGO_CHANGED, brand.id)
     await announce_brand_change(session, brand.id)
     return BrandResponse.model_validate(brand)

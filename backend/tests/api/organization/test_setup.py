@@ -127,6 +127,17 @@ async def test_logo_is_served_scaled_down_without_a_token(server, client):
     assert Image.open(BytesIO(response.content)).size == (320, 160)
 
 
+@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+async def test_previous_logo_is_no_longer_served(server, client, method):
+    files = {"file": encode_image()}
+    brand = get_body(await client.put("/brand/logo", files=files))
+
+    get_body(await client.request(method, "/brand/logo", files=files))
+
+    response = await server.create_client().get(f"/public/files/{brand['logo_file_id']}")
+    assert response.status_code == 404
+
+
 async def test_logo_above_the_json_body_limit_is_accepted(client):
     large_image = encode_image((1000, 1000), compress_level=0)
 
