@@ -121,7 +121,8 @@ def _reverse_balance_change(
     if order.tender in PREPAID_TENDER_KINDS:
         reason = LedgerReason.REDEMPTION_VOIDED if is_void else LedgerReason.REDEMPTION_REFUNDED
         change_balance(session, access, balance, 1, reason, order_id=order.id)
-    elif balance.uses_left > 0:
+    else:
+        # Also written without uses left, because this entry is what refuses later adjustments.
         reason = LedgerReason.SALE_VOIDED if is_void else LedgerReason.SALE_REFUNDED
         change_balance(session, access, balance, -balance.uses_left, reason, order_id=order.id)
 

@@ -73,6 +73,13 @@ async def test_refunded_balance_cannot_be_adjusted(client, ticket):
     assert get_error_code(await adjust_balance(client, ticket, 1)) == "balance_not_adjustable"
 
 
+async def test_balance_refunded_without_uses_left_cannot_be_adjusted(client, ticket):
+    get_body(await adjust_balance(client, ticket, -4))
+    get_body(await refund_order(client, ticket.order_id, "4000"))
+
+    assert get_error_code(await adjust_balance(client, ticket, 1)) == "balance_not_adjustable"
+
+
 async def test_added_use_does_not_make_a_used_sale_voidable(client, ticket, visit):
     get_body(await check_out_visit(client, visit, build_prepaid_payment(ticket)))
     get_body(await adjust_balance(client, ticket, 1))
