@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import ConflictError, ErrorCode
+from app.errors import ConflictError, ErrorCode, UnrecognizedCodeError
 from app.models.appointments import Appointment
 from app.models.classes import ClassSession, WaitlistEntry
 from app.models.customers import Customer
@@ -80,9 +80,7 @@ async def create_visitor_booking(
     """Return the token of the booking's private link. Messages about it use `language`."""
     claim = await claim_request(session, access.branch_id, request, access.now)
     if claim.is_repeat:
-        if stored_entry := await session.get(WaitlistEntry, claim.result_id):
-            return str(stored_entry.visitor_token)
-        return str((await session.get_one(Appointment, claim.result_id)).visitor_token)
+        return await _load_stored_token(session, claim.result_id)
 
     service = await load_active_service(session, access, request.service_id)
     customer_id = await _match_or_create_customer(session, access, request.name, request.phone)
@@ -123,6 +121,18 @@ async def create_visitor_booking(
     [appointment] = await load_summaries(session, [claim.result_id])
     await announce_change(session, access, EventType.APPOINTMENT_CREATED, appointment)
     return token
+
+
+async def _load_stored_token(session: AsyncSession, booking_id: UUID) -> str:
+    entry = await session.get(WaitlistEntry, booking_id)
+    appointment = await session.get(Appointment, booking_id)
+    booking = entry or appointment
+    if booking is None or booking.visitor_token is None:
+        raise UnrecognizedCodeError(
+            ErrorCode.BOOKING_LINK_NOT_RECOGNIZED,
+            f"the customer of booking_id={booking_id} has been deleted",
+        )
+    return booking.visitor_token
 
 
 async def _match_or_create_customer(

@@ -7,8 +7,9 @@ from app.rules.appointment_status import AppointmentSource, AppointmentStatus
 from app.services.visitors.access import BOOKINGS_PER_ADDRESS
 from tests.support.appointments import create_appointment, get_appointment
 from tests.support.catalog import create_resource, create_service
-from tests.support.customers import create_customer
+from tests.support.customers import create_customer, delete_customer
 from tests.support.organization import create_branch, create_brand, create_employee
+from tests.support.sales import create_paid_order
 from tests.support.server import get_body, get_error_code
 from tests.support.visitors import VISITOR_PHONE, list_stored_appointments, list_stored_customers
 
@@ -92,6 +93,21 @@ async def test_retry_returns_the_first_booking_although_a_colleague_is_free(
 
     assert second_booking == first_booking
     assert len(await list_stored_appointments(branch)) == 1
+
+
+@pytest.mark.parametrize("has_paid_order", [True, False])
+async def test_retry_after_the_deletion_of_the_customer_is_refused(
+    visitor, branch, client, known_customer, has_paid_order
+):
+    if has_paid_order:
+        await create_paid_order(branch, known_customer)
+    idempotency_key = uuid4()
+    get_body(await visitor.book_slot(idempotency_key=idempotency_key))
+    await delete_customer(client, known_customer)
+
+    response = await visitor.book_slot(idempotency_key=idempotency_key)
+
+    assert get_error_code(response) == "booking_link_not_recognized"
 
 
 async def test_four_spellings_of_a_number_are_one_customer_with_three_bookings(visitor, branch):
