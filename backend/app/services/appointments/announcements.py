@@ -3,10 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy.orm.attributes import get_history
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.appointments import Appointment
 from app.rules.permissions import Permission
 from app.schemas.events import EventType
 from app.services.appointments.reads import AppointmentRecord
@@ -14,8 +12,6 @@ from app.services.appointments.staff_notifications import notify_reassignment, n
 from app.services.context import BranchContext
 from app.services.events import publish_event
 from app.services.messaging.appointment_messages import message_customers
-
-SCHEDULE_FIELDS = ("start_at", "staff_id", "service_id", "resource_id")
 
 
 async def announce_change(
@@ -25,10 +21,8 @@ async def announce_change(
     appointment: AppointmentRecord,
     *,
     previous_staff_id: UUID | None = None,
+    should_message_customer: bool = True,
 ) -> None:
-    is_resource_change = isinstance(appointment, Appointment) and _is_resource_change_only(
-        appointment
-    )
     await publish_event(
         session,
         event_type,
@@ -41,7 +35,7 @@ async def announce_change(
         await notify_reassignment(session, context, appointment, previous_staff_id)
     else:
         await notify_staff(session, context, event_type, [appointment])
-    if not is_resource_change:
+    if should_message_customer:
         await message_customers(session, context, event_type, [appointment])
 
 
@@ -63,11 +57,3 @@ async def announce_changes(
     )
     await notify_staff(session, context, event_type, appointments)
     await message_customers(session, context, event_type, appointments)
-
-
-def _is_resource_change_only(appointment: Appointment) -> bool:
-    """Reads the unflushed changes of `appointment`, so call it before the next statement."""
-    changed_fields = [
-        name for name in SCHEDULE_FIELDS if get_history(appointment, name).has_changes()
-    ]
-    return changed_fields == ["resource_id"]

@@ -166,6 +166,12 @@ async def _reschedule_appointment(
         appointment.price = service.price
     booking = await reserve_booking(session, access, booking, ignored_record_id=appointment.id)
 
+    # A message names no resource, so a change of only the resource sends none.
+    should_message_customer = (
+        booking.service_id != appointment.service_id
+        or booking.staff_id != appointment.staff_id
+        or booking.interval.start != appointment.start_at
+    )
     previous_staff_id = appointment.staff_id
     appointment.service_id = booking.service_id
     appointment.staff_id = booking.staff_id
@@ -178,4 +184,5 @@ async def _reschedule_appointment(
         EventType.APPOINTMENT_MOVED,
         appointment,
         previous_staff_id=previous_staff_id,
+        should_message_customer=should_message_customer,
     )

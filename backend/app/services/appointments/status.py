@@ -38,7 +38,7 @@ async def change_status(
         if class_session is None:
             service = await load_service(session, access, appointment.service_id)
             booking = build_rebooking(appointment, service, appointment)
-            await reserve_booking(session, access, booking)
+            appointment.resource_id = (await reserve_booking(session, access, booking)).resource_id
         else:
             await reserve_seat(session, class_session, appointment.customer_id)
 

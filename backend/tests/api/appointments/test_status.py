@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.appointments import create_appointment
+from tests.support.catalog import create_resource, create_service
 from tests.support.server import get_body, get_error_code, get_instant
 
 
@@ -46,6 +47,16 @@ async def test_restore_is_refused_once_the_time_is_taken(client, appointment, bo
     await book_appointment("10:30")
 
     assert get_error_code(await send_action(client, appointment, "restore")) == "staff_overlap"
+
+
+async def test_restore_assigns_a_resource_that_the_service_now_requires(branch, client):
+    room = await create_resource(branch)
+    service = await create_service(branch, is_resource_required=True)
+    appointment = await create_appointment(branch, service=service, status="cancelled")
+
+    restored = get_body(await send_action(client, appointment, "restore"))
+
+    assert restored["resource_id"] == str(room.id)
 
 
 async def test_undoing_a_cancellation_needs_the_cancel_permission(client, coach, appointment):

@@ -80,6 +80,14 @@ async def test_change_of_room_sends_nothing(branch, client, book_appointment):
     assert await list_message_kinds(client) == ["booking"]
 
 
+async def test_move_to_the_same_position_sends_nothing(client, book_appointment):
+    appointment = get_body(await book_appointment("10:00"))
+
+    await move_appointment(client, appointment)
+
+    assert await list_message_kinds(client) == ["booking"]
+
+
 async def test_restored_booking_is_confirmed_after_its_cancellation(branch, client):
     appointment = await create_appointment(branch)
 
