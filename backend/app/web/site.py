@@ -9,6 +9,7 @@ from fastapi.responses import HTMLResponse
 from fastapi.staticfiles import StaticFiles
 from starlette.exceptions import HTTPException
 
+from app.api.visitor_dependencies import find_brand_language
 from app.errors import AppError, ErrorCode, ErrorParam
 from app.rules.languages import Language
 from app.services.visitors.links import SITE_PATH
@@ -35,7 +36,7 @@ def add_visitor_site(app: FastAPI) -> None:
 def _render_error_page(
     request: Request, status_code: int, code: ErrorCode, /, **params: ErrorParam
 ) -> HTMLResponse:
-    renderer = PageRenderer(request, Language.ENGLISH)
+    renderer = PageRenderer(request, find_brand_language(request) or Language.ENGLISH)
     message = describe_error(renderer.language, code, **params)
     return renderer.render_page("error.html", status_code, message=message)
 

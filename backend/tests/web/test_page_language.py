@@ -4,6 +4,9 @@ from html import unescape
 import pytest
 
 from app.rules.languages import Language
+from app.rules.permissions import Module
+from tests.support.organization import disable_module
+from tests.support.server import get_body, get_instant
 from tests.support.visitors import list_stored_appointments, open_page, submit_form
 
 
@@ -61,3 +64,22 @@ async def test_error_page_follows_the_browser(visitor):
     response = await visitor.client.get("/book/UNKNOWN", headers={"Accept-Language": "zh-TW"})
 
     assert "這個預約碼已停用" in response.text
+
+
+async def test_error_page_of_a_booking_code_follows_the_brand(server, branch, visitor):
+    await server.update_row(branch.brand, language="zh-Hant")
+    await disable_module(branch, Module.VISITOR_BOOKING)
+
+    response = await open_page(visitor)
+
+    assert (response.status_code, response.headers["Content-Language"]) == (403, "zh-Hant")
+
+
+async def test_error_page_of_a_private_link_follows_the_brand(server, branch, visitor):
+    await server.update_row(branch.brand, language="zh-Hant")
+    booking = get_body(await visitor.book_slot("10:00"))
+    server.set_time(get_instant("10:00"))
+
+    response = await visitor.client.post(f"/book/manage/{booking['token']}/cancel")
+
+    assert (response.status_code, response.headers["Content-Language"]) == (409, "zh-Hant")

@@ -12,7 +12,6 @@ from app.models.appointments import Appointment
 from app.models.classes import ClassSession, WaitlistEntry
 from app.models.organization import Branch, Brand
 from app.rules.codes import normalize_code
-from app.rules.permissions import Module
 from app.schemas.visitors import VisitorBranch, VisitorBrand
 from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_context
 from app.services.context import BranchContext
@@ -63,22 +62,16 @@ async def load_access_by_code(
         raise UnrecognizedCodeError(
             ErrorCode.BOOKING_CODE_NOT_RECOGNIZED, "booking_code matches no branch"
         )
-    access = _build_access(rows[0], now)
-    access.require_module(Module.APPOINTMENTS)
-    access.require_module(Module.VISITOR_BOOKING)
-    return access
+    return _build_access(rows[0], now)
 
 
 async def load_access_by_token(session: AsyncSession, token: str, now: datetime) -> VisitorAccess:
-    """A private link outlives the visitor booking module, because its appointment does."""
     rows = await fetch_rows(session, TOKEN_BRANCH_QUERY, {"token": token})
     if not rows:
         raise UnrecognizedCodeError(
             ErrorCode.BOOKING_LINK_NOT_RECOGNIZED, "token matches no appointment or waitlist entry"
         )
-    access = _build_access(rows[0], now)
-    access.require_module(Module.APPOINTMENTS)
-    return access
+    return _build_access(rows[0], now)
 
 
 def _build_access(row: ResultRow, now: datetime) -> VisitorAccess:
