@@ -1,4 +1,3 @@
-import secrets
 from datetime import datetime
 from uuid import UUID
 
@@ -7,14 +6,9 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
 from app.models.base import Entity, create_enum_type
+from app.rules.codes import generate_link_token
 from app.rules.languages import Language
 from app.rules.messages import ChannelType, FailureReason, MessageKind, MessageStatus
-
-TOKEN_BYTE_COUNT = 16
-
-
-def generate_opt_out_token() -> str:
-    return secrets.token_hex(TOKEN_BYTE_COUNT)
 
 
 class BranchChannel(Entity, table=True):
@@ -62,6 +56,6 @@ class Message(Entity, table=True):
     will_retry: bool = False
     manual_retry_count: int = 0
     # The secret in the link with which the customer opts out.
-    opt_out_token: str = Field(default_factory=generate_opt_out_token, unique=True)
+    opt_out_token: str = Field(default_factory=generate_link_token, unique=True)
     created_at: datetime
     sent_at: datetime | None = None

@@ -1,4 +1,4 @@
-"""Random codes that a person can read aloud and type."""
+"""Random codes that a person can read aloud and type, and the secret tokens in links."""
 
 import secrets
 import unicodedata
@@ -6,6 +6,7 @@ import unicodedata
 # No 0, O, 1, I or L, which are easily confused.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 CODE_LENGTH = 10
+TOKEN_BYTE_COUNT = 16
 
 
 def generate_code() -> str:
@@ -28,3 +29,7 @@ def format_code(code: str) -> str:
     """Split `code` into two groups, for reading aloud."""
     group_length = CODE_LENGTH // 2
     return f"{code[:group_length]} {code[group_length:]}"
+
+
+def generate_link_token() -> str:
+    return secrets.token_hex(TOKEN_BYTE_COUNT)

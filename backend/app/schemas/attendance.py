@@ -1,16 +1,10 @@
 from datetime import date, datetime
-from typing import Annotated
 from uuid import UUID
-
-from pydantic import Field
 
 from app.rules.attendance import AttendanceDay, AttendanceTotals
 from app.rules.punches import ClockMode, PunchKind
 from app.schemas.attendance_requests import AttendanceRequestSummary
 from app.schemas.common import ResponseModel
-
-# YYYY-MM, within the range of `LocalDate`.
-Month = Annotated[str, Field(pattern=r"^(19[7-9][0-9]|2[01][0-9]{2})-(0[1-9]|1[0-2])$")]
 
 
 class PunchResponse(ResponseModel):

@@ -14,11 +14,12 @@ from app.schemas.common import (
     LocalDate,
     Name,
     PageQuery,
+    Reason,
     RequestModel,
     ResponseModel,
     ShortText,
 )
-from app.schemas.punches import ManualPunchRequest, RequiredReason
+from app.schemas.punches import ManualPunchRequest
 
 
 class LeaveTypeRequest(RequestModel):
@@ -53,7 +54,7 @@ class LeaveSubmission(LeavePeriod, IdempotentRequest):
 class OvertimeSubmission(IdempotentRequest):
     work_date: LocalDate
     minutes: int = Field(ge=15, le=16 * 60)
-    reason: RequiredReason
+    reason: Reason
 
 
 class CorrectionSubmission(ManualPunchRequest, IdempotentRequest):

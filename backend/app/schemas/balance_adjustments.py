@@ -1,7 +1,6 @@
 from pydantic import Field, field_validator
 
-from app.schemas.common import IdempotentRequest, LocalDate
-from app.schemas.orders import Reason
+from app.schemas.common import IdempotentRequest, LocalDate, Reason
 
 
 class SuspensionRequest(IdempotentRequest):

@@ -24,8 +24,12 @@ ItemT = TypeVar("ItemT")
 SINGLE_LINE_PATTERN = r"^[^\x00-\x1f]*$"
 MULTILINE_PATTERN = r"^[^\x00]*$"
 
+# No request names a later instant, so it also ends an interval without an upper bound.
+MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
+
 Name = Annotated[str, Field(min_length=1, max_length=100, pattern=SINGLE_LINE_PATTERN)]
 ShortText = Annotated[str, Field(max_length=200, pattern=SINGLE_LINE_PATTERN)]
+Reason = Annotated[str, Field(min_length=1, max_length=200, pattern=SINGLE_LINE_PATTERN)]
 LongText = Annotated[str, Field(max_length=2000, pattern=MULTILINE_PATTERN)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 
@@ -33,9 +37,11 @@ Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Version = Annotated[int, Field(ge=0, lt=2**31)]
 
 LocalDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
+# YYYY-MM, within the range of `LocalDate`.
+Month = Annotated[str, Field(pattern=r"^(19[7-9][0-9]|2[01][0-9]{2})-(0[1-9]|1[0-2])$")]
 Instant = Annotated[
     AwareDatetime,
-    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=MAX_INSTANT),
     AfterValidator(lambda instant: instant.astimezone(UTC)),
 ]
 

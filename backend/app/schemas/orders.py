@@ -13,11 +13,11 @@ from app.schemas.common import (
     Money,
     MoneyInput,
     PageQuery,
+    Reason,
     RequestModel,
     ResponseModel,
 )
 
-Reason = Annotated[str, Field(min_length=1, max_length=200, pattern=SINGLE_LINE_PATTERN)]
 # An empty string means that the buyer gave none.
 TaxId = Annotated[str, Field(max_length=32, pattern=SINGLE_LINE_PATTERN)]
 

@@ -1,19 +1,14 @@
 from datetime import date, datetime
-from typing import Annotated
-
-from pydantic import Field
 
 from app.rules.punches import ClockMode, PunchKind
 from app.schemas.common import (
     IdempotentRequest,
     Instant,
     LocalDate,
+    Reason,
     RequestModel,
     ResponseModel,
-    ShortText,
 )
-
-RequiredReason = Annotated[ShortText, Field(min_length=1)]
 
 
 class ClockPunchRequest(IdempotentRequest):
@@ -38,7 +33,7 @@ class ClockResponse(ResponseModel):
 
 
 class AuditedChangeRequest(RequestModel):
-    reason: RequiredReason
+    reason: Reason
 
 
 class ManualPunchRequest(AuditedChangeRequest):

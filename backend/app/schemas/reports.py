@@ -10,8 +10,7 @@ from app.rules.appointment_status import AppointmentSource, AppointmentStatus
 from app.rules.attendance import AttendanceTotals
 from app.rules.orders import Tender
 from app.rules.reports import ReportPeriod
-from app.schemas.attendance import Month
-from app.schemas.common import Money, RequestModel, ResponseModel
+from app.schemas.common import Money, Month, RequestModel, ResponseModel
 
 
 class ReportQuery(RequestModel):

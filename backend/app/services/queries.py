@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 from pydantic import BaseModel
 from sqlalchemy import (
     ColumnElement,
+    Date,
     Executable,
     Row,
     Select,
@@ -18,6 +19,7 @@ from sqlalchemy import (
     any_,
     bindparam,
     cast,
+    func,
     literal_column,
     null,
     union_all,
@@ -118,6 +120,13 @@ async def fetch_models(
     return build_models(model, await fetch_rows(session, statement, parameters))
 
 
+def require_found(matches: Sequence[ModelT], entity_name: str, entity_id: UUID) -> ModelT:
+    """Return the result of a query for `entity_id`, or raise `NotFoundError` if it has none."""
+    if not matches:
+        raise NotFoundError(entity_name, entity_id)
+    return matches[0]
+
+
 async def load_entity(
     session: AsyncSession,
     model: type[EntityT],
@@ -179,3 +188,9 @@ def build_date_filters(
     if last_date:
         conditions.append(instant < get_day_interval(last_date, timezone).end)
     return conditions
+
+
+def build_local_date(
+    instant: SQLColumnExpression[Any] | datetime, timezone: SQLColumnExpression[str] | str
+) -> ColumnElement[date]:
+    return cast(func.timezone(timezone, instant), Date)

@@ -1,9 +1,7 @@
-import secrets
-
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.rules.appointment_status import AppointmentSource
-from app.services.visitors.booking import TOKEN_BYTE_COUNT
+from app.rules.codes import generate_link_token
 from dev.demo.business import DemoBusiness
 
 # One booking in this many is made by a relative, with the customer's phone number.
@@ -23,4 +21,4 @@ async def seed_visitor_bookings(_session: AsyncSession, demo: DemoBusiness) -> N
             name = customer_names[appointment.customer_id]
             is_relative = number % RELATIVE_INTERVAL == 0
             appointment.visitor_name = f"Robin {name.split()[-1]}" if is_relative else name
-            appointment.visitor_token = secrets.token_hex(TOKEN_BYTE_COUNT)
+            appointment.visitor_token = generate_link_token()

@@ -13,7 +13,7 @@ from app.api.routes.customers.customers import CustomersAccess
 from app.api.routes.payroll.settlements import LockAccess
 from app.api.routing import create_branch_router
 from app.rules.permissions import Permission, ReportGroup
-from app.schemas.attendance import Month
+from app.schemas.common import Month
 from app.schemas.events import Topic
 from app.schemas.orders import OrderFilter
 from app.schemas.reports import ReportQuery

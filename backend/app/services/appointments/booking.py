@@ -33,6 +33,7 @@ from app.services.customers.scope import load_customer
 from app.services.idempotency import claim_request
 from app.services.inserts import insert_rows
 from app.services.sales.appointment_orders import apply_appointment_edit
+from app.services.versions import advance_version
 
 
 def require_access_to_staff(access: BranchAccess, staff_id: UUID) -> None:
@@ -118,16 +119,6 @@ async def _lock_next_version(
     appointment = await lock_appointment(session, access, appointment_id)
     advance_version(appointment, expected_version)
     return appointment
-
-
-def advance_version(record: Appointment | ClassSession, expected_version: int) -> None:
-    if record.version != expected_version:
-        raise ConflictError(
-            ErrorCode.STALE_VERSION,
-            f"{type(record).__name__} id={record.id} has version={record.version}, "
-            f"not {expected_version}",
-        )
-    record.version += 1
 
 
 def require_individual_appointment(appointment: Appointment) -> None:

@@ -1,11 +1,10 @@
 """The schedule's lists and the month calendar, with their staff and status filters."""
 
-from calendar import monthrange
 from datetime import date
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, cast, exists, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,7 +14,7 @@ from app.models.organization import Employee
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.hours import find_day_hours
 from app.rules.intervals import Interval
-from app.rules.local_time import get_date_range_interval
+from app.rules.local_time import get_date_range_interval, get_month, list_month_dates
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.classes import ClassSessionSummary
 from app.schemas.common import Instant, Page
@@ -29,6 +28,7 @@ from app.schemas.schedule import (
 )
 from app.services.appointments.closures import list_closures
 from app.services.appointments.reads import (
+    EARLIEST_START_FIRST,
     IS_INDIVIDUAL,
     SUMMARY_QUERY,
     ScheduledModel,
@@ -41,10 +41,11 @@ from app.services.context import BranchAccess
 from app.services.organization.business_hours import load_weekly_hours
 from app.services.organization.employees import build_branch_staff_filter
 from app.services.pagination import SortKey, fetch_page
-from app.services.queries import build_date_filters, fetch_rows, load_entities
+from app.services.queries import build_date_filters, build_local_date, fetch_rows, load_entities
 
-START_SORT_KEY = SortKey([col(Appointment.start_at), col(Appointment.id)], tuple[Instant, UUID])
-CLASS_SORT_KEY = SortKey([col(ClassSession.start_at), col(ClassSession.id)], tuple[Instant, UUID])
+EARLIEST_CLASS_FIRST = SortKey(
+    [col(ClassSession.start_at), col(ClassSession.id)], tuple[Instant, UUID]
+)
 
 CANCELLED_FILTERS: dict[ScheduledModel, ColumnElement[bool]] = {
     Appointment: col(Appointment.status) == AppointmentStatus.CANCELLED,
@@ -64,7 +65,7 @@ async def list_appointments(
         service = await load_service(session, access, query.service_id)
         conditions.append(col(Appointment.service_id) == service.id)
     statement = SUMMARY_QUERY.where(*conditions)
-    return await fetch_page(session, AppointmentSummary, statement, START_SORT_KEY, query)
+    return await fetch_page(session, AppointmentSummary, statement, EARLIEST_START_FIRST, query)
 
 
 async def list_schedule_entries(
@@ -75,16 +76,18 @@ async def list_schedule_entries(
     statement = SUMMARY_QUERY.where(
         IS_INDIVIDUAL, *_build_list_conditions(access, Appointment, query)
     )
-    appointments = await fetch_page(session, AppointmentSummary, statement, START_SORT_KEY, query)
+    appointments = await fetch_page(
+        session, AppointmentSummary, statement, EARLIEST_START_FIRST, query
+    )
     statement = CLASS_SUMMARY_QUERY.where(*_build_list_conditions(access, ClassSession, query))
-    classes = await fetch_page(session, ClassSessionSummary, statement, CLASS_SORT_KEY, query)
+    classes = await fetch_page(session, ClassSessionSummary, statement, EARLIEST_CLASS_FIRST, query)
 
     get_sort_values = attrgetter("start_at", "id")
     entries: list[AppointmentSummary | ClassSessionSummary] = [*appointments.items, *classes.items]
     entries.sort(key=get_sort_values)
     page = ScheduleEntryPage(items=entries[: query.limit], next_cursor=None)
     if len(entries) > query.limit or appointments.next_cursor or classes.next_cursor:
-        page.next_cursor = START_SORT_KEY.encode_cursor(get_sort_values(page.items[-1]))
+        page.next_cursor = EARLIEST_START_FIRST.encode_cursor(get_sort_values(page.items[-1]))
     return page
 
 
@@ -92,8 +95,7 @@ async def get_month_schedule(
     session: AsyncSession, access: BranchAccess, query: MonthScheduleQuery
 ) -> list[MonthDay]:
     await _validate_staff_ids(session, access, query)
-    _, day_count = monthrange(query.date.year, query.date.month)
-    dates = [query.date.replace(day=day) for day in range(1, day_count + 1)]
+    dates = list_month_dates(get_month(query.date))
     month = get_date_range_interval(dates[0], dates[-1], access.timezone)
     appointment_counts = await _count_by_date(session, access, Appointment, query, month)
     class_counts = await _count_by_date(session, access, ClassSession, query, month)
@@ -128,9 +130,9 @@ async def _count_by_date(
         conditions.append(IS_INDIVIDUAL)
     if not schedule_filter.statuses:
         conditions.append(~CANCELLED_FILTERS[model])
-    local_start = func.timezone(access.timezone.key, col(model.start_at))
+    local_date = build_local_date(col(model.start_at), access.timezone.key)
     statement = (
-        select(cast(local_start, Date).label("local_date"), func.count().label("row_count"))
+        select(local_date.label("local_date"), func.count().label("row_count"))
         .where(build_start_filter(interval, model), *conditions)
         .group_by("local_date")
     )

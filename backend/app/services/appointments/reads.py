@@ -7,7 +7,6 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import NotFoundError
 from app.models.appointments import Appointment
 from app.models.catalog import Resource, ServiceItem
 from app.models.classes import ClassSession
@@ -19,8 +18,16 @@ from app.rules.intervals import Interval
 from app.rules.orders import OrderStatus
 from app.rules.permissions import Permission
 from app.schemas.appointments import AppointmentDetail, AppointmentSummary
+from app.schemas.common import Instant
 from app.services.context import BranchAccess
-from app.services.queries import bind_any_id, fetch_models, get_response_columns, load_entity
+from app.services.pagination import SortKey
+from app.services.queries import (
+    bind_any_id,
+    fetch_models,
+    get_response_columns,
+    load_entity,
+    require_found,
+)
 
 AppointmentRecord = Appointment | AppointmentSummary
 ScheduledModel = type[Appointment] | type[ClassSession]
@@ -29,6 +36,9 @@ Creator = aliased(Employee)
 Visit = aliased(Appointment)
 
 IS_INDIVIDUAL = col(Appointment.class_session_id).is_(None)
+START_COLUMNS = [col(Appointment.start_at), col(Appointment.id)]
+EARLIEST_START_FIRST = SortKey(START_COLUMNS, tuple[Instant, UUID])
+LATEST_START_FIRST = SortKey(START_COLUMNS, tuple[Instant, UUID], is_descending=True)
 
 
 def build_bound_staff_filter(model: ScheduledModel, parameter_name: str) -> ColumnElement[bool]:
@@ -134,9 +144,7 @@ async def get_appointment(
 ) -> AppointmentDetail:
     parameters = get_scope_parameters(access) | {"appointment_id": appointment_id}
     details = await fetch_models(session, AppointmentDetail, DETAIL_QUERY, parameters)
-    if not details:
-        raise NotFoundError("Appointment", appointment_id)
-    return details[0]
+    return require_found(details, "Appointment", appointment_id)
 
 
 async def lock_appointment(

@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
@@ -16,9 +15,9 @@ from app.schemas.reassignments import (
 )
 from app.services.appointments.affected import build_staff_booking
 from app.services.appointments.announcements import announce_changes
-from app.services.appointments.booking import advance_version, require_open_status
+from app.services.appointments.booking import require_open_status
 from app.services.appointments.calendar import load_sparse_calendar
-from app.services.appointments.reads import build_appointment_scope
+from app.services.appointments.reads import IS_INDIVIDUAL, build_appointment_scope
 from app.services.appointments.staff import list_bookable_staff
 from app.services.appointments.staff_notifications import notify_staff
 from app.services.classes.cancellation import cancel_rosters
@@ -30,6 +29,7 @@ from app.services.messaging.appointment_messages import message_customers
 from app.services.organization.employees import build_branch_staff_filter
 from app.services.queries import load_entities
 from app.services.sales.appointment_orders import cancel_order, lock_appointment_orders
+from app.services.versions import advance_version
 
 
 async def apply_reassignments(
@@ -44,7 +44,7 @@ async def apply_reassignments(
 
     rosters = await lock_rosters(session, access, list(class_items))
     # A seat changes only together with its class session.
-    scope = build_appointment_scope(access) & col(Appointment.class_session_id).is_(None)
+    scope = build_appointment_scope(access) & IS_INDIVIDUAL
     appointments = await load_entities(
         session, Appointment, list(appointment_items), scope, for_update=True
     )

@@ -3,7 +3,6 @@
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from dataclasses import replace
-from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlmodel import col, func, select
@@ -19,6 +18,7 @@ from app.rules.local_time import get_day_interval
 from app.rules.permissions import Permission
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.classes import ClassSessionSummary
+from app.schemas.common import MAX_INSTANT
 from app.schemas.employees import EmployeeOption
 from app.schemas.reassignments import ReassignableBooking, ReassignmentOptions, ReassignmentQuery
 from app.services.appointments.affected import build_staff_booking, list_appointments_during
@@ -30,8 +30,6 @@ from app.services.queries import bind_any_id, fetch_rows, load_entity
 
 Record = AppointmentSummary | ClassSessionSummary
 
-# The end of an interval without an upper bound. No request may name a later instant.
-MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
 
 PAID_IDS_QUERY = select(func.coalesce(Appointment.class_session_id, Appointment.id)).where(
     (col(Appointment.id) == bind_any_id("ids"))

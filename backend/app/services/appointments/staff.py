@@ -7,13 +7,12 @@ from sqlalchemy import bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import NotFoundError
 from app.models.availability import StaffAvailability
 from app.models.organization import Employee
 from app.rules.permissions import EmployeeStatus
 from app.schemas.schedule import StaffMember
 from app.services.organization.employees import build_branch_staff_filter
-from app.services.queries import RowQuery, fetch_models, get_response_columns
+from app.services.queries import RowQuery, fetch_models, get_response_columns, require_found
 
 STAFF_QUERY = (
     select(
@@ -52,9 +51,7 @@ async def get_staff_member(session: AsyncSession, branch_id: UUID, staff_id: UUI
     """Return an employee of the branch with their hours and services, bookable or not."""
     statement = STAFF_QUERY.where(col(Employee.id) == staff_id)
     members = await fetch_models(session, StaffMember, statement, {"branch_id": branch_id})
-    if not members:
-        raise NotFoundError("Employee", staff_id)
-    return members[0]
+    return require_found(members, "Employee", staff_id)
 
 
 @cache

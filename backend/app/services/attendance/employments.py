@@ -5,8 +5,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
-from sqlalchemy import Uuid, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import bindparam, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,7 +16,13 @@ from app.rules.local_time import list_month_dates
 from app.rules.permissions import Permission
 from app.rules.punches import ClockMode
 from app.services.context import BranchAccess
-from app.services.queries import RowQuery, fetch_models, get_response_columns
+from app.services.queries import (
+    RowQuery,
+    bind_any_id,
+    fetch_models,
+    get_response_columns,
+    require_found,
+)
 
 
 class Employment(BaseModel):
@@ -54,9 +59,7 @@ EMPLOYMENTS_QUERY: RowQuery = select(
     select(col(Brand.currency)).join_from(Branch, Brand).where(IS_HOME_BRANCH).label("currency"),
 ).order_by(col(Employee.id))
 
-EMPLOYMENTS_BY_ID_QUERY = EMPLOYMENTS_QUERY.where(
-    col(Employee.id) == any_(bindparam("employee_ids", type_=ARRAY(Uuid)))
-)
+EMPLOYMENTS_BY_ID_QUERY = EMPLOYMENTS_QUERY.where(col(Employee.id) == bind_any_id("employee_ids"))
 EMPLOYMENT_QUERY = EMPLOYMENTS_QUERY.where(
     col(Employee.id) == bindparam("employee_id"),
     (col(Employee.id) == bindparam("caller_id"))
@@ -76,9 +79,7 @@ async def load_employment(
         "branch_id": access.branch_id,
     }
     employments = await fetch_models(session, Employment, statement, parameters)
-    if not employments:
-        raise NotFoundError("Employee", employee_id)
-    return employments[0]
+    return require_found(employments, "Employee", employee_id)
 
 
 async def load_home_employment(

@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
 from app.models.organization import Employee
 from app.rules.appointment_status import AppointmentStatus
@@ -36,7 +35,7 @@ from app.services.attendance.request_reads import can_decide_for, list_active_re
 from app.services.attendance.submissions import create_request, get_leave_interval
 from app.services.context import BranchAccess
 from app.services.idempotency import claim_request
-from app.services.messaging.channel_settings import find_channel
+from app.services.messaging.channel_settings import find_channel, load_channel
 from app.services.messaging.sending import MessageDraft, queue_messages
 from app.services.organization.employees import build_employee_scope
 from app.services.organization.guards import load_editor
@@ -119,11 +118,7 @@ async def _message_booked_customers(
 ) -> None:
     access.require_module(Module.MESSAGING)
     access.require_permission(Permission.MESSAGES_SEND)
-    channel = await find_channel(session, access)
-    if channel is None:
-        raise ConflictError(
-            ErrorCode.NO_MESSAGE_CHANNEL, f"branch_id={access.branch_id} has no channel"
-        )
+    channel = await load_channel(session, access)
     statement = select(Appointment.customer_id).where(
         Appointment.branch_id == access.branch_id,
         Appointment.staff_id == staff_id,

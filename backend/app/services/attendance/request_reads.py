@@ -8,7 +8,6 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import NotFoundError
 from app.models.attendance import AttendanceRequest, Punch
 from app.models.organization import Branch, Employee
 from app.rules.attendance_requests import ACTIVE_STATUSES, RequestStatus
@@ -33,6 +32,7 @@ from app.services.queries import (
     fetch_rows,
     get_response_columns,
     has_matching_row,
+    require_found,
 )
 
 Decider = aliased(Employee)
@@ -84,9 +84,7 @@ async def get_request(
         | (col(Employee.home_branch_id) == access.branch_id),
     )
     details = await fetch_models(session, AttendanceRequestDetail, statement)
-    if not details:
-        raise NotFoundError("AttendanceRequest", request_id)
-    [detail] = details
+    detail = require_found(details, "AttendanceRequest", request_id)
     require_read_permission(
         access, detail.employee_id, own=Permission.REQUESTS_OWN, others=Permission.REQUESTS_APPROVE
     )

@@ -10,8 +10,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Text, Uuid, and_, any_, bindparam, cast, exists, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Text, and_, bindparam, cast, exists, select, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,7 +20,7 @@ from app.rules.attendance import AttendanceTotals
 from app.rules.payroll import calculate_pay
 from app.services.attendance.employments import IS_HOME_BRANCH, list_employments
 from app.services.attendance.months import EmployeeMonth, load_employee_months
-from app.services.queries import build_lookup, fetch_rows
+from app.services.queries import bind_any_id, build_lookup, fetch_rows
 
 IS_HOME_BRAND = col(Brand.id) == Branch.brand_id
 IS_CURRENT = and_(
@@ -51,7 +50,7 @@ STORED_SUMMARIES_QUERY = (
     .join_from(Employee, Branch, IS_HOME_BRANCH)
     .join(Brand, IS_HOME_BRAND)
     .outerjoin(VALID_TOTALS, true())
-    .where(col(Employee.home_branch_id) == any_(bindparam("branch_ids", type_=ARRAY(Uuid))))
+    .where(col(Employee.home_branch_id) == bind_any_id("branch_ids"))
 )
 
 

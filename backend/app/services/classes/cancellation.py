@@ -15,7 +15,6 @@ from app.rules.notifications import NotificationKind
 from app.rules.permissions import Permission
 from app.schemas.classes import ClassCancellationRequest, ClassSessionDetail
 from app.schemas.events import EventType
-from app.services.appointments.booking import advance_version
 from app.services.appointments.reads import build_schedule_scope
 from app.services.classes.announcements import announce_to_coaches
 from app.services.classes.editing import require_open_class
@@ -26,6 +25,7 @@ from app.services.context import BranchAccess
 from app.services.messaging.appointment_messages import message_customers
 from app.services.messaging.waitlist_messages import message_cancelled_waitlists
 from app.services.sales.appointment_orders import cancel_order, lock_appointment_orders
+from app.services.versions import advance_version
 
 
 async def cancel_class_session(

@@ -13,11 +13,7 @@ from app.schemas.appointments import AppointmentPosition
 from app.schemas.classes import ClassSessionDetail, ClassSessionUpdateRequest
 from app.schemas.events import EventType
 from app.services.appointments.affected import build_staff_booking
-from app.services.appointments.booking import (
-    advance_version,
-    build_rebooking,
-    require_access_to_staff,
-)
+from app.services.appointments.booking import build_rebooking, require_access_to_staff
 from app.services.appointments.reservation import reserve_booking
 from app.services.catalog.service_items import load_service
 from app.services.classes.announcements import announce_to_coaches, publish_class_change
@@ -28,6 +24,7 @@ from app.services.classes.waitlist import promote_waitlist
 from app.services.context import BranchAccess
 from app.services.messaging.appointment_messages import message_customers
 from app.services.sales.appointment_orders import lock_appointment_orders
+from app.services.versions import advance_version
 
 POSITION_FIELDS = set(AppointmentPosition.model_fields)
 

@@ -1,4 +1,8 @@
-"""When an employee starts and stops being `onboarding`."""
+"""When an employee starts and stops being `onboarding`.
+
+Each change locks the organization. Otherwise a signature and an archiving could each see the
+other's document as pending.
+"""
 
 from uuid import UUID
 
@@ -7,11 +11,12 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.contracts import ContractTemplate, SignedContract
-from app.models.organization import Branch, Employee, Organization, RoleAssignment
+from app.models.organization import Branch, Employee, RoleAssignment
 from app.rules.contracts import TemplateKind
 from app.rules.permissions import EmployeeStatus, Module
 from app.schemas.events import EventType
 from app.services.events import publish_event
+from app.services.organization.guards import lock_organization
 from app.services.queries import fetch_rows, has_matching_row
 
 # Relates an employee to the onboarding documents that their home branch requires.
@@ -33,21 +38,16 @@ IS_SIGNED = (
 HAS_UNSIGNED_DOCUMENT = exists().where(IS_REQUIRED_DOCUMENT, ~IS_SIGNED).correlate(Employee)
 
 
-async def lock_onboarding(session: AsyncSession, organization_id: UUID) -> None:
-    """Without it, a signature and an archiving could each see the other's document as pending."""
-    await session.get_one(Organization, organization_id, with_for_update={"key_share": True})
-
-
 async def start_onboarding(session: AsyncSession, employee: Employee) -> None:
     """Make a newly hired `employee` onboarding if they have a document to sign."""
-    await lock_onboarding(session, employee.organization_id)
+    await lock_organization(session, employee.organization_id)
     if await has_matching_row(session, col(Employee.id) == employee.id, HAS_UNSIGNED_DOCUMENT):
         employee.status = EmployeeStatus.ONBOARDING
 
 
 async def activate_finished_employees(session: AsyncSession, organization_id: UUID) -> None:
     """Call after any change that can leave an onboarding employee with nothing to sign."""
-    await lock_onboarding(session, organization_id)
+    await lock_organization(session, organization_id)
     statement = (
         update(Employee)
         .where(

@@ -15,12 +15,12 @@ from app.services.contracts.activation import (
     IS_REQUIRED_DOCUMENT,
     IS_SIGNED,
     activate_finished_employees,
-    lock_onboarding,
 )
 from app.services.contracts.drafts import build_draft, build_employee_values
 from app.services.contracts.signing import PendingContract, sign_contract
 from app.services.contracts.templates import TEMPLATE_ORDER
 from app.services.idempotency import claim_request
+from app.services.organization.guards import lock_organization
 from app.services.queries import RowQuery, fetch_models, fetch_rows
 
 DOCUMENTS_QUERY: RowQuery = (
@@ -50,7 +50,7 @@ async def sign_document(
 ) -> None:
     if (await claim_request(session, access.branch_id, request, access.now)).is_repeat:
         return
-    await lock_onboarding(session, access.organization_id)
+    await lock_organization(session, access.organization_id)
     drafts = {
         document.template_id: document.draft for document in await list_documents(session, access)
     }

@@ -6,7 +6,6 @@ from sqlalchemy import ColumnElement, select
 from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import ConflictError, ErrorCode
 from app.models.contracts import ContractTemplate
 from app.rules.audit import AuditAction
 from app.rules.contracts import PLACEHOLDERS_BY_KIND, TemplateKind, validate_placeholders
@@ -24,6 +23,7 @@ from app.services.contracts.activation import activate_finished_employees
 from app.services.events import publish_event
 from app.services.idempotency import claim_request
 from app.services.queries import fetch_models, get_response_columns, load_entities, load_entity
+from app.services.versions import advance_version
 
 TEMPLATE_ORDER = (col(ContractTemplate.position), col(ContractTemplate.id))
 IS_CUSTOMER_TEMPLATE = col(ContractTemplate.kind) == TemplateKind.CUSTOMER
@@ -95,14 +95,9 @@ async def update_template(
     template = await load_entity(
         session, ContractTemplate, template_id, _build_scope(access), for_update=True
     )
-    if request.version != template.version:
-        raise ConflictError(
-            ErrorCode.STALE_VERSION,
-            f"template_id={template_id} has version={template.version}, not {request.version}",
-        )
+    advance_version(template, request.version)
     validate_placeholders(template.kind, request.body)
     template.title, template.body = request.title, request.body
-    template.version += 1
     return await _record_change(session, access, AuditAction.TEMPLATE_UPDATED, template)
 
 

@@ -6,7 +6,6 @@ from sqlalchemy import select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import ConflictError, ErrorCode, NotFoundError
 from app.models.customers import Customer
 from app.models.organization import Employee
 from app.rules.customer_details import normalize_phone, normalize_search_text
@@ -26,7 +25,8 @@ from app.services.customers.scope import (
 from app.services.events import publish_event
 from app.services.idempotency import claim_request
 from app.services.organization.employees import build_branch_staff_filter
-from app.services.queries import fetch_models, get_response_columns, load_entity
+from app.services.queries import fetch_models, get_response_columns, load_entity, require_found
+from app.services.versions import advance_version
 
 PERSONAL_FIELDS = {"name", "search_name", "phone", "email", "notes"}
 
@@ -51,7 +51,6 @@ def build_customer(
 
 def replace_personal_fields(customer: Customer, source: Customer) -> None:
     customer.sqlmodel_update(source.model_dump(include=PERSONAL_FIELDS))
-    customer.version += 1
 
 
 async def get_customer(
@@ -59,9 +58,7 @@ async def get_customer(
 ) -> CustomerDetail:
     statement = DETAIL_QUERY.where(col(Customer.id) == customer_id, build_customer_scope(access))
     details = await fetch_models(session, CustomerDetail, statement)
-    if not details:
-        raise NotFoundError("Customer", customer_id)
-    return details[0]
+    return require_found(details, "Customer", customer_id)
 
 
 async def create_customer(
@@ -85,11 +82,7 @@ async def update_customer(
     session: AsyncSession, access: BranchAccess, customer_id: UUID, request: CustomerUpdateRequest
 ) -> CustomerDetail:
     customer = await load_customer(session, access, customer_id, for_update=True)
-    if customer.version != request.version:
-        raise ConflictError(
-            ErrorCode.STALE_VERSION,
-            f"customer_id={customer_id} has version={customer.version}, not {request.version}",
-        )
+    advance_version(customer, request.version)
     previous_coach_id = customer.coach_id
     await _assign_coach(session, access, customer, request.coach_id)
     replace_personal_fields(

@@ -42,3 +42,4 @@ def anonymize_customer(context: BranchContext, customer: Customer) -> None:
     replace_personal_fields(customer, build_customer(context, name, phone=""))
     customer.coach_id = None
     customer.is_anonymized = True
+    customer.version += 1

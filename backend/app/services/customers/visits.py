@@ -8,15 +8,17 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.appointments import IS_PAYMENT_OUTSTANDING, Appointment
 from app.rules.appointment_status import OPEN_STATUSES
 from app.schemas.appointments import AppointmentSummary
-from app.schemas.common import Instant, Page
+from app.schemas.common import Page
 from app.schemas.customers import AppointmentSubset, CustomerAppointmentsQuery
-from app.services.appointments.listing import START_SORT_KEY
-from app.services.appointments.reads import SUMMARY_QUERY, build_appointment_scope
+from app.services.appointments.reads import (
+    EARLIEST_START_FIRST,
+    LATEST_START_FIRST,
+    SUMMARY_QUERY,
+    build_appointment_scope,
+)
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_unlocked_customer
-from app.services.pagination import SortKey, fetch_page
-
-LATEST_FIRST_SORT_KEY = SortKey(START_SORT_KEY.columns, tuple[Instant, UUID], is_descending=True)
+from app.services.pagination import fetch_page
 
 
 async def list_customer_appointments(
@@ -32,5 +34,5 @@ async def list_customer_appointments(
         )
     elif query.subset == AppointmentSubset.UNPAID:
         statement = statement.where(IS_PAYMENT_OUTSTANDING)
-    sort_key = START_SORT_KEY if query.subset else LATEST_FIRST_SORT_KEY
+    sort_key = EARLIEST_START_FIRST if query.subset else LATEST_START_FIRST
     return await fetch_page(session, AppointmentSummary, statement, sort_key, query)

@@ -6,12 +6,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.organization import Branch, Brand, Employee, Role, RoleAssignment
 from app.schemas.identity import IdCard
 from app.services.context import BranchAccess
+from app.services.organization.employees import build_organization_filter
 from app.services.queries import load_entity
 
 
 async def get_id_card(session: AsyncSession, access: BranchAccess, employee_id: UUID) -> IdCard:
-    is_colleague = col(Employee.organization_id) == access.organization_id
-    employee = await load_entity(session, Employee, employee_id, is_colleague)
+    employee = await load_entity(session, Employee, employee_id, build_organization_filter(access))
     statement = (
         select(RoleAssignment.branch_id, Role.name)
         .join_from(RoleAssignment, Role)

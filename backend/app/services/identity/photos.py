@@ -18,6 +18,7 @@ from app.services.context import BranchAccess
 from app.services.events import publish_event
 from app.services.files import FileContent, delete_files, get_file, store_image
 from app.services.identity.records import load_employee_record
+from app.services.organization.employees import build_organization_filter
 from app.services.organization.guards import require_editable_employee
 from app.services.queries import RowQuery, fetch_models
 
@@ -28,7 +29,7 @@ async def list_photos(session: AsyncSession, access: BranchAccess) -> list[Emplo
     statement: RowQuery = select(
         col(Employee.id).label("employee_id"), col(Employee.photo_file_id).label("file_id")
     ).where(
-        col(Employee.organization_id) == access.organization_id,
+        build_organization_filter(access),
         col(Employee.photo_file_id).is_not(None),
     )
     return await fetch_models(session, EmployeePhoto, statement)
@@ -36,7 +37,7 @@ async def list_photos(session: AsyncSession, access: BranchAccess) -> list[Emplo
 
 async def get_photo_file(session: AsyncSession, access: BranchAccess, file_id: UUID) -> FileContent:
     is_colleague_photo = exists().where(
-        col(Employee.organization_id) == access.organization_id,
+        build_organization_filter(access),
         col(Employee.photo_file_id) == StoredFile.id,
     )
     return await get_file(session, file_id, is_colleague_photo)

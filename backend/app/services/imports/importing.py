@@ -8,7 +8,6 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from openpyxl.utils import get_column_letter
-from sqlalchemy import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.config import Settings
@@ -30,6 +29,7 @@ from app.schemas.imports import (
     ImportRowError,
     ImportSummary,
 )
+from app.services.advisory_locks import acquire_advisory_lock
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess, BranchContext
 from app.services.customers.tombstones import find_deleted_record_keys
@@ -45,7 +45,6 @@ from app.services.imports.customers import (
     load_coach_ids,
 )
 from app.services.imports.reading import ImportFile, read_table
-from app.services.queries import fetch_rows
 
 SAMPLE_COUNT = 3
 MAX_LISTED_ERROR_COUNT = 50
@@ -80,8 +79,7 @@ async def commit_import(
     options: ImportOptions,
 ) -> ImportSummary:
     # A simultaneous import waits here, and then finds the rows that this one added.
-    lock_key = func.hashtextextended(f"import {access.brand_id}", 0)
-    await fetch_rows(session, select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"import {access.brand_id}")
 
     plan = await _build_plan(session, settings, access, file, options)
     if plan.errors and not options.should_skip_invalid_rows:

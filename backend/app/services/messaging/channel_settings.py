@@ -6,7 +6,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.adapters.messaging.channel import MessageChannelProvider
-from app.errors import ErrorCode, InvalidInputError
+from app.errors import ConflictError, ErrorCode, InvalidInputError
 from app.models.messaging import BranchChannel
 from app.rules.audit import AuditAction
 from app.rules.permissions import Module
@@ -24,6 +24,15 @@ async def find_channel(session: AsyncSession, context: BranchContext) -> BranchC
     if Module.MESSAGING not in context.modules:
         return None
     return (await session.exec(CHANNEL_QUERY, params={"branch_id": context.branch_id})).first()
+
+
+async def load_channel(session: AsyncSession, context: BranchContext) -> BranchChannel:
+    channel = await find_channel(session, context)
+    if channel is None:
+        raise ConflictError(
+            ErrorCode.NO_MESSAGE_CHANNEL, f"branch_id={context.branch_id} has no channel"
+        )
+    return channel
 
 
 async def get_channel_settings(

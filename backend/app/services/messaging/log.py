@@ -6,7 +6,6 @@ from sqlalchemy import ColumnElement, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import NotFoundError
 from app.models.customers import Customer
 from app.models.messaging import Message
 from app.models.organization import Employee
@@ -15,7 +14,7 @@ from app.schemas.messaging import MessageListQuery, MessageResponse
 from app.services.context import BranchAccess
 from app.services.customers.scope import build_customer_id_filter, load_unlocked_customer
 from app.services.pagination import SortKey, fetch_page
-from app.services.queries import fetch_models, get_response_columns
+from app.services.queries import fetch_models, get_response_columns, require_found
 
 NEWEST_FIRST = SortKey(
     [col(Message.created_at), col(Message.id)], tuple[Instant, UUID], is_descending=True
@@ -52,6 +51,4 @@ async def get_message(
 ) -> MessageResponse:
     statement = MESSAGES_QUERY.where(col(Message.id) == message_id, build_message_scope(access))
     messages = await fetch_models(session, MessageResponse, statement)
-    if not messages:
-        raise NotFoundError("Message", message_id)
-    return messages[0]
+    return require_found(messages, "Message", message_id)

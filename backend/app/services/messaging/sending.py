@@ -13,9 +13,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.base import generate_id
 from app.models.customers import Customer
-from app.models.messaging import BranchChannel, Message, generate_opt_out_token
+from app.models.messaging import BranchChannel, Message
 from app.models.organization import Branch, Brand
 from app.models.outbox import OutboxKind
+from app.rules.codes import generate_link_token
 from app.rules.languages import Language
 from app.rules.message_text import (
     render_body,
@@ -130,5 +131,5 @@ def _build_message_row(
         "body": render_body(draft.language, draft.kind, params),
         "language": draft.language,
         "created_at": context.now,
-        "opt_out_token": generate_opt_out_token(),
+        "opt_out_token": generate_link_token(),
     }

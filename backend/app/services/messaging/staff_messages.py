@@ -18,7 +18,7 @@ from app.schemas.messaging import (
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer, load_unlocked_customer
 from app.services.idempotency import claim_request
-from app.services.messaging.channel_settings import find_channel
+from app.services.messaging.channel_settings import load_channel
 from app.services.messaging.log import build_message_scope, get_message
 from app.services.messaging.sending import MessageDraft, MessagePayload, queue_messages
 from app.services.outbox import enqueue_entries
@@ -95,11 +95,7 @@ async def _require_channel_to(
     session: AsyncSession, access: BranchAccess, customer: Customer
 ) -> BranchChannel:
     """Return the branch's channel, or raise the reason why it cannot reach `customer`."""
-    channel = await find_channel(session, access)
-    if channel is None:
-        raise ConflictError(
-            ErrorCode.NO_MESSAGE_CHANNEL, f"branch_id={access.branch_id} has no channel"
-        )
+    channel = await load_channel(session, access)
     if customer.is_opted_out:
         raise ConflictError(ErrorCode.CUSTOMER_OPTED_OUT, f"customer_id={customer.id} opted out")
     if channel.type == ChannelType.EMAIL and customer.email is None:

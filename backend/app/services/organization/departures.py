@@ -3,7 +3,6 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -30,7 +29,7 @@ from app.services.organization.employees import (
 )
 from app.services.organization.employment import edit_employment_dates, get_employment
 from app.services.organization.guards import Editor, begin_access_change, load_editor
-from app.services.queries import has_matching_row, load_entity
+from app.services.queries import build_local_date, has_matching_row, load_entity
 
 IS_CURRENT_EMPLOYEE = col(Employee.status) != EmployeeStatus.LEFT
 
@@ -87,7 +86,7 @@ async def cancel_departure(
 
 async def complete_due_departures(session: AsyncSession, now: datetime) -> None:
     """End the access of everyone whose last day has passed at their home branch."""
-    home_branch_date = cast(func.timezone(Branch.timezone, now), Date)
+    home_branch_date = build_local_date(now, col(Branch.timezone))
     statement = (
         select(Employee)
         .join(Branch, col(Branch.id) == Employee.home_branch_id)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func, or_, select
+from sqlalchemy import func, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,9 +19,9 @@ from app.services.organization.employees import (
     list_employees,
 )
 from app.services.organization.guards import load_editor
-from app.services.queries import RowQuery, fetch_models, load_entity
+from app.services.queries import RowQuery, build_local_date, fetch_models, load_entity
 
-BOOKING_DATE = cast(func.timezone(Branch.timezone, PENDING_BOOKINGS.c.start_at), Date)
+BOOKING_DATE = build_local_date(PENDING_BOOKINGS.c.start_at, col(Branch.timezone))
 
 UNCOVERED_BOOKINGS_QUERY: RowQuery = (
     select(

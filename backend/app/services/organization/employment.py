@@ -5,7 +5,6 @@ from contextlib import asynccontextmanager
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
@@ -13,7 +12,7 @@ from app.models.organization import Employee
 from app.rules.audit import AuditAction
 from app.rules.permissions import HOME_BRANCH_PERMISSIONS, Permission
 from app.schemas.employees import EmployeeDetail, EmploymentRequest
-from app.services.attendance.employments import EMPLOYMENTS_QUERY, Employment
+from app.services.attendance.employments import Employment, list_employments
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.contracts.activation import activate_finished_employees
@@ -22,7 +21,6 @@ from app.services.organization.employee_detail import get_employee, list_employe
 from app.services.organization.employees import load_editable_employee
 from app.services.organization.guards import Editor, begin_access_change
 from app.services.payroll.month_lock import edit_period
-from app.services.queries import fetch_models
 
 AUDITED_FIELDS = {"hire_date", "clock_mode", "home_branch_name"}
 
@@ -55,8 +53,7 @@ async def update_employment(
 
 
 async def get_employment(session: AsyncSession, employee_id: UUID) -> Employment:
-    statement = EMPLOYMENTS_QUERY.where(col(Employee.id) == employee_id)
-    [employment] = await fetch_models(session, Employment, statement)
+    [employment] = await list_employments(session, [employee_id])
     return employment
 
 

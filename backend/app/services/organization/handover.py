@@ -14,6 +14,7 @@ from app.models.organization import Brand, Employee, RoleAssignment
 from app.rules.intervals import Interval
 from app.rules.local_time import get_day_interval
 from app.rules.permissions import EmployeeStatus, Permission
+from app.schemas.common import MAX_INSTANT
 from app.schemas.departures import (
     BrandCustomers,
     CustomerHandover,
@@ -21,7 +22,6 @@ from app.schemas.departures import (
     DepartureTerms,
 )
 from app.schemas.employees import EmployeeOption
-from app.services.appointments.reassignment_options import MAX_INSTANT
 from app.services.appointments.staff_reassignment import list_staff_bookings
 from app.services.organization.announcements import announce_brand_change
 from app.services.organization.guards import Editor

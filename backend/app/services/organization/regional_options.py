@@ -10,6 +10,7 @@ from babel import Locale
 from babel.numbers import get_territory_currencies
 
 from app.rules.languages import Language
+from app.rules.translation import LOCALES
 from app.schemas.organization import (
     CurrencyOption,
     RegionalOptionsResponse,
@@ -20,7 +21,7 @@ from app.schemas.organization import (
 
 @lru_cache(maxsize=len(Language))
 def get_regional_options(today: date, language: Language) -> RegionalOptionsResponse:
-    locale = Locale.parse(language, sep="-")
+    locale = LOCALES[language]
     timezones_by_region = _read_timezones_by_region()
     regions = [
         RegionOption(

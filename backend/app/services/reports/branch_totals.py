@@ -13,16 +13,10 @@ from app.models.organization import Branch
 from app.models.stored_totals import BranchInvalidation, BranchTotals, TotalsEntry
 from app.rules.local_time import get_month, list_month_dates
 from app.services.advisory_locks import try_advisory_lock
-from app.services.queries import RowQuery, fetch_rows
+from app.services.queries import RowQuery, build_local_date, fetch_rows
 from app.services.reports.appointments import APPOINTMENT_FACTS
 from app.services.reports.breakdowns import INVALIDATED_DATE, build_stored_entries_query
-from app.services.reports.facts import (
-    REQUESTED_DATES,
-    FactSource,
-    build_entries_query,
-    build_local_date,
-    sum_entries,
-)
+from app.services.reports.facts import REQUESTED_DATES, FactSource, build_entries_query, sum_entries
 from app.services.reports.performance import PERFORMANCE_FACTS
 from app.services.reports.revenue import PAYMENT_FACTS
 

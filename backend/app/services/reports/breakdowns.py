@@ -12,8 +12,6 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     Executable,
-    Uuid,
-    any_,
     bindparam,
     case,
     cast,
@@ -28,14 +26,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch, Employee
 from app.models.stored_totals import BranchInvalidation, BranchTotals, TotalsEntry
-from app.services.queries import RowQuery, fetch_rows
-from app.services.reports.facts import (
-    REQUESTED_DATES,
-    FactSource,
-    build_entries_query,
-    build_local_date,
-    sum_entries,
-)
+from app.services.queries import RowQuery, bind_any_id, build_local_date, fetch_rows
+from app.services.reports.facts import REQUESTED_DATES, FactSource, build_entries_query, sum_entries
 from app.services.reports.scope import ReportScope
 
 # The sum of each measure, by its name. A measure without rows is 0.
@@ -60,7 +52,7 @@ FIRST_STALE_DATE = (
     .scalar_subquery()
 )
 # Stored totals count every row, so they do not serve a caller who sees only some.
-IS_RESTRICTED = col(Branch.id) == any_(bindparam("restricted_branch_ids", type_=ARRAY(Uuid)))
+IS_RESTRICTED = col(Branch.id) == bind_any_id("restricted_branch_ids")
 FIRST_LIVE_DATE = case(
     (IS_RESTRICTED, PERIODS.c.first_date),
     else_=func.least(FIRST_STALE_DATE, PERIODS.c.last_date + 1),
@@ -75,7 +67,7 @@ BRANCH_PERIODS = (
         FIRST_LIVE_DATE.label("first_live_date"),
     )
     .join_from(Branch, PERIODS, true())
-    .where(col(Branch.id) == any_(bindparam("branch_ids", type_=ARRAY(Uuid))))
+    .where(col(Branch.id) == bind_any_id("branch_ids"))
     .cte("branch_periods")
 )
 LIVE_DAYS = (
@@ -174,7 +166,7 @@ async def load_names(
 def _build_names_query(model: type[Branch | Employee]) -> RowQuery:
     return (
         select(col(model.id), col(model.name))
-        .where(col(model.id) == any_(bindparam("ids", type_=ARRAY(Uuid))))
+        .where(col(model.id) == bind_any_id("ids"))
         .order_by(col(model.name), col(model.id))
     )
 

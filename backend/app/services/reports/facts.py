@@ -28,7 +28,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, array
 from app.models.stored_totals import TotalsEntry
 from app.rules.permissions import Permission, ReportGroup
 from app.services.context import BranchAccess
-from app.services.queries import RowQuery, build_lookup
+from app.services.queries import RowQuery, build_local_date, build_lookup
 
 NamedColumns = Mapping[str, SQLColumnExpression[Any]]
 
@@ -125,12 +125,6 @@ def sum_entries(entries: Iterable[TotalsEntry]) -> dict[tuple[str, str], list[De
             amounts = list(map(add, earlier_amounts, amounts))
         sums_by_key[dimension, value] = amounts
     return sums_by_key
-
-
-def build_local_date(
-    instant: SQLColumnExpression[Any], timezone: SQLColumnExpression[str]
-) -> ColumnElement[date]:
-    return cast(func.timezone(timezone, instant), Date)
 
 
 def _build_day_filters(source: FactSource, days: FromClause) -> list[ColumnElement[bool]]:

@@ -27,14 +27,16 @@ from app.schemas.reports import (
     RevenueReport,
     TenderRevenue,
 )
-from app.services.queries import ResultRow, RowQuery, build_lookup, fetch_rows
-from app.services.reports.breakdowns import Breakdowns, Sums, fetch_breakdowns, load_names
-from app.services.reports.facts import (
-    Dimension,
-    FactSource,
-    NamedColumns,
+from app.services.queries import (
+    ResultRow,
+    RowQuery,
+    bind_any_id,
     build_local_date,
+    build_lookup,
+    fetch_rows,
 )
+from app.services.reports.breakdowns import Breakdowns, Sums, fetch_breakdowns, load_names
+from app.services.reports.facts import Dimension, FactSource, NamedColumns
 from app.services.reports.scope import ReportScope
 from app.services.sales.order_scope import build_order_scope
 
@@ -72,7 +74,7 @@ REFUND_ROWS: RowQuery = (
     .join(Branch, col(Branch.id) == Refund.branch_id)
     .where(
         col(Refund.amount) > 0,
-        col(Refund.branch_id) == any_(bindparam("branch_ids", type_=ARRAY(Uuid))),
+        col(Refund.branch_id) == bind_any_id("branch_ids"),
         col(Refund.created_at).between(bindparam("start_at"), bindparam("end_at")),
         REFUND_DATE.between(bindparam("first_date"), bindparam("last_date")),
     )

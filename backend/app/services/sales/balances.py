@@ -9,7 +9,6 @@ from sqlalchemy import ColumnElement, and_, case, exists, literal, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import NotFoundError
 from app.models.balances import IS_NEARLY_USED_UP, Balance, LedgerEntry
 from app.models.customers import Customer
 from app.models.organization import Branch, Employee
@@ -35,7 +34,7 @@ from app.services.customers.scope import (
     load_unlocked_customer,
 )
 from app.services.pagination import SortKey, fetch_page
-from app.services.queries import RowQuery, fetch_models, get_response_columns
+from app.services.queries import RowQuery, fetch_models, get_response_columns, require_found
 from app.services.sales.covered_services import build_service_names_column
 from app.services.sales.products import load_product
 
@@ -96,9 +95,7 @@ async def get_balance(
     summaries = await list_balance_summaries(
         session, access, col(Balance.id) == balance_id, build_customer_scope(access)
     )
-    if not summaries:
-        raise NotFoundError("Balance", balance_id)
-    [summary] = summaries
+    summary = require_found(summaries, "Balance", balance_id)
     access.require_module(PREPAID_MODULES[summary.kind])
     ledger = await _list_ledger_entries(session, access, balance_id)
     is_adjustable = FINAL_REASONS.isdisjoint(entry.reason for entry in ledger)

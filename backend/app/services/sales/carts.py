@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from babel.numbers import get_currency_precision
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
@@ -19,13 +18,11 @@ from app.rules.orders import OrderKind, OrderStatus, require_order_status
 from app.rules.permissions import Module, Permission
 from app.rules.pricing import LineItem
 from app.rules.program_suspensions import is_suspended_on
-from app.schemas.appointments import AppointmentSummary
 from app.schemas.balances import BalanceSummary
 from app.schemas.checkout import CheckoutDraft, CheckoutTarget
-from app.services.appointments.reads import SUMMARY_QUERY, lock_appointment
+from app.services.appointments.reads import load_summaries, lock_appointment
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
-from app.services.queries import fetch_models
 from app.services.sales.appointment_orders import build_appointment_line, lock_appointment_order
 from app.services.sales.balances import list_usable_balances
 from app.services.sales.order_lines import get_discount, list_lines
@@ -66,8 +63,7 @@ async def get_checkout_draft(
     customer = await session.get_one(Customer, order.customer_id)
     appointment, balances, preselected_balance_id = None, [], None
     if cart.appointment:
-        statement = SUMMARY_QUERY.where(col(Appointment.id) == cart.appointment.id)
-        [appointment] = await fetch_models(session, AppointmentSummary, statement)
+        [appointment] = await load_summaries(session, [cart.appointment.id])
         balances = await _list_covering_balances(session, access, cart.appointment)
         # A visitor who typed another name may not be the customer who owns the balances.
         if balances and appointment.visitor_name is None:

@@ -12,7 +12,8 @@ from app.errors import ConflictError, ErrorCode, InvalidInputError
 from app.models.cash_reconciliations import CashReconciliation
 from app.models.organization import Employee
 from app.rules.audit import AuditAction
-from app.rules.local_time import get_day_interval, get_instant, get_weekday
+from app.rules.hours import find_day_hours
+from app.rules.local_time import get_day_interval, get_instant
 from app.rules.money import round_money
 from app.rules.orders import Tender
 from app.rules.permissions import Module, Permission
@@ -95,7 +96,7 @@ async def get_business_day(
 async def is_reconciliation_due(session: AsyncSession, access: BranchAccess) -> bool:
     """Return True near and after today's closing time, until today's totals are reconciled."""
     weekly_hours = await load_weekly_hours(session, access.branch_id)
-    hours = next((day for day in weekly_hours if day.weekday == get_weekday(access.today)), None)
+    hours = find_day_hours(weekly_hours, access.today)
     if hours is None:
         return False
     if access.now < get_instant(access.today, hours.close_minute, access.timezone) - DUE_LEAD_TIME:

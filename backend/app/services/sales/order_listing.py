@@ -19,7 +19,7 @@ from app.schemas.orders import (
 )
 from app.services.context import BranchAccess, BranchContext
 from app.services.customers.scope import load_unlocked_customer
-from app.services.organization.employees import build_branch_staff_filter
+from app.services.organization.employees import build_branch_staff_filter, build_organization_filter
 from app.services.pagination import SortKey, fetch_page
 from app.services.queries import (
     build_date_filters,
@@ -70,7 +70,7 @@ def _build_staff_scope(context: BranchContext) -> ColumnElement[bool]:
         col(Order.staff_id) == Employee.id, col(Order.branch_id) == context.branch_id
     )
     has_order = latest_time_query.scalar_subquery().is_not(None)
-    is_in_organization = col(Employee.organization_id) == context.organization_id
+    is_in_organization = build_organization_filter(context)
     return is_in_organization & (build_branch_staff_filter(context.branch_id) | has_order)
 
 

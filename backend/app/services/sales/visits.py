@@ -1,7 +1,6 @@
 """The payment status of appointments: storing it, and finding the unpaid and the prepaid."""
 
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, func
 from sqlalchemy import select as select_columns
@@ -14,18 +13,18 @@ from app.models.organization import Branch
 from app.rules.appointment_status import AppointmentStatus, PaymentStatus, get_status_after_payment
 from app.rules.orders import OrderStatus
 from app.schemas.checkout import UnpaidVisit, UnpaidVisitTotals
-from app.schemas.common import Instant, Page, PageQuery
+from app.schemas.common import Page, PageQuery
 from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_change, announce_changes
-from app.services.appointments.reads import SUMMARY_QUERY, build_appointment_scope
+from app.services.appointments.reads import (
+    LATEST_START_FIRST,
+    SUMMARY_QUERY,
+    build_appointment_scope,
+)
 from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_context
 from app.services.context import BranchAccess, BranchContext
-from app.services.pagination import SortKey, fetch_page
+from app.services.pagination import fetch_page
 from app.services.queries import fetch_models, fetch_rows
-
-LATEST_START_FIRST = SortKey(
-    [col(Appointment.start_at), col(Appointment.id)], tuple[Instant, UUID], is_descending=True
-)
 
 OPEN_TOTAL_QUERY = select_columns(col(Order.total)).where(
     col(Order.appointment_id) == Appointment.id, col(Order.status) == OrderStatus.OPEN

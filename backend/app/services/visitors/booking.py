@@ -1,6 +1,5 @@
 """Booking a time or a class for a visitor, from the app and from the web page alike."""
 
-import secrets
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -12,10 +11,12 @@ from app.models.appointments import Appointment
 from app.models.classes import ClassSession, WaitlistEntry
 from app.models.customers import Customer
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus
+from app.rules.codes import generate_link_token
 from app.rules.languages import Language
 from app.rules.visitors import MAX_FUTURE_BOOKING_COUNT
 from app.schemas.events import EventType
 from app.schemas.visitors import VisitorBookingRequest
+from app.services.advisory_locks import acquire_advisory_lock
 from app.services.appointments.announcements import announce_change
 from app.services.appointments.reads import load_summaries
 from app.services.appointments.reservation import build_appointment_row
@@ -30,10 +31,6 @@ from app.services.visitors.access import VisitorAccess
 from app.services.visitors.classes import lock_offered_session
 from app.services.visitors.contracts import sign_required_contract
 from app.services.visitors.slots import reserve_slot
-
-TOKEN_BYTE_COUNT = 16
-
-PHONE_LOCK_QUERY = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 
 MATCHING_CUSTOMER_QUERY = (
     select(col(Customer.id))
@@ -86,7 +83,7 @@ async def create_visitor_booking(
     customer_id = await _match_or_create_customer(session, access, request.name, request.phone)
     await _require_count_below_limit(session, access, customer_id)
     await sign_required_contract(session, access, service, request, customer_id)
-    token = secrets.token_hex(TOKEN_BYTE_COUNT)
+    token = generate_link_token()
 
     if service.class_capacity is not None:
         class_session = await lock_offered_session(session, access, request)
@@ -142,7 +139,7 @@ async def _match_or_create_customer(
     new_customer = build_customer(access, name, phone)
     # The customer row may not exist yet, so the number itself is locked. Simultaneous bookings
     # would otherwise create the customer twice, or pass the booking limit together.
-    await fetch_rows(session, PHONE_LOCK_QUERY, {"key": f"{access.brand_id} {new_customer.phone}"})
+    await acquire_advisory_lock(session, f"{access.brand_id} {new_customer.phone}")
 
     parameters = {
         "brand_id": access.brand_id,

@@ -5,7 +5,7 @@ from uuid import UUID
 from app.api.dependencies import DatabaseSession, MemberAccess, require_permission
 from app.api.routing import create_branch_router
 from app.rules.permissions import Module, Permission
-from app.schemas.attendance import Month
+from app.schemas.common import Month
 from app.schemas.events import Topic
 from app.schemas.payroll import BranchSettlementResponse, PayslipConfirmation, PayslipResponse
 from app.schemas.punches import AuditedChangeRequest
