@@ -1,7 +1,6 @@
-"""Permissions, report groups, modules and the roles that a new brand starts with."""
+"""Permissions, report groups and modules."""
 
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass
 from enum import StrEnum, auto
 
 
@@ -106,61 +105,3 @@ def get_enabled_modules(module_switches: Mapping[str, bool]) -> frozenset[Module
         module for module, required in REQUIRED_MODULES.items() if required not in switched_on
     }
     return frozenset(switched_on - unusable)
-
-
-@dataclass(frozen=True)
-class RoleTemplate:
-    name_key: str
-    permissions: tuple[Permission, ...]
-    report_groups: tuple[ReportGroup, ...] = ()
-
-
-COACH_ROLE = RoleTemplate(
-    "defaults.roles.coach",
-    (
-        Permission.APPOINTMENTS_OWN,
-        Permission.CUSTOMERS_OWN,
-        Permission.APPOINTMENTS_CHECK_IN,
-        Permission.PUNCHES_OWN,
-        Permission.REQUESTS_OWN,
-        Permission.PAYSLIPS_OWN,
-    ),
-)
-FRONT_DESK_ROLE = RoleTemplate(
-    "defaults.roles.front_desk",
-    (
-        *COACH_ROLE.permissions,
-        Permission.APPOINTMENTS_ALL,
-        Permission.APPOINTMENTS_CANCEL,
-        Permission.CUSTOMERS_ALL,
-        Permission.ORDERS_CHECKOUT,
-        Permission.INVOICES_ISSUE,
-        Permission.CASH_RECONCILE,
-        Permission.ORDERS_SELL,
-        Permission.TICKETS_TRANSFER,
-        Permission.MESSAGES_SEND,
-    ),
-)
-MANAGER_ROLE = RoleTemplate(
-    "defaults.roles.manager",
-    (
-        *FRONT_DESK_ROLE.permissions,
-        Permission.ORDERS_DISCOUNT,
-        Permission.ORDERS_VOID,
-        Permission.ORDERS_REFUND,
-        Permission.BALANCES_ADJUST,
-        Permission.CUSTOMERS_MERGE,
-        Permission.PROGRAMS_EDIT,
-        Permission.REQUESTS_APPROVE,
-        Permission.PUNCHES_EDIT,
-    ),
-    (
-        ReportGroup.REVENUE,
-        ReportGroup.APPOINTMENTS,
-        ReportGroup.PERFORMANCE,
-        ReportGroup.ATTENDANCE,
-    ),
-)
-OWNER_ROLE = RoleTemplate("defaults.roles.owner", tuple(Permission), tuple(ReportGroup))
-
-DEFAULT_ROLES = (OWNER_ROLE, MANAGER_ROLE, FRONT_DESK_ROLE, COACH_ROLE)

@@ -10,7 +10,7 @@ from app.rules.permissions import Module, Permission
 from app.schemas.attendance import HomeAttendance
 from app.schemas.home import HomeResponse, TodayAppointments
 from app.services.appointments.reads import build_start_filter, list_appointment_summaries
-from app.services.attendance.clock import list_clocked_in
+from app.services.attendance.presence import list_clocked_in
 from app.services.attendance.request_reads import count_approvals
 from app.services.context import BranchAccess
 from app.services.organization.setup_checklist import find_setup_checklist

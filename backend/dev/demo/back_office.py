@@ -9,7 +9,8 @@ from app.models.audit import AuditEntry
 from app.models.auth import User
 from app.models.organization import Employee
 from app.rules.audit import AuditAction
-from app.rules.permissions import FRONT_DESK_ROLE, EmployeeStatus
+from app.rules.default_roles import FRONT_DESK_ROLE
+from app.rules.permissions import EmployeeStatus
 from app.services.auth.users import get_or_create_user_id
 from dev.demo.business import DemoBusiness
 

@@ -7,8 +7,8 @@ from uuid import uuid4
 from app.models.auth import User
 from app.models.base import generate_id
 from app.models.organization import Branch, Brand, Employee, Organization, Role, RoleAssignment
+from app.rules.default_roles import COACH_ROLE
 from app.rules.hours import DayHours
-from app.rules.permissions import COACH_ROLE
 from app.services.organization.business_hours import store_weekly_hours
 from tests.support.server import DEFAULT_TIMEZONE, ApiClient, Server, generate_email
 

@@ -2,7 +2,8 @@
 
 from datetime import date
 
-from app.rules.permissions import COACH_ROLE, EmployeeStatus, Permission
+from app.rules.default_roles import COACH_ROLE
+from app.rules.permissions import EmployeeStatus, Permission
 from tests.support.notifications import remove_roles
 from tests.support.organization import create_employee
 from tests.support.server import DEFAULT_DATE, generate_email, get_body

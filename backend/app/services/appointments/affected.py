@@ -18,14 +18,12 @@ from app.schemas.appointments import AppointmentSummary
 from app.schemas.classes import ClassSessionSummary
 from app.schemas.organization import AffectedAppointmentsResponse
 from app.services.appointments.calendar import load_calendar
-from app.services.appointments.reads import (
-    IS_INDIVIDUAL,
-    SUMMARY_QUERY,
+from app.services.appointments.reads import IS_INDIVIDUAL, SUMMARY_QUERY, list_appointment_summaries
+from app.services.appointments.scope import (
     ScheduledModel,
     build_bound_scope,
     build_bound_staff_filter,
     get_scope_parameters,
-    list_appointment_summaries,
 )
 from app.services.appointments.staff import list_bookable_staff
 from app.services.classes.reads import CLASS_SUMMARY_QUERY, list_class_summaries

@@ -15,8 +15,7 @@ from app.schemas.availability import BlockedTimeCreateRequest, BlockedTimeReques
 from app.schemas.events import EventType
 from app.schemas.organization import AffectedAppointmentsResponse
 from app.services.appointments.affected import list_appointments_during
-from app.services.appointments.booking import require_access_to_staff
-from app.services.appointments.reads import get_own_staff_id
+from app.services.appointments.scope import get_own_staff_id, require_access_to_staff
 from app.services.context import BranchAccess
 from app.services.events import publish_event
 from app.services.idempotency import claim_request

@@ -11,7 +11,6 @@ from app.models.classes import ClassSession
 from app.rules.appointment_status import OPEN_STATUSES
 from app.rules.availability import Booking
 from app.rules.intervals import Interval
-from app.rules.permissions import Permission
 from app.rules.slots import build_booking
 from app.schemas.appointments import (
     AppointmentCreateRequest,
@@ -22,11 +21,12 @@ from app.schemas.appointments import (
 )
 from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_change
-from app.services.appointments.reads import get_appointment, lock_appointment
+from app.services.appointments.reads import get_appointment
 from app.services.appointments.reservation import (
     build_appointment_row,
     reserve_booking,
 )
+from app.services.appointments.scope import lock_appointment, require_access_to_staff
 from app.services.catalog.service_items import load_individual_service, load_service
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
@@ -34,11 +34,6 @@ from app.services.idempotency import claim_request
 from app.services.inserts import insert_rows
 from app.services.sales.appointment_orders import apply_appointment_edit
 from app.services.versions import advance_version
-
-
-def require_access_to_staff(access: BranchAccess, staff_id: UUID) -> None:
-    if staff_id != access.employee_id:
-        access.require_permission(Permission.APPOINTMENTS_ALL)
 
 
 async def create_appointment(

@@ -36,7 +36,8 @@ from app.rules.appointment_status import RELEASED_STATUSES
 from app.rules.attendance_requests import RequestStatus
 from app.rules.availability import BusyKind
 from app.rules.intervals import Interval
-from app.services.appointments.reads import IS_INDIVIDUAL, ScheduledModel
+from app.services.appointments.reads import IS_INDIVIDUAL
+from app.services.appointments.scope import ScheduledModel
 from app.services.context import BranchContext
 from app.services.queries import ResultRow, RowQuery, fetch_rows
 

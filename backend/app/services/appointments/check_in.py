@@ -15,11 +15,8 @@ from app.rules.codes import normalize_code
 from app.rules.intervals import Interval
 from app.schemas.appointments import AppointmentDetail
 from app.schemas.events import EventType
-from app.services.appointments.reads import (
-    build_appointment_scope,
-    get_appointment,
-    lock_appointment,
-)
+from app.services.appointments.reads import get_appointment
+from app.services.appointments.scope import build_appointment_scope, lock_appointment
 from app.services.appointments.status import store_status
 from app.services.context import BranchAccess
 from app.services.queries import RowQuery, fetch_rows

@@ -27,16 +27,12 @@ from app.schemas.copies import (
 from app.schemas.events import EventType
 from app.schemas.schedule import describe_conflict
 from app.services.appointments.announcements import announce_changes
-from app.services.appointments.reads import (
-    SUMMARIES_BY_ID_QUERY,
-    build_bound_scope,
-    get_scope_parameters,
-    load_summaries,
-)
+from app.services.appointments.reads import SUMMARIES_BY_ID_QUERY, load_summaries
 from app.services.appointments.reservation import (
     build_appointment_row,
     load_target_calendar,
 )
+from app.services.appointments.scope import build_bound_scope, get_scope_parameters
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customers
 from app.services.idempotency import claim_request

@@ -31,10 +31,9 @@ from app.services.appointments.reads import (
     EARLIEST_START_FIRST,
     IS_INDIVIDUAL,
     SUMMARY_QUERY,
-    ScheduledModel,
-    build_schedule_scope,
     build_start_filter,
 )
+from app.services.appointments.scope import ScheduledModel, build_schedule_scope
 from app.services.catalog.service_items import load_service
 from app.services.classes.reads import CLASS_SUMMARY_QUERY, IS_SESSION_SEAT
 from app.services.context import BranchAccess

@@ -17,7 +17,8 @@ from app.services.appointments.affected import build_staff_booking
 from app.services.appointments.announcements import announce_changes
 from app.services.appointments.booking import require_open_status
 from app.services.appointments.calendar import load_sparse_calendar
-from app.services.appointments.reads import IS_INDIVIDUAL, build_appointment_scope
+from app.services.appointments.reads import IS_INDIVIDUAL
+from app.services.appointments.scope import build_appointment_scope
 from app.services.appointments.staff import list_bookable_staff
 from app.services.appointments.staff_notifications import notify_staff
 from app.services.classes.cancellation import cancel_rosters

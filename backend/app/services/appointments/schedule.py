@@ -24,15 +24,10 @@ from app.schemas.schedule import (
     StaffMember,
     UnavailablePeriod,
 )
-from app.services.appointments.booking import require_access_to_staff
 from app.services.appointments.busy_times import UNAVAILABLE_TIMES_QUERY, fetch_busy_times
 from app.services.appointments.calendar import list_candidate_resources, load_calendar
-from app.services.appointments.reads import (
-    IS_INDIVIDUAL,
-    SUMMARY_QUERY,
-    get_appointment,
-    get_own_staff_id,
-)
+from app.services.appointments.reads import IS_INDIVIDUAL, SUMMARY_QUERY, get_appointment
+from app.services.appointments.scope import get_own_staff_id, require_access_to_staff
 from app.services.appointments.staff import list_bookable_staff
 from app.services.catalog.service_items import load_service
 from app.services.classes.reads import CLASS_SUMMARY_QUERY, load_class_session

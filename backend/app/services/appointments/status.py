@@ -16,8 +16,9 @@ from app.schemas.appointments import AppointmentDetail
 from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_change
 from app.services.appointments.booking import build_rebooking
-from app.services.appointments.reads import get_appointment, lock_appointment
+from app.services.appointments.reads import get_appointment
 from app.services.appointments.reservation import reserve_booking
+from app.services.appointments.scope import lock_appointment
 from app.services.catalog.service_items import load_service
 from app.services.classes.locks import lock_seat_session
 from app.services.classes.seats import reserve_seat

@@ -19,11 +19,11 @@ from app.schemas.events import EventType
 from app.schemas.schedule import describe_conflict
 from app.schemas.walk_ins import WalkInRequest, WalkInStaffMember
 from app.services.appointments.announcements import announce_change
-from app.services.appointments.booking import require_access_to_staff
 from app.services.appointments.calendar import list_candidate_resources, load_calendar
 from app.services.appointments.reads import get_appointment
 from app.services.appointments.reservation import build_appointment, reserve_booking
 from app.services.appointments.schedule import list_visible_staff
+from app.services.appointments.scope import require_access_to_staff
 from app.services.catalog.service_items import load_individual_service
 from app.services.context import BranchAccess
 from app.services.customers.profiles import build_customer

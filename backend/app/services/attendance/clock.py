@@ -1,32 +1,26 @@
-"""An employee's own punches, and who is clocked in."""
+"""An employee's own punches."""
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.attendance import Punch
-from app.models.organization import Employee
 from app.rules.local_time import get_local_date
 from app.rules.punches import (
     CLOCK_TOLERANCE,
-    CLOSING_KINDS,
-    MAX_INTERVAL_DURATION,
-    SLOT_INDEXES,
     PunchRecord,
     evaluate_punch,
     require_not_in_future,
 )
-from app.schemas.attendance import ClockedInEmployee
 from app.schemas.events import EventType
 from app.schemas.punches import ClockPunch, ClockPunchRequest, ClockResponse
 from app.services.attendance.employments import Employment, load_employment
 from app.services.attendance.months import PUNCH_TIME_ORDER
-from app.services.context import BranchAccess, BranchContext
+from app.services.context import BranchAccess
 from app.services.events import publish_event
 from app.services.idempotency import claim_request
 from app.services.payroll.month_lock import edit_period
@@ -41,22 +35,6 @@ RECENT_PUNCHES_QUERY = (
     .order_by(*PUNCH_TIME_ORDER)
 )
 OWN_PUNCHES_QUERY = RECENT_PUNCHES_QUERY.where(col(Punch.employee_id) == bindparam("employee_id"))
-
-BranchPunch = aliased(Punch)
-BRANCH_EMPLOYEE_IDS_QUERY = select(col(BranchPunch.employee_id)).where(
-    col(BranchPunch.branch_id) == bindparam("branch_id"),
-    col(BranchPunch.punched_at) >= bindparam("since"),
-)
-# Includes their punches at other branches, where they may have clocked out.
-BRANCH_STAFF_PUNCHES_QUERY = (
-    RECENT_PUNCHES_QUERY.add_columns(col(Punch.employee_id), col(Employee.name))
-    .join_from(Punch, Employee)
-    .where(
-        # ARRAY runs once. IN can be planned as a join that reads each employee's whole history.
-        col(Punch.employee_id) == any_(func.array(BRANCH_EMPLOYEE_IDS_QUERY.scalar_subquery())),
-        col(Punch.punched_at) >= bindparam("since"),
-    )
-)
 
 
 async def get_clock(session: AsyncSession, access: BranchAccess) -> ClockResponse:
@@ -107,23 +85,6 @@ async def publish_punch_change(
 ) -> None:
     for branch_id in {employment.home_branch_id, *branch_ids}:
         await publish_event(session, EventType.PUNCH_CHANGED, branch_id)
-
-
-async def list_clocked_in(session: AsyncSession, context: BranchContext) -> list[ClockedInEmployee]:
-    """Return those whose latest slot or overtime punch opened an interval at this branch."""
-    parameters = {
-        "branch_id": context.branch_id,
-        "since": context.now - MAX_INTERVAL_DURATION,
-        "first_date": context.today - WORK_DATE_LOOKBACK,
-    }
-    rows = await fetch_rows(session, BRANCH_STAFF_PUNCHES_QUERY, parameters)
-    latest_rows = {(row.employee_id, row.kind in SLOT_INDEXES): row for row in rows}
-    employees = {
-        row.employee_id: ClockedInEmployee(id=row.employee_id, name=row.name, since=row.punched_at)
-        for row in latest_rows.values()
-        if row.kind in CLOSING_KINDS and row.branch_id == context.branch_id
-    }
-    return list(employees.values())
 
 
 async def _fetch_recent_punches(

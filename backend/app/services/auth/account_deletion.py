@@ -13,7 +13,7 @@ from app.rules.permissions import Module
 from app.services.auth.devices import sign_out_all_devices
 from app.services.context import UserAccess
 from app.services.organization.announcements import announce_brand_change, announce_employee_change
-from app.services.organization.brands import CANDIDATES_QUERY
+from app.services.organization.default_merchant import CANDIDATES_QUERY
 from app.services.organization.guards import lock_organization
 from app.services.queries import fetch_rows
 

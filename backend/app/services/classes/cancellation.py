@@ -15,7 +15,7 @@ from app.rules.notifications import NotificationKind
 from app.rules.permissions import Permission
 from app.schemas.classes import ClassCancellationRequest, ClassSessionDetail
 from app.schemas.events import EventType
-from app.services.appointments.reads import build_schedule_scope
+from app.services.appointments.scope import build_schedule_scope
 from app.services.classes.announcements import announce_to_coaches
 from app.services.classes.editing import require_open_class
 from app.services.classes.locks import Roster, lock_rosters

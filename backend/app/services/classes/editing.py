@@ -13,8 +13,9 @@ from app.schemas.appointments import AppointmentPosition
 from app.schemas.classes import ClassSessionDetail, ClassSessionUpdateRequest
 from app.schemas.events import EventType
 from app.services.appointments.affected import build_staff_booking
-from app.services.appointments.booking import build_rebooking, require_access_to_staff
+from app.services.appointments.booking import build_rebooking
 from app.services.appointments.reservation import reserve_booking
+from app.services.appointments.scope import require_access_to_staff
 from app.services.catalog.service_items import load_service
 from app.services.classes.announcements import announce_to_coaches, publish_class_change
 from app.services.classes.locks import Roster, lock_rosters

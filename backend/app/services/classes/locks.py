@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
 from app.models.classes import ClassSession, WaitlistEntry
-from app.services.appointments.reads import build_schedule_scope
+from app.services.appointments.scope import build_schedule_scope
 from app.services.context import BranchAccess, BranchContext
 from app.services.queries import bind_any_id, load_entities
 

@@ -21,8 +21,8 @@ from app.schemas.classes import (
     RosterSeat,
     WaitlistEntryResponse,
 )
-from app.services.appointments.reads import (
-    SUMMARY_QUERY,
+from app.services.appointments.reads import SUMMARY_QUERY
+from app.services.appointments.scope import (
     build_bound_scope,
     build_schedule_scope,
     get_scope_parameters,

@@ -16,10 +16,10 @@ from app.rules.copies import list_copy_start_times
 from app.rules.notifications import NotificationKind
 from app.rules.slots import build_booking
 from app.schemas.classes import ClassSeriesResponse, ClassSessionCreateRequest
-from app.services.appointments.booking import require_access_to_staff
 from app.services.appointments.reservation import (
     reserve_weekly_bookings,
 )
+from app.services.appointments.scope import require_access_to_staff
 from app.services.catalog.service_items import load_active_service
 from app.services.classes.announcements import announce_to_coaches
 from app.services.context import BranchAccess

@@ -11,7 +11,7 @@ from app.models.classes import ClassSession, WaitlistEntry
 from app.schemas.classes import ClassSessionDetail
 from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_changes
-from app.services.appointments.reads import build_schedule_scope
+from app.services.appointments.scope import build_schedule_scope
 from app.services.catalog.service_items import load_service
 from app.services.classes.announcements import publish_class_change
 from app.services.classes.reads import IS_WAITING, get_class_session, load_class_session

@@ -10,12 +10,8 @@ from app.rules.appointment_status import OPEN_STATUSES
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.common import Page
 from app.schemas.customers import AppointmentSubset, CustomerAppointmentsQuery
-from app.services.appointments.reads import (
-    EARLIEST_START_FIRST,
-    LATEST_START_FIRST,
-    SUMMARY_QUERY,
-    build_appointment_scope,
-)
+from app.services.appointments.reads import EARLIEST_START_FIRST, LATEST_START_FIRST, SUMMARY_QUERY
+from app.services.appointments.scope import build_appointment_scope
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_unlocked_customer
 from app.services.pagination import fetch_page

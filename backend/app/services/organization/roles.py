@@ -9,7 +9,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import ConflictError, ErrorCode, ForbiddenError
 from app.models.organization import Brand, Role, RoleAssignment
 from app.rules.audit import AuditAction
-from app.rules.permissions import DEFAULT_ROLES, Permission
+from app.rules.default_roles import DEFAULT_ROLES
+from app.rules.permissions import Permission
 from app.rules.translation import get_text
 from app.schemas.roles import RoleRequest, RoleResponse
 from app.services.audit import apply_audited_update, record_audit_entry

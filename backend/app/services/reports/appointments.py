@@ -19,7 +19,7 @@ from app.schemas.reports import (
     SourceAppointments,
     StatusAppointments,
 )
-from app.services.appointments.reads import build_appointment_scope
+from app.services.appointments.scope import build_appointment_scope
 from app.services.reports.breakdowns import Sums, fetch_breakdowns, load_names
 from app.services.reports.facts import Dimension, FactSource
 from app.services.reports.scope import ReportScope

@@ -3,32 +3,24 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from babel.numbers import get_currency_precision
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
-from app.models.catalog import ServiceItem
-from app.models.customers import Customer
 from app.models.orders import Order
 from app.rules.appointment_status import AppointmentStatus
-from app.rules.balances import ProductTerms, covers_service
-from app.rules.local_time import get_local_date
+from app.rules.balances import ProductTerms
 from app.rules.orders import OrderKind, OrderStatus, require_order_status
 from app.rules.permissions import Module, Permission
 from app.rules.pricing import LineItem
-from app.rules.program_suspensions import is_suspended_on
-from app.schemas.balances import BalanceSummary
-from app.schemas.checkout import CheckoutDraft, CheckoutTarget
-from app.services.appointments.reads import load_summaries, lock_appointment
+from app.schemas.checkout import CheckoutTarget
+from app.services.appointments.scope import lock_appointment
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
 from app.services.sales.appointment_orders import build_appointment_line, lock_appointment_order
-from app.services.sales.balances import list_usable_balances
-from app.services.sales.order_lines import get_discount, list_lines
+from app.services.sales.order_lines import list_lines
 from app.services.sales.order_scope import lock_order_with_appointment
 from app.services.sales.products import load_product
-from app.services.sales.sale_contracts import find_sale_contract
 
 
 @dataclass
@@ -52,52 +44,6 @@ async def load_cart(session: AsyncSession, access: BranchAccess, target: Checkou
     assert target.order_id, "CheckoutTarget validates that one target is set"
     order, appointment = await lock_order_with_appointment(session, access, target.order_id)
     return await _load_stored_cart(session, order, appointment)
-
-
-async def get_checkout_draft(
-    session: AsyncSession, access: BranchAccess, target: CheckoutTarget
-) -> CheckoutDraft:
-    """Takes the locks of a checkout, so it waits for one in progress and reports its result."""
-    cart = await load_cart(session, access, target)
-    order, (main_line, *extra_lines) = cart.order, cart.lines
-    customer = await session.get_one(Customer, order.customer_id)
-    appointment, balances, preselected_balance_id = None, [], None
-    if cart.appointment:
-        [appointment] = await load_summaries(session, [cart.appointment.id])
-        balances = await _list_covering_balances(session, access, cart.appointment)
-        # A visitor who typed another name may not be the customer who owns the balances.
-        if balances and appointment.visitor_name is None:
-            preselected_balance_id = balances[0].id
-    contract = await find_sale_contract(session, access, order, main_line)
-    return CheckoutDraft(
-        kind=order.kind,
-        order_id=cart.stored_order_id,
-        order_version=order.version,
-        customer_id=customer.id,
-        customer_name=customer.name,
-        appointment=appointment,
-        product_terms=order.product_terms,
-        main_line=main_line,
-        extra_lines=extra_lines,
-        discount=get_discount(order) if order.discount else None,
-        balances=balances,
-        preselected_balance_id=preselected_balance_id,
-        minor_unit_digits=get_currency_precision(access.currency),
-        contract=contract.draft if contract else None,
-    )
-
-
-async def _list_covering_balances(
-    session: AsyncSession, access: BranchAccess, appointment: Appointment
-) -> list[BalanceSummary]:
-    service = await session.get_one(ServiceItem, appointment.service_id)
-    visit_date = get_local_date(appointment.start_at, access.timezone)
-    return [
-        balance
-        for balance in await list_usable_balances(session, access, appointment.customer_id)
-        if covers_service(balance.service_keys, service.service_key)
-        and not is_suspended_on(balance, visit_date)
-    ]
 
 
 async def _load_stored_cart(

@@ -16,11 +16,8 @@ from app.schemas.checkout import UnpaidVisit, UnpaidVisitTotals
 from app.schemas.common import Page, PageQuery
 from app.schemas.events import EventType
 from app.services.appointments.announcements import announce_change, announce_changes
-from app.services.appointments.reads import (
-    LATEST_START_FIRST,
-    SUMMARY_QUERY,
-    build_appointment_scope,
-)
+from app.services.appointments.reads import LATEST_START_FIRST, SUMMARY_QUERY
+from app.services.appointments.scope import build_appointment_scope
 from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_context
 from app.services.context import BranchAccess, BranchContext
 from app.services.pagination import fetch_page

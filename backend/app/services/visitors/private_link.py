@@ -1,15 +1,12 @@
 """What the holder of a booking's private link can see and do."""
 
-from datetime import UTC, datetime
-
-from icalendar import Calendar, Event
 from sqlalchemy import bindparam
 from sqlalchemy import select as select_columns
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.config import Settings
-from app.errors import ConflictError, ErrorCode, UnrecognizedCodeError
+from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
 from app.models.catalog import ServiceItem
 from app.models.organization import Employee
@@ -76,31 +73,3 @@ async def cancel_visitor_booking(session: AsyncSession, access: VisitorAccess, t
     await store_status(session, access, appointment, AppointmentStatus.CANCELLED)
     if class_session is not None:
         await promote_waitlist(session, access, class_session)
-
-
-def build_calendar_file(booking: VisitorBooking, now: datetime) -> bytes:
-    """Return `booking` as an iCalendar file."""
-    if booking.check_in_code is None:
-        raise UnrecognizedCodeError(
-            ErrorCode.BOOKING_LINK_NOT_RECOGNIZED, "a waitlist entry has no calendar file"
-        )
-    location_parts = [booking.brand.name, booking.branch.name, booking.branch.address]
-    event = Event()
-    event.add("uid", f"{booking.check_in_code}@foyer")
-    event.add("dtstamp", now)
-    event.add("dtstart", booking.start_at.astimezone(UTC))
-    event.add("dtend", booking.end_at.astimezone(UTC))
-    event.add("summary", f"{booking.service_name} · {booking.brand.name}")
-    event.add("location", ", ".join(filter(None, location_parts)))
-    # Google Calendar ignores the URL property.
-    event.add("description", booking.url)
-    event.add("url", booking.url)
-    event.add(
-        "status", "CANCELLED" if booking.status == AppointmentStatus.CANCELLED else "CONFIRMED"
-    )
-
-    calendar = Calendar()
-    calendar.add("version", "2.0")
-    calendar.add("prodid", "-//Foyer//Visitor booking//EN")
-    calendar.add_component(event)
-    return bytes(calendar.to_ical())

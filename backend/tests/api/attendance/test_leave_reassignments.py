@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from app.rules.permissions import FRONT_DESK_ROLE, Permission
+from app.rules.default_roles import FRONT_DESK_ROLE
+from app.rules.permissions import Permission
 from tests.support import classes
 from tests.support.appointments import create_appointment, get_appointment
 from tests.support.attendance import create_leave_type, grant_leave

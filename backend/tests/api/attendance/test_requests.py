@@ -1,6 +1,6 @@
 import pytest
 
-from app.rules.permissions import MANAGER_ROLE
+from app.rules.default_roles import MANAGER_ROLE
 from tests.support.appointments import create_appointment, get_day_schedule
 from tests.support.attendance import (
     create_leave_type,

@@ -6,7 +6,8 @@ from sqlmodel import col, update
 from app.adapters.messaging.channel import SENT
 from app.jobs.outbox import drain_outbox
 from app.models.messaging import Message
-from app.rules.permissions import COACH_ROLE, FRONT_DESK_ROLE, Permission
+from app.rules.default_roles import COACH_ROLE, FRONT_DESK_ROLE
+from app.rules.permissions import Permission
 from app.services.outbox import MAX_ATTEMPT_COUNT
 from dev.messaging import RecordingChannel
 from tests.support.messaging import (

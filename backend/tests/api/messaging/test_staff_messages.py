@@ -6,7 +6,8 @@ import pytest
 from app.adapters.messaging.provider import ConfiguredChannelProvider
 from app.config import EmailCredential
 from app.jobs.outbox import drain_outbox
-from app.rules.permissions import COACH_ROLE, Permission
+from app.rules.default_roles import COACH_ROLE
+from app.rules.permissions import Permission
 from dev.messaging import EMAIL_CREDENTIAL_REF
 from tests.support.customers import create_customer
 from tests.support.messaging import (

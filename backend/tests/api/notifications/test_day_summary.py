@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from app.factory import create_app
-from app.rules.permissions import MANAGER_ROLE, Module
+from app.rules.default_roles import MANAGER_ROLE
+from app.rules.permissions import Module
 from app.services.notifications.day_summary import list_due_summaries, send_day_summary
 from tests.support.appointments import create_appointment
 from tests.support.loopback import serve_app, wait_until

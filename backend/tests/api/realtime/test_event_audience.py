@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from app.rules.permissions import FRONT_DESK_ROLE, EmployeeStatus, Module, Permission
+from app.rules.default_roles import FRONT_DESK_ROLE
+from app.rules.permissions import EmployeeStatus, Module, Permission
 from app.schemas.events import EventType
 from tests.support.notifications import create_notification
 from tests.support.organization import assign_role, create_branch, create_employee, disable_module

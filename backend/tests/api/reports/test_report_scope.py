@@ -1,6 +1,7 @@
 import pytest
 
-from app.rules.permissions import COACH_ROLE, MANAGER_ROLE, Module, ReportGroup
+from app.rules.default_roles import COACH_ROLE, MANAGER_ROLE
+from app.rules.permissions import Module, ReportGroup
 from app.rules.reports import REPORT_MODULES
 from tests.support.appointments import create_appointment
 from tests.support.customers import create_customer

@@ -8,7 +8,8 @@ from sqlmodel import delete, update
 from app.models.appointments import Appointment
 from app.models.attendance import Punch
 from app.models.stored_totals import BranchInvalidation, EmployeeInvalidation
-from app.rules.permissions import COACH_ROLE, ReportGroup
+from app.rules.default_roles import COACH_ROLE
+from app.rules.permissions import ReportGroup
 from app.services.reports.branch_totals import refresh_branch
 from tests.support.appointments import create_appointment
 from tests.support.attendance import create_pay_terms, create_punch, grant_leave

@@ -3,7 +3,8 @@ from decimal import Decimal
 import pytest
 
 from app.rules.audit import AuditAction
-from app.rules.permissions import FRONT_DESK_ROLE, Module, Permission
+from app.rules.default_roles import FRONT_DESK_ROLE
+from app.rules.permissions import Module, Permission
 from tests.support.organization import create_employee, disable_module
 from tests.support.sales import (
     CASH,

@@ -1,6 +1,7 @@
 import pytest
 
-from app.rules.permissions import COACH_ROLE, Permission
+from app.rules.default_roles import COACH_ROLE
+from app.rules.permissions import Permission
 from tests.support.customers import create_customer
 from tests.support.organization import create_branch, create_employee
 from tests.support.sales import create_paid_order, list_orders, pay_open_order, sell_product

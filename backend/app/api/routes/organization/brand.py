@@ -9,7 +9,7 @@ from app.schemas.employees import EmployeeOption
 from app.schemas.events import Topic
 from app.schemas.organization import BrandUpdateRequest, DefaultMerchantRequest
 from app.services.files import MAX_UPLOAD_BYTES
-from app.services.organization import brands, setup_checklist
+from app.services.organization import brands, default_merchant, setup_checklist
 
 router = create_branch_router(Topic.ACCOUNT, "/brand")
 
@@ -37,14 +37,14 @@ async def remove_brand_logo(session: DatabaseSession, access: SettingsAccess) ->
 async def list_default_merchant_candidates(
     session: DatabaseSession, access: SettingsAccess
 ) -> list[EmployeeOption]:
-    return await brands.list_default_merchant_candidates(session, access)
+    return await default_merchant.list_default_merchant_candidates(session, access)
 
 
 @router.put("/default-merchant", status_code=HTTPStatus.NO_CONTENT)
 async def transfer_default_merchant(
     body: DefaultMerchantRequest, session: DatabaseSession, access: SettingsAccess
 ) -> None:
-    await brands.transfer_default_merchant(session, access, body.employee_id)
+    await default_merchant.transfer_default_merchant(session, access, body.employee_id)
 
 
 @router.delete("/setup-checklist", status_code=HTTPStatus.NO_CONTENT)

@@ -9,7 +9,7 @@ from app.schemas.checkout import CheckoutDraft, CheckoutRequest, CheckoutTarget,
 from app.schemas.common import Page, PageQuery
 from app.schemas.events import Topic
 from app.schemas.orders import OrderDetail
-from app.services.sales import carts, checkout, visits
+from app.services.sales import checkout, checkout_drafts, visits
 
 router = create_branch_router(Topic.SALES)
 
@@ -18,7 +18,7 @@ router = create_branch_router(Topic.SALES)
 async def get_checkout_draft(
     query: Annotated[CheckoutTarget, Query()], session: DatabaseSession, access: CheckoutAccess
 ) -> CheckoutDraft:
-    return await carts.get_checkout_draft(session, access, query)
+    return await checkout_drafts.get_checkout_draft(session, access, query)
 
 
 @router.post("/checkout")

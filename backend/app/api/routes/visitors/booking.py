@@ -19,6 +19,7 @@ from app.schemas.visitors import (
     VisitorSlotsQuery,
 )
 from app.services.visitors import booking, catalog, contracts, private_link, slots
+from app.services.visitors.calendar_file import build_calendar_file
 
 router = APIRouter(prefix="/public", dependencies=[REQUEST_LIMIT])
 
@@ -80,5 +81,5 @@ async def get_calendar_file(
     visitor_booking = await private_link.get_visitor_booking(
         session, runtime.settings, access, token
     )
-    content = private_link.build_calendar_file(visitor_booking, access.now)
+    content = build_calendar_file(visitor_booking, access.now)
     return Response(content, media_type="text/calendar", headers={"Cache-Control": "no-store"})
