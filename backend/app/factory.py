@@ -8,7 +8,7 @@ from fastapi import FastAPI
 
 from app.adapters import Adapters
 from app.api.error_handlers import add_error_handlers
-from app.api.router import find_routers
+from app.api.router import list_routers
 from app.config import Settings
 from app.jobs.scheduler import CLOCK_JOBS, JobIntervals, JobScheduler
 from app.schemas.common import ErrorResponse
@@ -62,7 +62,7 @@ def create_app(
     )
     app.state.runtime = create_runtime(settings, adapters)
     add_error_handlers(app)
-    for router in find_routers():
+    for router in list_routers():
         app.include_router(router)
     add_visitor_site(app)
     return app

@@ -8,7 +8,7 @@ from fastapi import APIRouter
 from app.api import routes
 
 
-def find_routers() -> list[APIRouter]:
+def list_routers() -> list[APIRouter]:
     return [
         import_module(module_info.name).router
         for module_info in walk_packages(routes.__path__, prefix=f"{routes.__name__}.")

@@ -1,4 +1,4 @@
-from app.services.messaging.reminders import list_reminding_branches, queue_due_reminders
+from app.services.messaging.reminders import enqueue_due_reminders, list_reminding_branches
 from app.services.runtime import Runtime
 
 
@@ -7,4 +7,4 @@ async def send_reminders(runtime: Runtime) -> None:
         contexts = await list_reminding_branches(session, runtime.adapters.clock.get_now())
     for context in contexts:
         async with runtime.session_factory.begin() as session:
-            await queue_due_reminders(session, context)
+            await enqueue_due_reminders(session, context)

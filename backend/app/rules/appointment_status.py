@@ -27,7 +27,7 @@ class PaymentStatus(StrEnum):
     REFUNDED = auto()
 
 
-# An appointment in one of these statuses has not been settled yet, and can be moved.
+# An appointment in one of these statuses has no outcome yet, and can be moved.
 OPEN_STATUSES = (AppointmentStatus.BOOKED, AppointmentStatus.CHECKED_IN)
 
 # An appointment in one of these statuses occupies neither its staff member nor its resource.
@@ -65,11 +65,11 @@ def get_status_after_payment(
     has_started: bool,
     was_checked_in: bool,
 ) -> AppointmentStatus:
-    """A payment completes an appointment that is under way, and voiding it reopens one."""
-    is_under_way = status == AppointmentStatus.CHECKED_IN or (
+    """A payment completes an appointment that is in progress, and voiding it reopens one."""
+    is_in_progress = status == AppointmentStatus.CHECKED_IN or (
         status == AppointmentStatus.BOOKED and has_started
     )
-    if payment_status == PaymentStatus.PAID and is_under_way:
+    if payment_status == PaymentStatus.PAID and is_in_progress:
         return AppointmentStatus.COMPLETED
     if payment_status == PaymentStatus.UNPAID and status == AppointmentStatus.COMPLETED:
         return AppointmentStatus.CHECKED_IN if was_checked_in else AppointmentStatus.BOOKED

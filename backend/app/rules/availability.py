@@ -6,7 +6,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from app.rules.hours import DayHours, OpenDay, find_open_day, get_open_intervals
+from app.rules.hours import DayHours, OpenDay, find_open_day, list_open_intervals
 from app.rules.intervals import Interval, subtract_intervals
 from app.rules.local_time import get_day_interval
 
@@ -52,7 +52,7 @@ class StaffCalendar:
             periods = [period for period in self.busy_periods if period.interval.overlaps(day)]
             periods += [
                 BusyPeriod(BusyKind.NOT_WORKING, interval)
-                for interval in get_non_working_intervals(
+                for interval in list_non_working_intervals(
                     self.weekly_hours, self.last_day, local_date, timezone
                 )
             ]
@@ -112,7 +112,7 @@ class BranchCalendar:
             self.resources[booking.resource_id].used_intervals.append(booking.interval)
 
 
-def get_non_working_intervals(
+def list_non_working_intervals(
     weekly_hours: list[DayHours] | None, last_day: date | None, local_date: date, timezone: ZoneInfo
 ) -> list[Interval]:
     """Return the parts of `local_date` outside an employee's `weekly_hours` or after `last_day`."""
@@ -122,5 +122,5 @@ def get_non_working_intervals(
         return []
     return subtract_intervals(
         get_day_interval(local_date, timezone),
-        get_open_intervals(weekly_hours, local_date, timezone),
+        list_open_intervals(weekly_hours, local_date, timezone),
     )

@@ -45,7 +45,7 @@ PREPAID_MODULES = {PrepaidKind.PROGRAM: Module.PROGRAMS, PrepaidKind.TICKET: Mod
 USABLE_STATES = frozenset({BalanceState.ACTIVE, BalanceState.EXPIRING})
 OUTSTANDING_STATES = USABLE_STATES | {BalanceState.SUSPENDED}
 
-# After one of these the balance's value was paid back or moved, so no adjustment may revive it.
+# After one of these the balance's value was paid back or moved, so it can no longer be adjusted.
 FINAL_REASONS = frozenset(
     {LedgerReason.SALE_VOIDED, LedgerReason.SALE_REFUNDED, LedgerReason.TRANSFER_OUT}
 )

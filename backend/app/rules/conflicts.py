@@ -1,4 +1,4 @@
-"""The one decision on scheduling conflicts: for create, edit, move, copy, restore and slots."""
+"""The scheduling conflict rule, shared by create, edit, move, copy, restore and slots."""
 
 from dataclasses import dataclass, replace
 from datetime import date
@@ -21,7 +21,7 @@ STAFF_CONFLICT_CODES = {
 
 @dataclass(frozen=True, slots=True)
 class Conflict:
-    """`name` is the staff member's or resource's; `interval` is the period in the way."""
+    """`name` is the staff member's or resource's; `interval` is the conflicting period."""
 
     code: ErrorCode
     name: str | None = None

@@ -107,7 +107,7 @@ def find_open_day(
     )
 
 
-def get_open_intervals(
+def list_open_intervals(
     weekly_hours: list[DayHours], local_date: date, timezone: ZoneInfo
 ) -> list[Interval]:
     """Return the hours of `local_date` less its breaks."""

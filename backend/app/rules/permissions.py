@@ -100,8 +100,8 @@ def get_effective_permissions(granted_permissions: Iterable[str]) -> frozenset[P
 
 def get_enabled_modules(module_switches: Mapping[str, bool]) -> frozenset[Module]:
     """A module without an entry in `module_switches` is switched on."""
-    switched_on = {module for module in Module if module_switches.get(module, True)}
+    enabled_modules = {module for module in Module if module_switches.get(module, True)}
     unusable = {
-        module for module, required in REQUIRED_MODULES.items() if required not in switched_on
+        module for module, required in REQUIRED_MODULES.items() if required not in enabled_modules
     }
-    return frozenset(switched_on - unusable)
+    return frozenset(enabled_modules - unusable)

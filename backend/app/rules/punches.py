@@ -187,7 +187,7 @@ def _require_time_order(previous: PunchRecord, punched_at: datetime) -> None:
 
 
 def _sum_pairs(punches: list[PunchRecord]) -> tuple[int, list[PunchRecord]]:
-    """Return the minutes between paired neighbours, and the punches without a partner."""
+    """Return the minutes between paired consecutive punches, and the unpaired punches."""
     total_minutes = 0
     unpaired: list[PunchRecord] = []
     previous = None

@@ -1,4 +1,4 @@
-"""Open slots: start times cut from the open intervals, then put to the conflict rule."""
+"""Open slots: start times within the open intervals that pass the conflict rule."""
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -7,7 +7,7 @@ from uuid import UUID
 
 from app.rules.availability import Booking, BranchCalendar
 from app.rules.conflicts import find_conflict, find_free_resource_id
-from app.rules.hours import get_open_intervals
+from app.rules.hours import list_open_intervals
 from app.rules.intervals import Interval
 
 
@@ -39,7 +39,7 @@ def build_booking(
     )
 
 
-def find_free_bookings(
+def list_free_bookings(
     calendar: BranchCalendar,
     service: BookableService,
     start_at: datetime,
@@ -60,7 +60,7 @@ def list_start_times(
     calendar: BranchCalendar, local_date: date, slot_interval: timedelta
 ) -> list[datetime]:
     start_times = []
-    for open_interval in get_open_intervals(calendar.weekly_hours, local_date, calendar.timezone):
+    for open_interval in list_open_intervals(calendar.weekly_hours, local_date, calendar.timezone):
         start_at = open_interval.start
         while start_at < open_interval.end:
             start_times.append(start_at)
@@ -68,7 +68,7 @@ def list_start_times(
     return start_times
 
 
-def find_open_slots(
+def build_open_slots(
     calendar: BranchCalendar,
     service: BookableService,
     local_date: date,
@@ -78,5 +78,5 @@ def find_open_slots(
     return [
         OpenSlot(start_at, bookings)
         for start_at in list_start_times(calendar, local_date, slot_interval)
-        if (bookings := find_free_bookings(calendar, service, start_at, resource_id))
+        if (bookings := list_free_bookings(calendar, service, start_at, resource_id))
     ]

@@ -95,7 +95,7 @@ class BranchAccess(BranchContext):
                 f"of brand_id={self.brand_id}",
             )
 
-    def protect_head_office_data(self) -> None:
+    def require_head_office_access(self) -> None:
         """Call before changing the branch's profile, hours or modules."""
         if self.is_head_office:
             self.require_default_merchant()

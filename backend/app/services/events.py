@@ -74,10 +74,10 @@ async def publish_event(
         envelope = EventEnvelope(
             event=event, permission=permission, employee_ids=chunk_ids, brand_id=brand_id
         )
-        await _queue_payload(session, envelope.model_dump_json())
+        await _enqueue_payload(session, envelope.model_dump_json())
 
 
-async def _queue_payload(session: AsyncSession, payload: str) -> None:
+async def _enqueue_payload(session: AsyncSession, payload: str) -> None:
     transaction = session.sync_session.get_transaction()
     if transaction is None or session.in_nested_transaction():
         # PostgreSQL itself discards the payloads of a savepoint that is rolled back.

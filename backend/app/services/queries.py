@@ -135,7 +135,7 @@ async def load_entity(
     *,
     for_update: bool = False,
 ) -> EntityT:
-    """Load a row by id. `scope` confines the id to what the caller may reach."""
+    """Load a row by id. `scope` confines the id to what the caller may access."""
     statement = select(model).where(model.id == entity_id, scope)
     if for_update:
         # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.

@@ -12,7 +12,7 @@ from app.models.files import StoredFile
 from app.models.organization import Branch
 from app.rules.contracts import Placeholder, PlaceholderValues, SigningOrigin, TemplateKind
 from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_context
-from app.services.contracts.drafts import build_draft, build_employee_values
+from app.services.contracts.drafts import build_employee_values, prepare_draft
 from app.services.contracts.signature_images import encode_signature
 from app.services.queries import fetch_rows
 from dev.demo.business import DEMO_TIMEZONE, DemoBranch, DemoBusiness
@@ -109,7 +109,7 @@ async def _seed_signed_contracts(
         origin: SigningOrigin,
         **signer_id: UUID,
     ) -> None:
-        draft = await build_draft(
+        draft = await prepare_draft(
             session, build_branch_context(branch_row, signed_at), templates[title], values
         )
         file = StoredFile(content=signature_content, content_type="image/webp", is_public=False)

@@ -11,7 +11,7 @@ from app.rules.availability import BranchCalendar, BusyKind, BusyPeriod, StaffCa
 from app.rules.conflicts import find_conflict
 from app.rules.hours import DayHours
 from app.rules.intervals import Interval
-from app.rules.slots import build_booking, find_open_slots
+from app.rules.slots import build_booking, build_open_slots
 from tests.support.organization import DEFAULT_WEEKLY_HOURS, build_day_hours
 from tests.support.server import DEFAULT_TIMEZONE, get_instant
 
@@ -71,7 +71,7 @@ def test_blocked_time_is_reported_before_an_appointment():
 def test_slots_follow_the_wall_clock_when_daylight_saving_starts():
     calendar = build_calendar("America/New_York")
 
-    slots = find_open_slots(calendar, build_service(), date(2027, 3, 14), SLOT_INTERVAL)
+    slots = build_open_slots(calendar, build_service(), date(2027, 3, 14), SLOT_INTERVAL)
 
     assert slots[0].start_at.isoformat() == "2027-03-14T13:00:00+00:00"
 
@@ -85,7 +85,7 @@ def test_booking_offered_slots_never_overlaps_a_booking_or_closed_time(choices):
     ]
 
     for duration_minutes, slot_index in choices:
-        slots = find_open_slots(calendar, build_service(duration_minutes), TUESDAY, SLOT_INTERVAL)
+        slots = build_open_slots(calendar, build_service(duration_minutes), TUESDAY, SLOT_INTERVAL)
         if slots:
             [booking] = slots[slot_index % len(slots)].bookings
             calendar.add_booking(booking)

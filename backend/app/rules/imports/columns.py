@@ -22,7 +22,7 @@ class ImportField(StrEnum):
     COACH = auto()
     OPTED_OUT = auto()
     CREATED_ON = auto()
-    # The other system's id. It only tells namesakes apart, and is not stored.
+    # The other system's id. It only distinguishes equal names, and is not stored.
     SOURCE_ID = auto()
     SESSION_COUNT = auto()
     PROGRAM = auto()

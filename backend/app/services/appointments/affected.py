@@ -51,14 +51,14 @@ async def list_affected_appointments(
     records: list[AppointmentSummary | ClassSessionSummary] = [*appointments, *class_sessions]
     last_end_at = max((record.end_at for record in records), default=access.now)
     calendar = await load_calendar(session, access, Interval(access.now, last_end_at), staff, [])
-    affected_ids = find_conflicting_ids(calendar, records)
+    affected_ids = list_conflicting_ids(calendar, records)
     return AffectedAppointmentsResponse(
         affected_appointments=[record for record in appointments if record.id in affected_ids],
         affected_class_sessions=[record for record in class_sessions if record.id in affected_ids],
     )
 
 
-def find_conflicting_ids(
+def list_conflicting_ids(
     calendar: BranchCalendar, records: Sequence[AppointmentSummary | ClassSessionSummary]
 ) -> set[UUID]:
     """Return the ids of the stored `records` whose time is unavailable. Changes `calendar`."""

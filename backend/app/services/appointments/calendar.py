@@ -76,13 +76,13 @@ async def load_calendar(
     """Load what occupies `staff` and `resources` within `interval`.
 
     Before a write, load `staff` and then `resources` with `for_update=True`: the locks keep the
-    calendar true until the transaction ends.
+    calendar valid until the transaction ends.
     """
     staff_ids = [member.id for member in staff]
     busy_rows = await fetch_busy_times(session, context, BUSY_TIMES_QUERY, interval, staff_ids)
     if ignored_record_id is not None:
         busy_rows = [row for row in busy_rows if row.record_id != ignored_record_id]
-    return await _build_calendar(session, context, staff, resources, busy_rows)
+    return await _prepare_calendar(session, context, staff, resources, busy_rows)
 
 
 async def load_sparse_calendar(
@@ -95,10 +95,10 @@ async def load_sparse_calendar(
     """Like `load_calendar`, for `intervals` that lie weeks apart. It omits the time between."""
     staff_ids = [member.id for member in staff]
     busy_rows = await fetch_overlapping_times(session, context, intervals, staff_ids)
-    return await _build_calendar(session, context, staff, resources, busy_rows)
+    return await _prepare_calendar(session, context, staff, resources, busy_rows)
 
 
-async def _build_calendar(
+async def _prepare_calendar(
     session: AsyncSession,
     context: BranchContext,
     staff: list[StaffMember],

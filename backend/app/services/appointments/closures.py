@@ -43,7 +43,7 @@ async def list_closures(
 async def create_closure(
     session: AsyncSession, access: BranchAccess, request: ClosureCreateRequest
 ) -> AffectedAppointmentsResponse:
-    access.protect_head_office_data()
+    access.require_head_office_access()
     _validate_dates(request)
     claim = await claim_request(session, access.branch_id, request, access.now)
     if not claim.is_repeat:
@@ -73,7 +73,7 @@ async def remove_closure(session: AsyncSession, access: BranchAccess, closure_id
 async def _lock_closure(
     session: AsyncSession, access: BranchAccess, closure_id: UUID
 ) -> BranchClosure:
-    access.protect_head_office_data()
+    access.require_head_office_access()
     scope = col(BranchClosure.branch_id) == access.branch_id
     return await load_entity(session, BranchClosure, closure_id, scope, for_update=True)
 

@@ -57,7 +57,7 @@ async def list_appointments(
 ) -> Page[AppointmentSummary]:
     """Includes seats, as the reports do."""
     await _validate_staff_ids(session, access, query)
-    conditions = _build_list_conditions(access, Appointment, query)
+    conditions = _build_list_filters(access, Appointment, query)
     if query.source is not None:
         conditions.append(col(Appointment.source) == query.source)
     if query.service_id is not None:
@@ -72,13 +72,11 @@ async def list_schedule_entries(
 ) -> ScheduleEntryPage:
     """Merge one page of each table. Both sort by `(start_at, id)`, so they share a cursor."""
     await _validate_staff_ids(session, access, query)
-    statement = SUMMARY_QUERY.where(
-        IS_INDIVIDUAL, *_build_list_conditions(access, Appointment, query)
-    )
+    statement = SUMMARY_QUERY.where(IS_INDIVIDUAL, *_build_list_filters(access, Appointment, query))
     appointments = await fetch_page(
         session, AppointmentSummary, statement, EARLIEST_START_FIRST, query
     )
-    statement = CLASS_SUMMARY_QUERY.where(*_build_list_conditions(access, ClassSession, query))
+    statement = CLASS_SUMMARY_QUERY.where(*_build_list_filters(access, ClassSession, query))
     classes = await fetch_page(session, ClassSessionSummary, statement, EARLIEST_CLASS_FIRST, query)
 
     get_sort_values = attrgetter("start_at", "id")
@@ -124,7 +122,7 @@ async def _count_by_date(
     schedule_filter: ScheduleFilter,
     interval: Interval,
 ) -> dict[date, int]:
-    conditions = _build_conditions(access, model, schedule_filter)
+    conditions = _build_filters(access, model, schedule_filter)
     if model is Appointment:
         conditions.append(IS_INDIVIDUAL)
     if not schedule_filter.statuses:
@@ -150,15 +148,15 @@ async def _validate_staff_ids(
         await load_entities(session, Employee, schedule_filter.staff_ids, is_at_branch)
 
 
-def _build_list_conditions(
+def _build_list_filters(
     access: BranchAccess, model: ScheduledModel, query: ScheduleListQuery
 ) -> list[ColumnElement[bool]]:
-    return _build_conditions(access, model, query) + build_date_filters(
+    return _build_filters(access, model, query) + build_date_filters(
         col(model.start_at), query.first_date, query.last_date, access.timezone
     )
 
 
-def _build_conditions(
+def _build_filters(
     access: BranchAccess, model: ScheduledModel, schedule_filter: ScheduleFilter
 ) -> list[ColumnElement[bool]]:
     conditions = [build_schedule_scope(access, model)]

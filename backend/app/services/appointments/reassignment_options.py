@@ -47,10 +47,10 @@ async def list_reassignment_options(
         get_day_interval(first_date, access.timezone).start if first_date else access.now,
         get_day_interval(last_date, access.timezone).end if last_date else MAX_INSTANT,
     )
-    return await find_free_colleagues(session, access, query.staff_id, interval)
+    return await list_free_colleagues(session, access, query.staff_id, interval)
 
 
-async def find_free_colleagues(
+async def list_free_colleagues(
     session: AsyncSession, access: BranchAccess, staff_id: UUID, interval: Interval
 ) -> ReassignmentOptions:
     affected = await list_appointments_during(session, access, interval, staff_id)

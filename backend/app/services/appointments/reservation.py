@@ -76,7 +76,7 @@ async def _lock_staff_and_resources(
         session, context.branch_id, [booking.staff_id], for_update=True
     )
     if not staff:
-        # Tells an id from outside the branch (not found) from an employee who is not bookable.
+        # An id from outside the branch is not found. A non-bookable employee is a conflict.
         is_at_branch = build_branch_staff_filter(context.branch_id)
         await load_entity(session, Employee, booking.staff_id, is_at_branch)
     resources = await list_candidate_resources(

@@ -9,11 +9,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import NotFoundError
 from app.models.appointments import Appointment
 from app.models.classes import ClassSession
-from app.rules.availability import BusyKind, get_non_working_intervals
+from app.rules.availability import BusyKind, list_non_working_intervals
 from app.rules.hours import find_day_hours
 from app.rules.intervals import Interval
 from app.rules.local_time import get_day_interval
-from app.rules.slots import find_open_slots
+from app.rules.slots import build_open_slots
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.catalog import ServiceResponse
 from app.schemas.classes import ClassSessionSummary
@@ -73,7 +73,7 @@ async def get_day_schedule(
             end_at=interval.end,
         )
         for member in staff
-        for interval in get_non_working_intervals(
+        for interval in list_non_working_intervals(
             member.weekly_hours, member.last_day, local_date, access.timezone
         )
     ]
@@ -110,7 +110,9 @@ async def list_open_slots(
         OpenSlotResponse(
             start_at=slot.start_at, staff_ids=[booking.staff_id for booking in slot.bookings]
         )
-        for slot in find_open_slots(calendar, service, query.date, slot_interval, query.resource_id)
+        for slot in build_open_slots(
+            calendar, service, query.date, slot_interval, query.resource_id
+        )
     ]
 
 

@@ -18,7 +18,7 @@ from app.rules.permissions import Module, Permission
 from app.schemas.reassignments import BranchBookings, Reassignment, StaffBookings
 from app.services.appointments.pending_bookings import PENDING_BOOKINGS
 from app.services.appointments.reassignment import apply_reassignments
-from app.services.appointments.reassignment_options import find_free_colleagues
+from app.services.appointments.reassignment_options import list_free_colleagues
 from app.services.classes.locks import SEAT_LOCK_QUERY
 from app.services.context import BranchAccess
 from app.services.organization.employees import build_organization_filter
@@ -47,7 +47,7 @@ async def list_staff_bookings(
     for branch_id, name, timezone in await fetch_rows(session, BOOKED_BRANCHES_QUERY, parameters):
         interval = get_interval(ZoneInfo(timezone))
         if access := _find_schedule_access(editor, branch_id):
-            options = await find_free_colleagues(session, access, staff_id, interval)
+            options = await list_free_colleagues(session, access, staff_id, interval)
             if options.bookings:
                 result.branches.append(
                     BranchBookings(

@@ -12,7 +12,7 @@ from app.rules.appointment_status import AppointmentStatus
 from app.rules.availability import Booking, BranchCalendar
 from app.rules.conflicts import assign_resource, find_conflict
 from app.rules.local_time import get_day_interval
-from app.rules.slots import build_booking, find_free_bookings
+from app.rules.slots import build_booking, list_free_bookings
 from app.rules.visitors import choose_least_booked
 from app.schemas.appointments import AppointmentDetail
 from app.schemas.events import EventType
@@ -53,7 +53,7 @@ async def create_walk_in(
 ) -> AppointmentDetail:
     claim = await claim_request(session, access.branch_id, request, access.now)
     if not claim.is_repeat:
-        customer = await _get_or_create_customer(session, access, request)
+        customer = await _load_or_create_customer(session, access, request)
         service = await load_individual_service(session, access, request.service_id)
         if request.staff_id is None:
             booking = await _reserve_least_booked_staff(session, access, service)
@@ -75,7 +75,7 @@ def _get_start_time(access: BranchAccess) -> datetime:
     return access.now.replace(second=0, microsecond=0)
 
 
-async def _get_or_create_customer(
+async def _load_or_create_customer(
     session: AsyncSession, access: BranchAccess, request: WalkInRequest
 ) -> Customer:
     if request.customer_id is not None:
@@ -106,7 +106,7 @@ async def _reserve_least_booked_staff(
 ) -> Booking:
     start_at = _get_start_time(access)
     calendar = await _load_today_calendar(session, access, service, for_update=True)
-    bookings = find_free_bookings(calendar, service, start_at)
+    bookings = list_free_bookings(calendar, service, start_at)
     if not bookings:
         raise ConflictError(
             ErrorCode.NO_STAFF_FREE_NOW,

@@ -36,7 +36,7 @@ from app.services.attendance.submissions import create_request, get_leave_interv
 from app.services.context import BranchAccess
 from app.services.idempotency import claim_request
 from app.services.messaging.channel_settings import find_channel, load_channel
-from app.services.messaging.sending import MessageDraft, queue_messages
+from app.services.messaging.sending import MessageDraft, enqueue_messages
 from app.services.organization.employees import build_employee_scope
 from app.services.organization.guards import load_editor
 from app.services.queries import load_entity
@@ -136,4 +136,4 @@ async def _message_booked_customers(
         )
         for customer_id in await session.exec(statement.distinct())
     ]
-    await queue_messages(session, access, channel, drafts)
+    await enqueue_messages(session, access, channel, drafts)

@@ -58,11 +58,11 @@ async def create_request(
     """Store a pending request without notifying anyone. `employment` must be locked."""
     match submission:
         case LeaveSubmission():
-            values = await _build_leave_values(session, employment, submission)
+            values = await _prepare_leave_values(session, employment, submission)
         case OvertimeSubmission():
             values = _build_overtime_values(submission)
         case CorrectionSubmission():
-            values = await _build_correction_values(session, access, employment, submission)
+            values = await _prepare_correction_values(session, access, employment, submission)
     request = AttendanceRequest(
         id=request_id,
         employee_id=employment.id,
@@ -108,7 +108,7 @@ def get_leave_interval(period: LeavePeriod, timezone: ZoneInfo) -> Interval:
     return interval
 
 
-async def _build_leave_values(
+async def _prepare_leave_values(
     session: AsyncSession, employment: Employment, submission: LeaveSubmission
 ) -> dict[str, Any]:
     leave_type = await load_leave_type(session, employment.home_brand_id, submission.leave_type_id)
@@ -135,7 +135,7 @@ def _build_overtime_values(submission: OvertimeSubmission) -> dict[str, Any]:
     }
 
 
-async def _build_correction_values(
+async def _prepare_correction_values(
     session: AsyncSession,
     access: BranchAccess,
     employment: Employment,

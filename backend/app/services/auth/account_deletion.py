@@ -12,8 +12,8 @@ from app.models.organization import Branch, Brand, Employee
 from app.rules.permissions import Module
 from app.services.auth.devices import sign_out_all_devices
 from app.services.context import UserAccess
-from app.services.organization.announcements import announce_brand_change, announce_employee_change
 from app.services.organization.default_merchant import CANDIDATES_QUERY
+from app.services.organization.events import publish_brand_change, publish_employee_change
 from app.services.organization.guards import lock_organization
 from app.services.queries import fetch_rows
 
@@ -32,7 +32,7 @@ async def delete_account(session: AsyncSession, user: UserAccess) -> None:
         for brand in (await session.exec(held_brands_query)).all():
             await _require_no_merchant_candidate(session, brand)
             await _disable_customer_facing_modules(session, brand.id)
-        await announce_employee_change(session, employee)
+        await publish_employee_change(session, employee)
 
     await sign_out_all_devices(session, user.user_id)
     await session.exec(delete(SignInCode).where(col(SignInCode.email) == user.email))
@@ -58,4 +58,4 @@ async def _require_no_merchant_candidate(session: AsyncSession, brand: Brand) ->
 async def _disable_customer_facing_modules(session: AsyncSession, brand_id: UUID) -> None:
     for branch in await session.exec(select(Branch).where(Branch.brand_id == brand_id)):
         branch.modules = {**branch.modules, **dict.fromkeys(CUSTOMER_FACING_MODULES, False)}
-    await announce_brand_change(session, brand_id)
+    await publish_brand_change(session, brand_id)

@@ -61,7 +61,7 @@ async def load_individual_service(
 async def create_service(
     session: AsyncSession, access: BranchAccess, request: ServiceRequest
 ) -> ServiceResponse:
-    values = await _build_service_values(session, access, request)
+    values = await _prepare_service_values(session, access, request)
     service = ServiceItem(branch_id=access.branch_id, **values)
     session.add(service)
     await record_catalog_change(session, access, AuditAction.SERVICE_CREATED, service)
@@ -75,7 +75,7 @@ async def update_service(
     service = await load_service(session, access, service_id)
     if service.class_capacity is not None and request.class_capacity is None:
         await _require_no_upcoming_classes(session, access, service_id)
-    service.sqlmodel_update(await _build_service_values(session, access, request))
+    service.sqlmodel_update(await _prepare_service_values(session, access, request))
     service.is_archived = False
     await record_catalog_change(session, access, AuditAction.SERVICE_UPDATED, service)
     return ServiceResponse.model_validate(service)
@@ -107,7 +107,7 @@ async def _require_no_upcoming_classes(
         )
 
 
-async def _build_service_values(
+async def _prepare_service_values(
     session: AsyncSession, access: BranchAccess, request: ServiceRequest
 ) -> dict[str, Any]:
     if request.category_id is not None:

@@ -94,6 +94,6 @@ async def _store_series(
         for booking in bookings
     ]
     await insert_rows(session, ClassSession, rows)
-    # One notification stands for the series.
+    # The series sends one notification, for its first session.
     first_session = ClassSession(**rows[0])
     await announce_to_coaches(session, access, NotificationKind.CLASS_SCHEDULED, [first_session])

@@ -11,7 +11,7 @@ from app.models.customers import Customer
 from app.rules.contracts import Placeholder, SigningOrigin
 from app.schemas.contracts import ContractDraft, SigningRequest
 from app.services.context import BranchAccess
-from app.services.contracts.drafts import build_draft
+from app.services.contracts.drafts import prepare_draft
 from app.services.contracts.signing import PendingContract, sign_contract
 from app.services.contracts.templates import load_customer_template
 from app.services.customers.scope import load_customer, load_unlocked_customer
@@ -60,5 +60,5 @@ async def _prepare_contract(
             f"template_id={template_id} is archived",
             title=template.title,
         )
-    draft = await build_draft(session, access, template, {Placeholder.NAME: customer.name})
+    draft = await prepare_draft(session, access, template, {Placeholder.NAME: customer.name})
     return PendingContract(template.id, draft, SigningOrigin.STAFF_PHONE)

@@ -38,7 +38,7 @@ def build_employee_values(context: BranchContext, employee: Employee) -> Placeho
     }
 
 
-async def build_draft(
+async def prepare_draft(
     session: AsyncSession,
     context: BranchContext,
     template: ContractTemplate | TemplateRequest,
@@ -86,7 +86,7 @@ async def preview_template(
     )
     if service := (await session.exec(statement)).first():
         values |= build_item_values(access, service.name, service.price)
-    return await build_draft(session, access, request, values)
+    return await prepare_draft(session, access, request, values)
 
 
 def _format_long_date(context: BranchContext, local_date: date) -> str:

@@ -16,7 +16,7 @@ from app.services.contracts.activation import (
     IS_SIGNED,
     activate_finished_employees,
 )
-from app.services.contracts.drafts import build_draft, build_employee_values
+from app.services.contracts.drafts import build_employee_values, prepare_draft
 from app.services.contracts.signing import PendingContract, sign_contract
 from app.services.contracts.templates import TEMPLATE_ORDER
 from app.services.idempotency import claim_request
@@ -41,7 +41,7 @@ async def list_documents(session: AsyncSession, access: BranchAccess) -> list[On
         template = await session.get_one(ContractTemplate, next_document.template_id)
         values = build_employee_values(access, await session.get_one(Employee, access.employee_id))
         home_branch = await _load_home_branch(session, access)
-        next_document.draft = await build_draft(session, home_branch, template, values)
+        next_document.draft = await prepare_draft(session, home_branch, template, values)
     return documents
 
 

@@ -31,7 +31,7 @@ from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_
 from app.services.classes.waitlist import promote_waitlist
 from app.services.context import BranchAccess
 from app.services.contracts.customer_contracts import erase_customer_contracts
-from app.services.customers.profiles import announce_customer_change
+from app.services.customers.profiles import publish_customer_change
 from app.services.customers.reason_erasure import erase_sales_reasons
 from app.services.customers.removal import anonymize_customer, lock_customer_records
 from app.services.customers.scope import load_unlocked_customer
@@ -64,7 +64,7 @@ async def delete_customer(
 ) -> None:
     [customer] = await lock_customer_records(session, access, [customer_id])
     # Announced first, while the coach and the appointments still define the audience.
-    await announce_customer_change(session, access.branch_id, customer)
+    await publish_customer_change(session, access.branch_id, customer)
 
     await store_tombstones(session, settings, customer)
     anonymize_customer(access, customer)

@@ -30,7 +30,7 @@ from app.schemas.customer_merges import (
 from app.services.audit import record_audit_entry
 from app.services.classes.reads import IS_SEAT_TAKEN
 from app.services.context import BranchAccess
-from app.services.customers.profiles import announce_customer_change, get_customer
+from app.services.customers.profiles import get_customer, publish_customer_change
 from app.services.customers.removal import anonymize_customer, lock_customer_records
 from app.services.customers.scope import load_unlocked_customer
 from app.services.idempotency import claim_request
@@ -87,7 +87,7 @@ async def merge_customers(
     )
     await _require_no_shared_class(session, access, [customer.id, duplicate.id])
     # Announced first, while the duplicate's coach and appointments still define the audience.
-    await announce_customer_change(session, access.branch_id, duplicate)
+    await publish_customer_change(session, access.branch_id, duplicate)
 
     customer.sqlmodel_update(_combine_fields(customer, duplicate))
     customer.version += 1
@@ -100,7 +100,7 @@ async def merge_customers(
     record_audit_entry(
         session, access, AuditAction.CUSTOMERS_MERGED, duplicate.id, customer_id=customer.id
     )
-    await announce_customer_change(session, access.branch_id, customer)
+    await publish_customer_change(session, access.branch_id, customer)
 
 
 def _require_distinct_customers(query: CustomerMergeQuery) -> None:

@@ -74,7 +74,7 @@ async def create_customer(
         if request.coach_id is not None:
             await _assign_coach(session, access, customer, request.coach_id)
         session.add(customer)
-        await announce_customer_change(session, access.branch_id, customer)
+        await publish_customer_change(session, access.branch_id, customer)
     return await get_customer(session, access, claim.result_id)
 
 
@@ -88,11 +88,11 @@ async def update_customer(
     replace_personal_fields(
         customer, build_customer(access, request.name, request.phone, request.email, request.notes)
     )
-    await announce_customer_change(session, access.branch_id, customer, previous_coach_id)
+    await publish_customer_change(session, access.branch_id, customer, previous_coach_id)
     return await get_customer(session, access, customer_id)
 
 
-async def announce_customer_change(
+async def publish_customer_change(
     session: AsyncSession,
     branch_id: UUID,
     customer: Customer,

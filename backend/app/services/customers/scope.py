@@ -1,4 +1,4 @@
-"""Which customers an employee may reach."""
+"""Which customers an employee may access."""
 
 from typing import Any
 from uuid import UUID
@@ -37,7 +37,7 @@ def build_own_customers_filter(employee_id: UUID) -> ColumnElement[bool]:
 def build_customer_id_filter(
     access: BranchAccess, customer_id: SQLColumnExpression[Any]
 ) -> ColumnElement[bool]:
-    """Match where `customer_id` is in the caller's reach. The caller confines it to the brand."""
+    """Match where `customer_id` is in the caller's scope. The caller confines it to the brand."""
     if Permission.CUSTOMERS_ALL in access.permissions:
         return true()
     # IS TRUE makes this a hash lookup for each scanned row. As a join, it would read and sort the

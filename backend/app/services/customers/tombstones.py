@@ -32,7 +32,7 @@ async def store_tombstones(session: AsyncSession, settings: Settings, customer: 
     await session.exec(insert(CustomerTombstone).values(rows).on_conflict_do_nothing())
 
 
-async def find_deleted_record_keys(
+async def list_deleted_record_keys(
     session: AsyncSession, settings: Settings, brand_id: UUID, records: Sequence[CustomerRecord]
 ) -> set[str]:
     """Return the `key` of each record that matches a deleted customer of the brand."""

@@ -17,7 +17,7 @@ from app.services.exports.workbook import PickledSheet, Sheet, write_workbook
 from app.services.queries import RowQuery
 
 MAX_ROW_COUNT = 250_000
-# Other requests get their turn on the event loop between two batches.
+# The export yields to the event loop after each batch.
 ROWS_PER_BATCH = 200
 
 

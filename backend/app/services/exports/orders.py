@@ -11,7 +11,7 @@ from app.schemas.orders import OrderFilter
 from app.services.context import BranchAccess
 from app.services.exports.exporting import export_query
 from app.services.queries import RowQuery
-from app.services.sales.order_listing import CUSTOMER_NAME_QUERY, build_order_conditions
+from app.services.sales.order_listing import CUSTOMER_NAME_QUERY, prepare_order_filters
 from app.services.sales.order_scope import build_order_scope
 
 LINE_TEXT = case(
@@ -50,7 +50,7 @@ ORDERS_QUERY: RowQuery = (
 async def export_orders(
     session: AsyncSession, access: BranchAccess, order_filter: OrderFilter
 ) -> bytes:
-    conditions = await build_order_conditions(session, access, order_filter)
+    conditions = await prepare_order_filters(session, access, order_filter)
     statement = ORDERS_QUERY.add_columns(literal(access.currency).label("currency")).where(
         build_order_scope(access), *conditions
     )

@@ -13,8 +13,8 @@ from app.services.exports.workbook import Sheet
 from app.services.queries import fetch_rows
 from app.services.reports.prepaid import (
     build_outstanding_source,
-    build_prepaid_report,
     build_unused_value,
+    get_prepaid_report,
 )
 from app.services.sales.balances import EXPIRY_COLUMNS, build_low_filter, build_states_filter
 
@@ -22,7 +22,7 @@ TOTALS_COLUMNS = ("balance_count", "uses_left", "outstanding_value")
 
 
 async def export_prepaid_report(session: AsyncSession, access: BranchAccess) -> bytes:
-    values = (await build_prepaid_report(session, access)).model_dump()
+    values = (await get_prepaid_report(session, access)).model_dump()
     statement = build_outstanding_source(access).add_columns(
         col(Customer.name).label("customer_name"),
         col(Customer.phone),

@@ -12,10 +12,10 @@ from app.services.context import BranchAccess
 from app.services.exports.attendance import TOTALS_COLUMNS
 from app.services.exports.exporting import export_sheets
 from app.services.exports.workbook import Sheet
-from app.services.reports.appointments import build_appointments_report
-from app.services.reports.attendance import build_attendance_report
-from app.services.reports.performance import build_performance_report
-from app.services.reports.revenue import build_revenue_report
+from app.services.reports.appointments import get_appointments_report
+from app.services.reports.attendance import get_attendance_report
+from app.services.reports.performance import get_performance_report
+from app.services.reports.revenue import get_revenue_report
 from app.services.reports.scope import ReportScope, load_report_scope
 
 APPOINTMENT_COLUMNS = ("appointment_count", "no_show_percent")
@@ -26,14 +26,14 @@ PERFORMANCE_COLUMNS = ("completed_count", "money", "prepaid", "total")
 class ReportLayout:
     """`breakdown_columns` has an entry for each list of the report, by field name."""
 
-    build_report: Callable[[AsyncSession, ReportScope], Awaitable[Report]]
+    get_report: Callable[[AsyncSession, ReportScope], Awaitable[Report]]
     summary_columns: tuple[str, ...]
     breakdown_columns: dict[str, tuple[str, ...]]
 
 
 REPORT_LAYOUTS = {
     ReportGroup.REVENUE: ReportLayout(
-        build_revenue_report,
+        get_revenue_report,
         ("payment_count", "taken", "refunded", "revenue", "currency"),
         {
             "by_day": ("date", "revenue"),
@@ -44,7 +44,7 @@ REPORT_LAYOUTS = {
         },
     ),
     ReportGroup.APPOINTMENTS: ReportLayout(
-        build_appointments_report,
+        get_appointments_report,
         APPOINTMENT_COLUMNS,
         {
             "by_day": ("date", *APPOINTMENT_COLUMNS),
@@ -55,7 +55,7 @@ REPORT_LAYOUTS = {
         },
     ),
     ReportGroup.PERFORMANCE: ReportLayout(
-        build_performance_report,
+        get_performance_report,
         (*PERFORMANCE_COLUMNS, "currency"),
         {
             "by_day": ("date", *PERFORMANCE_COLUMNS),
@@ -64,7 +64,7 @@ REPORT_LAYOUTS = {
         },
     ),
     ReportGroup.ATTENDANCE: ReportLayout(
-        build_attendance_report,
+        get_attendance_report,
         TOTALS_COLUMNS,
         {
             "by_day": ("date", "worked_minutes"),
@@ -80,7 +80,7 @@ async def export_report(
 ) -> bytes:
     layout = REPORT_LAYOUTS[group]
     scope = await load_report_scope(session, access, group, query)
-    values = (await layout.build_report(session, scope)).model_dump()
+    values = (await layout.get_report(session, scope)).model_dump()
     summary_columns = ("first_date", "last_date", *layout.summary_columns)
     sheets = [
         Sheet("summary", summary_columns, [values | values["period"]]),

@@ -22,9 +22,9 @@ async def get_id_card(session: AsyncSession, access: BranchAccess, employee_id: 
     for branch_id, role_name in await session.exec(statement):
         role_names_by_branch.setdefault(branch_id, []).append(role_name)
 
-    has_role_here = access.branch_id in role_names_by_branch
+    has_role_at_branch = access.branch_id in role_names_by_branch
     branch = await session.get_one(
-        Branch, access.branch_id if has_role_here else employee.home_branch_id
+        Branch, access.branch_id if has_role_at_branch else employee.home_branch_id
     )
     return IdCard(
         employee_id=employee.id,

@@ -19,7 +19,7 @@ from app.services.queries import fetch_rows
 from app.services.sales.ledger import open_balances
 
 DEFAULT_VALIDITY = timedelta(days=365)
-# Building entities blocks the event loop, which other requests get between two batches.
+# Building entities blocks the event loop, so the import yields after each batch.
 BATCH_SIZE = 500
 
 

@@ -32,7 +32,7 @@ from app.schemas.imports import (
 from app.services.advisory_locks import acquire_advisory_lock
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess, BranchContext
-from app.services.customers.tombstones import find_deleted_record_keys
+from app.services.customers.tombstones import list_deleted_record_keys
 from app.services.events import publish_event
 from app.services.imports.balances import (
     get_default_expiry,
@@ -67,7 +67,7 @@ async def preview_import(
     file: ImportFile,
     mapping: ImportMapping,
 ) -> ImportSummary:
-    plan = await _build_plan(session, settings, access, file, mapping)
+    plan = await _prepare_plan(session, settings, access, file, mapping)
     return _summarize_plan(access, plan, await load_coach_ids(session, access))
 
 
@@ -81,7 +81,7 @@ async def commit_import(
     # A simultaneous import waits here, and then finds the rows that this one added.
     await acquire_advisory_lock(session, f"import {access.brand_id}")
 
-    plan = await _build_plan(session, settings, access, file, options)
+    plan = await _prepare_plan(session, settings, access, file, options)
     if plan.errors and not options.should_skip_invalid_rows:
         row_number, code, _ = plan.errors[0]
         raise InvalidInputError(
@@ -122,7 +122,7 @@ def _read_layout(file: ImportFile) -> ImportFileLayout:
     return ImportFileLayout(sheet_name=table.sheet_name, row_count=len(table.rows), columns=columns)
 
 
-async def _build_plan(
+async def _prepare_plan(
     session: AsyncSession,
     settings: Settings,
     context: BranchContext,
@@ -137,7 +137,7 @@ async def _build_plan(
     )
     candidates = await list_candidate_customers(session, context, records)
     imported_balances = await list_imported_balances(session, context)
-    deleted_keys = await find_deleted_record_keys(session, settings, context.brand_id, records)
+    deleted_keys = await list_deleted_record_keys(session, settings, context.brand_id, records)
     plan = await asyncio.to_thread(
         plan_import, records, candidates, imported_balances, deleted_keys
     )

@@ -18,7 +18,7 @@ from app.schemas.events import EventType
 from app.services.appointments.reads import SUMMARY_QUERY, AppointmentRecord
 from app.services.context import BranchContext
 from app.services.messaging.channel_settings import find_channel
-from app.services.messaging.sending import MessageDraft, queue_messages
+from app.services.messaging.sending import MessageDraft, enqueue_messages
 from app.services.queries import ResultRow, bind_any_id, fetch_rows
 
 APPOINTMENTS_QUERY = SUMMARY_QUERY.add_columns(
@@ -57,7 +57,7 @@ async def message_customers(
     for row in await fetch_rows(session, APPOINTMENTS_BY_ID_QUERY, {"ids": list(kinds_by_id)}):
         groups.setdefault((row.customer_id, kinds_by_id[row.id]), []).append(row)
     drafts = [build_appointment_draft(context, kind, rows) for (_, kind), rows in groups.items()]
-    await queue_messages(session, context, channel, drafts)
+    await enqueue_messages(session, context, channel, drafts)
 
 
 def build_appointment_draft(

@@ -71,7 +71,7 @@ class MessageDeliveryError(DeliveryError):
 
 
 async def deliver_message(runtime: Runtime, attempt: DeliveryAttempt) -> None:
-    """Send nothing if the message was sent, retried by hand or deleted after it was queued."""
+    """Send nothing if the message was sent, retried manually or deleted after it was queued."""
     payload = MessagePayload.model_validate(attempt.payload)
     async with runtime.session_factory.begin() as session:
         rows = await fetch_rows(session, DELIVERY_QUERY, payload.model_dump())

@@ -15,7 +15,7 @@ from app.models.organization import Brand
 from app.rules.languages import Language
 from app.schemas.customers import CustomerDetail
 from app.services.context import BranchAccess
-from app.services.customers.profiles import announce_customer_change, get_customer
+from app.services.customers.profiles import get_customer, publish_customer_change
 from app.services.customers.scope import load_customer
 from app.services.visitors.links import SITE_PATH
 
@@ -41,7 +41,7 @@ async def set_opt_out(
 ) -> CustomerDetail:
     customer = await load_customer(session, access, customer_id)
     customer.is_opted_out = is_opted_out
-    await announce_customer_change(session, access.branch_id, customer)
+    await publish_customer_change(session, access.branch_id, customer)
     return await get_customer(session, access, customer_id)
 
 
@@ -62,4 +62,4 @@ async def load_opt_out_link(session: AsyncSession, token: str) -> OptOutLink:
 async def set_opt_out_by_link(session: AsyncSession, token: str, *, is_opted_out: bool) -> None:
     link = await load_opt_out_link(session, token)
     link.customer.is_opted_out = is_opted_out
-    await announce_customer_change(session, link.branch_id, link.customer)
+    await publish_customer_change(session, link.branch_id, link.customer)

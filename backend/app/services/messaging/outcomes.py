@@ -1,4 +1,4 @@
-"""Logs the outcome of an attempt, and tells staff of a message that failed for good."""
+"""Logs the outcome of an attempt, and notifies staff of a permanent failure."""
 
 from dataclasses import dataclass
 from uuid import UUID

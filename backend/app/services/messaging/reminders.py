@@ -18,7 +18,7 @@ from app.services.auth.branch_context import BRANCH_CONTEXT_QUERY, build_branch_
 from app.services.context import BranchContext
 from app.services.messaging.appointment_messages import APPOINTMENTS_QUERY, build_appointment_draft
 from app.services.messaging.channel_settings import CHANNEL_QUERY
-from app.services.messaging.sending import build_reachable_filter, queue_messages
+from app.services.messaging.sending import build_reachable_filter, enqueue_messages
 from app.services.queries import fetch_rows
 
 REQUIRED_MODULES = {Module.APPOINTMENTS, Module.MESSAGING}
@@ -45,7 +45,7 @@ async def list_reminding_branches(session: AsyncSession, now: datetime) -> list[
     return [context for context in contexts if context.modules >= REQUIRED_MODULES]
 
 
-async def queue_due_reminders(session: AsyncSession, context: BranchContext) -> None:
+async def enqueue_due_reminders(session: AsyncSession, context: BranchContext) -> None:
     """The lock on the branch's channel lets one worker at a time find and queue them."""
     locking_query = CHANNEL_QUERY.with_for_update(skip_locked=True)
     channel = (await session.exec(locking_query, params={"branch_id": context.branch_id})).first()
@@ -60,4 +60,4 @@ async def queue_due_reminders(session: AsyncSession, context: BranchContext) -> 
         build_appointment_draft(context, MessageKind.REMINDER, [row])
         for row in await fetch_rows(session, statement)
     ]
-    await queue_messages(session, context, channel, drafts)
+    await enqueue_messages(session, context, channel, drafts)

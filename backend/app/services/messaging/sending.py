@@ -1,4 +1,4 @@
-"""The one way in which any area messages customers: `find_channel`, then `queue_messages`."""
+"""The one way in which any area messages customers: `find_channel`, then `enqueue_messages`."""
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
@@ -74,7 +74,7 @@ def build_reachable_filter(channel_type: ChannelType) -> ColumnElement[bool]:
     return accepts_messages
 
 
-async def queue_messages(
+async def enqueue_messages(
     session: AsyncSession,
     context: BranchContext,
     channel: BranchChannel,

@@ -20,7 +20,7 @@ from app.services.customers.scope import load_customer, load_unlocked_customer
 from app.services.idempotency import claim_request
 from app.services.messaging.channel_settings import load_channel
 from app.services.messaging.log import build_message_scope, get_message
-from app.services.messaging.sending import MessageDraft, MessagePayload, queue_messages
+from app.services.messaging.sending import MessageDraft, MessagePayload, enqueue_messages
 from app.services.outbox import enqueue_entries
 from app.services.queries import load_entity
 
@@ -30,7 +30,7 @@ async def get_reachability(
 ) -> Reachability:
     customer = await load_unlocked_customer(session, access, customer_id)
     try:
-        channel = await _require_channel_to(session, access, customer)
+        channel = await _load_channel_to(session, access, customer)
     except ConflictError as refusal:
         return Reachability(channel_type=None, refusal_code=refusal.code)
     return Reachability(channel_type=channel.type, refusal_code=None)
@@ -39,13 +39,13 @@ async def get_reachability(
 async def send_message(
     session: AsyncSession, access: BranchAccess, request: MessageCreateRequest
 ) -> MessageResponse:
-    return await _queue_once(session, access, request, MessageKind.MANUAL, {"text": request.body})
+    return await _enqueue_once(session, access, request, MessageKind.MANUAL, {"text": request.body})
 
 
 async def send_test_message(
     session: AsyncSession, access: BranchAccess, request: ChannelTestRequest
 ) -> MessageResponse:
-    return await _queue_once(session, access, request, MessageKind.TEST, {})
+    return await _enqueue_once(session, access, request, MessageKind.TEST, {})
 
 
 async def retry_message(
@@ -56,7 +56,7 @@ async def retry_message(
     message = await load_entity(session, Message, message_id, scope, for_update=True)
     if message.status == MessageStatus.FAILED:
         customer = await load_unlocked_customer(session, access, message.customer_id)
-        await _require_channel_to(session, access, customer)
+        await _load_channel_to(session, access, customer)
         message.status = MessageStatus.QUEUED
         message.failure_reason = None
         message.error_text = ""
@@ -69,7 +69,7 @@ async def retry_message(
     return await get_message(session, access, message_id)
 
 
-async def _queue_once(
+async def _enqueue_once(
     session: AsyncSession,
     access: BranchAccess,
     request: MessageCreateRequest | ChannelTestRequest,
@@ -79,7 +79,7 @@ async def _queue_once(
     claim = await claim_request(session, access.branch_id, request, access.now)
     if not claim.is_repeat:
         customer = await load_customer(session, access, request.customer_id, for_update=True)
-        channel = await _require_channel_to(session, access, customer)
+        channel = await _load_channel_to(session, access, customer)
         draft = MessageDraft(
             kind=kind,
             customer_id=customer.id,
@@ -87,11 +87,11 @@ async def _queue_once(
             params=params,
             message_id=claim.result_id,
         )
-        await queue_messages(session, access, channel, [draft])
+        await enqueue_messages(session, access, channel, [draft])
     return await get_message(session, access, claim.result_id)
 
 
-async def _require_channel_to(
+async def _load_channel_to(
     session: AsyncSession, access: BranchAccess, customer: Customer
 ) -> BranchChannel:
     """Return the branch's channel, or raise the reason why it cannot reach `customer`."""

@@ -19,7 +19,7 @@ from app.services.messaging.appointment_messages import (
     render_appointment_lines,
 )
 from app.services.messaging.channel_settings import find_channel
-from app.services.messaging.sending import MessageDraft, queue_messages
+from app.services.messaging.sending import MessageDraft, enqueue_messages
 from app.services.queries import ResultRow, RowQuery, fetch_rows
 
 WAITING_CUSTOMERS_QUERY: RowQuery = (
@@ -55,7 +55,7 @@ async def message_cancelled_waitlists(
     for row in await fetch_rows(session, WAITING_CUSTOMERS_QUERY, parameters):
         rows_by_customer[row.customer_id].append(row)
     drafts = [_build_draft(context, rows) for rows in rows_by_customer.values()]
-    await queue_messages(session, context, channel, drafts)
+    await enqueue_messages(session, context, channel, drafts)
 
 
 def _build_draft(context: BranchContext, rows: Sequence[ResultRow]) -> MessageDraft:

@@ -42,7 +42,7 @@ CUSTOMER_NAME_KEYS = {"customer_id": "customer_name", "recipient_id": "recipient
 async def list_audit_entries(
     session: AsyncSession, access: BranchAccess, query: AuditLogQuery
 ) -> Page[AuditEntryResponse]:
-    statement = ENTRIES_QUERY.where(*await _build_conditions(session, access, query))
+    statement = ENTRIES_QUERY.where(*await _prepare_filters(session, access, query))
     page = await fetch_page(session, AuditEntryResponse, statement, NEWEST_FIRST, query)
     await _resolve_employees(session, access, page.items)
     if Permission.CUSTOMERS_OWN in access.permissions:
@@ -69,7 +69,7 @@ async def list_audit_actors(session: AsyncSession, access: BranchAccess) -> list
     return await fetch_models(session, EmployeeOption, statement)
 
 
-async def _build_conditions(
+async def _prepare_filters(
     session: AsyncSession, access: BranchAccess, query: AuditLogQuery
 ) -> list[ColumnElement[bool]]:
     conditions = [col(AuditEntry.branch_id) == access.branch_id]

@@ -24,7 +24,7 @@ from app.services.organization.business_hours import store_weekly_hours
 
 
 async def lock_branch_for_editing(session: AsyncSession, access: BranchAccess) -> Branch:
-    access.protect_head_office_data()
+    access.require_head_office_access()
     return await session.get_one(Branch, access.branch_id, with_for_update={"key_share": True})
 
 

@@ -11,7 +11,7 @@ from app.schemas.organization import BrandUpdateRequest
 from app.services.audit import apply_audited_update, record_audit_entry
 from app.services.context import BranchAccess
 from app.services.files import delete_files, store_image
-from app.services.organization.announcements import announce_brand_change
+from app.services.organization.events import publish_brand_change
 
 LOGO_SIDE_LENGTH = 320
 
@@ -22,7 +22,7 @@ async def update_brand(
     access.require_default_merchant()
     brand = await session.get_one(Brand, access.brand_id)
     apply_audited_update(session, access, AuditAction.BRAND_UPDATED, brand, request)
-    await announce_brand_change(session, brand.id)
+    await publish_brand_change(session, brand.id)
     return BrandResponse.model_validate(brand)
 
 
@@ -41,5 +41,5 @@ async def replace_brand_logo(
     brand.logo_file_id = file_id
     await delete_files(session, [previous_file_id])
     record_audit_entry(session, access, AuditAction.BRAND_LOGO_CHANGED, brand.id)
-    await announce_brand_change(session, brand.id)
+    await publish_brand_change(session, brand.id)
     return BrandResponse.model_validate(brand)

@@ -14,7 +14,7 @@ from app.rules.permissions import EmployeeStatus
 from app.schemas.employees import EmployeeOption
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
-from app.services.organization.announcements import announce_brand_change
+from app.services.organization.events import publish_brand_change
 from app.services.organization.guards import lock_organization
 from app.services.queries import fetch_models, load_entity
 
@@ -53,10 +53,10 @@ async def transfer_default_merchant(
     if employee_id not in {candidate.id for candidate in candidates}:
         raise NotFoundError("Employee", employee_id)
     # `access` was resolved before the lock, so another transfer may have committed since.
-    is_still_held = col(Brand.default_merchant_id) == access.employee_id
-    brand = await load_entity(session, Brand, access.brand_id, is_still_held)
+    is_held_by_caller = col(Brand.default_merchant_id) == access.employee_id
+    brand = await load_entity(session, Brand, access.brand_id, is_held_by_caller)
     brand.default_merchant_id = employee_id
     record_audit_entry(
         session, access, AuditAction.DEFAULT_MERCHANT_CHANGED, brand.id, employee_id=employee_id
     )
-    await announce_brand_change(session, brand.id)
+    await publish_brand_change(session, brand.id)

@@ -20,14 +20,14 @@ from app.services.audit import record_audit_entry
 from app.services.auth.devices import sign_out_all_devices
 from app.services.context import BranchAccess
 from app.services.organization import handover
-from app.services.organization.announcements import announce_employee_change
 from app.services.organization.employee_detail import get_employee
 from app.services.organization.employees import (
     build_employee_scope,
     load_editable_employee,
     require_current_employee,
 )
-from app.services.organization.employment import edit_employment_dates, get_employment
+from app.services.organization.employment import edit_employment_dates, load_unscoped_employment
+from app.services.organization.events import publish_employee_change
 from app.services.organization.guards import Editor, begin_access_change, load_editor
 from app.services.queries import build_local_date, has_matching_row, load_entity
 
@@ -51,7 +51,7 @@ async def end_employment(
         session, access, employee_id, request.reassignments
     )
     employee = await _load_departing_employee(session, access, editor, employee_id, for_update=True)
-    employment = await get_employment(session, employee_id)
+    employment = await load_unscoped_employment(session, employee_id)
     _validate_last_day(employment, request.last_day)
 
     await _store_last_day(session, access, employee, request.last_day)
@@ -62,7 +62,7 @@ async def end_employment(
         session, access, AuditAction.EMPLOYMENT_ENDED, employee_id, last_day=request.last_day
     )
 
-    await announce_employee_change(session, employee)
+    await publish_employee_change(session, employee)
     has_last_day_passed = request.last_day < get_local_date(access.now, employment.timezone)
     if request.should_end_access_now or has_last_day_passed:
         await _revoke_access(session, employee)
@@ -80,7 +80,7 @@ async def cancel_departure(
     if employee.last_day is not None:
         await _store_last_day(session, access, employee, None)
         record_audit_entry(session, access, AuditAction.DEPARTURE_CANCELLED, employee_id)
-        await announce_employee_change(session, employee)
+        await publish_employee_change(session, employee)
     return await get_employee(session, access, employee_id)
 
 
@@ -94,7 +94,7 @@ async def complete_due_departures(session: AsyncSession, now: datetime) -> None:
         .with_for_update(of=Employee, key_share=True, skip_locked=True)
     )
     for employee in (await session.exec(statement)).all():
-        await announce_employee_change(session, employee)
+        await publish_employee_change(session, employee)
         await _revoke_access(session, employee)
 
 

@@ -1,4 +1,4 @@
-"""Which employees a branch may reach, and the list of them."""
+"""Which employees a branch may access, and the list of them."""
 
 from uuid import UUID
 

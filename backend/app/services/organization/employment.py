@@ -16,9 +16,9 @@ from app.services.attendance.employments import Employment, list_employments
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.contracts.activation import activate_finished_employees
-from app.services.organization.announcements import announce_employee_change
 from app.services.organization.employee_detail import get_employee, list_employee_branches
 from app.services.organization.employees import load_editable_employee
+from app.services.organization.events import publish_employee_change
 from app.services.organization.guards import Editor, begin_access_change
 from app.services.payroll.month_lock import edit_period
 
@@ -30,7 +30,7 @@ async def update_employment(
 ) -> EmployeeDetail:
     editor = await begin_access_change(session, access)
     employee = await load_editable_employee(session, access, editor, employee_id)
-    previous = await get_employment(session, employee_id)
+    previous = await load_unscoped_employment(session, employee_id)
 
     employee.clock_mode = request.clock_mode
     if request.hire_date != employee.hire_date:
@@ -46,13 +46,15 @@ async def update_employment(
         AuditAction.EMPLOYMENT_UPDATED,
         employee_id,
         before=previous.model_dump(include=AUDITED_FIELDS),
-        after=(await get_employment(session, employee_id)).model_dump(include=AUDITED_FIELDS),
+        after=(await load_unscoped_employment(session, employee_id)).model_dump(
+            include=AUDITED_FIELDS
+        ),
     )
-    await announce_employee_change(session, employee)
+    await publish_employee_change(session, employee)
     return await get_employee(session, access, employee_id)
 
 
-async def get_employment(session: AsyncSession, employee_id: UUID) -> Employment:
+async def load_unscoped_employment(session: AsyncSession, employee_id: UUID) -> Employment:
     [employment] = await list_employments(session, [employee_id])
     return employment
 
@@ -66,10 +68,10 @@ async def edit_employment_dates(
     last_date: date,
 ) -> AsyncIterator[None]:
     """`edit_period` for a block that changes whether the locked `employee` is employed then."""
-    employment = await get_employment(session, employee.id)
+    employment = await load_unscoped_employment(session, employee.id)
     async with edit_period(session, access, employment, first_date, last_date):
         yield
-        updated = await get_employment(session, employee.id)
+        updated = await load_unscoped_employment(session, employee.id)
         employment.hire_date = updated.hire_date
         employment.last_day = updated.last_day
         employment.employment_gaps = updated.employment_gaps

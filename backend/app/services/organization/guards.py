@@ -1,4 +1,4 @@
-"""The guards that stop an employee from handing out, or gaining, access that they do not hold."""
+"""The guards that stop an employee from granting or gaining access that they do not hold."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -44,7 +44,7 @@ class Editor:
         )
 
     def includes_access(self, other: BranchAccess) -> bool:
-        """The default merchant's title counts as access that no role includes."""
+        """Being the default merchant counts as access that no role includes."""
         if not self.includes_grant(other.branch_id, other):
             return False
         own_access = self.access_by_branch[other.branch_id]

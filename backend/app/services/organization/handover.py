@@ -1,4 +1,4 @@
-"""Passing a departing employee's bookings and customers on, at every branch at once."""
+"""Reassigning a departing employee's bookings and customers, at every branch at once."""
 
 from datetime import datetime
 from uuid import UUID
@@ -23,7 +23,7 @@ from app.schemas.departures import (
 )
 from app.schemas.employees import EmployeeOption
 from app.services.appointments.staff_reassignment import list_staff_bookings
-from app.services.organization.announcements import announce_brand_change
+from app.services.organization.events import publish_brand_change
 from app.services.organization.guards import Editor
 from app.services.queries import RowQuery, bind_any_id, fetch_models, fetch_rows
 
@@ -74,7 +74,7 @@ async def reassign_customers(
         raise NotFoundError("Coach", handover.coach_id)
     is_in_brand = col(Customer.brand_id) == handover.brand_id
     await replace_coach(session, employee_id, handover.coach_id, is_in_brand)
-    await announce_brand_change(session, handover.brand_id)
+    await publish_brand_change(session, handover.brand_id)
 
 
 async def replace_coach(

@@ -33,7 +33,7 @@ async def add_employee(
 ) -> EmployeeDetail:
     """Hire the holder of an email address, or bring in a colleague from another branch."""
     editor = await begin_access_change(session, access)
-    employee = await _get_or_create_employee(session, access, request)
+    employee = await _load_or_create_employee(session, access, request)
     require_current_employee(employee)
     is_at_branch = build_branch_staff_filter(access.branch_id)
     if await has_matching_row(session, col(Employee.id) == employee.id, is_at_branch):
@@ -90,7 +90,7 @@ async def allocate_employee_number(session: AsyncSession, organization_id: UUID)
     return f"{highest_number + 1:04d}"
 
 
-async def _get_or_create_employee(
+async def _load_or_create_employee(
     session: AsyncSession, access: BranchAccess, request: EmployeeCreateRequest
 ) -> Employee:
     user_id = await get_or_create_user_id(session, request.email, access.now)

@@ -15,9 +15,9 @@ from app.schemas.employees import EmployeeDetail, EmployeeNameRequest, EmployeeU
 from app.services.audit import apply_audited_update, record_audit_entry
 from app.services.auth.users import get_or_create_user_id
 from app.services.context import BranchAccess
-from app.services.organization.announcements import announce_employee_change
 from app.services.organization.employee_detail import get_employee
 from app.services.organization.employees import build_organization_filter, load_editable_employee
+from app.services.organization.events import publish_employee_change
 from app.services.organization.guards import Editor, begin_access_change
 from app.services.organization.invitations import enqueue_invitation
 from app.services.queries import has_matching_row
@@ -47,7 +47,7 @@ async def update_employee(
         before=previous_values,
         after=request,
     )
-    await announce_employee_change(session, employee)
+    await publish_employee_change(session, employee)
     return await get_employee(session, access, employee_id)
 
 
@@ -56,7 +56,7 @@ async def update_own_name(
 ) -> None:
     employee = await session.get_one(Employee, access.employee_id)
     apply_audited_update(session, access, AuditAction.EMPLOYEE_UPDATED, employee, request)
-    await announce_employee_change(session, employee)
+    await publish_employee_change(session, employee)
 
 
 async def _require_unused_number(

@@ -11,8 +11,8 @@ from app.rules.audit import AuditAction
 from app.services.audit import record_audit_entry
 from app.services.auth.access import load_access_by_branch
 from app.services.context import BranchAccess
-from app.services.organization.announcements import announce_access_change
 from app.services.organization.employees import build_organization_filter, require_current_employee
+from app.services.organization.events import publish_access_change
 from app.services.organization.guards import Editor, begin_access_change, require_included_access
 from app.services.queries import load_entities, load_entity
 
@@ -67,4 +67,4 @@ async def store_roles(
     )
     role_names = [role.name for role in roles.values()]
     record_audit_entry(session, access, audit_action, employee.id, role_names=role_names)
-    await announce_access_change(session, [access.branch_id, employee.home_branch_id], employee.id)
+    await publish_access_change(session, [access.branch_id, employee.home_branch_id], employee.id)

@@ -15,7 +15,7 @@ from app.rules.translation import get_text
 from app.schemas.roles import RoleRequest, RoleResponse
 from app.services.audit import apply_audited_update, record_audit_entry
 from app.services.context import BranchAccess
-from app.services.organization.announcements import announce_brand_change
+from app.services.organization.events import publish_brand_change
 from app.services.organization.guards import Editor, Grant, begin_access_change, load_editor
 from app.services.queries import (
     ResultRow,
@@ -66,7 +66,7 @@ async def create_role(
     await _require_unused_name(session, role, request.name)
     session.add(role)
     record_audit_entry(session, access, AuditAction.ROLE_CREATED, role.id, **request.model_dump())
-    await announce_brand_change(session, access.brand_id)
+    await publish_brand_change(session, access.brand_id)
     return _build_response(editor, access, await _fetch_role_row(session, role.id))
 
 
@@ -75,13 +75,13 @@ async def update_role(
 ) -> RoleResponse:
     editor = await begin_access_change(session, access)
     role = await load_entity(session, Role, role_id, col(Role.brand_id) == access.brand_id)
-    reached_branch_ids = [access.branch_id, *(await _fetch_role_row(session, role_id)).branch_ids]
-    _require_editable_role(editor, reached_branch_ids, role)
-    _require_editable_role(editor, reached_branch_ids, request)
+    affected_branch_ids = [access.branch_id, *(await _fetch_role_row(session, role_id)).branch_ids]
+    _require_editable_role(editor, affected_branch_ids, role)
+    _require_editable_role(editor, affected_branch_ids, request)
     await _require_unused_name(session, role, request.name)
 
     apply_audited_update(session, access, AuditAction.ROLE_UPDATED, role, request)
-    await announce_brand_change(session, access.brand_id)
+    await publish_brand_change(session, access.brand_id)
     return _build_response(editor, access, await _fetch_role_row(session, role_id))
 
 
@@ -93,7 +93,7 @@ async def delete_role(session: AsyncSession, access: BranchAccess, role_id: UUID
         raise ConflictError(ErrorCode.ROLE_IN_USE, f"role_id={role_id} is assigned to an employee")
     await session.delete(role)
     record_audit_entry(session, access, AuditAction.ROLE_DELETED, role_id, name=role.name)
-    await announce_brand_change(session, access.brand_id)
+    await publish_brand_change(session, access.brand_id)
 
 
 async def _fetch_role_row(session: AsyncSession, role_id: UUID) -> ResultRow:

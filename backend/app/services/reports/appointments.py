@@ -43,16 +43,14 @@ APPOINTMENT_FACTS = FactSource(
 )
 
 
-async def build_appointments_report(
-    session: AsyncSession, scope: ReportScope
-) -> AppointmentsReport:
+async def get_appointments_report(session: AsyncSession, scope: ReportScope) -> AppointmentsReport:
     breakdowns = await fetch_breakdowns(session, scope, APPOINTMENT_FACTS)
     totals, sums_by = breakdowns.totals, breakdowns.by_dimension
     return AppointmentsReport(
         period=scope.period,
         previous_period=scope.previous_period,
         change_percent=calculate_change_percent(
-            _count_uncancelled(totals), _count_uncancelled(breakdowns.previous_totals)
+            _count_not_cancelled(totals), _count_not_cancelled(breakdowns.previous_totals)
         ),
         **_build_figures(totals),
         by_day=[
@@ -67,25 +65,25 @@ async def build_appointments_report(
             SourceAppointments(source=value, **_build_figures(sums_by["source"][value]))
             for value in AppointmentSource
         ],
-        by_staff=await _build_named_rows(session, Employee, sums_by["staff"]),
-        by_branch=await _build_named_rows(session, Branch, sums_by["branch"]),
+        by_staff=await _list_named_rows(session, Employee, sums_by["staff"]),
+        by_branch=await _list_named_rows(session, Branch, sums_by["branch"]),
     )
 
 
-def _count_uncancelled(sums: Sums) -> int:
+def _count_not_cancelled(sums: Sums) -> int:
     return int(sum(sums.values()) - sums[AppointmentStatus.CANCELLED])
 
 
 def _build_figures(sums: Sums) -> dict[str, Any]:
     """Return the fields of `AppointmentCounts`."""
-    outcome_count = _count_uncancelled(sums) - sums[AppointmentStatus.BOOKED]
+    outcome_count = _count_not_cancelled(sums) - sums[AppointmentStatus.BOOKED]
     return {
-        "appointment_count": _count_uncancelled(sums),
+        "appointment_count": _count_not_cancelled(sums),
         "no_show_percent": calculate_percent(sums[AppointmentStatus.NO_SHOW], outcome_count),
     }
 
 
-async def _build_named_rows(
+async def _list_named_rows(
     session: AsyncSession, model: type[Branch | Employee], sums_by_id: dict[UUID, Sums]
 ) -> list[NamedAppointments]:
     rows = [

@@ -19,7 +19,7 @@ from app.services.reports.breakdowns import load_names
 from app.services.reports.scope import ReportScope
 
 
-async def build_attendance_report(session: AsyncSession, scope: ReportScope) -> AttendanceReport:
+async def get_attendance_report(session: AsyncSession, scope: ReportScope) -> AttendanceReport:
     summaries, previous_summaries = [
         await list_employee_summaries(
             session, scope.branch_ids, period.month, scope.branches[0].now

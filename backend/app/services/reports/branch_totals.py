@@ -51,7 +51,7 @@ async def refresh_branch(session: AsyncSession, branch_id: UUID) -> None:
     stale_dates = {local_date for (local_date,) in await fetch_rows(session, claim)}
     if None in stale_dates:
         await session.exec(delete(BranchTotals).where(col(BranchTotals.branch_id) == branch_id))
-        stale_dates = await _find_dates_with_rows(session, branch_id)
+        stale_dates = await _list_dates_with_rows(session, branch_id)
 
     for _, month_dates in groupby(sorted(stale_dates), key=get_month):
         first_stale_date = min(month_dates)
@@ -59,7 +59,7 @@ async def refresh_branch(session: AsyncSession, branch_id: UUID) -> None:
             await _refresh_rest_of_month(session, source, branch_id, first_stale_date)
 
 
-async def _find_dates_with_rows(session: AsyncSession, branch_id: UUID) -> set[date]:
+async def _list_dates_with_rows(session: AsyncSession, branch_id: UUID) -> set[date]:
     timezone = select(col(Branch.timezone)).where(col(Branch.id) == branch_id).scalar_subquery()
     dates: set[date] = set()
     for source in FACT_SOURCES:

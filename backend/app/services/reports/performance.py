@@ -43,7 +43,7 @@ PERFORMANCE_FACTS = replace(
 )
 
 
-async def build_performance_report(session: AsyncSession, scope: ReportScope) -> PerformanceReport:
+async def get_performance_report(session: AsyncSession, scope: ReportScope) -> PerformanceReport:
     currency = scope.require_single_currency()
     breakdowns = await fetch_breakdowns(session, scope, PERFORMANCE_FACTS)
     sums_by = breakdowns.by_dimension
@@ -59,8 +59,8 @@ async def build_performance_report(session: AsyncSession, scope: ReportScope) ->
             DayPerformance(date=day, **_build_figures(sums_by["day"][day], currency))
             for day in scope.period.list_dates()
         ],
-        by_staff=await _build_named_rows(session, Employee, sums_by["staff"], currency),
-        by_branch=await _build_named_rows(session, Branch, sums_by["branch"], currency),
+        by_staff=await _list_named_rows(session, Employee, sums_by["staff"], currency),
+        by_branch=await _list_named_rows(session, Branch, sums_by["branch"], currency),
     )
 
 
@@ -75,7 +75,7 @@ def _build_figures(sums: Sums, currency: str) -> dict[str, Any]:
     }
 
 
-async def _build_named_rows(
+async def _list_named_rows(
     session: AsyncSession,
     model: type[Branch | Employee],
     sums_by_id: dict[UUID, Sums],

@@ -20,7 +20,7 @@ from app.services.reports.scope import require_report_access
 from app.services.sales.balances import build_balance_scope, build_low_filter, build_states_filter
 
 
-async def build_prepaid_report(session: AsyncSession, access: BranchAccess) -> PrepaidReport:
+async def get_prepaid_report(session: AsyncSession, access: BranchAccess) -> PrepaidReport:
     require_report_access(access, ReportGroup.REVENUE)
     if Module.TICKETS not in access.modules:
         access.require_module(Module.PROGRAMS)

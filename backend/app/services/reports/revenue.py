@@ -107,7 +107,7 @@ PRODUCTS_QUERY: RowQuery = select(
 ITEMS_QUERY = SERVICES_QUERY.union_all(PRODUCTS_QUERY).order_by("name", "id")
 
 
-async def build_revenue_report(session: AsyncSession, scope: ReportScope) -> RevenueReport:
+async def get_revenue_report(session: AsyncSession, scope: ReportScope) -> RevenueReport:
     currency = scope.require_single_currency()
     breakdowns = await fetch_breakdowns(session, scope, PAYMENT_FACTS)
     await _add_refunds(session, scope, breakdowns, currency)
@@ -135,9 +135,9 @@ async def build_revenue_report(session: AsyncSession, scope: ReportScope) -> Rev
             )
             for tender in MONEY_TENDERS
         ],
-        by_item=await _build_item_rows(session, sums_by["item"], currency),
-        by_staff=await _build_named_rows(session, Employee, sums_by["staff"], currency),
-        by_branch=await _build_named_rows(session, Branch, sums_by["branch"], currency),
+        by_item=await _list_item_rows(session, sums_by["item"], currency),
+        by_staff=await _list_named_rows(session, Employee, sums_by["staff"], currency),
+        by_branch=await _list_named_rows(session, Branch, sums_by["branch"], currency),
     )
 
 
@@ -180,7 +180,7 @@ async def _add_refunds(
             breakdowns.add_amount(row._asdict(), "refunded", share)
 
 
-async def _build_named_rows(
+async def _list_named_rows(
     session: AsyncSession,
     model: type[Branch | Employee],
     sums_by_id: dict[UUID, Sums],
@@ -193,7 +193,7 @@ async def _build_named_rows(
     return sorted(rows, key=lambda row: row.revenue, reverse=True)
 
 
-async def _build_item_rows(
+async def _list_item_rows(
     session: AsyncSession, sums_by_id: dict[UUID | None, Sums], currency: str
 ) -> list[ItemRevenue]:
     """The copies of one service at several branches share a row."""

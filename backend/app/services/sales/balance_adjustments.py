@@ -27,7 +27,7 @@ from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
 from app.services.idempotency import claim_request
 from app.services.queries import has_matching_row
-from app.services.sales.announcements import announce_sales_change
+from app.services.sales.events import publish_sales_change
 from app.services.sales.ledger import change_balance, lock_balance
 
 IS_PROGRAM = col(Balance.kind) == PrepaidKind.PROGRAM
@@ -172,4 +172,4 @@ async def _apply_change(
         reason=note,
         **audit_details,
     )
-    await announce_sales_change(session, access, is_brand_wide=True)
+    await publish_sales_change(session, access, is_brand_wide=True)

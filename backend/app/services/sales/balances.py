@@ -108,12 +108,12 @@ def build_balance_scope(access: BranchAccess) -> ColumnElement[bool]:
     is_holder = col(Customer.id) == Balance.customer_id
     # Excluding the few deleted customers is cheaper than joining all the others.
     has_deleted_holder = exists().where(is_holder, col(Customer.is_anonymized)).correlate(Balance)
-    is_in_reach = build_customer_id_filter(access, col(Balance.customer_id))
-    return is_in_brand & is_in_reach & ~has_deleted_holder
+    is_in_scope = build_customer_id_filter(access, col(Balance.customer_id))
+    return is_in_brand & is_in_scope & ~has_deleted_holder
 
 
 def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement[bool]:
-    conditions = _build_state_conditions(today)
+    conditions = _build_state_filters(today)
     is_in_states = or_(*(conditions[state] for state in sorted(states)))
     if states <= OUTSTANDING_STATES:
         # Implied by the states, but it lets the index scan start after the expired balances.
@@ -161,7 +161,7 @@ def _build_enabled_kinds_filter(context: BranchContext) -> ColumnElement[bool]:
     return col(Balance.kind).in_(kinds)
 
 
-def _build_state_conditions(today: date) -> dict[BalanceState, ColumnElement[bool]]:
+def _build_state_filters(today: date) -> dict[BalanceState, ColumnElement[bool]]:
     has_uses, expires_on = col(Balance.uses_left) > 0, col(Balance.expires_on)
     last_warning_date = today + EXPIRY_WARNING_PERIOD
     # Null for a balance without a suspension.
@@ -180,7 +180,7 @@ def _build_state_conditions(today: date) -> dict[BalanceState, ColumnElement[boo
 
 @lru_cache(maxsize=4)
 def _build_summary_query(today: date) -> RowQuery:
-    conditions = _build_state_conditions(today)
+    conditions = _build_state_filters(today)
     return select(
         *get_response_columns(Balance, BalanceSummary),
         col(Customer.name).label("customer_name"),

@@ -17,7 +17,7 @@ from app.schemas.checkout import CheckoutTarget
 from app.services.appointments.scope import lock_appointment
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
-from app.services.sales.appointment_orders import build_appointment_line, lock_appointment_order
+from app.services.sales.appointment_orders import lock_appointment_order, prepare_appointment_line
 from app.services.sales.order_lines import list_lines
 from app.services.sales.order_scope import lock_order_with_appointment
 from app.services.sales.products import load_product
@@ -75,7 +75,7 @@ async def _load_appointment_cart(
         created_at=access.now,
         effective_at=access.now,
     )
-    return Cart(order, [await build_appointment_line(session, appointment)], appointment)
+    return Cart(order, [await prepare_appointment_line(session, appointment)], appointment)
 
 
 async def _load_product_cart(

@@ -87,7 +87,7 @@ async def get_business_day(
         revenue=sum_tender_totals(tender_totals).revenue,
         cash_revenue=_get_cash_revenue(tender_totals),
         unpaid_visits=unpaid_visits,
-        suggested_opening_float=await _get_latest_opening_float(session, access, business_date),
+        suggested_opening_float=await _load_latest_opening_float(session, access, business_date),
         reconciliations=reconciliations,
         is_reconciled=_is_reconciled(reconciliations, tender_totals),
     )
@@ -178,7 +178,7 @@ async def _list_day_reconciliations(
     return await fetch_models(session, CashReconciliationResponse, statement)
 
 
-async def _get_latest_opening_float(
+async def _load_latest_opening_float(
     session: AsyncSession, access: BranchAccess, business_date: date
 ) -> Decimal:
     statement = LATEST_FIRST_QUERY.where(

@@ -26,8 +26,8 @@ from app.services.context import BranchAccess
 from app.services.contracts.signing import sign_contract
 from app.services.idempotency import claim_request
 from app.services.queries import load_entities
-from app.services.sales.announcements import announce_sales_change
 from app.services.sales.carts import Cart, load_cart
+from app.services.sales.events import publish_sales_change
 from app.services.sales.invoices import store_invoice
 from app.services.sales.ledger import (
     build_sold_balance,
@@ -53,7 +53,7 @@ async def check_out_order(
         return await get_order(session, access, order_id)
 
     cart = await load_cart(session, access, request)
-    _require_seen_version(cart, request)
+    _require_expected_version(cart, request)
     order, payment = cart.order, request.payment
     # A new order takes the id that a repeat of this request will look up.
     order.id = order_id
@@ -66,13 +66,13 @@ async def check_out_order(
     action = AuditAction.ORDER_PAID if payment else AuditAction.ORDER_SAVED
     details = order.model_dump(include=AUDITED_FIELDS)
     record_audit_entry(session, access, action, order.id, **details)
-    await announce_sales_change(session, access, is_brand_wide=involves_balance(order))
+    await publish_sales_change(session, access, is_brand_wide=involves_balance(order))
     if payment:
         await _apply_payment(session, access, cart, order_lines[0], payment)
     return await describe_order(session, access, order)
 
 
-def _require_seen_version(cart: Cart, request: CheckoutRequest) -> None:
+def _require_expected_version(cart: Cart, request: CheckoutRequest) -> None:
     """Refuse to overwrite lines that a colleague saved after the caller loaded the draft."""
     if (request.order_id, request.order_version) != (cart.stored_order_id, cart.order.version):
         raise ConflictError(
@@ -92,7 +92,7 @@ async def _price_cart(
         if discount != get_discount(cart.order):
             access.require_permission(Permission.ORDERS_DISCOUNT)
 
-    extra_lines = await _build_extra_lines(session, access, cart, request.extra_lines)
+    extra_lines = await _prepare_extra_lines(session, access, cart, request.extra_lines)
     cart.lines = [cart.lines[0], *extra_lines]
     order_lines = price_order(cart.order, cart.lines, discount, access.currency)
     if cart.order.total != request.expected_total:
@@ -103,7 +103,7 @@ async def _price_cart(
     return order_lines
 
 
-async def _build_extra_lines(
+async def _prepare_extra_lines(
     session: AsyncSession, access: BranchAccess, cart: Cart, requests: list[ExtraLineRequest]
 ) -> list[LineItem]:
     """A service costs its catalog price, or the price at which the open order already holds it."""

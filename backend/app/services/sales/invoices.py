@@ -22,7 +22,7 @@ from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.idempotency import claim_request
 from app.services.queries import RowQuery, fetch_rows, load_entity
-from app.services.sales.announcements import announce_sales_change
+from app.services.sales.events import publish_sales_change
 from app.services.sales.order_detail import describe_order
 from app.services.sales.order_lines import list_lines
 from app.services.sales.order_scope import lock_order
@@ -64,7 +64,7 @@ async def issue_invoice(
             )
         lines = await list_lines(session, order.id)
         await store_invoice(session, access, order, lines, request.buyer_tax_id)
-        await announce_sales_change(session, access)
+        await publish_sales_change(session, access)
     return await describe_order(session, access, order)
 
 
@@ -81,7 +81,7 @@ async def void_invoice(
             ErrorCode.INVOICE_VOID, f"invoice_id={invoice.id} has voided_at={invoice.voided_at}"
         )
     mark_invoice_void(session, access, invoice, reason)
-    await announce_sales_change(session, access)
+    await publish_sales_change(session, access)
     return await describe_order(session, access, order)
 
 

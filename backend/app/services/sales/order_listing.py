@@ -49,7 +49,7 @@ SUMMARY_QUERY = select(
 async def list_orders(
     session: AsyncSession, access: BranchAccess, query: OrderListQuery
 ) -> Page[OrderSummary]:
-    conditions = await build_order_conditions(session, access, query)
+    conditions = await prepare_order_filters(session, access, query)
     statement = SUMMARY_QUERY.where(build_order_scope(access), *conditions)
     return await fetch_page(session, OrderSummary, statement, NEWEST_FIRST, query)
 
@@ -74,7 +74,7 @@ def _build_staff_scope(context: BranchContext) -> ColumnElement[bool]:
     return is_in_organization & (build_branch_staff_filter(context.branch_id) | has_order)
 
 
-async def build_order_conditions(
+async def prepare_order_filters(
     session: AsyncSession, access: BranchAccess, query: OrderFilter
 ) -> list[ColumnElement[bool]]:
     conditions = []

@@ -1,4 +1,4 @@
-"""Which orders an employee may reach."""
+"""Which orders an employee may access."""
 
 from uuid import UUID
 

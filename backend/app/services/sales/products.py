@@ -18,8 +18,8 @@ from app.services.catalog.changes import delete_or_archive
 from app.services.context import BranchAccess, BranchContext
 from app.services.contracts.templates import load_customer_template
 from app.services.queries import fetch_models, get_response_columns, load_entity
-from app.services.sales.announcements import announce_sales_change
 from app.services.sales.covered_services import build_service_names_column, validate_service_keys
+from app.services.sales.events import publish_sales_change
 
 PRODUCTS_QUERY = select(
     *get_response_columns(Product, ProductResponse),
@@ -46,7 +46,7 @@ async def create_product(
     session: AsyncSession, access: BranchAccess, request: ProductCreateRequest
 ) -> ProductResponse:
     access.require_module(PREPAID_MODULES[request.kind])
-    values = await _build_product_values(session, access, request)
+    values = await _prepare_product_values(session, access, request)
     product = Product(brand_id=access.brand_id, **values)
     session.add(product)
     await _record_product_change(session, access, AuditAction.PRODUCT_CREATED, product)
@@ -58,7 +58,7 @@ async def update_product(
 ) -> ProductResponse:
     """Saving an archived product restores it. Orders and balances keep their terms."""
     product = await load_product(session, access, product_id)
-    product.sqlmodel_update(await _build_product_values(session, access, request))
+    product.sqlmodel_update(await _prepare_product_values(session, access, request))
     product.is_archived = False
     await _record_product_change(session, access, AuditAction.PRODUCT_UPDATED, product)
     return await _get_product(session, product.id)
@@ -82,7 +82,7 @@ async def _get_product(session: AsyncSession, product_id: UUID) -> ProductRespon
     return product
 
 
-async def _build_product_values(
+async def _prepare_product_values(
     session: AsyncSession, context: BranchContext, request: ProductRequest
 ) -> dict[str, Any]:
     await validate_service_keys(session, context, request.service_keys)
@@ -96,4 +96,4 @@ async def _record_product_change(
 ) -> None:
     details = product.model_dump(exclude={"id", "brand_id"})
     record_audit_entry(session, access, action, product.id, **details)
-    await announce_sales_change(session, access, is_brand_wide=True)
+    await publish_sales_change(session, access, is_brand_wide=True)

@@ -23,8 +23,8 @@ from app.schemas.orders import OrderDetail, RefundQuote, RefundRequest
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.idempotency import claim_request
-from app.services.sales.announcements import announce_sales_change
 from app.services.sales.appointment_orders import mark_order_void
+from app.services.sales.events import publish_sales_change
 from app.services.sales.invoices import find_valid_invoice, mark_invoice_void
 from app.services.sales.ledger import change_balance, find_order_balance, lock_balance
 from app.services.sales.order_detail import describe_order, get_order
@@ -59,7 +59,7 @@ async def void_order(
         tender=order.tender,
         reason=reason,
     )
-    await announce_sales_change(session, access, is_brand_wide=balance is not None)
+    await publish_sales_change(session, access, is_brand_wide=balance is not None)
     return await describe_order(session, access, order)
 
 
@@ -102,7 +102,7 @@ async def refund_order(
         customer_id=order.customer_id,
         **refund.model_dump(include={"amount", "tender", "reason"}),
     )
-    await announce_sales_change(session, access, is_brand_wide=balance is not None)
+    await publish_sales_change(session, access, is_brand_wide=balance is not None)
     return await describe_order(session, access, order)
 
 

@@ -8,7 +8,7 @@ from app.models.orders import Order
 from app.rules.contracts import Placeholder, SigningOrigin
 from app.rules.pricing import LineItem
 from app.services.context import BranchAccess
-from app.services.contracts.drafts import build_draft, build_item_values, find_required_template
+from app.services.contracts.drafts import build_item_values, find_required_template, prepare_draft
 from app.services.contracts.signing import PendingContract
 from app.services.queries import has_matching_row
 
@@ -30,5 +30,5 @@ async def find_sale_contract(
         Placeholder.NAME: customer.name,
         **build_item_values(access, main_line.name, main_line.unit_price),
     }
-    draft = await build_draft(session, access, template, values)
+    draft = await prepare_draft(session, access, template, values)
     return PendingContract(template.id, draft, SigningOrigin.SALE)

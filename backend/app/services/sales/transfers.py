@@ -15,8 +15,8 @@ from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
 from app.services.idempotency import claim_request
-from app.services.sales.announcements import announce_sales_change
 from app.services.sales.balances import get_balance
+from app.services.sales.events import publish_sales_change
 from app.services.sales.ledger import change_balance, lock_balance, open_balance
 
 
@@ -82,4 +82,4 @@ async def _move_uses(
         recipient_id=recipient.id,
         use_count=use_count,
     )
-    await announce_sales_change(session, access, is_brand_wide=True)
+    await publish_sales_change(session, access, is_brand_wide=True)

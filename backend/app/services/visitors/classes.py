@@ -14,7 +14,7 @@ from app.schemas.visitors import (
     VisitorSlots,
     VisitorSlotsQuery,
 )
-from app.services.appointments.affected import build_staff_booking, find_conflicting_ids
+from app.services.appointments.affected import build_staff_booking, list_conflicting_ids
 from app.services.appointments.reads import build_start_filter
 from app.services.appointments.reservation import load_target_calendar
 from app.services.classes.locks import SESSION_LOCK_QUERY
@@ -76,7 +76,7 @@ async def _list_offered_sessions(
         return []
     bookings = [build_staff_booking(summary) for summary in summaries]
     calendar = await load_target_calendar(session, access, bookings, for_update=False)
-    conflicting_ids = find_conflicting_ids(calendar, summaries)
+    conflicting_ids = list_conflicting_ids(calendar, summaries)
     return [summary for summary in summaries if summary.id not in conflicting_ids]
 
 

@@ -9,7 +9,7 @@ from app.rules.contracts import SigningOrigin
 from app.schemas.contracts import ContractDraft, NamedSignature
 from app.schemas.visitors import VisitorBookingRequest
 from app.services.catalog.service_items import load_active_service
-from app.services.contracts.drafts import build_draft, build_item_values, find_required_template
+from app.services.contracts.drafts import build_item_values, find_required_template, prepare_draft
 from app.services.contracts.signing import PendingContract, sign_contract
 from app.services.visitors.access import VisitorAccess
 
@@ -43,5 +43,5 @@ async def _find_contract(
     if template is None:
         return None
     values = build_item_values(access, service.name, service.price)
-    draft = await build_draft(session, access, template, values)
+    draft = await prepare_draft(session, access, template, values)
     return PendingContract(template.id, draft, SigningOrigin.VISITOR_BOOKING)

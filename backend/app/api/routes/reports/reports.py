@@ -13,10 +13,7 @@ from app.schemas.reports import (
     ReportQuery,
     RevenueReport,
 )
-from app.services.reports.appointments import build_appointments_report
-from app.services.reports.attendance import build_attendance_report
-from app.services.reports.performance import build_performance_report
-from app.services.reports.revenue import build_revenue_report
+from app.services.reports import appointments, attendance, performance, revenue
 from app.services.reports.scope import ReportScope, load_report_scope
 
 router = create_branch_router(Topic.REPORTS, "/reports")
@@ -36,7 +33,7 @@ async def get_revenue_report(
     session: DatabaseSession,
     scope: Annotated[ReportScope, require_report_group(ReportGroup.REVENUE)],
 ) -> RevenueReport:
-    return await build_revenue_report(session, scope)
+    return await revenue.get_revenue_report(session, scope)
 
 
 @router.get("/appointments")
@@ -44,7 +41,7 @@ async def get_appointments_report(
     session: DatabaseSession,
     scope: Annotated[ReportScope, require_report_group(ReportGroup.APPOINTMENTS)],
 ) -> AppointmentsReport:
-    return await build_appointments_report(session, scope)
+    return await appointments.get_appointments_report(session, scope)
 
 
 @router.get("/performance")
@@ -52,7 +49,7 @@ async def get_performance_report(
     session: DatabaseSession,
     scope: Annotated[ReportScope, require_report_group(ReportGroup.PERFORMANCE)],
 ) -> PerformanceReport:
-    return await build_performance_report(session, scope)
+    return await performance.get_performance_report(session, scope)
 
 
 @router.get("/attendance")
@@ -60,4 +57,4 @@ async def get_attendance_report(
     session: DatabaseSession,
     scope: Annotated[ReportScope, require_report_group(ReportGroup.ATTENDANCE)],
 ) -> AttendanceReport:
-    return await build_attendance_report(session, scope)
+    return await attendance.get_attendance_report(session, scope)

@@ -6,7 +6,7 @@ from app.services.context import BranchContext
 from app.services.events import publish_event
 
 
-async def announce_sales_change(
+async def publish_sales_change(
     session: AsyncSession, context: BranchContext, *, is_brand_wide: bool = False
 ) -> None:
     """Pass `is_brand_wide` when a product or a balance changed, since those belong to the brand.

@@ -11,20 +11,20 @@ from app.schemas.events import EventType
 from app.services.events import publish_event
 
 
-async def announce_access_change(
+async def publish_access_change(
     session: AsyncSession, branch_ids: Iterable[UUID], entity_id: UUID
 ) -> None:
     for branch_id in set(branch_ids):
         await publish_event(session, EventType.ACCESS_CHANGED, branch_id, entity_id)
 
 
-async def announce_brand_change(session: AsyncSession, brand_id: UUID) -> None:
+async def publish_brand_change(session: AsyncSession, brand_id: UUID) -> None:
     branch_ids = await session.exec(select(Branch.id).where(Branch.brand_id == brand_id))
-    await announce_access_change(session, branch_ids, brand_id)
+    await publish_access_change(session, branch_ids, brand_id)
 
 
-async def announce_employee_change(session: AsyncSession, employee: Employee) -> None:
+async def publish_employee_change(session: AsyncSession, employee: Employee) -> None:
     branch_ids = await session.exec(
         select(RoleAssignment.branch_id).where(RoleAssignment.employee_id == employee.id)
     )
-    await announce_access_change(session, [employee.home_branch_id, *branch_ids], employee.id)
+    await publish_access_change(session, [employee.home_branch_id, *branch_ids], employee.id)
