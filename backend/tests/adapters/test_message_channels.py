@@ -18,12 +18,10 @@ from app.config import EmailCredential, WebhookCredential
 from app.rules.languages import Language
 from app.rules.messages import FailureReason, MessageKind
 from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
-from tests.adapters.test_smtp_email_sender import create_sender
 from tests.support.loopback import serve_app
-from tests.support.smtp import run_smtp_server
+from tests.support.smtp import create_smtp_sender, run_smtp_server
+from tests.support.webhooks import ENCODED_KEY, build_webhook_entry
 
-# The key of the test vector that the Standard Webhooks libraries share.
-ENCODED_KEY = "MfKQ9r8GKYqrTwjUPD8ILPZIo2LaLaSw"
 BRIDGE_PATH = "/hooks/path-token-123"
 CUSTOMER_ID = uuid4()
 ENVELOPE = MessageEnvelope(
@@ -64,10 +62,6 @@ async def bridge():
         yield bridge
 
 
-def build_webhook_entry(url, secret=f"whsec_{ENCODED_KEY}"):
-    return {"type": "webhook", "organization_id": str(uuid4()), "url": url, "secret": secret}
-
-
 async def send_through(credential, email_sender=None, envelope=ENVELOPE):
     provider = ConfiguredChannelProvider({"main": credential}, email_sender, SystemClock())
     return await provider.create_channel("main", envelope).send(CUSTOMER_ID, "<b>你好</b>")
@@ -79,7 +73,7 @@ async def send_webhook(url):
 
 async def send_email(port, **envelope_changes):
     credential = EmailCredential(type="email", organization_id=uuid4())
-    email_sender = create_sender(port, security="none")
+    email_sender = create_smtp_sender(port, security="none")
     return await send_through(credential, email_sender, replace(ENVELOPE, **envelope_changes))
 
 

@@ -1,28 +1,13 @@
-import asyncio
-from collections import Counter
-from itertools import cycle
-
 import pytest
 from sqlalchemy.exc import IntegrityError
 
 from tests.support.appointments import build_booking_body, create_appointment
 from tests.support.catalog import create_resource
+from tests.support.concurrency import count_status_codes, post_concurrently
 from tests.support.organization import create_employee
 from tests.support.server import get_body, get_instant
 
 START_AT = get_instant("10:00")
-
-
-async def book_concurrently(worker_clients, bodies):
-    requests = [
-        client.post("/appointments", json=body)
-        for client, body in zip(cycle(worker_clients), bodies)
-    ]
-    return await asyncio.gather(*requests)
-
-
-def count_statuses(responses):
-    return Counter(response.status_code for response in responses)
 
 
 async def test_one_of_50_bookings_of_a_staff_member_succeeds(
@@ -30,9 +15,9 @@ async def test_one_of_50_bookings_of_a_staff_member_succeeds(
 ):
     bodies = [build_booking_body(customer, service, coach, START_AT) for _ in range(50)]
 
-    responses = await book_concurrently(worker_clients, bodies)
+    responses = await post_concurrently(worker_clients, "/appointments", bodies)
 
-    assert count_statuses(responses) == {200: 1, 409: 49}
+    assert count_status_codes(responses) == {200: 1, 409: 49}
 
 
 async def test_room_for_3_accepts_3_of_20_bookings(worker_clients, branch, customer, service):
@@ -43,9 +28,9 @@ async def test_room_for_3_accepts_3_of_20_bookings(worker_clients, branch, custo
         for member in staff
     ]
 
-    responses = await book_concurrently(worker_clients, bodies)
+    responses = await post_concurrently(worker_clients, "/appointments", bodies)
 
-    assert count_statuses(responses) == {200: 3, 409: 17}
+    assert count_status_codes(responses) == {200: 3, 409: 17}
 
 
 async def test_simultaneous_retries_return_one_appointment(
@@ -53,7 +38,7 @@ async def test_simultaneous_retries_return_one_appointment(
 ):
     body = build_booking_body(customer, service, coach, START_AT)
 
-    responses = await book_concurrently(worker_clients, [body] * 10)
+    responses = await post_concurrently(worker_clients, "/appointments", [body] * 10)
 
     assert len({get_body(response)["id"] for response in responses}) == 1
 

@@ -1,5 +1,4 @@
 import asyncio
-from collections import Counter
 from itertools import cycle
 
 from tests.support.appointments import build_booking_body
@@ -14,6 +13,7 @@ from tests.support.classes import (
     list_booked_names,
     update_class,
 )
+from tests.support.concurrency import count_status_codes
 from tests.support.customers import create_customer
 from tests.support.server import get_instant
 
@@ -29,7 +29,7 @@ async def test_30_bookings_of_a_class_for_12_give_12_seats(worker_clients, branc
         )
     )
 
-    assert Counter(response.status_code for response in responses) == {200: 12, 409: 18}
+    assert count_status_codes(responses) == {200: 12, 409: 18}
     assert len((await get_roster(client, class_session))["seats"]) == 12
 
 
@@ -66,4 +66,4 @@ async def test_coach_gets_either_a_class_or_an_appointment(
 
     responses = await asyncio.gather(*requests)
 
-    assert Counter(response.status_code for response in responses) == {200: 1, 409: 9}
+    assert count_status_codes(responses) == {200: 1, 409: 9}

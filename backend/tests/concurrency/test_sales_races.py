@@ -1,24 +1,13 @@
 import asyncio
-from itertools import cycle
 
 import pytest
 
 from app.models.invoices import InvoiceCounter
 from tests.support import sales
 from tests.support.appointments import create_appointment
+from tests.support.concurrency import count_status_codes, post_concurrently
 from tests.support.customers import create_customer
 from tests.support.server import get_body
-
-
-async def check_out_concurrently(worker_clients, bodies):
-    requests = [
-        client.post("/checkout", json=body) for client, body in zip(cycle(worker_clients), bodies)
-    ]
-    return await asyncio.gather(*requests)
-
-
-def list_status_codes(responses):
-    return sorted(response.status_code for response in responses)
 
 
 @pytest.mark.parametrize("last_number", [0, 41])
@@ -32,7 +21,7 @@ async def test_10_simultaneous_payments_take_consecutive_numbers(
     program = await sales.create_program(branch)
     bodies = [sales.build_sale_body(customer, program, sales.CASH_WITH_INVOICE) for _ in range(10)]
 
-    responses = await check_out_concurrently(worker_clients, bodies)
+    responses = await post_concurrently(worker_clients, "/checkout", bodies)
 
     numbers = sorted(get_body(response)["invoices"][0]["number"] for response in responses)
     assert numbers == [f"CEN-{last_number + offset:06d}" for offset in range(1, 11)]
@@ -41,7 +30,7 @@ async def test_10_simultaneous_payments_take_consecutive_numbers(
 async def test_simultaneous_retries_record_one_sale(worker_clients, branch, customer):
     body = sales.build_sale_body(customer, await sales.create_program(branch))
 
-    responses = await check_out_concurrently(worker_clients, [body] * 6)
+    responses = await post_concurrently(worker_clients, "/checkout", [body] * 6)
 
     assert len({get_body(response)["id"] for response in responses}) == 1
 
@@ -53,11 +42,13 @@ async def test_ticket_loses_a_use_only_if_its_checkout_wins(
     visit = await create_appointment(branch, customer=customer)
     payments = [sales.CASH, sales.build_prepaid_payment(ticket)]
 
-    responses = await check_out_concurrently(
-        worker_clients, [sales.build_visit_body(visit, payment) for payment in payments]
+    responses = await post_concurrently(
+        worker_clients,
+        "/checkout",
+        [sales.build_visit_body(visit, payment) for payment in payments],
     )
 
-    assert list_status_codes(responses) == [200, 409]
+    assert count_status_codes(responses) == {200: 1, 409: 1}
     assert await sales.get_uses_left(client, ticket) == (3 if responses[1].is_success else 4)
 
 
@@ -68,8 +59,10 @@ async def test_last_use_pays_one_of_two_open_orders(worker_clients, branch, clie
     orders = [get_body(await sales.check_out_visit(client, visit, None)) for visit in visits]
     payment = sales.build_prepaid_payment(ticket)
 
-    await check_out_concurrently(
-        worker_clients, [sales.build_open_order_body(order, payment) for order in orders]
+    await post_concurrently(
+        worker_clients,
+        "/checkout",
+        [sales.build_open_order_body(order, payment) for order in orders],
     )
 
     stored_orders = await sales.list_orders(client, kind="appointment")
@@ -84,7 +77,7 @@ async def test_one_of_6_transfers_of_a_ticket_succeeds(worker_clients, branch):
         *(sales.transfer_ticket(client, ticket.id, recipient) for client in worker_clients * 3)
     )
 
-    assert list_status_codes(responses) == [200, 409, 409, 409, 409, 409]
+    assert count_status_codes(responses) == {200: 1, 409: 5}
 
 
 async def test_simultaneous_refunds_stay_within_the_total_of_4000(worker_clients, branch):
@@ -94,7 +87,7 @@ async def test_simultaneous_refunds_stay_within_the_total_of_4000(worker_clients
         *(sales.refund_order(client, order.id, "1500") for client in worker_clients * 2)
     )
 
-    assert list_status_codes(responses) == [200, 200, 422, 422]
+    assert count_status_codes(responses) == {200: 2, 422: 2}
 
 
 async def test_either_the_redemption_or_the_void_of_its_ticket_succeeds(
@@ -108,7 +101,7 @@ async def test_either_the_redemption_or_the_void_of_its_ticket_succeeds(
         sales.void_order(worker_clients[1], ticket.order_id),
     )
 
-    assert list_status_codes(responses) == [200, 409]
+    assert count_status_codes(responses) == {200: 1, 409: 1}
 
 
 async def test_either_the_payment_or_the_cancellation_succeeds(worker_clients, branch):
@@ -119,4 +112,4 @@ async def test_either_the_payment_or_the_cancellation_succeeds(worker_clients, b
         worker_clients[1].post(f"/appointments/{visit.id}/cancel"),
     )
 
-    assert list_status_codes(responses) == [200, 409]
+    assert count_status_codes(responses) == {200: 1, 409: 1}

@@ -1,12 +1,12 @@
 import asyncio
 import secrets
-from collections import Counter
 from contextlib import AsyncExitStack
 
 import pytest
 
 from dev.clock import TIME_HEADER
 from tests.support.appointments import create_appointment
+from tests.support.concurrency import count_status_codes
 from tests.support.organization import create_employee
 from tests.support.server import ApiClient
 from tests.support.visitors import Visitor, list_stored_appointments, list_stored_customers
@@ -62,4 +62,4 @@ async def test_one_of_ten_simultaneous_scans_checks_in(worker_clients, branch):
         *(client.post("/check-ins", json=body) for client in worker_clients * 5)
     )
 
-    assert Counter(response.status_code for response in responses) == {200: 1, 409: 9}
+    assert count_status_codes(responses) == {200: 1, 409: 9}

@@ -11,8 +11,6 @@ from app.adapters.messaging import webhook
 from app.adapters.messaging.provider import ConfiguredChannelProvider
 from app.config import EmailCredential, WebhookCredential
 from app.jobs.outbox import drain_outbox
-from tests.adapters.test_message_channels import build_webhook_entry
-from tests.adapters.test_smtp_email_sender import create_sender
 from tests.api.notifications.conftest import empty_outbox  # noqa: F401  (an autouse fixture)
 from tests.support.customers import create_customer
 from tests.support.faults import reserve_closed_port, run_tcp_server
@@ -20,6 +18,8 @@ from tests.support.loopback import wait_until
 from tests.support.messaging import connect_channel, list_messages
 from tests.support.notifications import register_device
 from tests.support.server import get_body
+from tests.support.smtp import create_smtp_sender
+from tests.support.webhooks import build_webhook_entry
 
 CUSTOMER_EMAIL = "hana@example.com"
 # Each failure quotes the customer, as real servers do.
@@ -58,7 +58,7 @@ def connect_system(server, branch, coach, system):
             "smtp": EmailCredential(type="email", **owner),
             "webhook": WebhookCredential(**build_webhook_entry(url) | owner),
         }
-        email_sender = create_sender(port, security="none")
+        email_sender = create_smtp_sender(port, security="none")
         adapters = replace(
             server.adapters,
             push_sender=push.GorushPushSender(url, "app.foyer.mobile"),

@@ -32,3 +32,7 @@ async def find_tables_with_text(server, text):
         for table in SQLModel.metadata.tables.values()
         if await server.fetch_all(select(1).where(cast(table.table_valued(), Text).icontains(text)))
     }
+
+
+async def get_profile(client, customer):
+    return get_body(await client.get(f"/customers/{customer.id}"))

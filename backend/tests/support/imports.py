@@ -43,7 +43,7 @@ async def import_file(client, content, **options):
     return get_body(await commit_import(client, content, **options))
 
 
-async def list_stored_customers(branch):
+async def list_customer_details(branch):
     """Return each customer's name, phone, email and notes, in order of name."""
     statement = (
         select(Customer.name, Customer.phone, Customer.email, Customer.notes)

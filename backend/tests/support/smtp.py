@@ -5,6 +5,9 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.smtp import SMTP
 
+from app.adapters.email import SmtpEmailSender
+from app.config import SmtpSettings
+
 
 @dataclass
 class Mailbox:
@@ -25,3 +28,9 @@ async def run_smtp_server():
     mailbox.port = server.sockets[0].getsockname()[1]
     async with server:
         yield mailbox
+
+
+def create_smtp_sender(port, **settings):
+    return SmtpEmailSender(
+        SmtpSettings(host="127.0.0.1", port=port, smtp_from="Foyer <foyer@example.com>", **settings)
+    )

@@ -12,6 +12,7 @@ from tests.api.access.sending import (
     CASES,
     create_foreign_branch,
     create_request_values,
+    parametrize_cases,
     send_request,
 )
 from tests.api.access.table import Level
@@ -46,10 +47,6 @@ EVENT_CASES = [
     EventCase("decide_request", EventType.REQUEST_CHANGED, Permission.REQUESTS_APPROVE),
     EventCase("create_service", EventType.CATALOG_CHANGED),
 ]
-
-
-def parametrize_cases(cases):
-    return pytest.mark.parametrize("case", cases, ids=lambda case: case.operation_id)
 
 
 @pytest.fixture

@@ -1,10 +1,9 @@
-from datetime import date
 from uuid import uuid4
 
 import pytest
 
-from app.models.availability import BlockedTime, BranchClosure
 from tests.support.appointments import build_booking_body, create_appointment, get_day_schedule
+from tests.support.availability import create_blocked_time, create_closure
 from tests.support.catalog import create_resource, create_service
 from tests.support.organization import create_branch
 from tests.support.server import get_body, get_error_code, get_instant
@@ -72,20 +71,14 @@ async def test_staff_member_who_is_not_bookable_is_refused(server, coach, book_a
     assert get_error_code(await book_appointment("10:00")) == "staff_not_bookable"
 
 
-async def test_closure_refuses_its_local_date(server, branch, book_appointment):
-    closed_date = date(2027, 3, 2)
-    await server.insert_row(
-        BranchClosure(branch_id=branch.id, first_date=closed_date, last_date=closed_date)
-    )
+async def test_closure_refuses_its_local_date(branch, book_appointment):
+    await create_closure(branch)
 
     assert get_error_code(await book_appointment("17:00")) == "branch_closed"
 
 
-async def test_blocked_time_is_refused(server, branch, coach, book_appointment):
-    start_at, end_at = get_instant("10:30"), get_instant("11:00")
-    await server.insert_row(
-        BlockedTime(branch_id=branch.id, staff_id=coach.id, start_at=start_at, end_at=end_at)
-    )
+async def test_blocked_time_is_refused(branch, coach, book_appointment):
+    await create_blocked_time(branch, coach)
 
     assert get_error_code(await book_appointment("10:00")) == "blocked_time"
 

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.appointments import create_appointment
 from tests.support.catalog import create_resource, create_service
+from tests.support.customers import list_customer_names
 from tests.support.server import get_body, get_error_code, get_instant
 
 
@@ -25,10 +26,6 @@ def create_walk_in(client, service, coach):
         return await client.post("/walk-ins", json=body | overrides)
 
     return send_request
-
-
-async def list_customer_names(client):
-    return [customer["name"] for customer in get_body(await client.get("/customers"))["items"]]
 
 
 async def test_walk_in_starts_in_the_current_minute(create_walk_in):

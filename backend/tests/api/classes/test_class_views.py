@@ -1,9 +1,9 @@
 import pytest
-from sqlalchemy import event
 
 from tests.support.appointments import create_appointment, get_day_schedule, list_open_slots
 from tests.support.classes import create_class_session
 from tests.support.server import DEFAULT_DATE, get_body, get_error_code
+from tests.support.statements import record_statements
 
 
 async def list_entries(client, **params):
@@ -21,15 +21,9 @@ async def test_day_schedule_has_one_entry_for_a_class(client, seats):
 
 async def test_day_schedule_takes_five_statements(server, branch, client, seats):
     await create_appointment(branch)
-    statements = []
 
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    engine = server.runtime.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", record_statement)
-    await get_day_schedule(client)
-    event.remove(engine, "before_cursor_execute", record_statement)
+    with record_statements(server) as statements:
+        await get_day_schedule(client)
 
     assert len(statements) == 5
 

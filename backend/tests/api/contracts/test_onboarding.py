@@ -11,7 +11,8 @@ from tests.support.contracts import (
     list_stored_contracts,
 )
 from tests.support.organization import create_brand, create_employee, create_role, disable_module
-from tests.support.server import generate_email, get_body, get_error_code
+from tests.support.server import get_body, get_error_code
+from tests.support.team import add_employee
 
 
 @pytest.fixture
@@ -27,9 +28,7 @@ async def new_hire(branch, templates):
 
 
 async def invite_employee(branch):
-    role = await create_role(branch)
-    body = {"name": "Mia", "email": generate_email(), "is_bookable": True, "role_ids": [role.id]}
-    return get_body(await branch.owner.client.post("/employees", json=body))
+    return get_body(await add_employee(branch.owner.client, await create_role(branch)))
 
 
 async def sign_next_document(employee, template_id=None):

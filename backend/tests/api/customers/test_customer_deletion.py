@@ -8,6 +8,7 @@ from tests.support.customers import (
     create_customer,
     delete_customer,
     find_tables_with_text,
+    get_profile,
     list_customer_names,
 )
 from tests.support.notifications import list_notification_kinds, list_notifications, register_device
@@ -30,10 +31,6 @@ from tests.support.server import get_body, get_error_code
 @pytest.fixture
 async def paid_order(branch, customer):
     return await create_paid_order(branch, customer)
-
-
-async def get_profile(client, customer):
-    return get_body(await client.get(f"/customers/{customer.id}"))
 
 
 async def preview_deletion(client, customer):

@@ -8,7 +8,7 @@ from app.services.customers.merge import CUSTOMER_REFERENCES
 from tests.support import classes, sales
 from tests.support.appointments import create_appointment, get_appointment
 from tests.support.contracts import create_contract, list_stored_contracts
-from tests.support.customers import create_customer, list_customer_names
+from tests.support.customers import create_customer, get_profile, list_customer_names
 from tests.support.messaging import connect_channel, list_messages, send_message
 from tests.support.organization import create_branch
 from tests.support.sales_operations import merge_customers
@@ -20,10 +20,6 @@ PHONE, OTHER_PHONE = "+886900123456", "+886900654321"
 @pytest.fixture
 async def duplicate(branch):
     return await create_customer(branch, "Hana S.")
-
-
-async def get_profile(client, customer):
-    return get_body(await client.get(f"/customers/{customer.id}"))
 
 
 async def preview_merge(client, customer, duplicate):

@@ -5,7 +5,7 @@ from app.rules.languages import Language
 from app.rules.permissions import Permission
 from tests.support.customers import create_customer
 from tests.support.exports import export_rows, export_workbook, set_owner_language
-from tests.support.imports import CUSTOMERS_SAMPLE, import_file, list_stored_customers
+from tests.support.imports import CUSTOMERS_SAMPLE, import_file, list_customer_details
 from tests.support.organization import create_brand, create_employee
 from tests.support.sales import list_audit_details
 from tests.support.server import get_error_code, get_instant
@@ -37,7 +37,7 @@ async def test_export_imports_into_an_empty_brand_unchanged(server, client, bran
 
     await import_file(other_client, exported_file)
 
-    assert await list_stored_customers(other_brand) == await list_stored_customers(branch)
+    assert await list_customer_details(other_brand) == await list_customer_details(branch)
     assert await list_coach_opt_out_and_date(other_client) == await list_coach_opt_out_and_date(
         client
     )

@@ -6,7 +6,7 @@ from tests.support.imports import (
     commit_import,
     encode_csv,
     import_file,
-    list_stored_customers,
+    list_customer_details,
     preview_import,
 )
 from tests.support.organization import create_brand
@@ -45,7 +45,7 @@ async def test_matched_customer_is_not_changed(client, branch):
 
     await import_file(client, encode_csv("name,phone,notes", "LIN MEI,0900123403,Theirs"))
 
-    assert await list_stored_customers(branch) == [("Mei Lin", "+886900123403", None, "Ours")]
+    assert await list_customer_details(branch) == [("Mei Lin", "+886900123403", None, "Ours")]
 
 
 @pytest.mark.parametrize("row", ["Bo Lin,0900123403", "Mei Lin,0900999999"])
@@ -74,7 +74,7 @@ async def test_rows_of_one_person_are_combined(client, branch):
 
     await import_file(client, encode_csv("name,phone,email,notes", *rows))
 
-    assert await list_stored_customers(branch) == [
+    assert await list_customer_details(branch) == [
         ("Mei", "+886900123403", "mei@example.com", "Knee\nMornings")
     ]
 

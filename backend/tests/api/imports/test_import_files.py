@@ -15,7 +15,7 @@ from tests.support.imports import (
     encode_workbook,
     import_file,
     inspect_file,
-    list_stored_customers,
+    list_customer_details,
 )
 from tests.support.server import get_body, get_error_code
 
@@ -59,32 +59,32 @@ RESAVED_FILES = {
 async def test_csv_sample_gives_the_three_customers(client, branch, file_name):
     await import_file(client, (SAMPLE_DIRECTORY / file_name).read_bytes())
 
-    assert await list_stored_customers(branch) == EXPECTED_CUSTOMERS
+    assert await list_customer_details(branch) == EXPECTED_CUSTOMERS
 
 
 async def test_workbook_sample_gives_the_three_customers_without_notes(client, branch):
     await import_file(client, (SAMPLE_DIRECTORY / "customers-vagaro-columns.xlsx").read_bytes())
 
-    assert await list_stored_customers(branch) == [(*row[:3], "") for row in EXPECTED_CUSTOMERS]
+    assert await list_customer_details(branch) == [(*row[:3], "") for row in EXPECTED_CUSTOMERS]
 
 
 @pytest.mark.parametrize("variant", RESAVED_FILES)
 async def test_resaved_file_gives_the_same_customers(client, branch, variant):
     await import_file(client, RESAVED_FILES[variant])
 
-    assert await list_stored_customers(branch) == EXPECTED_CUSTOMERS
+    assert await list_customer_details(branch) == EXPECTED_CUSTOMERS
 
 
 async def test_big5_file_is_decoded(client, branch):
     await import_file(client, "姓名,手機,備註\r\n陳美玲,0900123401,膝蓋舊傷\r\n".encode("cp950"))
 
-    assert await list_stored_customers(branch) == [("陳美玲", "+886900123401", None, "膝蓋舊傷")]
+    assert await list_customer_details(branch) == [("陳美玲", "+886900123401", None, "膝蓋舊傷")]
 
 
 async def test_file_without_a_header_keeps_its_first_row(client, branch):
     await import_file(client, encode_csv("Mei Lin;0900123403"), fields=["name", "phone"])
 
-    assert await list_stored_customers(branch) == [("Mei Lin", "+886900123403", None, "")]
+    assert await list_customer_details(branch) == [("Mei Lin", "+886900123403", None, "")]
 
 
 async def test_sheet_with_known_headers_is_chosen(client):

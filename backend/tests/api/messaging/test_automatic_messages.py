@@ -1,7 +1,6 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
 from app.jobs.outbox import drain_outbox
 from app.rules.permissions import Module
@@ -18,20 +17,8 @@ from tests.support.messaging import (
 from tests.support.organization import disable_module
 from tests.support.sales import create_paid_order
 from tests.support.server import get_body, get_instant
+from tests.support.statements import count_statements
 from tests.support.visitors import VISITOR_PHONE
-
-
-async def count_statements(server, request):
-    statements = []
-
-    def record_statement(*arguments):
-        statements.append(arguments)
-
-    listener = (server.runtime.engine.sync_engine, "before_cursor_execute", record_statement)
-    event.listen(*listener)
-    get_body(await request)
-    event.remove(*listener)
-    return len(statements)
 
 
 async def test_booking_is_confirmed_in_branch_time(server, channel, book_appointment):

@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import event
 from sqlmodel import select
 
 from app.models.notifications import Notification
@@ -13,6 +12,7 @@ from tests.support.customers import create_customer
 from tests.support.notifications import list_notification_kinds, list_notifications, register_device
 from tests.support.organization import create_employee
 from tests.support.server import get_body, get_instant
+from tests.support.statements import record_statements
 
 
 @pytest.fixture
@@ -45,11 +45,9 @@ async def count_batch_statements(server, branch, staff_count):
         appointments += [
             await create_appointment(branch, time, staff=staff) for time in ("09:00", "10:00")
         ]
-    statements = []
-    async with server.begin_transaction() as session:
-        connection = (await session.connection()).sync_connection
-        event.listen(connection, "before_cursor_execute", lambda *args: statements.append(args))
-        await announce_as_owner(session, branch, appointments)
+    with record_statements(server) as statements:
+        async with server.begin_transaction() as session:
+            await announce_as_owner(session, branch, appointments)
     return len(statements)
 
 
