@@ -62,19 +62,21 @@ async def bridge():
         yield bridge
 
 
-async def send_through(credential, email_sender=None, envelope=ENVELOPE):
+async def send_with_credential(credential, email_sender=None, envelope=ENVELOPE):
     provider = ConfiguredChannelProvider({"main": credential}, email_sender, SystemClock())
     return await provider.create_channel("main", envelope).send(CUSTOMER_ID, "<b>你好</b>")
 
 
 async def send_webhook(url):
-    return await send_through(WebhookCredential(**build_webhook_entry(url)))
+    return await send_with_credential(WebhookCredential(**build_webhook_entry(url)))
 
 
 async def send_email(port, **envelope_changes):
     credential = EmailCredential(type="email", organization_id=uuid4())
     email_sender = create_smtp_sender(port, security="none")
-    return await send_through(credential, email_sender, replace(ENVELOPE, **envelope_changes))
+    return await send_with_credential(
+        credential, email_sender, replace(ENVELOPE, **envelope_changes)
+    )
 
 
 def test_signature_matches_the_standard_test_vector():

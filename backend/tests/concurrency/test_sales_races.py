@@ -35,7 +35,7 @@ async def test_simultaneous_retries_record_one_sale(worker_clients, branch, cust
     assert len({get_body(response)["id"] for response in responses}) == 1
 
 
-async def test_ticket_loses_a_use_only_if_its_checkout_wins(
+async def test_ticket_is_redeemed_only_if_its_checkout_succeeds(
     worker_clients, branch, client, customer
 ):
     ticket = await sales.create_balance(branch, customer)

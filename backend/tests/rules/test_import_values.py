@@ -41,11 +41,11 @@ def test_incomplete_or_impossible_date_is_refused(text):
 @pytest.mark.parametrize(
     ("text", "expected_order"), [("13.04.2027", "day_first"), ("4/13/27", "month_first")]
 )
-def test_one_date_settles_the_order_of_its_column(text, expected_order):
+def test_one_date_determines_the_order_of_its_column(text, expected_order):
     assert resolve_date_order({2: "02/05/2027", 3: text}, None) == expected_order
 
 
-def test_contradicting_dates_settle_nothing():
+def test_contradicting_dates_determine_no_order():
     with pytest.raises(InvalidInputError):
         resolve_date_order({2: "02/05/2027", 3: "13/04/2027", 4: "04/13/2027"}, None)
 
@@ -69,7 +69,7 @@ def test_session_count_spelling_is_read(text):
 
 
 @pytest.mark.parametrize("text", ["-1", "7.5", "1.000", "1001", "Unlimited"])
-def test_doubtful_session_count_is_refused(text):
+def test_invalid_session_count_is_refused(text):
     with pytest.raises(values.CellError):
         values.parse_session_count(text)
 

@@ -69,7 +69,7 @@ async def create_organization(server, timezone=DEFAULT_TIMEZONE):
         for row in (organization, brand, branch, owner):
             session.add(row)
             await session.flush()
-    return await _open_branch(server, brand, branch, owner, user.email)
+    return await _create_branch_fixture(server, brand, branch, owner, user.email)
 
 
 async def create_brand(sibling):
@@ -83,7 +83,7 @@ async def create_branch(sibling, brand=None, **values):
     server, owner, brand = sibling.server, sibling.owner, brand or sibling.brand
     values = {"name": "Riverside", "timezone": DEFAULT_TIMEZONE} | values
     branch = await server.insert_row(Branch(brand_id=brand.id, **values))
-    return await _open_branch(server, brand, branch, owner.employee, owner.email)
+    return await _create_branch_fixture(server, brand, branch, owner.employee, owner.email)
 
 
 async def create_role(branch, permissions=COACH_ROLE.permissions, report_groups=(), name="Role"):
@@ -141,7 +141,7 @@ async def _create_actor(server, branch, employee, email):
     return Actor(employee, email, token, server.create_client(token, f"/branches/{branch.id}"))
 
 
-async def _open_branch(server, brand, branch, owner, owner_email):
+async def _create_branch_fixture(server, brand, branch, owner, owner_email):
     weekly_hours = [DayHours(**day) for day in DEFAULT_WEEKLY_HOURS]
     async with server.begin_transaction() as session:
         await store_weekly_hours(session, branch.id, weekly_hours)

@@ -146,10 +146,10 @@ async def test_onboarding_employee_is_refused(branch):
 
 @pytest.mark.parametrize("level", Level, ids=lambda level: level.name)
 async def test_employee_from_elsewhere_is_refused(level, branch):
-    outsider = await create_employee(await create_foreign_branch(branch, level), Permission)
+    foreign_employee = await create_employee(await create_foreign_branch(branch, level), Permission)
 
     unrefused = await list_unrefused_operations(
-        BRANCH_CASES, branch, outsider.token, "branch_access_denied"
+        BRANCH_CASES, branch, foreign_employee.token, "branch_access_denied"
     )
 
     assert unrefused == []
@@ -178,8 +178,8 @@ async def test_id_from_elsewhere_is_not_found(case, record_id, level, branch):
 
 @pytest.mark.parametrize("level", Level, ids=lambda level: level.name)
 async def test_visitor_sees_no_slots_of_staff_from_elsewhere(level, branch, visitor):
-    outsider = await create_employee(await create_foreign_branch(branch, level))
+    foreign_employee = await create_employee(await create_foreign_branch(branch, level))
 
-    slots = get_body(await visitor.list_slots(staff_id=outsider.id))
+    slots = get_body(await visitor.list_slots(staff_id=foreign_employee.id))
 
     assert slots["start_times"] == []

@@ -118,9 +118,11 @@ async def test_every_other_permission_is_not_enough(case, branch, observe_case):
 
 @parametrize_cases(EVENT_CASES)
 async def test_employee_outside_the_branch_or_brand_receives_nothing(case, branch, observe_case):
-    outsider = await create_employee(await create_foreign_branch(branch, case.level), Permission)
+    foreign_employee = await create_employee(
+        await create_foreign_branch(branch, case.level), Permission
+    )
 
-    assert await observe_case(case, outsider) == set()
+    assert await observe_case(case, foreign_employee) == set()
 
 
 # One case for each way of routing: by permission, to a whole brand, and to everyone at a branch.

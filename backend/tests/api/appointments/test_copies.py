@@ -113,7 +113,7 @@ async def test_copy_is_given_a_resource_that_its_service_now_requires(branch, cl
     assert (await create_single_copy(client, source))["resource_id"] == str(room.id)
 
 
-async def test_preview_names_the_booking_in_the_way(branch, client, coach):
+async def test_preview_names_the_conflicting_booking(branch, client, coach):
     source = await create_appointment(branch, "10:00", staff=coach)
     await create_appointment(branch, "10:30", NEXT_WEEK, staff=coach)
 

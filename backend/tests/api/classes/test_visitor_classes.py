@@ -138,7 +138,7 @@ async def test_visitor_leaves_the_waitlist(client, visitor, class_session, waitl
     assert await list_waiting_names(client, class_session) == []
 
 
-async def test_visitor_cancellation_promotes_the_first_in_line(
+async def test_visitor_cancellation_promotes_the_oldest_entry(
     branch, client, visitor, class_session
 ):
     booking = get_body(await visitor.book_slot(class_session_id=class_session.id))

@@ -13,7 +13,7 @@ from tests.support.messaging import connect_channel
 from tests.support.server import get_body, get_error_code, get_instant
 
 
-async def test_cancellation_promotes_the_first_in_line(client, class_session, seats):
+async def test_cancellation_promotes_the_oldest_entry(client, class_session, seats):
     get_body(await change_seat(client, seats[0], "cancel"))
 
     assert await list_booked_names(client, class_session) == ["Ben", "Zoe"]
@@ -80,7 +80,7 @@ async def test_customer_waits_once(client, class_session, seats, customer):
     assert get_error_code(response) == "already_on_waitlist"
 
 
-async def test_deleting_an_attendee_promotes_the_first_in_line(client, class_session, seats):
+async def test_deleting_an_attendee_promotes_the_oldest_entry(client, class_session, seats):
     get_body(await client.delete(f"/customers/{seats[0]['customer_id']}"))
 
     assert await list_booked_names(client, class_session) == ["Ben", "Zoe"]

@@ -163,7 +163,7 @@ async def test_sessions_are_not_given_to_one_of_two_namesakes(client, branch):
     assert [error["code"] for error in summary["row_errors"]] == ["ambiguous_customer"]
 
 
-async def test_ambiguous_date_order_is_asked_about(client):
+async def test_ambiguous_date_requires_a_date_order(client):
     response = await commit_import(client, AMBIGUOUS_DATE_FILE)
 
     assert get_error_code(response) == "import_date_order_required"

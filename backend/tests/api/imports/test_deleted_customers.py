@@ -69,7 +69,7 @@ async def test_balance_holder_who_was_edited_before_the_deletion_is_left_out(
     assert await list_customer_names(client) == []
 
 
-async def test_customer_who_was_added_again_by_hand_gets_their_sessions(branch, client):
+async def test_customer_who_was_added_again_manually_gets_their_sessions(branch, client):
     await create_deleted_customer(branch)
     customer = await create_customer(branch, "Mei Lin", **DETAILS)
 

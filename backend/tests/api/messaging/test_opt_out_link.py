@@ -18,7 +18,7 @@ async def is_opted_out(client, customer):
     return get_body(await client.get(f"/customers/{customer.id}"))["is_opted_out"]
 
 
-async def test_opening_the_link_only_asks(server, client, customer, opt_out_path):
+async def test_opening_the_link_changes_nothing(server, client, customer, opt_out_path):
     response = await server.create_client().get(opt_out_path)
 
     assert "Stop messages?" in response.text

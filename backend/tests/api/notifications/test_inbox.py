@@ -39,7 +39,7 @@ async def test_inbox_covers_all_of_the_users_branches(server, branch, coach):
     assert [item["branch_name"] for item in notifications] == ["Riverside", "Central"]
 
 
-async def test_inbox_leaves_out_a_lost_branch(server, branch, coach):
+async def test_inbox_omits_a_branch_without_a_role(server, branch, coach):
     await create_notification(branch, coach)
 
     await remove_roles(branch, coach)

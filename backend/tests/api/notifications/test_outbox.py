@@ -62,7 +62,7 @@ async def test_failing_push_is_retried_up_to_the_attempt_limit(server, send_push
     assert send_push.call_count == outbox.MAX_ATTEMPT_COUNT
 
 
-async def test_inbox_fills_when_push_fails(server, coach, send_push):
+async def test_notification_is_stored_when_its_push_fails(server, coach, send_push):
     send_push.side_effect = PushDeliveryError
 
     await drain_outbox(server.runtime)

@@ -25,7 +25,7 @@ async def list_services(branch):
     )
 
 
-async def transfer_title(client, employee_id):
+async def transfer_default_merchant(client, employee_id):
     return await client.put("/brand/default-merchant", json={"employee_id": employee_id})
 
 
@@ -120,7 +120,7 @@ async def test_copying_hours_to_the_head_office_needs_the_default_merchant(
 
 
 async def test_new_default_merchant_reaches_every_branch(client, second_branch, coach):
-    get_body(await transfer_title(client, coach.id))
+    get_body(await transfer_default_merchant(client, coach.id))
 
     assert (await get_membership(second_branch, coach))["is_default_merchant"]
 
@@ -128,15 +128,15 @@ async def test_new_default_merchant_reaches_every_branch(client, second_branch, 
 async def test_previous_default_merchant_keeps_only_their_roles(branch, client, coach):
     await assign_role(branch, branch.owner, ["orders_void"])
 
-    get_body(await transfer_title(client, coach.id))
+    get_body(await transfer_default_merchant(client, coach.id))
 
     assert (await get_membership(branch, branch.owner))["permissions"] == ["orders_void"]
 
 
-async def test_title_cannot_go_to_an_address_that_never_signed_in(client, role):
+async def test_invitee_who_never_signed_in_cannot_become_the_default_merchant(client, role):
     invitee = get_body(await add_employee(client, role))
 
-    assert get_error_code(await transfer_title(client, invitee["id"])) == "not_found"
+    assert get_error_code(await transfer_default_merchant(client, invitee["id"])) == "not_found"
 
 
 async def test_checklist_of_a_new_branch_has_only_its_hours(client):

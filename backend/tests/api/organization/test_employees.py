@@ -89,9 +89,9 @@ async def test_corrected_address_receives_the_invitation(server, client, invitee
 async def test_mistyped_address_loses_its_access(server, client, invitee):
     get_body(await update_employee(client, invitee["id"], email=generate_email()))
 
-    stranger = server.create_client(await server.create_token(invitee["email"]))
+    previous_user_client = server.create_client(await server.create_token(invitee["email"]))
 
-    assert get_body(await stranger.get("/account"))["memberships"] == []
+    assert get_body(await previous_user_client.get("/account"))["memberships"] == []
 
 
 async def test_address_of_another_employee_is_refused(client, invitee, coach):
@@ -107,13 +107,13 @@ async def test_assignment_replaces_the_roles_at_the_branch(client, role, coach):
     assert employee_branch["role_ids"] == [str(role.id)]
 
 
-async def test_assignment_opens_another_branch(second_branch, role, coach):
+async def test_assignment_grants_access_to_another_branch(second_branch, role, coach):
     get_body(await assign_roles(second_branch.owner.client, coach, role))
 
     assert (await second_branch.create_client(coach).get("/home")).is_success
 
 
-async def test_removing_every_role_closes_the_branch(second_branch, coach):
+async def test_removing_every_role_revokes_access_to_the_branch(second_branch, coach):
     await assign_role(second_branch, coach)
 
     get_body(await assign_roles(second_branch.owner.client, coach))

@@ -35,7 +35,7 @@ async def edit_appointment(client, visit, **changes):
         ("07:00", "no_show", "no_show"),
     ],
 )
-async def test_checkout_at_8_completes_only_a_visit_under_way(
+async def test_checkout_at_8_completes_only_a_visit_in_progress(
     client, create_visit, time, status, expected_status
 ):
     visit = await create_visit(time, status=status)

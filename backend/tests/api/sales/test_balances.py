@@ -120,7 +120,7 @@ async def test_program_is_not_transferred(branch, client, program, recipient):
     assert get_error_code(await transfer_ticket(client, balance.id, recipient)) == "not_found"
 
 
-async def test_ledger_says_who_changed_what_newest_first(client, ticket, recipient):
+async def test_ledger_lists_each_change_and_its_actor_newest_first(client, ticket, recipient):
     await transfer_ticket(client, ticket.id, recipient)
 
     ledger = (await get_balance(client, ticket.id))["ledger"]

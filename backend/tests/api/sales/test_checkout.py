@@ -25,7 +25,7 @@ TEN_PERCENT = {"kind": "percent", "value": "10"}
 
 
 @pytest.fixture
-async def desk_client(branch):
+async def front_desk_client(branch):
     return (await create_employee(branch, FRONT_DESK_ROLE.permissions)).client
 
 
@@ -85,20 +85,24 @@ async def test_discount_outside_the_subtotal_is_refused(
     assert get_error_code(await check_out_with_discount(amount)) == expected_code
 
 
-async def test_discount_needs_its_permission(desk_client, visit):
+async def test_discount_needs_its_permission(front_desk_client, visit):
     response = await check_out_visit(
-        desk_client, visit, discount=TEN_PERCENT, expected_total="1080"
+        front_desk_client, visit, discount=TEN_PERCENT, expected_total="1080"
     )
 
     assert get_error_code(response) == "permission_denied"
 
 
-async def test_front_desk_collects_a_discount_that_a_manager_saved(client, desk_client, visit):
+async def test_front_desk_collects_a_discount_that_a_manager_saved(
+    client, front_desk_client, visit
+):
     response = await check_out_visit(
         client, visit, None, discount=TEN_PERCENT, expected_total="1080"
     )
 
-    order = get_body(await pay_open_order(desk_client, get_body(response), discount=TEN_PERCENT))
+    order = get_body(
+        await pay_open_order(front_desk_client, get_body(response), discount=TEN_PERCENT)
+    )
 
     assert (order["status"], order["total"]) == ("paid", "1080.00")
 

@@ -1,4 +1,4 @@
-"""Random sales, redemptions, transfers, voids and refunds must keep the books consistent."""
+"""Random sales, redemptions, transfers, voids and refunds must keep the sales invariants."""
 
 from collections import Counter
 from datetime import timedelta

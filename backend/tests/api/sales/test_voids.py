@@ -26,7 +26,7 @@ async def order_of_800(client, create_visit, paid_order):
     return get_body(await check_out_visit(client, visit, CASH_WITH_INVOICE))
 
 
-async def test_voided_order_leaves_the_revenue(client, order_of_800):
+async def test_voided_order_is_excluded_from_the_revenue(client, order_of_800):
     await void_order(client, order_of_800["id"])
 
     assert await get_revenue(client) == "1200.00"

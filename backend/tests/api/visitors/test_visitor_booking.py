@@ -71,9 +71,11 @@ async def test_service_of_another_branch_is_refused(visitor, branch):
 
 
 async def test_staff_member_of_another_branch_is_refused(visitor, branch):
-    outsider = await create_employee(await create_branch(branch))
+    foreign_employee = await create_employee(await create_branch(branch))
 
-    assert get_error_code(await visitor.book_slot(staff_id=outsider.id)) == "slot_unavailable"
+    assert (
+        get_error_code(await visitor.book_slot(staff_id=foreign_employee.id)) == "slot_unavailable"
+    )
 
 
 @pytest.mark.parametrize("phone", ["", "  ", "12", "call me"])
