@@ -44,14 +44,17 @@ export function setDateClock(clock: Clock): void {
   dateClock = clock;
 }
 
+export function isInCurrentYear(date: string): boolean {
+  return isSameYear(parseISO(date), dateClock.getNow());
+}
+
 /**
  * Formats a calendar date (`YYYY-MM-DD`). No time zone is involved.
  * Outside the current year, the style's `_otherYear` pattern applies if it has one.
  */
 export function formatDate(date: string, style: DateStyle): string {
-  const day = parseISO(date);
-  const context = isSameYear(day, dateClock.getNow()) ? undefined : 'otherYear';
-  return format(day, i18n.t(`common.dateFormats.${style}`, { context }), {
+  const context = isInCurrentYear(date) ? undefined : 'otherYear';
+  return format(parseISO(date), i18n.t(`common.dateFormats.${style}`, { context }), {
     locale: DATE_LOCALES[getLanguage()],
   });
 }

@@ -15,5 +15,5 @@ test.each([
   ['2020-01-01', '2027-03-02', '1 Jan 2020 – 2 Mar 2027'],
   ['2026-05-01', '2026-05-01', '1 May 2026'],
 ])('in 2027, the range from %s to %s is formatted as %s', (first_date, last_date, expectedText) => {
-  expect(formatDateRange({ first_date, last_date }, '2027-03-02')).toBe(expectedText);
+  expect(formatDateRange({ first_date, last_date })).toBe(expectedText);
 });

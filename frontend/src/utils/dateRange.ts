@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatDate } from './time';
+import { isInCurrentYear } from '../i18n';
 
 /** Both dates are included. */
 export interface DateRange {
@@ -20,9 +20,9 @@ export function countDays({ first_date, last_date }: DateRange): number {
   return differenceInCalendarDays(parseISO(last_date), parseISO(first_date)) + 1;
 }
 
-/** Shows the years of a range that spans two, or that lies outside the year of `today`. */
-export function formatDateRange({ first_date, last_date }: DateRange, today = first_date): string {
+/** Shows both years if either date lies outside the current year. */
+export function formatDateRange({ first_date, last_date }: DateRange): string {
   const dates = first_date === last_date ? [first_date] : [first_date, last_date];
-  const isWithinYear = dates.every((date) => isSameYear(parseISO(date), parseISO(today)));
-  return dates.map((date) => formatDate(date, isWithinYear ? 'short' : 'dayMonthYear')).join(' – ');
+  const style = dates.every(isInCurrentYear) ? 'short' : 'dayMonthYear';
+  return dates.map((date) => formatDate(date, style)).join(' – ');
 }

@@ -46,7 +46,7 @@ export function ClosuresScreen() {
           <ListRow
             key={closure.id}
             icon="calendar-clear-outline"
-            title={formatDateRange(closure, today)}
+            title={formatDateRange(closure)}
             subtitle={closure.reason}
             trailing={
               closure.first_date <= today && <StatusPill tone="warning" label={t('common.today')} />

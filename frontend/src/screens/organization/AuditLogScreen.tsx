@@ -24,7 +24,6 @@ import {
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useDaySections } from '../../hooks/useDaySections';
-import { useToday } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { formatDateRange } from '../../utils/dateRange';
 import {
@@ -37,7 +36,6 @@ import { joinDetails } from '../../utils/text';
 
 export function AuditLogScreen() {
   const { t } = useTranslation();
-  const today = useToday();
   const { path, branch } = useBranch();
   const [category, setCategory] = useState<AuditCategory>();
   const [filter, setFilter] = useState<AuditFilter>({});
@@ -58,7 +56,7 @@ export function AuditLogScreen() {
   const buildSections = useDaySections((entry: AuditEntryResponse) => entry.created_at);
   const summary = joinDetails(
     actors.find(({ id }) => id === filter.actorId)?.name,
-    dateRange && formatDateRange(dateRange, today),
+    dateRange && formatDateRange(dateRange),
   );
 
   function clearFilters(): void {

@@ -23,7 +23,6 @@ import {
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useDaySections } from '../../hooks/useDaySections';
-import { useToday } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { formatDateRange } from '../../utils/dateRange';
 import {
@@ -36,7 +35,6 @@ import { joinDetails } from '../../utils/text';
 
 export function OrdersScreen({ route }: StaticScreenProps<OrderFilter | undefined>) {
   const { t } = useTranslation();
-  const today = useToday();
   const { path, report_groups } = useBranch();
   const [filter, setFilter] = useState(route.params ?? {});
   const [isFiltering, setIsFiltering] = useState(false);
@@ -59,7 +57,7 @@ export function OrdersScreen({ route }: StaticScreenProps<OrderFilter | undefine
     filter.tender && t(`sales.tenders.${filter.tender}`),
     filter.customerId && (filter.customerName ?? t('sales.filter.oneCustomer')),
     staff.find(({ id }) => id === filter.staffId)?.name,
-    dateRange && formatDateRange(dateRange, today),
+    dateRange && formatDateRange(dateRange),
   );
   const clearFilter = () => setFilter({});
   const headerActions = (

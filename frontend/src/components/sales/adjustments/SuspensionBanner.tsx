@@ -20,7 +20,7 @@ export function SuspensionBanner({ balance }: { balance: BalanceSummary }) {
     <Banner
       tone="primary"
       icon="snow-outline"
-      title={t('balanceAdjustment.suspension.notice', { dates: formatDateRange(range, today) })}
+      title={t('balanceAdjustment.suspension.notice', { dates: formatDateRange(range) })}
       message={t('balanceAdjustment.suspension.resumesOn', {
         date: shiftDate(range.last_date, { days: 1 }),
       })}

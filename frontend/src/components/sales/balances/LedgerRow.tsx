@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { LedgerEntryResponse, LedgerReason } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
 import { usePrepaidAccess } from '../../../hooks/sales/usePrepaidAccess';
-import { useToday } from '../../../hooks/useNow';
 import { formatDateRange } from '../../../utils/dateRange';
 import { getFirstName } from '../../../utils/names';
 import { getSuspensionRange } from '../../../utils/sales/suspensions';
@@ -16,7 +15,6 @@ const EXPIRY_REASONS: LedgerReason[] = ['suspension', 'suspension_ended', 'expir
 
 export function LedgerRow({ entry }: { entry: LedgerEntryResponse }) {
   const { t } = useTranslation();
-  const today = useToday();
   const navigation = useNavigation();
   const { branch, timezone } = useBranch();
   const orderId = usePrepaidAccess().canReadOrders ? entry.order_id : null;
@@ -37,7 +35,7 @@ export function LedgerRow({ entry }: { entry: LedgerEntryResponse }) {
     <ListRow
       title={t(`prepaid.ledger.reasons.${entry.reason}`, {
         name: entry.counterpart_name ?? t('prepaid.ledger.otherCustomer'),
-        dates: suspension && formatDateRange(suspension, today),
+        dates: suspension && formatDateRange(suspension),
       })}
       subtitle={`${origin}\n${explanation}`.trim()}
       trailing={

@@ -39,7 +39,7 @@ export function RevenueCard({ range }: { range: DateRange | undefined }) {
     <HeroCard
       label={joinDetails(
         t('sales.orders.revenue'),
-        range ? formatDateRange(range, today) : t('common.today'),
+        range ? formatDateRange(range) : t('common.today'),
       )}
     >
       <Stack>
