@@ -2,7 +2,7 @@ import { bookAppointment } from '../support/business';
 import { expect, test } from '../support/fixtures';
 import { createProgram, createProgramSale } from '../support/orders';
 
-test('after booking and check-in, cash with an invoice is three taps from Home', async ({
+test('a visit is booked, checked in and paid in cash, and its invoice is shared', async ({
   phone,
   business,
 }) => {
