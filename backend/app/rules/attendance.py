@@ -89,6 +89,11 @@ class MonthRecords:
     def list_requests(self, kind: RequestKind) -> list[ApprovedRequest]:
         return [request for request in self.approved_requests if request.kind == kind]
 
+    def list_payable_overtime(self) -> list[ApprovedRequest]:
+        """Overtime can be approved in advance for a date that the employment then omits."""
+        requests = self.list_requests(RequestKind.OVERTIME)
+        return [request for request in requests if self.is_employed_on(request.first_date)]
+
 
 class LeaveUsage(NamedTuple):
     """`day_shares` holds the part of each working day, up to 1, that `request` covers."""
@@ -176,7 +181,7 @@ def build_attendance_days(records: MonthRecords, now: datetime, today: date) -> 
 
 def sum_attendance(records: MonthRecords, days: list[AttendanceDay]) -> AttendanceTotals:
     flags = [flag for day in days for flag in day.flags]
-    overtime_requests = records.list_requests(RequestKind.OVERTIME)
+    overtime_requests = records.list_payable_overtime()
     return AttendanceTotals(
         worked_minutes=sum(day.worked_minutes for day in days),
         punched_overtime_minutes=sum(day.punched_overtime_minutes for day in days),

@@ -17,7 +17,6 @@ from app.rules.attendance import (
     list_leave_usages,
     round_day_count,
 )
-from app.rules.attendance_requests import RequestKind
 from app.rules.money import round_money
 
 
@@ -90,7 +89,7 @@ def calculate_pay(records: MonthRecords, totals: AttendanceTotals) -> PayCalcula
             OvertimeLine(
                 request_id=request.id, work_date=request.first_date, minutes=request.minutes or 0
             )
-            for request in records.list_requests(RequestKind.OVERTIME)
+            for request in records.list_payable_overtime()
         ],
         overtime_pay=overtime_pay,
         gross=gross,

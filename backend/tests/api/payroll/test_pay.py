@@ -121,6 +121,14 @@ async def test_overtime_is_paid_as_approved_not_as_punched(client, employee):
     assert (pay["gross"], pay["punched_overtime_minutes"]) == ("36300.00", 180)
 
 
+async def test_overtime_after_the_last_day_is_unpaid(server, client, employee):
+    await decide_request(client, get_body(await request_overtime(employee.client)))
+
+    await server.update_row(employee.employee, last_day=date(2027, 3, 1))
+
+    assert (await get_pay(employee))["overtime_pay"] == "0.00"
+
+
 async def test_raise_applies_from_its_month(client, employee):
     get_body(await save_salary(client, employee, APRIL, "40000"))
 
