@@ -17,7 +17,7 @@ from app.schemas.common import Month
 from app.schemas.events import Topic
 from app.schemas.orders import OrderFilter
 from app.schemas.reports import ReportQuery
-from app.services.exports import attendance, customers, orders, payroll, reports
+from app.services.exports import attendance, customers, orders, payroll, prepaid, reports
 
 router = create_branch_router(
     Topic.REPORTS, "/exports", [require_permission(Permission.DATA_EXPORT)]
@@ -51,6 +51,11 @@ async def export_attendance(month: Month, session: DatabaseSession, access: Team
 async def export_payroll(month: Month, session: DatabaseSession, access: LockAccess) -> Response:
     access.require_permission(Permission.SALARIES_MANAGE)
     return WorkbookResponse(await payroll.export_payroll(session, access, month))
+
+
+@router.post("/prepaid", response_class=WorkbookResponse)
+async def export_prepaid_report(session: DatabaseSession, access: CustomersAccess) -> Response:
+    return WorkbookResponse(await prepaid.export_prepaid_report(session, access))
 
 
 @router.post("/reports/{group}", response_class=WorkbookResponse)
