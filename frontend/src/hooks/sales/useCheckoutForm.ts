@@ -124,6 +124,10 @@ export function useCheckoutForm({ target, draft, refetchDraft, onSaved }: Checko
 
   function submitOrder(isPayingLater: boolean): Promise<void> {
     form.setValue('is_paying_later', isPayingLater);
+    if (balance) {
+      // The field is hidden, so its validation error would be too.
+      form.setValue('cash_received', '');
+    }
     return submission.submit();
   }
 

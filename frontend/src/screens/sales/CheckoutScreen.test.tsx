@@ -121,3 +121,15 @@ test('a role without the permission is offered no discount', async () => {
 
   expect(screen.queryByRole('button', { name: 'Add a discount' })).toBeNull();
 });
+
+test('an unfinished cash amount does not block a ticket that applies again', async () => {
+  const discount = { kind: 'amount', value: '200' };
+  const bodies = await renderCheckout({ draft: buildDraft('1200', { ...WITH_TICKET, discount }) });
+  await userEvent.paste(screen.getByLabelText('Cash received'), '10.');
+  await pressButton(/^Discount/);
+  await pressButton('Remove discount');
+
+  await pressButton('Redeem 1 ticket use');
+
+  expect(bodies).toMatchObject([{ payment: { tender: 'ticket' } }]);
+});
