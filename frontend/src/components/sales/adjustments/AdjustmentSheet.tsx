@@ -8,8 +8,8 @@ import { zBalanceAdjustmentRequest } from '../../../api/generated/zod.gen';
 import { type BalanceSheetProps, useBalanceChange } from '../../../hooks/sales/useBalanceChange';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { formatUseCount, formatUsesLeft } from '../../../utils/sales/prepaid';
-import { ChipField, FormSheet, StepperField, TextField } from '../../form';
-import { AppText, RowGroup } from '../../ui';
+import { ChipField, FormSheet, TextField } from '../../form';
+import { AppText, RowGroup, StepperRow } from '../../ui';
 
 const MAX_ADDED_USE_COUNT = 100;
 
@@ -21,22 +21,27 @@ export function AdjustmentSheet({ balance, onClose }: BalanceSheetProps) {
   const { t } = useTranslation();
   const { path, defaultValues, closeWithToast } = useBalanceChange({ balance, onClose });
   const adjustment = useMutation(adjustBalanceMutation());
-  const { control, submission } = useAppForm({
+  const getMaxCount = (isIncrease: boolean) =>
+    isIncrease ? MAX_ADDED_USE_COUNT : balance.uses_left;
+  const { form, control, submission } = useAppForm({
     schema: adjustmentSchema,
     defaultValues: { ...defaultValues, isIncrease: true, changeCount: 1 },
     async onSubmit({ isIncrease, changeCount, ...values }) {
-      const body = { ...values, use_change: isIncrease ? changeCount : -changeCount };
+      const count = Math.min(changeCount, getMaxCount(isIncrease));
+      const body = { ...values, use_change: isIncrease ? count : -count };
       await adjustment.mutateAsync({ path, body });
       closeWithToast(t('balanceAdjustment.adjustment.done'));
     },
   });
   const [isIncrease, changeCount] = useWatch({ control, name: ['isIncrease', 'changeCount'] });
+  const maxCount = getMaxCount(isIncrease);
+  const displayedCount = Math.min(changeCount, maxCount);
 
   return (
     <FormSheet
       title={t('balanceAdjustment.adjustment.title')}
       submitLabel={t(`balanceAdjustment.adjustment.${isIncrease ? 'increase' : 'decrease'}`, {
-        uses: formatUseCount(balance.kind, changeCount),
+        uses: formatUseCount(balance.kind, displayedCount),
       })}
       submission={submission}
       onClose={onClose}
@@ -56,12 +61,12 @@ export function AdjustmentSheet({ balance, onClose }: BalanceSheetProps) {
         />
       )}
       <RowGroup>
-        <StepperField
-          control={control}
-          name="changeCount"
+        <StepperRow
+          value={displayedCount}
+          onChange={(count) => form.setValue('changeCount', count, { shouldDirty: true })}
           title={t(`prepaid.${balance.kind}.useCountLabel`)}
           min={1}
-          max={isIncrease ? MAX_ADDED_USE_COUNT : balance.uses_left}
+          max={maxCount}
         />
       </RowGroup>
       <TextField
