@@ -66,7 +66,8 @@ export function SummaryCard({
       <Stack>
         <Divider bold />
         <ListRow
-          title={joinDetails(dayName, selectedIndex === highestIndex && t('reports.highestDay'))}
+          title={dayName}
+          subtitle={selectedIndex === highestIndex ? t('reports.highestDay') : undefined}
           value={day.valueText}
           onPress={getDayLink?.({ first_date: day.date, last_date: day.date })}
         />
