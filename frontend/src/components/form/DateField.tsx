@@ -17,7 +17,7 @@ function DateInput({ label, errorMessage, ...selection }: DateInputProps) {
   return (
     <PickerField
       label={label}
-      valueText={formatDate(selection.date, 'dayMonthYear')}
+      valueText={formatDate(selection.date, 'field')}
       errorMessage={errorMessage}
       renderPicker={(closePicker) => (
         <DatePickerSheet {...selection} title={label} today={today} onClose={closePicker} />

@@ -32,7 +32,7 @@ export function OrderDateFilter({
     return (
       <PickerField
         label={label}
-        valueText={date && formatDate(date, 'dayMonthYear')}
+        valueText={date && formatDate(date, 'field')}
         renderPicker={(closePicker) => (
           <DatePickerSheet
             title={label}
