@@ -55,6 +55,7 @@ export function ListRow({
         {secondLine ? (
           <AppText
             variant="small"
+            role={errorMessage ? 'alert' : undefined}
             color={errorMessage ? 'error' : 'onSurfaceVariant'}
             numberOfLines={subtitleLineLimit}
           >
