@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
