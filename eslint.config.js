@@ -83,6 +83,7 @@ module.exports = defineConfig([
           allowTypeImports: true,
           message: 'Metro bundles the whole index. Import from date-fns/<function>.',
         },
+        { name: 'zod', message: "Metro bundles all of zod 4's locales. Import from zod/v3." },
       ],
       'no-restricted-globals': [
         'error',

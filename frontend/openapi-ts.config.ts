@@ -6,7 +6,8 @@ export default defineConfig({
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     { name: '@hey-api/typescript', enums: 'javascript' },
-    { name: 'zod', requests: false, responses: false },
+    // Every entry point of zod 4 imports all of its locales, and Metro would bundle them.
+    { name: 'zod', compatibilityVersion: 3, requests: false, responses: false },
     {
       name: '@tanstack/react-query',
       // A route's tag is its topic, by which src/api/invalidation.ts finds outdated queries.

@@ -7,11 +7,11 @@ const MAX_BUNDLE_BYTES = 8_300_000;
 // Five weights of Outfit, and Ionicons.
 const MAX_FONT_COUNT = 6;
 
-// zod's locales are absent from this list: each entry point of zod 4 imports all of them.
 const FORBIDDEN_SOURCE_PATTERNS = [
   /frontend\/dev\//,
   /date-fns\/locale\/(?!_lib\/|en-US|zh-TW)/,
   /@formatjs\/[^/]+\/locale-data\/(?!(en|zh|zh-Hant)\.js)/,
+  /zod\/v\d\/locales\/(?!en\.)/,
   /libphonenumber-js\/metadata\.(?!min\.)/,
   /@react-native-vector-icons\/(?!common\/|ionicons\/)/,
   /@expo\/vector-icons\//,

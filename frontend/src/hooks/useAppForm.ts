@@ -6,13 +6,15 @@ import {
   type Mode,
   useForm,
 } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { describeFailure, getFailure, isConnectionError } from '../api/errors';
 import { describeValidationIssue } from '../i18n/validation';
 
+z.setErrorMap((issue, { data }) => ({ message: describeValidationIssue(issue, data) }));
+
 interface AppFormOptions<Input extends FieldValues, Output extends FieldValues> {
-  schema: z.ZodType<Output, Input>;
+  schema: z.ZodType<Output, z.ZodTypeDef, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
   /** When a field is first validated. By default that is on submit. */
   mode?: Mode;
@@ -39,7 +41,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
   onSubmit,
 }: AppFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema, { error: describeValidationIssue }),
+    resolver: zodResolver(schema),
     defaultValues,
     mode,
   });

@@ -1,23 +1,23 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { i18n } from '.';
 
-/** Words a failed rule of a zod schema for the user. */
-export const describeValidationIssue: z.core.$ZodErrorMap = (issue) => {
-  if (issue.input === '' || issue.input === null || issue.input === undefined) {
+/** Words a rule of a zod schema that `input` failed, for the user. */
+export function describeValidationIssue(issue: z.ZodIssueOptionalMessage, input: unknown): string {
+  if (input === '' || input === null || input === undefined) {
     return i18n.t('common.validation.required');
   }
   if (issue.code === 'too_small') {
-    return issue.origin === 'array'
+    return issue.type === 'array'
       ? i18n.t('common.validation.chooseOne')
       : i18n.t('common.validation.tooSmall', { minimum: Number(issue.minimum) });
   }
   if (issue.code === 'too_big') {
-    const key = issue.origin === 'string' ? 'tooLong' : 'tooBig';
+    const key = issue.type === 'string' ? 'tooLong' : 'tooBig';
     return i18n.t(`common.validation.${key}`, { maximum: Number(issue.maximum) });
   }
-  if (issue.code === 'invalid_format' && issue.format === 'email') {
+  if (issue.code === 'invalid_string' && issue.validation === 'email') {
     return i18n.t('common.validation.email');
   }
   return i18n.t('common.validation.invalid');
-};
+}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { zAuditedChangeRequest, zRequestDecision } from '../../api/generated/zod.gen';
 import { useAppForm } from '../../hooks/useAppForm';

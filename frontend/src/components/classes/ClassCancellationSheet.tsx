@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ClassSessionDetail } from '../../api/generated';
 import { cancelClassSessionMutation } from '../../api/generated/@tanstack/react-query.gen';

@@ -1,5 +1,5 @@
 /** The form values that the appointment editor and the class editor share. */
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { zAppointmentCreateRequest } from '../../api/generated/zod.gen';
 import { i18n } from '../../i18n';
@@ -7,9 +7,10 @@ import { i18n } from '../../i18n';
 /** A choice that starts out as null and must be made before saving. */
 export function requireChoice<Value>(choice: 'customer' | 'service' | 'staff' | 'time') {
   return z.custom<Value | null>().pipe(
-    z.custom<Value>((value) => value !== null, {
-      error: () => i18n.t(`appointments.editor.${choice}Required`),
-    }),
+    z.custom<Value>(
+      (value) => value !== null,
+      () => ({ message: i18n.t(`appointments.editor.${choice}Required`) }),
+    ),
   );
 }
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { buildEmptySlot, requireChoice, slotSchema } from './slotSchema';
 import type { AppointmentDetail } from '../../api/generated';

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useAvailabilityFeedback } from './useAvailabilityFeedback';
 import type { BlockedTimeRequest } from '../../api/generated';
@@ -32,10 +32,13 @@ const blockedTimeSchema = zBlockedTimeRequest
     startMinute: z.number(),
     endMinute: z.number(),
   })
-  .refine(({ isAllDay, startMinute, endMinute }) => isAllDay || startMinute < endMinute, {
-    path: ['endMinute'],
-    error: () => i18n.t('errors.period_end_before_start'),
-  });
+  .refine(
+    ({ isAllDay, startMinute, endMinute }) => isAllDay || startMinute < endMinute,
+    () => ({
+      path: ['endMinute'],
+      message: i18n.t('errors.period_end_before_start'),
+    }),
+  );
 
 type StoredBlockedTime = BlockedTimeRequest & { id: string };
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CustomerDetail } from '../../api/generated';
 import {
@@ -21,6 +21,7 @@ const customerSchema = fieldsSchema.extend({
     .string()
     .transform((text) => text || null)
     .pipe(fieldsSchema.shape.email),
+  notes: fieldsSchema.shape.notes.removeDefault().unwrap(),
 });
 
 type CustomerValues = z.input<typeof customerSchema>;

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PickedFile } from '../../adapters/types';
 import { buildUploadOptions } from '../../api/client';
@@ -33,7 +33,7 @@ export type SetupValues = BusinessSetupRequest & { logo: PickedFile | null };
 const businessSchema = zBusinessSetupRequest.extend({ logo: z.custom<PickedFile | null>() });
 
 // Values that a kind does not ask for keep their defaults, and the server ignores them.
-const schemas: Record<SetupKind, z.ZodType<SetupValues, SetupValues>> = {
+const schemas: Record<SetupKind, z.ZodType<SetupValues>> = {
   business: businessSchema,
   brand: businessSchema.extend({ owner_name: z.string() }),
   branch: businessSchema.extend({

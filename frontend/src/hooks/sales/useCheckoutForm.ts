@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CheckoutTarget } from './useCheckoutDraft';
 import { useStoreOrder } from './useOrder';

@@ -1,7 +1,7 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BranchHeader } from '../../components/app/BranchHeader';
 import { AppointmentEditorSheet } from '../../components/appointments/editor/AppointmentEditorSheet';
@@ -26,7 +26,7 @@ import { EMPTY_FILTER, isFilterActive } from '../../utils/appointments/scheduleF
 /** The key drops the filter and the selection, whose ids mean nothing at another branch. */
 export function ScheduleScreen({ route }: StaticScreenProps<{ date?: string } | undefined>) {
   // A link can carry any text.
-  const pickedDate = z.iso.date().safeParse(route.params?.date).data;
+  const pickedDate = z.string().date().safeParse(route.params?.date).data;
   return <BranchSchedule key={useBranch().branch.id} pickedDate={pickedDate} />;
 }
 

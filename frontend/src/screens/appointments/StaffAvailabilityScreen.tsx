@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { DayHours, ServiceResponse, StaffMember } from '../../api/generated';
 import {
@@ -28,10 +28,13 @@ const availabilitySchema = zBusinessHoursRequest
     offersAllServices: z.boolean(),
     service_ids: z.array(z.string()),
   })
-  .refine(({ offersAllServices, service_ids }) => offersAllServices || service_ids.length > 0, {
-    path: ['service_ids'],
-    error: () => i18n.t('common.validation.chooseOne'),
-  });
+  .refine(
+    ({ offersAllServices, service_ids }) => offersAllServices || service_ids.length > 0,
+    () => ({
+      path: ['service_ids'],
+      message: i18n.t('common.validation.chooseOne'),
+    }),
+  );
 
 export function StaffAvailabilityScreen({ route }: StaticScreenProps<{ employeeId: string }>) {
   const { t } = useTranslation();

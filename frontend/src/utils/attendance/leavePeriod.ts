@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { LeaveSubmission } from '../../api/generated';
 import { zLeaveSubmission, zPartOfDay } from '../../api/generated/zod.gen';
@@ -14,10 +14,13 @@ export const leavePeriodSchema = z
     dates: zLeaveSubmission.pick({ first_date: true, last_date: true }),
     hours: zPartOfDay,
   })
-  .refine(({ isAllDay, hours }) => isAllDay || hours.start_minute < hours.end_minute, {
-    path: ['hours', 'end_minute'],
-    error: () => i18n.t('errors.period_end_before_start'),
-  });
+  .refine(
+    ({ isAllDay, hours }) => isAllDay || hours.start_minute < hours.end_minute,
+    () => ({
+      path: ['hours', 'end_minute'],
+      message: i18n.t('errors.period_end_before_start'),
+    }),
+  );
 
 export type LeavePeriodValues = z.infer<typeof leavePeriodSchema>;
 

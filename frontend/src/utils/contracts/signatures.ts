@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ContractSummary, Signature } from '../../api/generated';
 import { formatDateTime } from '../time';

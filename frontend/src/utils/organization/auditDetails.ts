@@ -1,5 +1,5 @@
 /** Words the details of an audit entry. Keys without a format here, such as ids, are left out. */
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatDayHours, formatWeekday } from './weeklyHours';
 import type { AuditEntryResponse } from '../../api/generated';
@@ -57,7 +57,7 @@ const formatNames = defineFormatter(z.array(z.string()), formatList);
 const formatAmount = defineFormatter(z.string(), (amount, { currency }) =>
   formatMoney(amount, currency),
 );
-const formatDay = defineFormatter(z.iso.date(), (date) => formatDate(date, 'dayMonthYear'));
+const formatDay = defineFormatter(z.string().date(), (date) => formatDate(date, 'dayMonthYear'));
 const formatMonthName = defineFormatter(z.string(), (month) => formatMonth(month));
 const formatMinutes = defineFormatter(z.number(), formatDuration);
 const formatPunchKind = defineFormatter(zPunchKind, (kind) =>

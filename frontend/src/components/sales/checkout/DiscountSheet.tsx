@@ -41,7 +41,7 @@ export function DiscountSheet({ checkout, onClose }: { checkout: Checkout; onClo
   const { control, submission } = useAppForm({
     schema: zDiscountRequest.refine((discount) => !previewTotals(discount).isDiscountTooLarge, {
       path: ['value'],
-      error: t('errors.discount_above_subtotal'),
+      message: t('errors.discount_above_subtotal'),
     }),
     defaultValues: currentDiscount
       ? { ...currentDiscount, value: trimAmount(currentDiscount.value) }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CoveredServicesField } from './CoveredServicesField';
 import type { PrepaidKind, ProductResponse } from '../../../api/generated';
