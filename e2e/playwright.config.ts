@@ -23,7 +23,12 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  projects: ['acceptance', 'flows', 'screenshots'].map((name) => ({ name, testDir: name })),
+  projects: [
+    { name: 'acceptance', testDir: 'acceptance' },
+    // Each tap waits for animations to end. The other two projects run with them.
+    { name: 'flows', testDir: 'flows', use: { reducedMotion: 'reduce' } },
+    { name: 'screenshots', testDir: 'screenshots' },
+  ],
   use: {
     baseURL: `http://localhost:${APP_PORT}`,
     viewport: { width: 390, height: 844 },
@@ -34,8 +39,14 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumPath,
-      // Phones do not hint fonts.
-      args: ['--font-render-hinting=none'],
+      args: [
+        // Phones do not hint fonts.
+        '--font-render-hinting=none',
+        // Without a GPU, Chromium emulates one, which is slower than its software compositor.
+        '--disable-gpu',
+        // The pages of a context share one renderer, which support/sharedContext.ts keeps alive.
+        '--process-per-site',
+      ],
     },
   },
   webServer: [

@@ -41,7 +41,7 @@ test('a visitor scans the branch code in the app and books, and the coach gets a
 });
 
 test.describe('without the app and without JavaScript', () => {
-  test.use({ javaScriptEnabled: false });
+  test.use({ javaScriptEnabled: false, needsOwnContext: true });
 
   test('a visitor books on the web page, and the coach gets a push', async ({
     phone,

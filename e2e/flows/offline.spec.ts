@@ -4,28 +4,32 @@ import { readStoredCache, setAirplaneMode } from '../support/network';
 
 const AGE_TEXT = /No connection\. Last updated 2[56] min ago\./;
 
-test('the loaded schedule and customers outlast an offline restart, with their age', async ({
-  phone,
-  page,
-  business,
-}) => {
-  await bookAppointment(business, '10:00');
-  await business.owner.api.post('/customers', { name: 'Leo Martin', phone: '' });
-  await phone.openApp(business.owner, '/schedule');
-  await phone.tapButton('New appointment');
-  await phone.tapButton('Choose a customer');
-  await expect.poll(() => readStoredCache(phone)).toContain('Leo Martin');
+test.describe(() => {
+  test.use({ needsOwnContext: true });
 
-  await setAirplaneMode(phone, true);
-  await page.clock.setSystemTime(Date.now() + 25 * 60_000);
-  await page.reload();
+  test('the loaded schedule and customers outlast an offline restart, with their age', async ({
+    phone,
+    page,
+    business,
+  }) => {
+    await bookAppointment(business, '10:00');
+    await business.owner.api.post('/customers', { name: 'Leo Martin', phone: '' });
+    await phone.openApp(business.owner, '/schedule');
+    await phone.tapButton('New appointment');
+    await phone.tapButton('Choose a customer');
+    await expect.poll(() => readStoredCache(phone)).toContain('Leo Martin');
 
-  await expect(phone.getButton(/Hana Sato.*10:00/)).toBeVisible();
-  await expect(phone.getText(AGE_TEXT)).toBeVisible();
-  await phone.tapButton('New appointment');
-  await phone.tapButton('Choose a customer');
-  await expect(phone.getButton('Leo Martin')).toBeVisible();
-  await expect(page.getByRole('dialog').last()).toContainText(AGE_TEXT);
+    await setAirplaneMode(phone, true);
+    await page.clock.setSystemTime(Date.now() + 25 * 60_000);
+    await page.reload();
+
+    await expect(phone.getButton(/Hana Sato.*10:00/)).toBeVisible();
+    await expect(phone.getText(AGE_TEXT)).toBeVisible();
+    await phone.tapButton('New appointment');
+    await phone.tapButton('Choose a customer');
+    await expect(phone.getButton('Leo Martin')).toBeVisible();
+    await expect(page.getByRole('dialog').last()).toContainText(AGE_TEXT);
+  });
 });
 
 test('an offline move is refused and does not run when the connection returns', async ({

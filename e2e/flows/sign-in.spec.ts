@@ -24,16 +24,20 @@ test('a wrong code is explained and the right one then signs in', async ({
   await expect(phone.getText('Where are you working today?')).toBeVisible();
 });
 
-test('a new code can be requested after 30 seconds', async ({ phone, page }) => {
-  await page.clock.install();
-  await phone.openApp();
-  await requestCode(phone);
-  await expect(phone.getText(/Send again in/)).toBeVisible();
+test.describe(() => {
+  test.use({ needsOwnContext: true });
 
-  await page.clock.fastForward(30_000);
-  await phone.tapButton('Send a new code');
+  test('a new code can be requested after 30 seconds', async ({ phone, page }) => {
+    await page.clock.install();
+    await phone.openApp();
+    await requestCode(phone);
+    await expect(phone.getText(/Send again in/)).toBeVisible();
 
-  await expect(phone.getText('A new code is on its way')).toBeVisible();
+    await page.clock.fastForward(30_000);
+    await phone.tapButton('Send a new code');
+
+    await expect(phone.getText('A new code is on its way')).toBeVisible();
+  });
 });
 
 test('an unreachable server is explained', async ({ phone, context }) => {

@@ -11,9 +11,6 @@ const DEMO_TIME = getInstant('10:42', DEMO_DATE);
 
 /** Tests that share one copy of the demo data per worker. The first word of a title names the output directory. */
 export const test = baseTest.extend<{ stepContext: StepContext }, { demo: Demo }>({
-  // Without a GPU, Chromium emulates one, which is slower than its software compositor.
-  launchOptions: ({ launchOptions }, provide) =>
-    provide({ ...launchOptions, args: [...(launchOptions.args ?? []), '--disable-gpu'] }),
   clock: ({}, provide) => provide({ now: DEMO_TIME }),
   demo: [
     async ({}, provide) => {

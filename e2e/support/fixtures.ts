@@ -1,9 +1,10 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { ApiClient, type TestClock } from './api';
 import { type Business, createBusiness } from './business';
 import { getInstant } from './environment';
 import { Phone } from './phone';
+import { test as baseTest } from './sharedContext';
 
 // Chromium logs these itself for a refused request or a lost connection.
 const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;

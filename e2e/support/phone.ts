@@ -2,7 +2,7 @@ import { expect, type Download, type Locator, type Page } from '@playwright/test
 
 import { generateClientAddress, type TestClock } from './api';
 import type { Actor } from './business';
-import { SERVER_URL } from './environment';
+import { SERVER_URL, STORAGE_PAGE_PATH } from './environment';
 
 /** The app in one browser page. */
 export class Phone {
@@ -15,8 +15,7 @@ export class Phone {
 
   /** Opens the app at `path`, signed in as `actor` at their branch, or signed out without one. */
   async openApp(actor?: Actor, path = '/'): Promise<void> {
-    // Any small file of the app's origin gives access to its storage.
-    await this.page.goto('/metadata.json');
+    await this.page.goto(STORAGE_PAGE_PATH);
     const entries = actor ? { 'dev.token': actor.api.token, 'foyer.branchId': actor.branchId } : {};
     await this.page.evaluate((newEntries) => {
       localStorage.clear();
