@@ -5,14 +5,14 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@react-navigation',
   '@gorhom',
-  '@shopify/flash-list',
   '@formatjs',
   'standard-navigation',
   'color',
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test to render a screen transforms about 600 modules.
+  testTimeout: 300_000,
   // The default leaves one core idle, which is half of a small machine.
   maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
@@ -22,6 +22,9 @@ module.exports = {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/clock.ts', '<rootDir>/test/failOnConsole.ts'],
-    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    transformIgnorePatterns: [
+`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+// Some of those packages also ship a build that Node can run.
+ '/node_modules/.+/lib/commonjs/'],
   })),
 };

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { configure, renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -15,6 +15,9 @@ import { FeedbackProvider } from '../src/components/app/FeedbackProvider';
 import { AdaptersContext } from '../src/contexts/AdaptersContext';
 import { BranchContext, buildCurrentBranch } from '../src/contexts/BranchContext';
 import { renderSheetHost } from '../src/navigation/screenLayouts';
+
+// A component's first render also transforms its imports, which takes seconds with a cold cache.
+configure({ asyncUtilTimeout: 60_000 });
 
 const Stack = createNativeStackNavigator();
 
