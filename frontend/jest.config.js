@@ -23,8 +23,9 @@ module.exports = {
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/clock.ts', '<rootDir>/test/failOnConsole.ts'],
     transformIgnorePatterns: [
-`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
-// Some of those packages also ship a build that Node can run.
- '/node_modules/.+/lib/commonjs/'],
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      // Some of those packages also ship a build that Node can run.
+      '/node_modules/.+/lib/commonjs/',
+    ],
   })),
 };
