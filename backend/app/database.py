@@ -13,6 +13,9 @@ SessionFactory = async_sessionmaker[AsyncSession]
 POOL_SIZE = 10
 # Below the app's 15-second request timeout, so that the app receives the refusal.
 POOL_TIMEOUT_SECONDS = 10
+# psycopg prepares a statement after this many executions on a connection, and by default after 5.
+# Each rollback discards the prepared statements, so the count starts again after every refusal.
+PREPARE_THRESHOLD = 1
 
 # Without these libpq options, a database host that stops answering blocks a connection for minutes.
 CONNECTION_OPTIONS = {
@@ -43,10 +46,15 @@ def create_engine(database_url: str, pool_size: int = POOL_SIZE) -> AsyncEngine:
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # The connection used last has the most statements prepared and planned.
+        pool_use_lifo=True,
         # Bound parameters hold customer details, which must not reach an exception log.
         hide_parameters=True,
         json_deserializer=from_json,
-        connect_args={"options": " ".join(f"-c {setting}" for setting in SESSION_SETTINGS)},
+        connect_args={
+            "options": " ".join(f"-c {setting}" for setting in SESSION_SETTINGS),
+            "prepare_threshold": PREPARE_THRESHOLD,
+        },
     )
     event.listen(engine.sync_engine, "handle_error", _translate_connection_error)
     return engine
