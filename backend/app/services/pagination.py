@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import SQLColumnExpression, tuple_
+from sqlalchemy import ColumnElement, SQLColumnExpression, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ErrorCode, InvalidInputError
@@ -38,6 +38,19 @@ class SortKey:
                 ErrorCode.INVALID_INPUT, "cursor is malformed", field="cursor"
             ) from error
 
+    def find_next_cursor(self, rows: Sequence[ResultRow], limit: int) -> str | None:
+        """Each of `rows` ends with its sort values. Return None for the last page."""
+        if len(rows) <= limit:
+            return None
+        return self.encode_cursor(rows[limit - 1][-len(self.columns) :])
+
+    def build_cursor_filters(self, cursor: str | None) -> list[ColumnElement[bool]]:
+        """Match the rows that follow `cursor`. The list is empty for the first page."""
+        if not cursor:
+            return []
+        row_key, cursor_key = tuple_(*self.columns), self.decode_cursor(cursor)
+        return [row_key < cursor_key if self.is_descending else row_key > cursor_key]
+
 
 async def fetch_page(
     session: AsyncSession,
@@ -47,7 +60,8 @@ async def fetch_page(
     query: PageQuery,
 ) -> Page[ModelT]:
     rows = await fetch_page_rows(session, statement, sort_key, query)
-    return build_page(model, rows, sort_key, query.limit)
+    items = build_models(model, rows[: query.limit])
+    return Page(items=items, next_cursor=sort_key.find_next_cursor(rows, query.limit))
 
 
 async def fetch_page_rows(
@@ -55,23 +69,10 @@ async def fetch_page_rows(
 ) -> list[ResultRow]:
     """Return up to `query.limit + 1` rows. The extra one shows that another page follows."""
     columns = sort_key.columns
-    if query.cursor:
-        row_key, cursor_key = tuple_(*columns), sort_key.decode_cursor(query.cursor)
-        statement = statement.where(
-            row_key < cursor_key if sort_key.is_descending else row_key > cursor_key
-        )
     statement = (
         statement.add_columns(*(column.label(None) for column in columns))
+        .where(*sort_key.build_cursor_filters(query.cursor))
         .order_by(*(column.desc() if sort_key.is_descending else column for column in columns))
         .limit(query.limit + 1)
     )
     return list(await fetch_rows(session, statement))
-
-
-def build_page(
-    model: type[ModelT], rows: Sequence[ResultRow], sort_key: SortKey, limit: int
-) -> Page[ModelT]:
-    next_cursor = None
-    if len(rows) > limit:
-        next_cursor = sort_key.encode_cursor(rows[limit - 1][-len(sort_key.columns) :])
-    return Page(items=build_models(model, rows[:limit]), next_cursor=next_cursor)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, func, select, true
+from sqlalchemy import ColumnElement, func, select, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,7 +23,7 @@ from app.services.customers.search_filters import (
     build_phone_filter,
     build_prefix_filter,
 )
-from app.services.pagination import SortKey, build_page, fetch_page_rows
+from app.services.pagination import SortKey, fetch_page_rows
 from app.services.queries import ResultRow, RowQuery, fetch_models, fetch_rows, get_response_columns
 
 MAX_DUPLICATE_COUNT = 5
@@ -33,10 +33,6 @@ MAX_SORTED_MATCH_COUNT = 1000
 CUSTOMERS_QUERY = select(*get_response_columns(Customer, CustomerSummary))
 
 SORT_KEY = SortKey([col(Customer.search_name), col(Customer.id)], tuple[LongText, UUID])
-# The same order, as an expression that no index provides, which rules out a scan in name order.
-UNINDEXED_SORT_KEY = SortKey(
-    [func.concat(Customer.search_name), col(Customer.id)], tuple[LongText, UUID]
-)
 
 
 async def list_customers(
@@ -53,13 +49,12 @@ async def list_customers(
         rows = await _fetch_matches(session, access.brand_id, condition, query)
     elif words := search_text.split():
         rows = await _fetch_name_matches(session, access.brand_id, scope, words, query)
-    elif (can_see_all and not query.is_own) or await _has_many_rows(
-        session, build_own_customer_ids_query(access.employee_id)
-    ):
+    elif (can_see_all and not query.is_own) or await _has_many_own_customers(session, access):
         rows = await fetch_page_rows(session, _build_scan(access.brand_id, scope), SORT_KEY, query)
     else:
-        rows = await _sort_matches(session, scope, query)
-    return build_page(CustomerSummary, rows, SORT_KEY, query.limit)
+        rows = await _fetch_matches(session, access.brand_id, scope, query)
+    items = [CustomerSummary.model_validate(row) for row in rows[: query.limit]]
+    return Page(items=items, next_cursor=SORT_KEY.find_next_cursor(rows, query.limit))
 
 
 async def list_customers_with_phone(
@@ -78,6 +73,11 @@ async def list_customers_with_phone(
         .limit(MAX_DUPLICATE_COUNT)
     )
     return await fetch_models(session, CustomerSummary, statement)
+
+
+async def _has_many_own_customers(session: AsyncSession, access: BranchAccess) -> bool:
+    ids_query = build_own_customer_ids_query(access.employee_id)
+    return bool(await fetch_rows(session, ids_query.offset(MAX_SORTED_MATCH_COUNT).limit(1)))
 
 
 async def _fetch_name_matches(
@@ -108,24 +108,31 @@ async def _fetch_matches(
 
     The planner's estimates are too coarse for this choice, and a wrong one reads most of the table.
     """
-    if await _has_many_rows(session, select(col(Customer.id)).where(condition)):
+    rows = await _sort_first_matches(session, condition, query)
+    if rows and rows[0].match_count > MAX_SORTED_MATCH_COUNT:
         return await fetch_page_rows(session, _build_scan(brand_id, condition), SORT_KEY, query)
-    return await _sort_matches(session, condition, query)
+    return rows
 
 
-async def _has_many_rows(
-    session: AsyncSession, ids_query: Select[UUID] | CompoundSelect[UUID]
-) -> bool:
-    # MATERIALIZED plans for all rows, which favours the indexes, and still stops at the limit.
-    ids = ids_query.cte().prefix_with("MATERIALIZED")
-    return bool(await fetch_rows(session, select(ids).offset(MAX_SORTED_MATCH_COUNT).limit(1)))
-
-
-async def _sort_matches(
+async def _sort_first_matches(
     session: AsyncSession, condition: ColumnElement[bool], query: PageQuery
 ) -> list[ResultRow]:
-    statement = CUSTOMERS_QUERY.where(condition)
-    return await fetch_page_rows(session, statement, UNINDEXED_SORT_KEY, query)
+    """The rows are the page only if their `match_count` is at most `MAX_SORTED_MATCH_COUNT`."""
+    # MATERIALIZED plans for all rows, which favours the indexes, and still stops at the limit.
+    all_matches = (
+        CUSTOMERS_QUERY.add_columns(col(Customer.search_name))
+        .where(condition, *SORT_KEY.build_cursor_filters(query.cursor))
+        .cte()
+        .prefix_with("MATERIALIZED")
+    )
+    matches = select(all_matches).limit(MAX_SORTED_MATCH_COUNT + 1).subquery()
+    sort_columns = [matches.c.search_name.label(None), matches.c.id.label(None)]
+    statement: RowQuery = (
+        select(matches, func.count().over().label("match_count"), *sort_columns)
+        .order_by(*sort_columns)
+        .limit(query.limit + 1)
+    )
+    return list(await fetch_rows(session, statement))
 
 
 def _build_scan(brand_id: UUID, condition: ColumnElement[bool]) -> RowQuery:
