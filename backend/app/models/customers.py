@@ -22,7 +22,7 @@ class Customer(Entity, table=True):
         ),
         Index(None, "brand_id", "phone"),
         Index(None, "coach_id", "id"),
-        Index("ix_customers_anonymized", "id", postgresql_where=text("is_anonymized")),
+        Index("ix_customers_anonymized", "brand_id", "id", postgresql_where=text("is_anonymized")),
         Index(
             "ix_customers_phone_trigrams",
             "phone",

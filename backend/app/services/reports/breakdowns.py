@@ -12,6 +12,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     Executable,
+    Uuid,
     bindparam,
     case,
     cast,
@@ -164,9 +165,11 @@ async def load_names(
 
 @cache
 def _build_names_query(model: type[Branch | Employee]) -> RowQuery:
+    """A subquery is hashed, whereas `= ANY` compares each row with each of hundreds of ids."""
+    ids = select(func.unnest(bindparam("ids", type_=ARRAY(Uuid))))
     return (
         select(col(model.id), col(model.name))
-        .where(col(model.id) == bind_any_id("ids"))
+        .where(col(model.id).in_(ids))
         .order_by(col(model.name), col(model.id))
     )
 

@@ -5,7 +5,7 @@ from datetime import date
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, exists, literal, or_, select
+from sqlalchemy import ColumnElement, and_, case, literal, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -105,11 +105,14 @@ async def get_balance(
 def build_balance_scope(access: BranchAccess) -> ColumnElement[bool]:
     """Match the balances that the caller may list."""
     is_in_brand = (col(Balance.brand_id) == access.brand_id) & _build_enabled_kinds_filter(access)
-    is_holder = col(Customer.id) == Balance.customer_id
-    # Excluding the few deleted customers is cheaper than joining all the others.
-    has_deleted_holder = exists().where(is_holder, col(Customer.is_anonymized)).correlate(Balance)
+    deleted_customer_ids = (
+        select(col(Customer.id))
+        .where(col(Customer.brand_id) == access.brand_id, col(Customer.is_anonymized))
+        .correlate(None)
+    )
     is_in_scope = build_customer_id_filter(access, col(Balance.customer_id))
-    return is_in_brand & is_in_scope & ~has_deleted_holder
+    # NOT IN hashes the ids once. NOT EXISTS may be planned as a comparison of every pair.
+    return is_in_brand & is_in_scope & col(Balance.customer_id).not_in(deleted_customer_ids)
 
 
 def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement[bool]:
@@ -122,7 +125,7 @@ def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement
 
 
 def build_low_filter(today: date) -> ColumnElement[bool]:
-    return and_(build_states_filter(USABLE_STATES, today), IS_NEARLY_USED_UP)
+    return and_(IS_NEARLY_USED_UP, build_states_filter(USABLE_STATES, today))
 
 
 async def _list_ledger_entries(
@@ -161,6 +164,7 @@ def _build_enabled_kinds_filter(context: BranchContext) -> ColumnElement[bool]:
     return col(Balance.kind).in_(kinds)
 
 
+@lru_cache(maxsize=4)
 def _build_state_filters(today: date) -> dict[BalanceState, ColumnElement[bool]]:
     has_uses, expires_on = col(Balance.uses_left) > 0, col(Balance.expires_on)
     last_warning_date = today + EXPIRY_WARNING_PERIOD
