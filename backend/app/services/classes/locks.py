@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, CompoundSelect, bindparam, union_all
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,6 +23,20 @@ SEAT_LOCK_QUERY = (
     .where(col(Appointment.class_session_id) == bind_any_id("class_session_ids"))
     .order_by(col(Appointment.id))
     .with_for_update(key_share=True)
+)
+
+CUSTOMER_SESSION_IDS_QUERY: CompoundSelect[UUID | None] = union_all(
+    select(Appointment.class_session_id).where(
+        col(Appointment.customer_id) == bind_any_id("customer_ids"),
+        col(Appointment.start_at) > bindparam("now"),
+    ),
+    select(WaitlistEntry.class_session_id).where(
+        col(WaitlistEntry.customer_id) == bind_any_id("customer_ids")
+    ),
+)
+CUSTOMER_SESSIONS_LOCK_QUERY = SESSION_LOCK_QUERY.where(
+    col(ClassSession.id).in_(CUSTOMER_SESSION_IDS_QUERY),
+    col(ClassSession.start_at) > bindparam("now"),
 )
 
 
@@ -64,16 +78,5 @@ async def lock_customer_sessions(
     session: AsyncSession, customer_ids: Collection[UUID], now: datetime
 ) -> None:
     """Lock the upcoming sessions, at every branch, where the customers have a seat or wait."""
-    session_ids = (
-        select(Appointment.class_session_id)
-        .where(col(Appointment.customer_id).in_(customer_ids))
-        .union_all(
-            select(WaitlistEntry.class_session_id).where(
-                col(WaitlistEntry.customer_id).in_(customer_ids)
-            ),
-        )
-    )
-    statement = SESSION_LOCK_QUERY.where(
-        col(ClassSession.id).in_(session_ids), ClassSession.start_at > now
-    )
-    await session.exec(statement)
+    parameters = {"customer_ids": list(customer_ids), "now": now}
+    await session.exec(CUSTOMER_SESSIONS_LOCK_QUERY, params=parameters)

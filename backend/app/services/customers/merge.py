@@ -4,9 +4,11 @@ Ledger entries, refunds and invoices refer to a balance or an order, so they fol
 Audit entries keep the duplicate's id, which resolves through `merged_into_id`.
 """
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Executable, bindparam
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -34,7 +36,7 @@ from app.services.customers.profiles import get_customer, publish_customer_chang
 from app.services.customers.removal import anonymize_customer, lock_customer_records
 from app.services.customers.scope import load_unlocked_customer
 from app.services.idempotency import claim_request
-from app.services.queries import fetch_rows
+from app.services.queries import bind_any_id, execute_statement
 from app.services.sales.balances import build_states_filter, list_balance_summaries
 
 # Every column that holds a customer's id. A test compares this list with the schema.
@@ -48,6 +50,18 @@ CUSTOMER_REFERENCES: list[Any] = [
     Notification.customer_id,
     Customer.merged_into_id,
 ]
+
+SHARED_CLASS_QUERY = (
+    select(Appointment.start_at)
+    .where(
+        col(Appointment.customer_id) == bind_any_id("customer_ids"),
+        col(Appointment.class_session_id).is_not(None),
+        col(Appointment.start_at) > bindparam("now"),
+        IS_SEAT_TAKEN,
+    )
+    .group_by(col(Appointment.class_session_id), col(Appointment.start_at))
+    .having(func.count() > 1)
+)
 
 
 async def preview_merge(
@@ -95,7 +109,8 @@ async def merge_customers(
     duplicate.merged_into_id = customer.id
     # The trigger on `signed_contracts` accepts a new customer only if it is `merged_into_id`.
     await session.flush()
-    await _move_records(session, duplicate.id, customer.id)
+    parameters = {"duplicate_id": duplicate.id, "target_id": customer.id}
+    await execute_statement(session, _build_move_statement(), parameters)
 
     record_audit_entry(
         session, access, AuditAction.CUSTOMERS_MERGED, duplicate.id, customer_id=customer.id
@@ -116,18 +131,8 @@ async def _require_no_shared_class(
     session: AsyncSession, access: BranchAccess, customer_ids: list[UUID]
 ) -> None:
     """A customer holds one seat of a class, and either of the two seats may be paid for."""
-    statement = (
-        select(Appointment.start_at)
-        .where(
-            col(Appointment.customer_id).in_(customer_ids),
-            col(Appointment.class_session_id).is_not(None),
-            Appointment.start_at > access.now,
-            IS_SEAT_TAKEN,
-        )
-        .group_by(col(Appointment.class_session_id), col(Appointment.start_at))
-        .having(func.count() > 1)
-    )
-    if start_at := (await session.exec(statement)).first():
+    parameters = {"customer_ids": customer_ids, "now": access.now}
+    if start_at := (await session.exec(SHARED_CLASS_QUERY, params=parameters)).first():
         raise ConflictError(
             ErrorCode.MERGE_WITH_SHARED_CLASS,
             f"both customers hold a seat of the class session at start_at={start_at}",
@@ -154,15 +159,17 @@ def _combine_fields(customer: Customer, duplicate: Customer) -> dict[str, Any]:
     }
 
 
-async def _move_records(session: AsyncSession, duplicate_id: UUID, customer_id: UUID) -> None:
+@cache
+def _build_move_statement() -> Executable:
+    """Replace each reference to the parameter `duplicate_id` with `target_id`."""
     updates = []
     for column in CUSTOMER_REFERENCES:
-        statement = update(column.class_).where(column == duplicate_id)
+        statement = update(column.class_).where(column == bindparam("duplicate_id"))
         if column.class_ is Appointment:
             # An open editor still holds `duplicate_id`, so its save must be refused as stale.
             statement = statement.values(version=Appointment.version + 1)
-        updates.append(statement.values({column: customer_id}).cte())
-    await fetch_rows(session, select(1).add_cte(*updates))
+        updates.append(statement.values({column: bindparam("target_id")}).cte())
+    return select(1).add_cte(*updates)
 
 
 async def _count_rows(

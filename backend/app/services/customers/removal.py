@@ -14,7 +14,20 @@ from app.services.classes.locks import lock_customer_sessions
 from app.services.context import BranchAccess, BranchContext
 from app.services.customers.profiles import build_customer, replace_personal_fields
 from app.services.customers.scope import build_active_customer_scope
-from app.services.queries import load_entities
+from app.services.queries import bind_any_id, execute_statement, load_entities
+
+ANY_CUSTOMER_ID = bind_any_id("customer_ids")
+# FOR UPDATE on a customer waits for each writer that holds FOR KEY SHARE. It comes last,
+# because such a writer may already hold the lock of an appointment, an order or a balance.
+LOCK_QUERIES = [
+    ids_query.order_by("id").with_for_update()
+    for ids_query in (
+        select(Appointment.id).where(col(Appointment.customer_id) == ANY_CUSTOMER_ID),
+        select(Order.id).where(col(Order.customer_id) == ANY_CUSTOMER_ID),
+        select(Balance.id).where(col(Balance.customer_id) == ANY_CUSTOMER_ID),
+        select(Customer.id).where(col(Customer.id) == ANY_CUSTOMER_ID),
+    )
+]
 
 
 async def lock_customer_records(
@@ -24,15 +37,8 @@ async def lock_customer_records(
     scope = build_active_customer_scope(access)
     await load_entities(session, Customer, customer_ids, scope)
     await lock_customer_sessions(session, customer_ids, access.now)
-    # FOR UPDATE on a customer waits for each writer that holds FOR KEY SHARE. It comes last,
-    # because such a writer may already hold the lock of an appointment, an order or a balance.
-    for statement in (
-        select(Appointment.id).where(col(Appointment.customer_id).in_(customer_ids)),
-        select(Order.id).where(col(Order.customer_id).in_(customer_ids)),
-        select(Balance.id).where(col(Balance.customer_id).in_(customer_ids)),
-        select(Customer.id).where(col(Customer.id).in_(customer_ids)),
-    ):
-        await session.exec(statement.order_by("id").with_for_update())
+    for statement in LOCK_QUERIES:
+        await execute_statement(session, statement, {"customer_ids": customer_ids})
     customers = await load_entities(session, Customer, customer_ids, scope, for_update=True)
     return [customers[customer_id] for customer_id in customer_ids]
 

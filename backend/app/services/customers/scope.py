@@ -3,7 +3,15 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, select, true, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    bindparam,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel import select as select_entities
@@ -19,6 +27,15 @@ from app.services.queries import fetch_rows, load_entity
 # Aliased, so that the subqueries stay uncorrelated inside a query on the same tables.
 AssignedCustomer = aliased(Customer)
 OwnAppointment = aliased(Appointment)
+
+BOOKED_STAFF_QUERY = (
+    select(col(Appointment.staff_id))
+    .where(col(Appointment.customer_id) == bindparam("customer_id"))
+    .distinct()
+)
+KEY_SHARE_QUERY = (
+    select_entities(Customer).order_by(col(Customer.id)).with_for_update(read=True, key_share=True)
+)
 
 
 def build_own_customer_ids_query(employee_id: UUID) -> CompoundSelect[UUID]:
@@ -59,12 +76,8 @@ def build_active_customer_scope(access: BranchAccess) -> ColumnElement[bool]:
 
 async def list_scope_employee_ids(session: AsyncSession, customer: Customer) -> set[UUID]:
     """Return the employees whose own customers include `customer`."""
-    staff_query = (
-        select(col(Appointment.staff_id))
-        .where(col(Appointment.customer_id) == customer.id)
-        .distinct()
-    )
-    staff_ids = {row.staff_id for row in await fetch_rows(session, staff_query)}
+    rows = await fetch_rows(session, BOOKED_STAFF_QUERY, {"customer_id": customer.id})
+    staff_ids = {row.staff_id for row in rows}
     return staff_ids | {customer.coach_id} if customer.coach_id else staff_ids
 
 
@@ -82,12 +95,8 @@ async def load_customers(
     session: AsyncSession, access: BranchAccess, customer_ids: set[UUID]
 ) -> dict[UUID, Customer]:
     """Takes FOR KEY SHARE, which excludes a deletion or a merge and no other writer."""
-    statement = (
-        select_entities(Customer)
-        .where(col(Customer.id).in_(customer_ids), build_active_customer_scope(access))
-        .order_by(col(Customer.id))
-        .with_for_update(read=True, key_share=True)
-    )
+    scope = build_active_customer_scope(access)
+    statement = KEY_SHARE_QUERY.where(col(Customer.id).in_(customer_ids), scope)
     customers = {customer.id: customer for customer in await session.exec(statement)}
     if missing_ids := customer_ids - customers.keys():
         raise NotFoundError("Customer", min(missing_ids))
