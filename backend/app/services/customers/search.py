@@ -29,6 +29,8 @@ from app.services.queries import ResultRow, RowQuery, fetch_models, fetch_rows, 
 MAX_DUPLICATE_COUNT = 5
 # With more matches than this, a scan in name order fills a page sooner than sorting them does.
 MAX_SORTED_MATCH_COUNT = 1000
+# This many digits match few enough phone numbers for their indexes to be the fastest start.
+MIN_SELECTIVE_DIGIT_COUNT = 4
 
 CUSTOMERS_QUERY = select(*get_response_columns(Customer, CustomerSummary))
 
@@ -45,8 +47,7 @@ async def list_customers(
 
     search_text = normalize_search_text(query.search)
     if digits := extract_phone_digits(search_text):
-        condition = scope & build_phone_filter(digits, access.phone_region)
-        rows = await _fetch_matches(session, access.brand_id, condition, query)
+        rows = await _fetch_phone_matches(session, access, scope, digits, query)
     elif words := search_text.split():
         rows = await _fetch_name_matches(session, access.brand_id, scope, words, query)
     elif (can_see_all and not query.is_own) or await _has_many_own_customers(session, access):
@@ -78,6 +79,20 @@ async def list_customers_with_phone(
 async def _has_many_own_customers(session: AsyncSession, access: BranchAccess) -> bool:
     ids_query = build_own_customer_ids_query(access.employee_id)
     return bool(await fetch_rows(session, ids_query.offset(MAX_SORTED_MATCH_COUNT).limit(1)))
+
+
+async def _fetch_phone_matches(
+    session: AsyncSession,
+    access: BranchAccess,
+    scope: ColumnElement[bool],
+    digits: str,
+    query: PageQuery,
+) -> list[ResultRow]:
+    if len(digits) >= MIN_SELECTIVE_DIGIT_COUNT:
+        # Otherwise a coach's search may start from everyone who ever booked with them.
+        scope = _build_unindexed_filter(access.brand_id, scope)
+    condition = scope & build_phone_filter(digits, access.phone_region)
+    return await _fetch_matches(session, access.brand_id, condition, query)
 
 
 async def _fetch_name_matches(
@@ -136,5 +151,9 @@ async def _sort_first_matches(
 
 
 def _build_scan(brand_id: UUID, condition: ColumnElement[bool]) -> RowQuery:
-    """IS TRUE makes `condition` a filter on the scanned names, for which no index is used."""
-    return CUSTOMERS_QUERY.where(col(Customer.brand_id) == brand_id, condition.is_(true()))
+    return CUSTOMERS_QUERY.where(_build_unindexed_filter(brand_id, condition))
+
+
+def _build_unindexed_filter(brand_id: UUID, condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """IS TRUE makes `condition` a filter on the rows read, for which no index is used."""
+    return (col(Customer.brand_id) == brand_id) & condition.is_(true())

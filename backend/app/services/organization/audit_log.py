@@ -35,6 +35,13 @@ ENTRIES_QUERY = select(
     *get_response_columns(AuditEntry, AuditEntryResponse), col(Employee.name).label("actor_name")
 ).join_from(AuditEntry, Employee)
 
+ReferencedCustomer = aliased(Customer)
+# An entry about a merged duplicate takes the name of the customer that was kept.
+CURRENT_CUSTOMER_ID = func.coalesce(ReferencedCustomer.merged_into_id, ReferencedCustomer.id)
+CUSTOMER_NAMES_QUERY = select(col(ReferencedCustomer.id), col(Customer.name)).join_from(
+    ReferencedCustomer, Customer, col(Customer.id) == CURRENT_CUSTOMER_ID
+)
+
 # For each key of the details that holds a customer's id: the key that receives the name.
 CUSTOMER_NAME_KEYS = {"customer_id": "customer_name", "recipient_id": "recipient_name"}
 
@@ -114,16 +121,9 @@ async def _add_customer_names(
         for id_key, name_key in CUSTOMER_NAME_KEYS.items()
         if entry.details.get(id_key)
     ]
-    # An entry about a merged duplicate takes the name of the customer that was kept.
-    referenced = aliased(Customer)
-    current_id = func.coalesce(col(referenced.merged_into_id), col(referenced.id))
-    statement = (
-        select(col(referenced.id), col(Customer.name))
-        .join_from(referenced, Customer, col(Customer.id) == current_id)
-        .where(
-            col(referenced.id).in_({customer_id for _, _, customer_id in references}),
-            build_active_customer_scope(access),
-        )
+    statement = CUSTOMER_NAMES_QUERY.where(
+        col(ReferencedCustomer.id).in_({customer_id for _, _, customer_id in references}),
+        build_active_customer_scope(access),
     )
     names = {row.id: row.name for row in await fetch_rows(session, statement)}
     for entry, name_key, customer_id in references:

@@ -116,11 +116,14 @@ def build_balance_scope(access: BranchAccess) -> ColumnElement[bool]:
 
 
 def build_states_filter(states: Set[BalanceState], today: date) -> ColumnElement[bool]:
+    is_outstanding = (col(Balance.uses_left) > 0) & (col(Balance.expires_on) >= today)
+    if states == OUTSTANDING_STATES:
+        return is_outstanding
     conditions = _build_state_filters(today)
     is_in_states = or_(*(conditions[state] for state in sorted(states)))
     if states <= OUTSTANDING_STATES:
         # Implied by the states, but it lets the index scan start after the expired balances.
-        return is_in_states & (col(Balance.expires_on) >= today)
+        return is_in_states & is_outstanding
     return is_in_states
 
 
