@@ -5,6 +5,7 @@
 
 from decimal import Decimal
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,8 +17,13 @@ from app.rules.money import calculate_share
 from app.rules.orders import PREPAID_TENDER_KINDS, OrderStatus
 from app.schemas.orders import RefundQuote
 from app.services.context import BranchContext
+from app.services.queries import fetch_rows
 
 ZERO = Decimal(0)
+
+TRANSFERRED_VALUES_QUERY = select(col(Balance.value)).where(
+    Balance.transferred_from_id == bindparam("balance_id")
+)
 
 
 def find_void_refusal(
@@ -67,5 +73,5 @@ async def quote_refund(
 
 
 async def _sum_transferred_value(session: AsyncSession, balance: Balance) -> Decimal:
-    statement = select(col(Balance.value)).where(Balance.transferred_from_id == balance.id)
-    return sum(await session.exec(statement), ZERO)
+    rows = await fetch_rows(session, TRANSFERRED_VALUES_QUERY, {"balance_id": balance.id})
+    return sum((row.value for row in rows), ZERO)

@@ -79,7 +79,7 @@ async def test_names_that_start_with_the_search_come_first(branch, client):
 
 
 @pytest.mark.parametrize("limit", [1, 2, 3])
-@pytest.mark.parametrize("max_sorted_count", [0, 100])
+@pytest.mark.parametrize("max_sorted_count", [0, 3, 100])
 async def test_pages_hold_each_match_once(branch, client, monkeypatch, limit, max_sorted_count):
     monkeypatch.setattr("app.services.customers.search.MAX_SORTED_MATCH_COUNT", max_sorted_count)
     expected_names = ["Toby", "Tom", "Anton", "Anton", "Otto", "Victor", "Zoe Sato"]
@@ -111,6 +111,14 @@ async def test_coach_sees_assigned_and_booked_customers_only(branch, coach, cust
 
 async def test_coach_search_omits_other_customers(coach, customer):
     assert await list_customer_names(coach.client, search=customer.name) == []
+
+
+@pytest.mark.parametrize("search", ["09", "3456"])
+async def test_coach_phone_search_finds_only_own_customers(branch, coach, search):
+    await create_customer(branch, "Assigned", phone=PHONE, coach_id=coach.id)
+    await create_customer(branch, "Other", phone=PHONE)
+
+    assert await list_customer_names(coach.client, search=search) == ["Assigned"]
 
 
 async def test_is_own_narrows_the_list_of_all_customers(branch, client, customer):
