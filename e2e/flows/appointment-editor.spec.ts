@@ -1,4 +1,4 @@
-import { bookAppointment } from '../support/business';
+import { addEmployee, bookAppointment } from '../support/business';
 import { getInstant, TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
@@ -69,6 +69,43 @@ test('an appointment moves without dragging', async ({ phone, business }) => {
   await phone.tapButton('Move to Fri 12 Mar, 14:30');
 
   await expect(phone.getText('14:30–15:30')).toBeVisible();
+});
+
+test('a day on which the chosen time is taken shows the conflict before saving', async ({ phone, business }) => {
+  await bookAppointment(business, '10:30', { date: '2027-03-03' });
+  await openAppointment(phone, business);
+
+  await phone.tapButton('Move');
+  await phone.selectOption('Wednesday 3 March');
+
+  await expect(phone.getText('Alex Chen is booked 10:30–11:30.')).toBeVisible();
+});
+
+test('a staff member who is busy at the chosen time shows the conflict before saving', async ({ phone, business }) => {
+  const staff = await addEmployee(business.owner, 'Jonas Berg', 'Coach');
+  await bookAppointment(business, '10:00', { staff });
+  await openAppointment(phone, business);
+
+  await phone.tapButton('Move');
+  await phone.tapButton('Alex Chen');
+  await phone.selectOption('Jonas Berg');
+
+  await expect(phone.getText('Jonas Berg is booked 10:00–11:00.')).toBeVisible();
+});
+
+test('choosing an open time clears a refusal', async ({ phone, page, business }) => {
+  await bookAppointment(business, '10:00', { date: '2027-03-03' });
+  await openAppointment(phone, business);
+  await phone.tapButton('Move');
+  await phone.selectOption('Wednesday 3 March');
+  await Promise.all([
+    page.waitForResponse((response) => response.status() === 409),
+    phone.tapButton('Move to Wed 3 Mar, 10:00'),
+  ]);
+
+  await phone.selectOption('14:30');
+
+  await expect(phone.getText('Alex Chen is booked 10:00–11:00.')).toBeHidden();
 });
 
 test('a saved note shows on the detail', async ({ phone, page, business }) => {

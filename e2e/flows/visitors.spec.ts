@@ -8,6 +8,12 @@ import { SERVER_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { bookAsVisitor } from '../support/visitors';
 
+async function submitDetails(phone) {
+  await phone.fillField('Name', 'Ivy Lin');
+  await phone.fillField('Phone', '0900 123 456');
+  await phone.tapButton('Book Tue 2 Mar');
+}
+
 test.describe('a brand with a logo', () => {
   test.beforeEach(async ({ request, business: { owner }, clock }) => {
     const buffer = await readFile(join(__dirname, '../../frontend/assets/icon.png'));
@@ -125,6 +131,49 @@ test('the private web page offers a calendar file, and cancels', async ({
   await phone.getText('Cancel booking').click();
   await phone.tapButton('Yes, cancel it');
   await expect(phone.getText('Booking cancelled')).toBeVisible();
+});
+
+test.describe('a cancelled booking', () => {
+  let privateUrl: string;
+
+  test.beforeEach(async ({ api, business }) => {
+    const { token, url } = await bookAsVisitor(api, business, '10:00');
+    await api.post(`/public/bookings/${token}/cancel`);
+    privateUrl = url;
+  });
+
+  test('is booked again in the app', async ({ phone }) => {
+    await phone.openApp(undefined, new URL(privateUrl).pathname);
+
+    await phone.tapButton('Book again');
+    await phone.selectOption('14:00');
+    await phone.tapButton('Continue with');
+    await submitDetails(phone);
+
+    await expect(phone.getText('14:00–15:00')).toBeVisible();
+  });
+
+  test('is booked again on the web page', async ({ phone, page }) => {
+    await phone.openWebPage(privateUrl);
+
+    await page.getByRole('link', { name: 'Book again' }).click();
+    await page.getByRole('link', { name: '14:00' }).click();
+    await submitDetails(phone);
+
+    await expect(phone.getText('14:00–15:00')).toBeVisible();
+  });
+});
+
+test('the app keeps a booking that was stored without a rebooking', async ({ phone, page, api, business }) => {
+  const booking = await bookAsVisitor(api, business, '10:00');
+  await page.addInitScript(
+    (storedText) => localStorage.setItem('foyer.visitorBookings', storedText),
+    JSON.stringify([{ ...booking, rebooking: undefined }]),
+  );
+
+  await phone.openApp();
+
+  await expect(phone.getButton('Tue 2 Mar, 10:00')).toBeVisible();
 });
 
 test('a booking link explains that the module is off', async ({ phone, business }) => {

@@ -11,7 +11,7 @@ from app.rules.conflicts import Conflict
 from app.rules.hours import DayHours
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.classes import ClassSessionSummary
-from app.schemas.common import LocalDate, Page, PageQuery, RequestModel, ResponseModel
+from app.schemas.common import Instant, LocalDate, Page, PageQuery, RequestModel, ResponseModel
 
 
 class StaffMember(ResponseModel):
@@ -97,15 +97,29 @@ def describe_conflict(conflict: Conflict | None, timezone: ZoneInfo) -> Conflict
     return ConflictResponse(code=conflict.code, params=conflict.get_params(timezone))
 
 
-class OpenSlotsQuery(RequestModel):
+class SlotQuery(RequestModel):
     """`appointment_id` or `class_session_id` names the edited record, whose time counts as free."""
 
-    date: LocalDate
     service_id: UUID
     staff_id: UUID | None = None
     resource_id: UUID | None = None
     appointment_id: UUID | None = None
     class_session_id: UUID | None = None
+
+
+class OpenSlotsQuery(SlotQuery):
+    date: LocalDate
+
+
+class SlotConflictQuery(SlotQuery):
+    start_at: Instant
+    staff_id: UUID
+
+
+class SlotConflictResponse(ResponseModel):
+    """`conflict` is null if the time is free."""
+
+    conflict: ConflictResponse | None
 
 
 class OpenSlotResponse(ResponseModel):

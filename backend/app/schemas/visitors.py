@@ -122,10 +122,18 @@ class VisitorBookingRequest(IdempotentRequest):
     signature: Signature | None = None
 
 
+class VisitorRebooking(ResponseModel):
+    """What opens the booking steps at the service of an earlier booking."""
+
+    booking_code: str
+    service_id: UUID
+
+
 class VisitorBooking(ResponseModel):
     """`url` is the private link, and `token` the secret in it.
 
-    A waitlist entry has no `check_in_code`. `waitlist_position` counts from 1.
+    A waitlist entry has no `check_in_code`. `waitlist_position` counts from 1. `rebooking` is null
+    if visitor booking is switched off, or the booking code has been replaced since the booking.
     """
 
     token: str
@@ -143,3 +151,4 @@ class VisitorBooking(ResponseModel):
     waitlist_position: int | None = None
     has_ended: bool
     can_cancel: bool
+    rebooking: VisitorRebooking | None = None

@@ -159,6 +159,13 @@ export const appointmentScreens = {
         ),
       },
       {
+        'time-taken': chainSteps(
+          tapButtons('Move', 'Other time'),
+          ({ phone }) => phone.pickTime('11:45'),
+          expectAlert,
+        ),
+      },
+      {
         started: chainSteps(async ({ phone, page, demo }) => {
           await phone.setTime((await getNextAppointment(await demo.signInAs('Manager'))).start_at);
           await page.reload();

@@ -60,6 +60,10 @@ export const visitorScreens = {
           await page.reload();
         }, expectText('Camera access is off')),
       },
+      {
+        'manual-code': tapButtons('Enter a code instead'),
+        'manual-code-invalid': chainSteps(tapButtons(/^Check in$/), expectText('This is required.')),
+      },
     ],
   },
   BookingCode: {
@@ -123,6 +127,6 @@ export const visitorScreens = {
     expectedText: 'You’re booked',
     requestPath: '/public/bookings/*',
     needsReopen: true,
-    extras: [{ cancellation: tapButtons('Cancel booking') }],
+    extras: [{ cancellation: tapButtons('Cancel booking'), cancelled: chainSteps(tapButtons('Yes, cancel it'), expectText('Book again')) }],
   },
 } satisfies AreaCatalogue;

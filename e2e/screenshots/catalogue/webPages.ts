@@ -57,6 +57,8 @@ function buildBookingSequence(...setupSteps: Step[]): StepSequence {
       tapButtons('Book'),
       expectText('You’re booked'),
     ),
+    cancellation: ({ phone }) => phone.getText('Cancel booking').click(),
+    cancelled: chainSteps(tapButtons('Yes, cancel it'), expectText('Book again')),
     error: chainSteps(openBookingPage('Garden Street', 'X'), expectText(/isn’t in use/)),
   };
 }

@@ -9,11 +9,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import NotFoundError
 from app.models.appointments import Appointment
 from app.models.classes import ClassSession
-from app.rules.availability import BusyKind, list_non_working_intervals
+from app.rules.availability import BranchCalendar, BusyKind, list_non_working_intervals
+from app.rules.conflicts import assign_resource, find_conflict
 from app.rules.hours import find_day_hours
 from app.rules.intervals import Interval
-from app.rules.local_time import get_day_interval
-from app.rules.slots import build_open_slots
+from app.rules.local_time import get_day_interval, get_local_date
+from app.rules.slots import build_booking, build_open_slots
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.catalog import ServiceResponse
 from app.schemas.classes import ClassSessionSummary
@@ -21,8 +22,12 @@ from app.schemas.schedule import (
     DayScheduleResponse,
     OpenSlotResponse,
     OpenSlotsQuery,
+    SlotConflictQuery,
+    SlotConflictResponse,
+    SlotQuery,
     StaffMember,
     UnavailablePeriod,
+    describe_conflict,
 )
 from app.services.appointments.busy_times import UNAVAILABLE_TIMES_QUERY, fetch_busy_times
 from app.services.appointments.calendar import list_candidate_resources, load_calendar
@@ -90,21 +95,7 @@ async def list_open_slots(
     session: AsyncSession, access: BranchAccess, query: OpenSlotsQuery
 ) -> list[OpenSlotResponse]:
     service = await _load_slot_service(session, access, query)
-    staff = await list_visible_staff(session, access)
-    if query.staff_id is not None:
-        require_access_to_staff(access, query.staff_id)
-        staff = [member for member in staff if member.id == query.staff_id]
-        if not staff:
-            raise NotFoundError("Bookable employee", query.staff_id)
-    resources = await list_candidate_resources(
-        session, access, query.resource_id, is_resource_required=service.is_resource_required
-    )
-    day = get_day_interval(query.date, access.timezone)
-    edited_id = query.appointment_id or query.class_session_id
-    calendar = await load_calendar(
-        session, access, day, staff, resources, ignored_record_id=edited_id
-    )
-
+    calendar = await _load_slot_calendar(session, access, query, service, query.date)
     slot_interval = timedelta(minutes=access.slot_interval_minutes)
     return [
         OpenSlotResponse(
@@ -114,6 +105,18 @@ async def list_open_slots(
             calendar, service, query.date, slot_interval, query.resource_id
         )
     ]
+
+
+async def get_slot_conflict(
+    session: AsyncSession, access: BranchAccess, query: SlotConflictQuery
+) -> SlotConflictResponse:
+    """Apply the conflict rule to any start time, without reserving it."""
+    service = await _load_slot_service(session, access, query)
+    local_date = get_local_date(query.start_at, access.timezone)
+    calendar = await _load_slot_calendar(session, access, query, service, local_date)
+    booking = build_booking(service, query.staff_id, query.start_at, query.resource_id)
+    conflict = find_conflict(calendar, assign_resource(calendar, booking))
+    return SlotConflictResponse(conflict=describe_conflict(conflict, access.timezone))
 
 
 async def _list_day_entries(
@@ -131,7 +134,7 @@ async def _list_day_entries(
 
 
 async def _load_slot_service(
-    session: AsyncSession, access: BranchAccess, query: OpenSlotsQuery
+    session: AsyncSession, access: BranchAccess, query: SlotQuery
 ) -> ServiceResponse:
     """Load the service, with the duration that an edited appointment or class was booked with."""
     service = ServiceResponse.model_validate(await load_service(session, access, query.service_id))
@@ -143,3 +146,24 @@ async def _load_slot_service(
     if edited is not None and edited.service_id == service.id:
         service.duration_minutes = (edited.end_at - edited.start_at) // timedelta(minutes=1)
     return service
+
+
+async def _load_slot_calendar(
+    session: AsyncSession,
+    access: BranchAccess,
+    query: SlotQuery,
+    service: ServiceResponse,
+    local_date: date,
+) -> BranchCalendar:
+    staff = await list_visible_staff(session, access)
+    if query.staff_id is not None:
+        require_access_to_staff(access, query.staff_id)
+        staff = [member for member in staff if member.id == query.staff_id]
+        if not staff:
+            raise NotFoundError("Bookable employee", query.staff_id)
+    resources = await list_candidate_resources(
+        session, access, query.resource_id, is_resource_required=service.is_resource_required
+    )
+    day = get_day_interval(local_date, access.timezone)
+    edited_id = query.appointment_id or query.class_session_id
+    return await load_calendar(session, access, day, staff, resources, ignored_record_id=edited_id)

@@ -28,7 +28,13 @@ from app.services.appointments.scope import (
     get_scope_parameters,
 )
 from app.services.context import BranchAccess
-from app.services.queries import fetch_models, fetch_rows, get_response_columns, load_entity
+from app.services.queries import (
+    RowQuery,
+    fetch_models,
+    fetch_rows,
+    get_response_columns,
+    load_entity,
+)
 
 LaterSession = aliased(ClassSession)
 
@@ -87,6 +93,18 @@ WAITLIST_QUERY = (
     .join_from(WaitlistEntry, Customer)
     .where(col(WaitlistEntry.class_session_id) == bindparam("class_session_id"), IS_WAITING)
     .order_by(col(WaitlistEntry.id))
+)
+
+# Each waitlist entry with the time, service and coach of its class.
+ENTRY_CLASS_QUERY: RowQuery = (
+    select(
+        col(ClassSession.start_at),
+        col(ServiceItem.name).label("service_name"),
+        col(Employee.name).label("staff_name"),
+    )
+    .join_from(WaitlistEntry, ClassSession)
+    .join(ServiceItem, col(ServiceItem.id) == ClassSession.service_id)
+    .join(Employee, col(Employee.id) == ClassSession.staff_id)
 )
 
 

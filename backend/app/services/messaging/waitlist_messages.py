@@ -4,15 +4,13 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.catalog import ServiceItem
 from app.models.classes import ClassSession, WaitlistEntry
-from app.models.organization import Employee
 from app.rules.messages import MessageKind
-from app.services.classes.reads import IS_WAITING
+from app.services.classes.reads import ENTRY_CLASS_QUERY, IS_WAITING
 from app.services.context import BranchContext
 from app.services.messaging.appointment_messages import (
     choose_message_language,
@@ -23,16 +21,10 @@ from app.services.messaging.sending import MessageDraft, enqueue_messages
 from app.services.queries import ResultRow, RowQuery, fetch_rows
 
 WAITING_CUSTOMERS_QUERY: RowQuery = (
-    select(
+    ENTRY_CLASS_QUERY.add_columns(
         col(WaitlistEntry.customer_id),
         col(WaitlistEntry.visitor_language),
-        col(ClassSession.start_at),
-        col(ServiceItem.name).label("service_name"),
-        col(Employee.name).label("staff_name"),
     )
-    .join_from(WaitlistEntry, ClassSession)
-    .join(ServiceItem, col(ServiceItem.id) == ClassSession.service_id)
-    .join(Employee, col(Employee.id) == ClassSession.staff_id)
     .where(
         col(ClassSession.id).in_(bindparam("class_session_ids")),
         col(ClassSession.start_at) > bindparam("now"),

@@ -19,6 +19,7 @@ from app.services.classes.waitlist import promote_waitlist
 from app.services.queries import fetch_rows, get_response_columns
 from app.services.visitors.access import VisitorAccess
 from app.services.visitors.links import build_private_url
+from app.services.visitors.rebooking import build_known_code_column, build_rebooking_offer
 from app.services.visitors.waitlist import find_entry_fields, withdraw_visitor_entry
 
 # The customer is not joined: a visitor sees only the name that they typed.
@@ -26,8 +27,10 @@ BOOKING_QUERY = (
     select_columns(
         *get_response_columns(Appointment, VisitorBooking),
         col(Appointment.payment_status),
+        col(Appointment.service_id),
         col(ServiceItem.name).label("service_name"),
         col(Employee.name).label("staff_name"),
+        build_known_code_column(col(Appointment.branch_id), col(Appointment.created_at)),
     )
     .join_from(Appointment, ServiceItem)
     .join(Employee, col(Employee.id) == Appointment.staff_id)
@@ -51,6 +54,7 @@ async def get_visitor_booking(
         brand=access.brand,
         branch=access.branch,
         has_ended=fields["end_at"] <= access.now,
+        rebooking=build_rebooking_offer(access, fields["booking_code"], fields["service_id"]),
     )
 
 

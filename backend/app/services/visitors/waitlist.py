@@ -9,13 +9,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.catalog import ServiceItem
 from app.models.classes import ClassSession, WaitlistEntry
-from app.models.organization import Employee
 from app.rules.appointment_status import AppointmentStatus
 from app.services.classes.announcements import publish_class_change
 from app.services.classes.locks import SESSION_LOCK_QUERY
+from app.services.classes.reads import ENTRY_CLASS_QUERY
 from app.services.classes.seats import withdraw_entries
 from app.services.queries import RowQuery, fetch_rows
 from app.services.visitors.access import VisitorAccess
+from app.services.visitors.rebooking import build_known_code_column
 
 EarlierEntry = aliased(WaitlistEntry)
 
@@ -25,22 +26,15 @@ EARLIER_COUNT_QUERY = select(func.count()).where(
     ~col(EarlierEntry.is_withdrawn),
 )
 
-ENTRY_QUERY: RowQuery = (
-    select(
-        col(WaitlistEntry.visitor_name),
-        col(WaitlistEntry.is_withdrawn),
-        EARLIER_COUNT_QUERY.label("earlier_count"),
-        col(ClassSession.start_at),
-        col(ClassSession.end_at),
-        col(ServiceItem.price),
-        col(ServiceItem.name).label("service_name"),
-        col(Employee.name).label("staff_name"),
-    )
-    .join_from(WaitlistEntry, ClassSession)
-    .join(ServiceItem, col(ServiceItem.id) == ClassSession.service_id)
-    .join(Employee, col(Employee.id) == ClassSession.staff_id)
-    .where(col(WaitlistEntry.visitor_token) == bindparam("token"))
-)
+ENTRY_QUERY: RowQuery = ENTRY_CLASS_QUERY.add_columns(
+    col(WaitlistEntry.visitor_name),
+    col(WaitlistEntry.is_withdrawn),
+    EARLIER_COUNT_QUERY.label("earlier_count"),
+    col(ClassSession.service_id),
+    col(ClassSession.end_at),
+    col(ServiceItem.price),
+    build_known_code_column(col(ClassSession.branch_id), col(WaitlistEntry.created_at)),
+).where(col(WaitlistEntry.visitor_token) == bindparam("token"))
 
 
 async def find_entry_fields(session: AsyncSession, token: str) -> dict[str, Any] | None:

@@ -47,7 +47,9 @@
   <a class="action" href="{{ booking.url }}">{{ booking.url }}</a>
   <small>{{ t(text_prefix ~ "link_hint") }}</small>
 </p>
+{% elif booking.rebooking %}
+<a class="button" href="{{ site_path }}/{{ booking.rebooking.booking_code }}?service_id={{ booking.rebooking.service_id }}">{{ t("booking.book_again") }}</a>
 {% elif state != "checked_in" %}
-<p class="muted">{{ t("booking.book_again") }}</p>
+<p class="muted">{{ t("booking.book_again_hint") }}</p>
 {% endif %}
 {% endblock %}

@@ -138,6 +138,12 @@ async def test_visitor_leaves_the_waitlist(client, visitor, class_session, waitl
     assert await list_waiting_names(client, class_session) == []
 
 
+async def test_withdrawn_entry_offers_the_booking_code_again(visitor, waitlisted_booking):
+    booking = get_body(await visitor.cancel_booking(waitlisted_booking))
+
+    assert booking["rebooking"]["booking_code"] == visitor.booking_code
+
+
 async def test_visitor_cancellation_promotes_the_oldest_entry(
     branch, client, visitor, class_session
 ):

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from icalendar import Calendar
 
@@ -39,6 +41,36 @@ async def test_cancelling_twice_succeeds(visitor, booking):
     await visitor.cancel_booking(booking)
 
     assert get_body(await visitor.cancel_booking(booking))["status"] == "cancelled"
+
+
+async def test_cancelled_booking_offers_its_service_again(visitor, booking):
+    cancelled_booking = get_body(await visitor.cancel_booking(booking))
+
+    assert cancelled_booking["rebooking"] == {
+        "booking_code": visitor.booking_code,
+        "service_id": str(visitor.service.id),
+    }
+
+
+async def test_link_does_not_reveal_a_newer_booking_code(client, visitor, booking):
+    await client.post("/booking-settings/code")
+
+    assert get_body(await visitor.get_booking(booking))["rebooking"] is None
+
+
+async def test_booking_made_with_a_regenerated_code_offers_that_code(server, client, visitor):
+    visitor.booking_code = get_body(await client.post("/booking-settings/code"))["booking_code"]
+    server.set_time(server.now + timedelta(minutes=1))
+
+    booking = get_body(await visitor.book_slot("10:00"))
+
+    assert booking["rebooking"]["booking_code"] == visitor.booking_code
+
+
+async def test_rebooking_requires_the_visitor_booking_module(visitor, branch, booking):
+    await disable_module(branch, Module.VISITOR_BOOKING)
+
+    assert get_body(await visitor.get_booking(booking))["rebooking"] is None
 
 
 async def test_started_booking_cannot_be_cancelled(server, visitor, booking):

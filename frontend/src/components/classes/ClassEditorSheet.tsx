@@ -13,10 +13,11 @@ import {
 import { formatDate, formatDateAndMinute, shiftDate } from '../../utils/time';
 import { ResourceRow } from '../appointments/editor/ResourceRow';
 import { ServiceRow } from '../appointments/editor/ServiceRow';
+import { SlotSubmitButton } from '../appointments/editor/SlotSubmitButton';
 import { StaffRow } from '../appointments/editor/StaffRow';
 import { StartTimeFields } from '../appointments/editor/StartTimeFields';
-import { FormSheet, StepperField, SwitchField } from '../form';
-import { Banner, RowGroup } from '../ui';
+import { StepperField, SwitchField } from '../form';
+import { Banner, RowGroup, Sheet } from '../ui';
 
 export function ClassEditorSheet(formOptions: ClassFormOptions) {
   const { classSession, onClose } = formOptions;
@@ -27,6 +28,7 @@ export function ClassEditorSheet(formOptions: ClassFormOptions) {
     control,
     name: ['date', 'minute', 'isWeekly', 'weekCount'],
   });
+  const editedRecord = classSession && { class_session_id: classSession.id };
 
   function getSubmitLabel(): string {
     if (classSession) {
@@ -41,10 +43,14 @@ export function ClassEditorSheet(formOptions: ClassFormOptions) {
   }
 
   return (
-    <FormSheet
+    <Sheet
       title={t(classSession ? 'classes.editor.editTitle' : 'classes.editor.newTitle')}
-      submission={submission}
-      submitLabel={getSubmitLabel()}
+      hasUnsavedChanges={submission.hasUnsavedChanges}
+      footer={
+        <FormProvider {...form}>
+          <SlotSubmitButton editedRecord={editedRecord} submission={submission} submitLabel={getSubmitLabel()} />
+        </FormProvider>
+      }
       onClose={onClose}
     >
       <FormProvider {...form}>
@@ -70,9 +76,9 @@ export function ClassEditorSheet(formOptions: ClassFormOptions) {
         {classSession && classSession.booked_count > 0 && (
           <Banner tone="neutral" title={t('classes.editor.attendeesFollow')} />
         )}
-        <StartTimeFields editedRecord={{ class_session_id: classSession?.id }} />
+        <StartTimeFields editedRecord={editedRecord} />
       </FormProvider>
-    </FormSheet>
+    </Sheet>
   );
 }
 

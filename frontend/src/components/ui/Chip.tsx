@@ -4,11 +4,19 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
 
+const stateColors = {
+  unselected: { background: 'surface', border: 'outlineVariant', text: 'onSurface' },
+  selected: { background: 'inverseSurface', border: 'inverseSurface', text: 'inverseOnSurface' },
+  invalid: { background: 'errorContainer', border: 'error', text: 'error' },
+} as const;
+
 interface ChipProps {
   label: string;
   accessibilityLabel?: string;
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** A selected choice that cannot be used. Show the reason nearby. */
+  isInvalid?: boolean;
   /** As wide as its label, for use outside a `Grid`. */
   isInline?: boolean;
   onPress(): void;
@@ -20,13 +28,14 @@ export function Chip({
   accessibilityLabel = label,
   role = 'radio',
   isSelected,
+  isInvalid,
   isInline,
   onPress,
 }: ChipProps) {
   const colors = useColors();
-  const chipColors = isSelected
-    ? { backgroundColor: colors.inverseSurface, borderColor: colors.inverseSurface }
-    : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const selectionState = isSelected ? 'selected' : 'unselected';
+  const { background, border, text } = stateColors[isInvalid ? 'invalid' : selectionState];
+  const chipColors = { backgroundColor: colors[background], borderColor: colors[border] };
   return (
     <Touchable
       role={role}
@@ -35,7 +44,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, isInline && styles.inline, chipColors]}
     >
-      <AppText weight="medium" color={isSelected ? 'inverseOnSurface' : 'onSurface'} align="center">
+      <AppText weight="medium" color={text} align="center" style={isInvalid && styles.invalidLabel}>
         {label}
       </AppText>
     </Touchable>
@@ -52,4 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   inline: { flexGrow: 0, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
+  invalidLabel: { textDecorationLine: 'line-through' },
 });

@@ -20,23 +20,24 @@ import { AppText, Banner, Button, Screen } from '../ui';
 const STEPS = ['service', 'time', 'details'] as const;
 type Step = (typeof STEPS)[number];
 
-export function BookingWizard({
-  bookingCode,
-  catalog,
-}: {
+interface BookingWizardProps {
   bookingCode: string;
   catalog: VisitorCatalog;
-}) {
+  /** Skips the first step, if `catalog` still has this service. */
+  initialServiceId?: string;
+}
+
+export function BookingWizard({ bookingCode, catalog, initialServiceId }: BookingWizardProps) {
   const { t } = useTranslation();
   const exitScreen = useExitVisitorScreen();
-  const [service, setService] = useState<VisitorService>();
+  const [service, setService] = useState(() => catalog.categories.flatMap(({ services }) => services).find(({ id }) => id === initialServiceId));
   const { form, control, submission, contract } = useVisitorForm(bookingCode, service?.id);
   const [staffId, startAt, shouldJoinWaitlist] = useWatch({
     control,
     name: ['staff_id', 'start_at', 'should_join_waitlist'],
   });
   const [classSession, setClassSession] = useState<VisitorClassSession>();
-  const [step, setStep] = useState<Step>('service');
+  const [step, setStep] = useState<Step>(service ? 'time' : 'service');
   const [date, setDate] = useState(catalog.first_date);
   const stepIndex = STEPS.indexOf(step);
   const staffName =

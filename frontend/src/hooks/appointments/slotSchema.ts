@@ -23,6 +23,11 @@ export const slotSchema = zAppointmentCreateRequest.pick({ resource_id: true }).
 
 export type SlotValues = z.input<typeof slotSchema>;
 
+export const SLOT_FIELDS = ['service_id', 'staff_id', 'resource_id', 'date', 'minute'] as const;
+
+/** The appointment or class being edited, whose own time counts as open. */
+export type EditedRecord = { appointment_id: string } | { class_session_id: string };
+
 export function buildEmptySlot(date: string): SlotValues {
   return { service_id: null, staff_id: null, resource_id: null, date, minute: null };
 }

@@ -11,9 +11,14 @@ import { useNow } from '../useNow';
 
 const STORAGE_KEY = 'foyer.visitorBookings';
 
+// Earlier app versions stored bookings without `rebooking`.
+const storedBookingSchema = zVisitorBooking.extend({
+  rebooking: zVisitorBooking.shape.rebooking.default(null),
+});
+
 async function loadBookings(): Promise<VisitorBooking[]> {
   const storedText = (await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]';
-  return zVisitorBooking.array().safeParse(JSON.parse(storedText)).data ?? [];
+  return storedBookingSchema.array().safeParse(JSON.parse(storedText)).data ?? [];
 }
 
 function isUpcoming(booking: VisitorBooking, now: Date): boolean {

@@ -32,7 +32,7 @@ export function useVisitorForm(bookingCode: string, serviceId = '') {
     schema: bookingSchema,
     defaultValues: {
       idempotency_key: useIdempotencyKey(),
-      service_id: '',
+      service_id: serviceId,
       staff_id: null,
       start_at: '',
       class_session_id: null,

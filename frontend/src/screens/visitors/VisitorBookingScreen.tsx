@@ -6,8 +6,8 @@ import { BrandTheme } from '../../components/app/BrandTheme';
 import { BookingWizard } from '../../components/visitors/BookingWizard';
 import { VisitorPendingScreen } from '../../components/visitors/VisitorPendingScreen';
 
-export function VisitorBookingScreen({ route }: StaticScreenProps<{ bookingCode: string }>) {
-  const { bookingCode } = route.params;
+export function VisitorBookingScreen({ route }: StaticScreenProps<{ bookingCode: string; serviceId?: string }>) {
+  const { bookingCode, serviceId } = route.params;
   const query = useQuery({
     ...getVisitorCatalogOptions({ path: { booking_code: bookingCode } }),
     // A cached catalog would hide that the code was replaced or the module switched off.
@@ -19,7 +19,7 @@ export function VisitorBookingScreen({ route }: StaticScreenProps<{ bookingCode:
   }
   return (
     <BrandTheme brandColor={query.data.brand.primary_color}>
-      <BookingWizard key={bookingCode} bookingCode={bookingCode} catalog={query.data} />
+      <BookingWizard key={bookingCode} bookingCode={bookingCode} catalog={query.data} initialServiceId={serviceId} />
     </BrandTheme>
   );
 }

@@ -1,9 +1,9 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { isConnectionError } from '../../api/errors';
-import type { VisitorBooking } from '../../api/generated';
+import type { VisitorBooking, VisitorRebooking } from '../../api/generated';
 import { getVisitorBookingOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BrandTheme } from '../../components/app/BrandTheme';
 import { AppointmentStatusPill } from '../../components/appointments/AppointmentRow';
@@ -11,6 +11,7 @@ import { TimeHero } from '../../components/appointments/TimeHero';
 import {
   AppText,
   Banner,
+  Button,
   QrCodeCard,
   RowGroup,
   Screen,
@@ -23,11 +24,14 @@ import { VisitorPendingScreen } from '../../components/visitors/VisitorPendingSc
 import { useExitVisitorScreen } from '../../hooks/visitors/useExitVisitorScreen';
 import { useSaveBooking, useSavedBookings } from '../../hooks/visitors/useSavedBookings';
 
+/** A visitor receives no events, and keeps this screen open while staff scan its code. */
+const REFETCH_INTERVAL_MS = 30_000;
+
 /** The confirmation of a new booking, and the screen behind its private link. */
 export function VisitorConfirmationScreen({ route }: StaticScreenProps<{ token: string }>) {
   const { token } = route.params;
   const exitScreen = useExitVisitorScreen();
-  const query = useQuery(getVisitorBookingOptions({ path: { token } }));
+  const query = useQuery({ ...getVisitorBookingOptions({ path: { token } }), refetchInterval: REFETCH_INTERVAL_MS });
   const savedBooking = useSavedBookings().find((candidate) => candidate.token === token);
   useSaveBooking(query.data);
 
@@ -40,6 +44,7 @@ export function VisitorConfirmationScreen({ route }: StaticScreenProps<{ token: 
     <BrandTheme brandColor={booking.brand.primary_color}>
       <Screen
         header={<VisitorHeader brand={booking.brand} branch={booking.branch} onBack={exitScreen} />}
+        footer={!isUpcoming(booking) && booking.rebooking && <RebookingButton rebooking={booking.rebooking} />}
         query={query}
       >
         <BookingSummary booking={booking} />
@@ -48,12 +53,30 @@ export function VisitorConfirmationScreen({ route }: StaticScreenProps<{ token: 
   );
 }
 
+function getBookingState({ status, has_ended }: VisitorBooking) {
+  return ['booked', 'waitlisted'].includes(status) && has_ended ? 'ended' : status;
+}
+
+function isUpcoming(booking: VisitorBooking): boolean {
+  return ['booked', 'waitlisted'].includes(getBookingState(booking));
+}
+
+function RebookingButton({ rebooking }: { rebooking: VisitorRebooking }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const params = { bookingCode: rebooking.booking_code, serviceId: rebooking.service_id };
+  return (
+    <Button
+      label={t('visitors.booking.bookAgain')}
+      onPress={() => navigation.dispatch(StackActions.replace('VisitorBooking', params))}
+    />
+  );
+}
+
 function BookingSummary({ booking }: { booking: VisitorBooking }) {
   const { t } = useTranslation();
   const { brand, branch, status, check_in_code: code } = booking;
-  const isPending = status === 'booked' || status === 'waitlisted';
-  const isUpcoming = isPending && !booking.has_ended;
-  const state = isPending && booking.has_ended ? 'ended' : status;
+  const state = getBookingState(booking);
   const badge =
     status === 'waitlisted' ? (
       <StatusPill tone="warning" label={t('visitors.waitlist.status')} />
@@ -94,9 +117,9 @@ function BookingSummary({ booking }: { booking: VisitorBooking }) {
         <ValueRow label={t('visitors.booking.staff')} value={booking.staff_name} />
         <ValueRow label={t('visitors.booking.address')} value={branch.address || branch.name} />
       </RowGroup>
-      {isUpcoming && <BookingActions booking={booking} />}
-      {!isUpcoming && state !== 'checked_in' && (
-        <AppText color="onSurfaceVariant">{t('visitors.booking.bookAgain')}</AppText>
+      {isUpcoming(booking) && <BookingActions booking={booking} />}
+      {!isUpcoming(booking) && state !== 'checked_in' && !booking.rebooking && (
+        <AppText color="onSurfaceVariant">{t('visitors.booking.bookAgainHint')}</AppText>
       )}
     </>
   );

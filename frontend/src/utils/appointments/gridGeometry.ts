@@ -5,6 +5,8 @@ import type { MinuteRange } from './minuteRange';
 
 export const GUTTER_WIDTH = 48;
 export const MIN_COLUMN_WIDTH = 108;
+/** Only a header's name grows, not its avatar, so this much width fits the largest text. */
+const MAX_COLUMN_SCALE = 1.3;
 export const PIXELS_PER_MINUTE = 1.2;
 export const SNAP_MINUTES = 15;
 
@@ -23,6 +25,12 @@ export interface Rectangle {
   top: number;
   width: number;
   height: number;
+}
+
+/** Columns share `gridWidth`, and scroll once they would be too narrow for text at `fontScale`. */
+export function getColumnWidth(gridWidth: number, columnCount: number, fontScale: number): number {
+  const scale = Math.max(1, Math.min(MAX_COLUMN_SCALE, fontScale));
+  return Math.max(Math.round(MIN_COLUMN_WIDTH * scale), gridWidth / columnCount);
 }
 
 // Functions marked 'worklet' also run on the UI thread, during a drag.

@@ -16,6 +16,8 @@ from app.schemas.schedule import (
     OpenSlotsQuery,
     ScheduleEntryPage,
     ScheduleListQuery,
+    SlotConflictQuery,
+    SlotConflictResponse,
     StaffMember,
 )
 from app.services.appointments import listing, schedule
@@ -58,6 +60,13 @@ async def list_open_slots(
     query: Annotated[OpenSlotsQuery, Query()], session: DatabaseSession, access: ScheduleAccess
 ) -> list[OpenSlotResponse]:
     return await schedule.list_open_slots(session, access, query)
+
+
+@router.get("/slot-conflict")
+async def get_slot_conflict(
+    query: Annotated[SlotConflictQuery, Query()], session: DatabaseSession, access: ScheduleAccess
+) -> SlotConflictResponse:
+    return await schedule.get_slot_conflict(session, access, query)
 
 
 @router.get("/staff")

@@ -40,6 +40,10 @@ CASES = [
             "appointment_id": APPOINTMENT_ID,
         },
     ),
+    define_case(
+        "get_slot_conflict",
+        query=POSITION | {"service_id": SERVICE_ID, "appointment_id": APPOINTMENT_ID},
+    ),
     define_case("create_appointment", body=FIELDS | {"idempotency_key": uuid4()}),
     define_case("get_appointment", path=PATH),
     define_case("update_appointment", path=PATH, body=FIELDS | {"version": 1}),

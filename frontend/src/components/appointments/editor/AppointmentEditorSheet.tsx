@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CustomerRow } from './CustomerRow';
 import { ResourceRow } from './ResourceRow';
 import { ServiceRow } from './ServiceRow';
+import { SlotSubmitButton } from './SlotSubmitButton';
 import { StaffRow } from './StaffRow';
 import { StartTimeFields } from './StartTimeFields';
 import {
@@ -15,8 +16,8 @@ import { isClassService, useCatalog } from '../../../hooks/catalog/useCatalog';
 import { isOpenStatus } from '../../../utils/appointments/status';
 import { formatDateAndMinute } from '../../../utils/time';
 import { ClassEditorSheet } from '../../classes/ClassEditorSheet';
-import { FormSheet, TextField } from '../../form';
-import { RowGroup, TextButton } from '../../ui';
+import { TextField } from '../../form';
+import { RowGroup, Sheet, TextButton } from '../../ui';
 import { BlockedTimeSheet } from '../availability/BlockedTimeSheet';
 
 /** `move` shows only the staff member, the resource and the time. */
@@ -37,6 +38,7 @@ export function AppointmentEditorSheet({
   const [isBlockingTime, setIsBlockingTime] = useState(false);
   const [isSchedulingClass, setIsSchedulingClass] = useState(false);
   const [isAddingNote, setIsAddingNote] = useState(false);
+  const editedRecord = appointment && { appointment_id: appointment.id };
   const isSchedulable =
     !appointment || (isOpenStatus(appointment.status) && appointment.class_session_id === null);
   const canScheduleClass = customer === null && catalog?.activeServices.some(isClassService);
@@ -82,10 +84,14 @@ export function AppointmentEditorSheet({
     return <ClassEditorSheet draft={{ staff_id, resource_id, date, minute }} onClose={onClose} />;
   }
   return (
-    <FormSheet
+    <Sheet
       title={t(`appointments.editor.${mode}Title`)}
-      submission={submission}
-      submitLabel={getSubmitLabel()}
+      hasUnsavedChanges={submission.hasUnsavedChanges}
+      footer={
+        <FormProvider {...form}>
+          <SlotSubmitButton editedRecord={editedRecord} submission={submission} submitLabel={getSubmitLabel()} />
+        </FormProvider>
+      }
       onClose={onClose}
     >
       {canScheduleClass && (
@@ -105,11 +111,11 @@ export function AppointmentEditorSheet({
           </RowGroup>
           <StartTimeFields
             action={customer === null ? blockTimeAction : undefined}
-            editedRecord={{ appointment_id: appointment?.id }}
+            editedRecord={editedRecord}
           />
         </FormProvider>
       )}
       {mode !== 'move' && notesControl}
-    </FormSheet>
+    </Sheet>
   );
 }

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ListOpenSlotsData, OpenSlotResponse } from '../../../api/generated';
+import type { OpenSlotResponse } from '../../../api/generated';
 import { listOpenSlotsOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useBranch } from '../../../contexts/BranchContext';
-import type { SlotValues } from '../../../hooks/appointments/slotSchema';
+import type { EditedRecord, SlotValues } from '../../../hooks/appointments/slotSchema';
+import { useSlotConflict } from '../../../hooks/appointments/useSlotConflict';
 import { useNow } from '../../../hooks/useNow';
 import { getDefaultStartMinute } from '../../../utils/appointments/blockedTime';
 import { formatMinute, getLocalTime } from '../../../utils/time';
@@ -16,8 +17,7 @@ import { AppText, BlockSkeleton, Chip, Grid, QueryView, Section, TimePickerSheet
 const RECENT_SLOT_MINUTES = 15;
 
 export interface OpenTimesProps {
-  /** The appointment or class being edited, whose own time counts as open. */
-  editedRecord: Pick<ListOpenSlotsData['query'], 'appointment_id' | 'class_session_id'>;
+  editedRecord?: EditedRecord;
 }
 
 export function OpenTimes({ editedRecord }: OpenTimesProps) {
@@ -44,6 +44,7 @@ export function OpenTimes({ editedRecord }: OpenTimesProps) {
     }),
     enabled: service_id !== null,
   });
+  const conflict = useSlotConflict(editedRecord);
 
   function selectSlot(minute: number, freeStaffIds: string[] = []): void {
     field.onChange(minute);
@@ -69,6 +70,7 @@ export function OpenTimes({ editedRecord }: OpenTimesProps) {
                   key={minute}
                   label={formatMinute(minute)}
                   isSelected={minute === field.value}
+ isInvalid={minute === field.value && conflict !== null}
                   onPress={() => selectSlot(minute, staffIdsByMinute.get(minute))}
                 />
               ))}

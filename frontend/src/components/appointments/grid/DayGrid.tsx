@@ -15,11 +15,11 @@ import { LIFT_DELAY_MS, useCardDrag } from '../../../hooks/appointments/useCardD
 import { useScrollAxis } from '../../../hooks/appointments/useGridScroll';
 import {
   getCardRectangle,
+  getColumnWidth,
   getMinuteOffset,
   getRangeHeight,
   type GridPosition,
   GUTTER_WIDTH,
-  MIN_COLUMN_WIDTH,
   PIXELS_PER_MINUTE,
   SNAP_MINUTES,
   snapToGrid,
@@ -52,16 +52,13 @@ export function DayGrid({
 }: DayGridProps) {
   const { startMinute, endMinute, cards, blocks } = layout;
   const columnCount = layout.columns.length;
-  const width = useWindowDimensions().width - GUTTER_WIDTH;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth - GUTTER_WIDTH;
+  const columnWidth = getColumnWidth(width, columnCount, fontScale);
   const [height, setHeight] = useState(0);
   const geometry = useMemo(
-    () => ({
-      startMinute,
-      endMinute,
-      columnCount,
-      columnWidth: Math.max(MIN_COLUMN_WIDTH, width / columnCount),
-    }),
-    [columnCount, endMinute, startMinute, width],
+    () => ({ startMinute, endMinute, columnCount, columnWidth }),
+    [columnCount, columnWidth, endMinute, startMinute],
   );
   const horizontal = useScrollAxis();
   const vertical = useScrollAxis();
