@@ -71,7 +71,10 @@ test('an appointment moves without dragging', async ({ phone, business }) => {
   await expect(phone.getText('14:30–15:30')).toBeVisible();
 });
 
-test('a day on which the chosen time is taken shows the conflict before saving', async ({ phone, business }) => {
+test('a day on which the chosen time is taken shows the conflict before saving', async ({
+  phone,
+  business,
+}) => {
   await bookAppointment(business, '10:30', { date: '2027-03-03' });
   await openAppointment(phone, business);
 
@@ -81,7 +84,10 @@ test('a day on which the chosen time is taken shows the conflict before saving',
   await expect(phone.getText('Alex Chen is booked 10:30–11:30.')).toBeVisible();
 });
 
-test('a staff member who is busy at the chosen time shows the conflict before saving', async ({ phone, business }) => {
+test('a staff member who is busy at the chosen time shows the conflict before saving', async ({
+  phone,
+  business,
+}) => {
   const staff = await addEmployee(business.owner, 'Jonas Berg', 'Coach');
   await bookAppointment(business, '10:00', { staff });
   await openAppointment(phone, business);
@@ -143,7 +149,7 @@ test('a started appointment can be completed', async ({ phone, business, clock }
   clock.now = getInstant('11:00');
   await openAppointment(phone, business);
 
-  await phone.tapButton('Mark as completed');
+  await phone.tapButton('Complete');
   await phone.tapButton('Mark as completed');
 
   await expect(phone.getText('Completed')).toBeVisible();

@@ -107,3 +107,21 @@ test('an opened profile outlasts an offline restart', async ({
 
   await expect(phone.getText('Prefers mornings.')).toBeVisible();
 });
+
+test('notes saved on the profile show on the customer’s appointment', async ({
+  phone,
+  business,
+}) => {
+  const { id } = await bookAppointment(business, '10:00');
+  await phone.openApp(business.owner, `/appointments/${id}`);
+  await phone.tapButton('Hana Sato');
+  await expect(phone.getText('Customer since')).toBeVisible();
+  await phone.tapButton('Edit');
+  await phone.fillField('Notes', 'Left shoulder is sore.');
+  await phone.tapButton('Save changes');
+
+  await phone.tapButton(/^Back$/);
+
+  await expect(phone.getText('Customer notes')).toBeVisible();
+  await expect(phone.getText('Left shoulder is sore.')).toBeVisible();
+});

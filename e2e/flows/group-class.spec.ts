@@ -171,3 +171,32 @@ test('a visitor joins and leaves the waitlist on the web page', async ({
   await phone.tapButton('Yes, leave it');
   await expect(phone.getText('Booking cancelled')).toBeVisible();
 });
+
+test('Home opens the roster of the next class', async ({ phone, business }) => {
+  await scheduleClass(business, ['Ann Wu', 'Ben Adler']);
+  await phone.openApp(business.owner);
+
+  await phone.tapButton('Roster');
+
+  await expect(phone.getText('2 of 2')).toBeVisible();
+});
+
+test('an ended class is finished from Home in one step', async ({
+  phone,
+  page,
+  business,
+  clock,
+}) => {
+  const { id } = await scheduleClass(business, ['Ann Wu', 'Ben Adler']);
+  clock.now = getInstant('10:05');
+  await phone.openApp(business.owner);
+
+  await phone.tapButton('Mat Pilates');
+  await phone.tapButton('Finish class');
+  await page.getByRole('checkbox', { name: 'Ann Wu' }).click();
+  await phone.tapButton('Finish: 1 came, 1 no-show');
+
+  await expect(phone.getText('Class finished')).toBeVisible();
+  const { seats } = await business.owner.api.get(`/class-sessions/${id}`);
+  expect(seats.map((seat) => seat.status)).toEqual(['completed', 'no_show']);
+});

@@ -30,7 +30,7 @@ test('a failed message is reported with its error text, and sent by a retry', as
 
   await api.put(resultPath, {});
   await openLiveApp(phone, business.owner, '/notifications');
-  await phone.tapButton('Message not sent');
+  await phone.tapButton('Message failed');
   await phone.tapButton('Send again');
 
   await expect(phone.getText('Sent')).toBeVisible();

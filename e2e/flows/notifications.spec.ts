@@ -22,7 +22,7 @@ test('an alert from another branch shows on Home and opens at its branch', async
   await openLiveApp(phone, await addBranch(business.owner, 'Riverside'));
 
   await bookOwner(business);
-  await phone.tapButton('1 unread alert');
+  await phone.tapButton('1 unread notification');
   await phone.tapButton(/New booking.*Central/);
 
   await expect(phone.getText('Hana Sato')).toBeVisible();

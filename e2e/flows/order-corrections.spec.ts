@@ -39,6 +39,17 @@ test('a program found with the filter is refunded in part and loses its sessions
   await expect(phone.getText('0 of 10 left')).toBeVisible();
 });
 
+test('a refund above the payment names the limit', async ({ phone, page, business }) => {
+  await phone.openApp(business.owner, `/orders/${(await createPaidVisit(business)).id}`);
+  await phone.tapButton('Refund');
+
+  await phone.fillField('Amount', '1201');
+  await phone.fillField('Reason', 'Injury');
+  await phone.tapButton('Refund NT$1,201');
+
+  await expect(page.getByRole('alert').last()).toHaveText('You can refund up to NT$1,200.');
+});
+
 test('a voided invoice is replaced by one with the next number', async ({ phone, business }) => {
   const order = await createPaidVisit(business);
   await phone.openApp(business.owner, `/orders/${order.id}`);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Response } from '@playwright/test';
 
 import { addEmployee } from '../support/business';
+import { addTemplate, drawSignature } from '../support/contracts';
 import { SERVER_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { bookAsVisitor } from '../support/visitors';
@@ -99,6 +100,24 @@ test('a booking from a link while signed in waits for a connection', async ({
   await expect(phone.getText('You’re booked')).toBeVisible();
 });
 
+test('signing clears the reminder to sign', async ({ phone, business: { owner } }) => {
+  const template = await addTemplate(owner, 'customer', 'Waiver');
+  const [service] = (await owner.api.get('/catalog')).services;
+  await owner.api.put(`/services/${service.id}`, { ...service, contract_template_id: template.id });
+  const { booking_code } = await owner.api.get('/booking-settings');
+  await phone.openApp(undefined, `/book/${booking_code}?serviceId=${service.id}`);
+  await phone.selectOption('14:00');
+  await phone.tapButton('Continue with');
+  await expect(phone.getText('Waiver')).toBeVisible();
+  await submitDetails(phone);
+  const reminder = phone.getText(/^Sign in the box/);
+  await expect(reminder).toBeVisible();
+
+  await drawSignature(phone);
+
+  await expect(reminder).toBeHidden();
+});
+
 test('the app keeps an opened private link, and cancels its booking', async ({
   phone,
   api,
@@ -128,9 +147,38 @@ test('the private web page offers a calendar file, and cancels', async ({
   await page.getByRole('link', { name: 'Add to calendar' }).click();
   expect((await download).suggestedFilename()).toBe('booking.ics');
 
-  await phone.getText('Cancel booking').click();
+  await phone.tapButton('Cancel booking');
   await phone.tapButton('Yes, cancel it');
   await expect(phone.getText('Booking cancelled')).toBeVisible();
+});
+
+test('the private web page asks within view before it cancels', async ({
+  phone,
+  api,
+  business,
+}) => {
+  await phone.openWebPage((await bookAsVisitor(api, business, '10:00')).url);
+
+  await phone.tapButton('Cancel booking');
+
+  await expect(phone.getButton('Yes, cancel it')).toBeInViewport({ ratio: 1 });
+});
+
+test('an open confirmation shows the check-in without a reload', async ({
+  phone,
+  page,
+  api,
+  business,
+}) => {
+  const { url, check_in_code } = await bookAsVisitor(api, business, '09:00');
+  await page.clock.install();
+  await phone.openApp(undefined, new URL(url).pathname);
+  await expect(phone.getText('You’re booked')).toBeVisible();
+
+  await business.owner.api.post('/check-ins', { code: check_in_code });
+  await page.clock.fastForward('00:30');
+
+  await expect(phone.getText('You’re checked in')).toBeVisible();
 });
 
 test.describe('a cancelled booking', () => {
@@ -164,7 +212,12 @@ test.describe('a cancelled booking', () => {
   });
 });
 
-test('the app keeps a booking that was stored without a rebooking', async ({ phone, page, api, business }) => {
+test('the app keeps a booking that was stored without a rebooking', async ({
+  phone,
+  page,
+  api,
+  business,
+}) => {
   const booking = await bookAsVisitor(api, business, '10:00');
   await page.addInitScript(
     (storedText) => localStorage.setItem('foyer.visitorBookings', storedText),

@@ -6,7 +6,9 @@ from pydantic import Field
 from app.rules.local_time import MINUTES_PER_DAY
 from app.schemas.common import Money, MoneyInput, Name, RequestModel, ResponseModel
 
-ClassCapacity = Annotated[int, Field(ge=1, le=200)]
+MAX_CLASS_CAPACITY = 200
+
+ClassCapacity = Annotated[int, Field(ge=1, le=MAX_CLASS_CAPACITY)]
 
 
 class CategoryRequest(RequestModel):

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from app.rules.appointment_status import AppointmentStatus, PaymentStatus
 from app.schemas.appointments import AppointmentPosition, AppointmentSummary
-from app.schemas.catalog import ClassCapacity
+from app.schemas.catalog import MAX_CLASS_CAPACITY, ClassCapacity
 from app.schemas.common import IdempotentRequest, Money, RequestModel, ResponseModel, Version
 
 
@@ -25,6 +25,12 @@ class ClassSessionUpdateRequest(AppointmentPosition):
 class ClassCancellationRequest(RequestModel):
     version: Version
     should_cancel_later_sessions: bool = False
+
+
+class ClassCompletionRequest(RequestModel):
+    """Checked-in seats and `attended_seat_ids` are completed. Other booked seats are no-shows."""
+
+    attended_seat_ids: list[UUID] = Field(max_length=MAX_CLASS_CAPACITY)
 
 
 class EnrollmentRequest(IdempotentRequest):

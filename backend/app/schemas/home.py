@@ -6,13 +6,18 @@ from app.schemas.organization import SetupChecklist
 
 
 class TodayAppointments(ResponseModel):
-    """`total_count` leaves out cancelled appointments."""
+    """`total_count` leaves out cancelled appointments.
+
+    `unfinished` holds the caller's own appointments that have no outcome and are not upcoming.
+    In both lists, one seat stands for its whole class.
+    """
 
     total_count: int
     checked_in_count: int
     completed_count: int
     no_show_count: int
     upcoming: list[AppointmentSummary]
+    unfinished: list[AppointmentSummary]
 
 
 class HomeResponse(ResponseModel):

@@ -1,12 +1,15 @@
 """The sections of the Home screen, gathered in one request."""
 
 from collections import Counter
+from collections.abc import Iterable
+from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.rules.appointment_status import AppointmentStatus
+from app.rules.appointment_status import OPEN_STATUSES, AppointmentStatus
 from app.rules.local_time import get_day_interval
 from app.rules.permissions import Module, Permission
+from app.schemas.appointments import AppointmentSummary
 from app.schemas.attendance import HomeAttendance
 from app.schemas.home import HomeResponse, TodayAppointments
 from app.services.appointments.reads import build_start_filter, list_appointment_summaries
@@ -18,7 +21,7 @@ from app.services.payroll.payslips import find_unconfirmed_month
 from app.services.sales.cash_reconciliations import is_reconciliation_due
 from app.services.sales.visits import summarize_unpaid_visits
 
-UPCOMING_APPOINTMENT_COUNT = 6
+MAX_ENTRY_COUNT = 6
 
 
 async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
@@ -45,15 +48,29 @@ async def _summarize_today(session: AsyncSession, access: BranchAccess) -> Today
     today = get_day_interval(access.today, access.timezone)
     appointments = await list_appointment_summaries(session, access, build_start_filter(today))
     status_counts = Counter(appointment.status for appointment in appointments)
-    upcoming = [
+    upcoming = _index_by_entry(
         appointment
         for appointment in appointments
         if appointment.status == AppointmentStatus.BOOKED and appointment.end_at > access.now
-    ]
+    )
+    own_open = _index_by_entry(
+        appointment
+        for appointment in appointments
+        if appointment.status in OPEN_STATUSES and appointment.staff_id == access.employee_id
+    )
+    unfinished = [entry for entry_id, entry in own_open.items() if entry_id not in upcoming]
     return TodayAppointments(
         total_count=len(appointments) - status_counts[AppointmentStatus.CANCELLED],
         checked_in_count=status_counts[AppointmentStatus.CHECKED_IN],
         completed_count=status_counts[AppointmentStatus.COMPLETED],
         no_show_count=status_counts[AppointmentStatus.NO_SHOW],
-        upcoming=upcoming[:UPCOMING_APPOINTMENT_COUNT],
+        upcoming=list(upcoming.values())[:MAX_ENTRY_COUNT],
+        unfinished=unfinished[-MAX_ENTRY_COUNT:],
     )
+
+
+def _index_by_entry(appointments: Iterable[AppointmentSummary]) -> dict[UUID, AppointmentSummary]:
+    """Key a seat by its class session, so that each class appears once. The order is kept."""
+    return {
+        appointment.class_session_id or appointment.id: appointment for appointment in appointments
+    }

@@ -1,9 +1,11 @@
 from datetime import timedelta
 from types import SimpleNamespace
 from uuid import uuid4
+from zoneinfo import ZoneInfo
 
 from app.models.classes import ClassSession, WaitlistEntry
-from tests.support.appointments import get_appointment
+from app.rules.local_time import format_local_time
+from tests.support.appointments import create_appointment, get_appointment
 from tests.support.catalog import create_service
 from tests.support.customers import create_customer
 from tests.support.messaging import list_messages
@@ -32,6 +34,13 @@ async def create_class_session(
         **values,
     )
     return await branch.server.insert_row(class_session)
+
+
+async def create_seat(branch, class_session=None):
+    """Insert a seat without any check."""
+    class_session = class_session or await create_class_session(branch)
+    time = format_local_time(class_session.start_at, ZoneInfo(branch.row.timezone))
+    return await create_appointment(branch, time, class_session_id=class_session.id)
 
 
 async def create_waitlist_entry(branch):

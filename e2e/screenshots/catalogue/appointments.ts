@@ -15,7 +15,7 @@ import {
   tapFirst,
   tapTab,
 } from '../steps';
-import type { AreaCatalogue } from '../types';
+import type { AreaCatalogue, Step } from '../types';
 
 const BOOKED_CARD = /, 11:00, Booked/;
 const openSchedule = openAs('Manager', '/schedule');
@@ -23,6 +23,13 @@ const selectTwoAppointments = chainSteps(tapFirst('button', 'Select'), async ({ 
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(2).click();
 });
+
+function reloadAt(time: string): Step {
+  return async ({ phone, page }) => {
+    await phone.setTime(getInstant(time, DEMO_DATE));
+    await page.reload();
+  };
+}
 
 const openEmptyClass = openNewBusiness(async ({ api, employeeId }) => {
   const service = await api.post('/services', {
@@ -66,6 +73,7 @@ export const appointmentScreens = {
           tapButtons('Finish setting up'),
         ),
         coach: chainSteps(openAs('Coach', '/home'), expectText('Up next')),
+        'next-class': chainSteps(reloadAt('13:20'), expectText('Roster')),
       },
     ],
   },
@@ -169,7 +177,7 @@ export const appointmentScreens = {
         started: chainSteps(async ({ phone, page, demo }) => {
           await phone.setTime((await getNextAppointment(await demo.signInAs('Manager'))).start_at);
           await page.reload();
-        }, expectText('Mark as completed')),
+        }, expectText('Complete')),
       },
     ],
   },
@@ -188,6 +196,10 @@ export const appointmentScreens = {
           scrollToText('Cancel class'),
         ),
         cancellation: tapButtons('Cancel class'),
+      },
+      {
+        ended: chainSteps(setSmallViewport, reloadAt('14:35'), expectText('Ended')),
+        completion: chainSteps(tapButtons('Finish class'), tapFirst('checkbox', 'Ben')),
       },
     ],
   },

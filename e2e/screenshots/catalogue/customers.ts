@@ -60,7 +60,7 @@ export const customerScreens = {
     submitInvalid: chainSteps(tapButtons('Edit'), fillField('Name', ''), tapButtons(/^Save/)),
     extras: [
       {
-        messaging: scrollToText('Gets messages'),
+        messaging: scrollToText('Delete customer'),
         visits: tapTab('Visits'),
         orders: tapTab('Orders'),
         contracts: tapTab('Contracts'),

@@ -92,7 +92,7 @@ export const salesScreens = {
     empty: { open: openNewBusiness('/orders'), expectedText: 'No orders yet' },
     extras: [
       {
-        filter: chainSteps(tapButtons('Filter orders'), selectOption('Open')),
+        filter: chainSteps(tapButtons('Filter orders'), selectOption('Not paid')),
         'open-order': tapButtons('Done', '10 personal sessions'),
       },
     ],

@@ -62,7 +62,10 @@ export const visitorScreens = {
       },
       {
         'manual-code': tapButtons('Enter a code instead'),
-        'manual-code-invalid': chainSteps(tapButtons(/^Check in$/), expectText('This is required.')),
+        'manual-code-invalid': chainSteps(
+          tapButtons(/^Check in$/),
+          expectText('This is required.'),
+        ),
       },
     ],
   },
@@ -127,6 +130,11 @@ export const visitorScreens = {
     expectedText: 'You’re booked',
     requestPath: '/public/bookings/*',
     needsReopen: true,
-    extras: [{ cancellation: tapButtons('Cancel booking'), cancelled: chainSteps(tapButtons('Yes, cancel it'), expectText('Book again')) }],
+    extras: [
+      {
+        cancellation: tapButtons('Cancel booking'),
+        cancelled: chainSteps(tapButtons('Yes, cancel it'), expectText('Book again')),
+      },
+    ],
   },
 } satisfies AreaCatalogue;

@@ -57,7 +57,7 @@ function buildBookingSequence(...setupSteps: Step[]): StepSequence {
       tapButtons('Book'),
       expectText('You’re booked'),
     ),
-    cancellation: ({ phone }) => phone.getText('Cancel booking').click(),
+    cancellation: tapButtons('Cancel booking'),
     cancelled: chainSteps(tapButtons('Yes, cancel it'), expectText('Book again')),
     error: chainSteps(openBookingPage('Garden Street', 'X'), expectText(/isn’t in use/)),
   };

@@ -125,6 +125,10 @@ input {
   font-size: 1rem;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 input[aria-invalid='true'] {
   border-color: var(--error);
 }
@@ -295,11 +299,6 @@ main,
   color: var(--text);
 }
 
-.cancellation summary {
-  background: var(--surface-variant);
-  color: var(--error);
-}
-
 .button.destructive,
 .banner {
   background: var(--error-container);
@@ -312,6 +311,23 @@ main,
   font-weight: 500;
 }
 
+:popover-open {
+  width: min(100% - 56px, 400px);
+  margin: auto;
+  padding: 24px;
+  border: 0;
+  border-radius: 24px;
+  color: inherit;
+}
+
+:popover-open strong {
+  font-size: 1.125rem;
+}
+
+::backdrop {
+  background: rgb(0 0 0 / 45%);
+}
+
 .field {
   display: grid;
   gap: 6px;
@@ -321,6 +337,10 @@ main,
   color: var(--muted-text);
   font-size: 0.8125rem;
   font-weight: 500;
+}
+
+.field small:empty {
+  display: none;
 }
 
 .contract-text {

@@ -33,20 +33,23 @@
 {% endif %}
 {% if state in ("booked", "waitlisted") %}
 {% set text_prefix = "booking." if state == "booked" else "waitlist." %}
-{% if booking.can_cancel %}
-<details class="cancellation">
-  <summary class="button">{{ t(text_prefix ~ "cancel") }}</summary>
-  <form class="card stack" method="post" action="{{ booking.token | private_path }}/cancel">
-    <p>{{ t(text_prefix ~ "cancel_message") }}</p>
-    <button class="button destructive">{{ t(text_prefix ~ "cancel_confirm") }}</button>
-  </form>
-</details>
-{% endif %}
 <h2>{{ t("booking.link_title") }}</h2>
 <p class="card stack">
   <a class="action" href="{{ booking.url }}">{{ booking.url }}</a>
   <small>{{ t(text_prefix ~ "link_hint") }}</small>
 </p>
+{% if booking.can_cancel %}
+<button class="button destructive" popovertarget="cancellation">{{ t(text_prefix ~ "cancel") }}</button>
+{# A browser without popovers shows this card in the page. #}
+<div id="cancellation" class="card" popover role="dialog" aria-labelledby="cancellation-title">
+  <form class="stack" method="post" action="{{ booking.token | private_path }}/cancel">
+    <strong id="cancellation-title">{{ t(text_prefix ~ "cancel_title") }}</strong>
+    <p class="muted">{{ t(text_prefix ~ "cancel_message") }}</p>
+    <button class="button destructive">{{ t(text_prefix ~ "cancel_confirm") }}</button>
+    <button class="button secondary" type="button" popovertarget="cancellation">{{ t(text_prefix ~ "keep") }}</button>
+  </form>
+</div>
+{% endif %}
 {% elif booking.rebooking %}
 <a class="button" href="{{ site_path }}/{{ booking.rebooking.booking_code }}?service_id={{ booking.rebooking.service_id }}">{{ t("booking.book_again") }}</a>
 {% elif state != "checked_in" %}

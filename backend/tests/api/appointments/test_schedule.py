@@ -81,3 +81,23 @@ async def test_home_lists_booked_appointments_that_have_not_ended(server, branch
     today = get_body(await client.get("/home"))["appointments"]
 
     assert [item["id"] for item in today["upcoming"]] == [str(next_appointment.id)]
+
+
+async def test_home_lists_own_appointments_that_await_an_outcome(server, branch, coach):
+    ended = await create_appointment(branch, "09:00", staff=coach)
+    await create_appointment(branch, "10:00", staff=coach, status=AppointmentStatus.COMPLETED)
+    arrived = await create_appointment(
+        branch, "11:00", staff=coach, status=AppointmentStatus.CHECKED_IN
+    )
+    await create_appointment(branch, "14:00", staff=coach)
+    server.set_time(get_instant("11:05"))
+
+    today = get_body(await coach.client.get("/home"))["appointments"]
+
+    assert [item["id"] for item in today["unfinished"]] == [str(ended.id), str(arrived.id)]
+
+
+async def test_home_omits_the_unfinished_appointments_of_colleagues(branch, client, coach):
+    await create_appointment(branch, staff=coach, status=AppointmentStatus.CHECKED_IN)
+
+    assert get_body(await client.get("/home"))["appointments"]["unfinished"] == []

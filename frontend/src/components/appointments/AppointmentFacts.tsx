@@ -8,7 +8,7 @@ import type { Tone } from '../../theme';
 import { formatCode } from '../../utils/codes';
 import { joinPhrases } from '../../utils/text';
 import { formatDate, formatTime, getLocalTime } from '../../utils/time';
-import { AppText, Card, ListRow, RowGroup, StatusPill, ValueRow } from '../ui';
+import { ListRow, RowGroup, StatusPill, ValueRow } from '../ui';
 import { CheckInCodeSheet } from './CheckInCodeSheet';
 
 const paymentTones: Record<PaymentStatus, Tone> = {
@@ -74,14 +74,6 @@ export function AppointmentFacts({ appointment }: { appointment: AppointmentDeta
       </RowGroup>
       {isCodeOpen && (
         <CheckInCodeSheet appointment={appointment} onClose={() => setIsCodeOpen(false)} />
-      )}
-      {appointment.notes !== '' && (
-        <Card>
-          <AppText variant="label" color="onSurfaceVariant">
-            {t('appointments.editor.notes')}
-          </AppText>
-          <AppText selectable>{appointment.notes}</AppText>
-        </Card>
       )}
     </>
   );

@@ -48,7 +48,11 @@ export function ClassEditorSheet(formOptions: ClassFormOptions) {
       hasUnsavedChanges={submission.hasUnsavedChanges}
       footer={
         <FormProvider {...form}>
-          <SlotSubmitButton editedRecord={editedRecord} submission={submission} submitLabel={getSubmitLabel()} />
+          <SlotSubmitButton
+            editedRecord={editedRecord}
+            submission={submission}
+            submitLabel={getSubmitLabel()}
+          />
         </FormProvider>
       }
       onClose={onClose}

@@ -5,10 +5,14 @@ import type { ClassSessionDetail } from '../../api/generated';
 import { useRosterActions } from '../../hooks/classes/useRosterActions';
 import { isClassFull } from '../../utils/classes/classState';
 import { CustomerPickerSheet } from '../customers/CustomerPickerSheet';
-import { Button } from '../ui';
+import { Button, type ButtonProps } from '../ui';
+
+interface EnrollmentButtonProps extends Pick<ButtonProps, 'variant'> {
+  classSession: ClassSessionDetail;
+}
 
 /** Gives a customer a seat, or a waitlist entry once the class is full. */
-export function EnrollmentButton({ classSession }: { classSession: ClassSessionDetail }) {
+export function EnrollmentButton({ classSession, variant }: EnrollmentButtonProps) {
   const { t } = useTranslation();
   const { enrollCustomer, isPending } = useRosterActions(classSession);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -16,6 +20,8 @@ export function EnrollmentButton({ classSession }: { classSession: ClassSessionD
   return (
     <>
       <Button
+        variant={variant}
+        isFlexible
         icon="person-add-outline"
         label={label}
         isLoading={isPending}

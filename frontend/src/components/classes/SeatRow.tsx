@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatAttendeeName, getCheckInOpeningTime } from '../../utils/appointments/checkIn';
 import { AppointmentStatusPill } from '../appointments/AppointmentRow';
 import { CheckInButton } from '../appointments/CheckInButton';
-import { Avatar } from '../ui';
+import { Avatar, StatusPill } from '../ui';
 
 /** An attendee. The row opens their appointment, which has checkout and the other statuses. */
 export function SeatRow({ seat }: { seat: RosterSeat }) {
@@ -20,7 +20,8 @@ export function SeatRow({ seat }: { seat: RosterSeat }) {
   const now = useNow();
   const name = formatAttendeeName(seat);
   const isBooked = seat.status === 'booked';
-  const isCheckInOpen = now >= getCheckInOpeningTime(seat) && now < new Date(seat.end_at);
+  const hasEnded = now >= new Date(seat.end_at);
+  const isCheckInOpen = now >= getCheckInOpeningTime(seat) && !hasEnded;
   const canCheckIn = isBooked && isCheckInOpen && hasPermission('appointments_check_in');
   const hasArrived = seat.status === 'checked_in' || seat.status === 'completed';
   const isPaymentShown = hasModule('checkout') && (hasArrived || seat.payment_status !== 'unpaid');
@@ -34,6 +35,7 @@ export function SeatRow({ seat }: { seat: RosterSeat }) {
       onRemove={isBooked ? () => cancelSeat(name) : undefined}
     >
       {canCheckIn && <CheckInButton appointment={seat} variant="secondary" isCompact />}
+      {isBooked && hasEnded && <StatusPill tone="warning" label={t('sales.unpaid.notCheckedIn')} />}
       {!isBooked && <AppointmentStatusPill status={seat.status} />}
     </RosterRow>
   );

@@ -13,6 +13,9 @@ import { ComposeSheet } from '../messaging/ComposeSheet';
 import { SaleSheet } from '../sales/products/SaleSheet';
 import { ActionTiles, AppText, Avatar, Row, Stack } from '../ui';
 
+/** A longer name takes smaller type, so that its words are not split on a small phone. */
+const MAX_TITLE_LENGTH = 28;
+
 /** A customer's identity and the actions that start from it. */
 export function CustomerHeader({
   customer: { id, name, phone, coach_name },
@@ -35,7 +38,11 @@ export function CustomerHeader({
       <Row gap="lg">
         <Avatar name={name} size={64} />
         <Stack isFlexible>
-          <AppText role="heading" variant="title" numberOfLines={3}>
+          <AppText
+            role="heading"
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            numberOfLines={3}
+          >
             {name}
           </AppText>
           {details !== '' && (

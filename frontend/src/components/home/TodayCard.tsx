@@ -9,7 +9,7 @@ import { getFirstName } from '../../utils/names';
 import { preventWrapping } from '../../utils/text';
 import { formatDate, formatDuration, formatTime, getMinutesBetween } from '../../utils/time';
 import { CheckInButton } from '../appointments/CheckInButton';
-import { AppText, HeroCard, HeroPerson, HeroStats } from '../ui';
+import { AppText, Button, HeroCard, HeroPerson, HeroStats } from '../ui';
 
 export function TodayCard({
   date,
@@ -50,13 +50,23 @@ function NextAppointment({ appointment }: { appointment: AppointmentSummary }) {
   const canCheckIn =
     hasPermission('appointments_check_in') && now >= getCheckInOpeningTime(appointment);
   const minutesUntilStart = getMinutesBetween(now, appointment.start_at);
-  const timingKey = minutesUntilStart > 0 ? 'home.nextIn' : 'home.nextLate';
-  const description = t(minutesUntilStart === 0 ? 'home.nextNow' : timingKey, {
+  const { class_session_id: classSessionId } = appointment;
+  const isLate = minutesUntilStart < 0 && classSessionId === null;
+  const startedKey = isLate ? 'home.nextLate' : 'home.nextNow';
+  const description = t(minutesUntilStart > 0 ? 'home.nextIn' : startedKey, {
     time: formatTime(appointment.start_at, timezone),
     staff: getFirstName(appointment.staff_name),
     duration: preventWrapping(formatDuration(Math.abs(minutesUntilStart))),
   });
 
+  if (classSessionId !== null) {
+    const openRoster = () => navigation.navigate('ClassRoster', { classSessionId });
+    return (
+      <HeroPerson name={appointment.service_name} description={description} onPress={openRoster}>
+        <Button variant="onHero" isCompact label={t('home.openRoster')} onPress={openRoster} />
+      </HeroPerson>
+    );
+  }
   return (
     <HeroPerson
       name={formatAttendeeName(appointment)}

@@ -12,6 +12,7 @@ import { formatLabelValue } from '../../utils/text';
 
 interface HeroCardProps extends PropsWithChildren {
   label: string;
+  /** A `StatusPill`. */
   badge?: ReactNode;
   /** Shown below a dividing line. */
   footer?: ReactNode;
@@ -31,7 +32,7 @@ export function HeroCard({ label, badge, footer, children }: HeroCardProps) {
         <AppText variant="label" color="onHeroVariant" style={styles.label}>
           {label}
         </AppText>
-        {badge}
+        {badge && <View style={[styles.badge, { borderColor: colors.heroOutline }]}>{badge}</View>}
       </Row>
       {children}
       {footer && <View style={[styles.footer, { borderColor: colors.heroOutline }]}>{footer}</View>}
@@ -105,6 +106,8 @@ const styles = StyleSheet.create({
   person: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   card: { padding: spacing.page, gap: spacing.sm, borderRadius: radius.hero },
   label: { flexShrink: 1 },
+  // In the dark scheme, a pill is as dark as the card.
+  badge: { margin: -1, borderWidth: 1, borderRadius: radius.pill },
   footer: { marginTop: spacing.xs, paddingTop: spacing.lg, borderTopWidth: 1 },
   stat: { flexGrow: 1, flexShrink: 1 },
 });

@@ -17,7 +17,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
-  const selectedStyle = { backgroundColor: colors.surface, boxShadow: shadow.card };
+  const selectedStyle = { backgroundColor: colors.surfaceRaised, boxShadow: shadow.card };
   return (
     <Row role="tablist" style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
       {options.map((option) => {

@@ -45,5 +45,5 @@ export function StaleDataBanner({ query, isInline }: StaleDataBannerProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+  container: { paddingHorizontal: spacing.page, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

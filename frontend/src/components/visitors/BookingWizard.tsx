@@ -30,7 +30,11 @@ interface BookingWizardProps {
 export function BookingWizard({ bookingCode, catalog, initialServiceId }: BookingWizardProps) {
   const { t } = useTranslation();
   const exitScreen = useExitVisitorScreen();
-  const [service, setService] = useState(() => catalog.categories.flatMap(({ services }) => services).find(({ id }) => id === initialServiceId));
+  const [service, setService] = useState(() =>
+    catalog.categories
+      .flatMap(({ services }) => services)
+      .find(({ id }) => id === initialServiceId),
+  );
   const { form, control, submission, contract } = useVisitorForm(bookingCode, service?.id);
   const [staffId, startAt, shouldJoinWaitlist] = useWatch({
     control,

@@ -7,17 +7,23 @@ import { SignatureField } from '../contracts/SignatureField';
 
 export function VisitorContract({
   draft,
-  form: { control },
+  form: { control, clearErrors },
 }: {
   draft: ContractDraft;
   form: VisitorForm;
 }) {
   const signerName = useWatch({ control, name: 'name' });
   const { field } = useController({ control, name: 'signature' });
+
+  function changeSignature(signature: typeof field.value): void {
+    field.onChange(signature);
+    clearErrors('root');
+  }
+
   return (
     <>
       <DraftCard draft={draft} signerName={signerName} hasTitle />
-      <SignatureField digest={draft.digest} value={field.value} onChange={field.onChange} />
+      <SignatureField digest={draft.digest} value={field.value} onChange={changeSignature} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSavedBookings } from '../../hooks/visitors/useSavedBookings';
 import { joinDetails } from '../../utils/text';
 import { formatDateTime } from '../../utils/time';
+import { RowIcon } from '../appointments/editor/SelectRow';
 import { BrandLogo, ListRow, RowGroup, Section } from '../ui';
 
 /** The visitor's part of the sign-in screen: their upcoming bookings, and a way to make one. */
@@ -18,7 +19,7 @@ export function VisitorEntry() {
         {bookings.map(({ token, brand, branch, service_name, start_at, status }) => (
           <ListRow
             key={token}
-            leading={<BrandLogo brand={brand} size={36} />}
+            leading={<BrandLogo brand={brand} size={40} />}
             title={formatDateTime(start_at, branch.timezone)}
             subtitle={joinDetails(
               status === 'waitlisted' && t('classes.waitlist.title'),
@@ -29,7 +30,7 @@ export function VisitorEntry() {
           />
         ))}
         <ListRow
-          icon="qr-code-outline"
+          leading={<RowIcon name="qr-code-outline" />}
           title={t('visitors.entry.book')}
           subtitle={t('visitors.entry.bookHint')}
           onPress={() => navigation.navigate('VisitorScan')}

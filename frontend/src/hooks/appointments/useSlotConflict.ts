@@ -16,7 +16,8 @@ export function useSlotConflict(editedRecord?: EditedRecord): ConflictResponse |
   const { dirtyFields, isSubmitting } = useFormState<SlotValues>();
   // The server does not check an edit that keeps the slot.
   const isNewSlot = !editedRecord || SLOT_FIELDS.some((name) => dirtyFields[name]);
-  const isEnabled = isNewSlot && !isSubmitting && serviceId !== null && staffId !== null && minute !== null;
+  const isEnabled =
+    isNewSlot && !isSubmitting && serviceId !== null && staffId !== null && minute !== null;
   const { data } = useQuery({
     ...getSlotConflictOptions({
       path,

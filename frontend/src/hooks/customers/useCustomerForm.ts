@@ -1,10 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod/v3';
 
 import type { CustomerDetail } from '../../api/generated';
 import {
   createCustomerMutation,
+  getCustomerQueryKey,
   updateCustomerMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { zCustomerCreateRequest } from '../../api/generated/zod.gen';
@@ -58,9 +59,14 @@ export interface CustomerFormOptions {
 
 export function useCustomerForm({ customer, search = '', onSaved }: CustomerFormOptions) {
   const { path, brand } = useBranch();
+  const queryClient = useQueryClient();
   const idempotencyKey = useIdempotencyKey();
   const creation = useMutation(createCustomerMutation());
-  const update = useMutation(updateCustomerMutation());
+  const update = useMutation({
+    ...updateCustomerMutation(),
+    onSuccess: (saved, request) =>
+      queryClient.setQueryData(getCustomerQueryKey({ path: request.path }), saved),
+  });
   // A refetched version would let the save overwrite a colleague's change.
   const [original] = useState(customer);
 

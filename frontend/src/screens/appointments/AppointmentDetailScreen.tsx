@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getAppointmentOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { AppointmentFacts } from '../../components/appointments/AppointmentFacts';
 import { AppointmentHero } from '../../components/appointments/AppointmentHero';
+import { AppointmentNotes } from '../../components/appointments/AppointmentNotes';
 import { CheckInButton } from '../../components/appointments/CheckInButton';
 import {
   AppointmentEditorSheet,
@@ -147,7 +148,7 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
             },
           canComplete &&
             canCheckOut && {
-              label: t('appointments.detail.complete'),
+              label: t('appointments.detail.completeShort'),
               icon: 'checkmark-done-outline',
               onPress: actions.completeAppointment,
             },
@@ -166,6 +167,7 @@ export function AppointmentDetailScreen({ route }: StaticScreenProps<{ appointme
             },
         ]}
       />
+      <AppointmentNotes appointment={appointment} />
       {editorMode && (
         <AppointmentEditorSheet
           mode={editorMode}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getClassSessionOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { ClassCancellationSheet } from '../../components/classes/ClassCancellationSheet';
+import { ClassCompletionSheet } from '../../components/classes/ClassCompletionSheet';
 import { ClassEditorSheet } from '../../components/classes/ClassEditorSheet';
 import { ClassSummary } from '../../components/classes/ClassSummary';
 import { EnrollmentButton } from '../../components/classes/EnrollmentButton';
@@ -13,9 +14,11 @@ import { WaitlistSection } from '../../components/classes/WaitlistSection';
 import {
   ActionTiles,
   BlockSkeleton,
+  Button,
   EmptyState,
   getCurrentData,
   PendingScreen,
+  Row,
   Screen,
   ScreenHeader,
   TextButton,
@@ -24,6 +27,7 @@ import { useBranch } from '../../contexts/BranchContext';
 import { getClassValues } from '../../hooks/classes/useClassForm';
 import { useNow } from '../../hooks/useNow';
 import { isOpenEntry } from '../../utils/appointments/scheduleEntry';
+import { isOpenStatus } from '../../utils/appointments/status';
 import { getClassState, isClassFull } from '../../utils/classes/classState';
 import { shiftDate } from '../../utils/time';
 
@@ -34,7 +38,7 @@ export function ClassRosterScreen({ route }: StaticScreenProps<{ classSessionId:
   const query = useQuery(
     getClassSessionOptions({ path: { ...path, class_session_id: route.params.classSessionId } }),
   );
-  const [openSheet, setOpenSheet] = useState<'edit' | 'repeat' | 'cancel'>();
+  const [openSheet, setOpenSheet] = useState<'edit' | 'repeat' | 'complete' | 'cancel'>();
   const closeSheet = () => setOpenSheet(undefined);
 
   const classSession = getCurrentData(query);
@@ -51,12 +55,32 @@ export function ClassRosterScreen({ route }: StaticScreenProps<{ classSessionId:
   const { seats, is_cancelled: isCancelled } = classSession;
   const activeSeats = seats.filter(({ status }) => status !== 'cancelled');
   const cancelledSeats = seats.filter(({ status }) => status === 'cancelled');
+  const hasEnded = getClassState(classSession, now) === 'ended';
   // An attendee can be recorded afterwards, but nobody waits for a class that has ended.
-  const hasEndedFull = getClassState(classSession, now) === 'ended' && isClassFull(classSession);
+  const canEnroll = !isCancelled && !(hasEnded && isClassFull(classSession));
+  const canComplete =
+    now >= new Date(classSession.start_at) && seats.some(({ status }) => isOpenStatus(status));
   const values = getClassValues(classSession, timezone);
   const dateAfterSeries = shiftDate(values.date, { weeks: classSession.later_session_count + 1 });
   const editButton = (
     <TextButton label={t('common.actions.edit')} onPress={() => setOpenSheet('edit')} />
+  );
+  const footer = (canEnroll || canComplete) && (
+    <Row gap="sm">
+      {canEnroll && (
+        <EnrollmentButton
+          classSession={classSession}
+          variant={canComplete || hasEnded ? 'secondary' : 'primary'}
+        />
+      )}
+      {canComplete && (
+        <Button
+          label={t('classes.completion.action')}
+          isFlexible
+          onPress={() => setOpenSheet('complete')}
+        />
+      )}
+    </Row>
   );
 
   return (
@@ -67,7 +91,7 @@ export function ClassRosterScreen({ route }: StaticScreenProps<{ classSessionId:
           action={isCancelled ? undefined : editButton}
         />
       }
-      footer={!isCancelled && !hasEndedFull && <EnrollmentButton classSession={classSession} />}
+      footer={footer}
       query={query}
     >
       <ClassSummary classSession={classSession} />
@@ -104,6 +128,9 @@ export function ClassRosterScreen({ route }: StaticScreenProps<{ classSessionId:
           draft={{ ...values, date: dateAfterSeries, isWeekly: true }}
           onClose={closeSheet}
         />
+      )}
+      {openSheet === 'complete' && (
+        <ClassCompletionSheet classSession={classSession} onClose={closeSheet} />
       )}
       {openSheet === 'cancel' && (
         <ClassCancellationSheet classSession={classSession} onClose={closeSheet} />

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import type { HomeResponse } from '../../api/generated';
 import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { BranchHeader } from '../../components/app/BranchHeader';
-import { AppointmentRow } from '../../components/appointments/AppointmentRow';
 import { ClockedInSection } from '../../components/attendance/home/ClockedInSection';
+import { EntrySection } from '../../components/home/EntrySection';
 import { GreetingCard } from '../../components/home/GreetingCard';
 import { HomeTiles } from '../../components/home/HomeTiles';
 import { NeedsYouSection } from '../../components/home/NeedsYouSection';
 import { SetupChecklistCard } from '../../components/home/SetupChecklistCard';
 import { TodayCard } from '../../components/home/TodayCard';
-import { BlockSkeleton, QueryView, RowGroup, Screen, Section } from '../../components/ui';
+import { BlockSkeleton, QueryView, Screen } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 
 /** "Next" and "today" change with the time alone, without any event. */
@@ -35,7 +35,7 @@ export function HomeScreen() {
 function HomeSections({ home }: { home: HomeResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const laterAppointments = home.appointments?.upcoming.slice(1) ?? [];
+  const { upcoming = [], unfinished = [] } = home.appointments ?? {};
 
   return (
     <>
@@ -46,23 +46,17 @@ function HomeSections({ home }: { home: HomeResponse }) {
         <GreetingCard date={home.date} />
       )}
       <HomeTiles />
+      <EntrySection title={t('home.unfinished')} entries={unfinished} />
       <NeedsYouSection home={home} />
       {home.attendance && <ClockedInSection employees={home.attendance.clocked_in} />}
-      {laterAppointments.length > 0 && (
-        <Section
-          title={t('home.upNext')}
-          action={{
-            label: t('common.tabs.schedule'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'Schedule' }),
-          }}
-        >
-          <RowGroup>
-            {laterAppointments.map((appointment) => (
-              <AppointmentRow key={appointment.id} appointment={appointment} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <EntrySection
+        title={t('home.upNext')}
+        entries={upcoming.slice(1)}
+        action={{
+          label: t('common.tabs.schedule'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Schedule' }),
+        }}
+      />
     </>
   );
 }

@@ -36,7 +36,13 @@ export function MessageDetailScreen({ route }: StaticScreenProps<{ messageId: st
 
   const message = getCurrentData(query);
   if (!message) {
-    return <PendingScreen query={query} skeleton={<BlockSkeleton heights={[60, 110, 200]} />} />;
+    return (
+      <PendingScreen
+        title={t('messaging.kinds.manual')}
+        query={query}
+        skeleton={<BlockSkeleton heights={[60, 110, 200]} />}
+      />
+    );
   }
 
   const hasFailed = message.status === 'failed';

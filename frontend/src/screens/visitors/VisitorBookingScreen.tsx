@@ -6,7 +6,9 @@ import { BrandTheme } from '../../components/app/BrandTheme';
 import { BookingWizard } from '../../components/visitors/BookingWizard';
 import { VisitorPendingScreen } from '../../components/visitors/VisitorPendingScreen';
 
-export function VisitorBookingScreen({ route }: StaticScreenProps<{ bookingCode: string; serviceId?: string }>) {
+export function VisitorBookingScreen({
+  route,
+}: StaticScreenProps<{ bookingCode: string; serviceId?: string }>) {
   const { bookingCode, serviceId } = route.params;
   const query = useQuery({
     ...getVisitorCatalogOptions({ path: { booking_code: bookingCode } }),
@@ -19,7 +21,12 @@ export function VisitorBookingScreen({ route }: StaticScreenProps<{ bookingCode:
   }
   return (
     <BrandTheme brandColor={query.data.brand.primary_color}>
-      <BookingWizard key={bookingCode} bookingCode={bookingCode} catalog={query.data} initialServiceId={serviceId} />
+      <BookingWizard
+        key={bookingCode}
+        bookingCode={bookingCode}
+        catalog={query.data}
+        initialServiceId={serviceId}
+      />
     </BrandTheme>
   );
 }

@@ -31,7 +31,11 @@ const REFETCH_INTERVAL_MS = 30_000;
 export function VisitorConfirmationScreen({ route }: StaticScreenProps<{ token: string }>) {
   const { token } = route.params;
   const exitScreen = useExitVisitorScreen();
-  const query = useQuery({ ...getVisitorBookingOptions({ path: { token } }), refetchInterval: REFETCH_INTERVAL_MS });
+  const query = useQuery({
+    ...getVisitorBookingOptions({ path: { token } }),
+    refetchInterval: ({ state }) =>
+      state.data && isUpcoming(state.data) ? REFETCH_INTERVAL_MS : false,
+  });
   const savedBooking = useSavedBookings().find((candidate) => candidate.token === token);
   useSaveBooking(query.data);
 
@@ -44,7 +48,10 @@ export function VisitorConfirmationScreen({ route }: StaticScreenProps<{ token: 
     <BrandTheme brandColor={booking.brand.primary_color}>
       <Screen
         header={<VisitorHeader brand={booking.brand} branch={booking.branch} onBack={exitScreen} />}
-        footer={!isUpcoming(booking) && booking.rebooking && <RebookingButton rebooking={booking.rebooking} />}
+        footer={
+          !isUpcoming(booking) &&
+          booking.rebooking && <RebookingButton rebooking={booking.rebooking} />
+        }
         query={query}
       >
         <BookingSummary booking={booking} />

@@ -34,7 +34,13 @@ export function VisitorScanScreen() {
       submitLabel={t('common.actions.continue')}
       onScan={handleScan}
     >
-      {isUnrecognized && <Banner tone="error" title={t('errors.code_not_recognized')} />}
+      {isUnrecognized && (
+        <Banner
+          tone="error"
+          title={t('errors.code_not_recognized')}
+          message={t('visitors.scanner.unrecognizedHint')}
+        />
+      )}
     </ScannerView>
   );
 }

@@ -16,9 +16,13 @@ export interface Totals {
   isDiscountTooLarge: boolean;
 }
 
-/** False for a zero, and for text that is not an amount. */
+/** False for text that is not an amount. */
+export function isAmountAbove(text: string, limit: string): boolean {
+  return amountSchema.safeParse(text).success && Big(text).gt(limit);
+}
+
 export function isPositiveAmount(text: string): boolean {
-  return amountSchema.safeParse(text).success && Big(text).gt(0);
+  return isAmountAbove(text, '0');
 }
 
 export function roundAmount(amount: Big | string, minorUnitDigits: number): string {

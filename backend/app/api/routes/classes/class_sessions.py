@@ -4,6 +4,7 @@ from app.api.dependencies import CancelAccess, DatabaseSession, ScheduleAccess
 from app.api.routing import create_branch_router
 from app.schemas.classes import (
     ClassCancellationRequest,
+    ClassCompletionRequest,
     ClassSeriesResponse,
     ClassSessionCreateRequest,
     ClassSessionDetail,
@@ -11,7 +12,7 @@ from app.schemas.classes import (
     EnrollmentRequest,
 )
 from app.schemas.events import Topic
-from app.services.classes import cancellation, editing, enrollment, reads, series
+from app.services.classes import cancellation, completion, editing, enrollment, reads, series
 
 router = create_branch_router(Topic.APPOINTMENTS, "/class-sessions")
 
@@ -48,6 +49,16 @@ async def cancel_class_session(
     access: CancelAccess,
 ) -> ClassSessionDetail:
     return await cancellation.cancel_class_session(session, access, class_session_id, body)
+
+
+@router.post("/{class_session_id}/complete")
+async def complete_class_session(
+    class_session_id: UUID,
+    body: ClassCompletionRequest,
+    session: DatabaseSession,
+    access: ScheduleAccess,
+) -> ClassSessionDetail:
+    return await completion.complete_class_session(session, access, class_session_id, body)
 
 
 @router.post("/{class_session_id}/enrollments")

@@ -89,7 +89,11 @@ export function AppointmentEditorSheet({
       hasUnsavedChanges={submission.hasUnsavedChanges}
       footer={
         <FormProvider {...form}>
-          <SlotSubmitButton editedRecord={editedRecord} submission={submission} submitLabel={getSubmitLabel()} />
+          <SlotSubmitButton
+            editedRecord={editedRecord}
+            submission={submission}
+            submitLabel={getSubmitLabel()}
+          />
         </FormProvider>
       }
       onClose={onClose}

@@ -70,7 +70,7 @@ export function OpenTimes({ editedRecord }: OpenTimesProps) {
                   key={minute}
                   label={formatMinute(minute)}
                   isSelected={minute === field.value}
- isInvalid={minute === field.value && conflict !== null}
+                  isInvalid={minute === field.value && conflict !== null}
                   onPress={() => selectSlot(minute, staffIdsByMinute.get(minute))}
                 />
               ))}

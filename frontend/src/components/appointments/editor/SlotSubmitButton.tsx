@@ -2,7 +2,11 @@ import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { describeFailure } from '../../../api/errors';
-import { type EditedRecord, SLOT_FIELDS, type SlotValues } from '../../../hooks/appointments/slotSchema';
+import {
+  type EditedRecord,
+  SLOT_FIELDS,
+  type SlotValues,
+} from '../../../hooks/appointments/slotSchema';
 import { useSlotConflict } from '../../../hooks/appointments/useSlotConflict';
 import { SubmitButton, type SubmitProps } from '../../form/SubmitButton';
 
@@ -15,7 +19,8 @@ export function SlotSubmitButton({ editedRecord, submission, submitLabel }: Slot
   const { control, clearErrors } = useFormContext<SlotValues>();
   const slotKey = useWatch({ control, name: SLOT_FIELDS }).join();
   const conflict = useSlotConflict(editedRecord);
-  const errorMessage = submission.errorMessage ?? (conflict ? describeFailure(conflict) : undefined);
+  const errorMessage =
+    submission.errorMessage ?? (conflict ? describeFailure(conflict) : undefined);
 
   // A refusal applies to the slot that was submitted.
   useEffect(() => clearErrors('root'), [clearErrors, slotKey]);

@@ -18,7 +18,7 @@ export function OrderHero({ order }: { order: OrderDetail }) {
   const openProfile = () =>
     navigation.navigate('CustomerDetail', { customerId: order.customer_id });
   const payment = joinDetails(
-    t(order.tender ? `sales.tenders.${order.tender}` : 'sales.paymentStatuses.unpaid'),
+    order.tender && t(`sales.tenders.${order.tender}`),
     isPositiveAmount(order.refunded_total) &&
       t('sales.refund.total', { amount: formatMoney(order.refunded_total, currency) }),
   );
@@ -39,7 +39,7 @@ export function OrderHero({ order }: { order: OrderDetail }) {
         <AppText variant="display" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
           {formatOrderCost(order, currency)}
         </AppText>
-        <AppText color="onHeroVariant">{payment}</AppText>
+        {payment !== '' && <AppText color="onHeroVariant">{payment}</AppText>}
       </Stack>
     </HeroCard>
   );

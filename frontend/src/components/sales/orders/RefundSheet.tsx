@@ -13,7 +13,7 @@ import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { formatMoney } from '../../../utils/money';
 import { isPrepaidTender, MONEY_TENDERS } from '../../../utils/sales/orders';
 import { formatUseCount } from '../../../utils/sales/prepaid';
-import { isPositiveAmount, trimAmount } from '../../../utils/sales/pricing';
+import { isAmountAbove, isPositiveAmount, trimAmount } from '../../../utils/sales/pricing';
 import { FormSheet, MoneyField, SelectField, TextField } from '../../form';
 import { Banner } from '../../ui';
 
@@ -28,8 +28,12 @@ export function RefundSheet({ order, quote, onClose }: RefundSheetProps) {
   const { path, currency } = useBranch();
   const { showToast } = useFeedback();
   const refund = useMutation({ ...refundOrderMutation(), onSuccess: useStoreOrder() });
+  const limit = formatMoney(quote.max_amount, currency);
   const { control, submission } = useAppForm({
-    schema: zRefundRequest,
+    schema: zRefundRequest.refine((values) => !isAmountAbove(values.amount, quote.max_amount), {
+      path: ['amount'],
+      message: t('sales.refund.limit', { limit }),
+    }),
     defaultValues: {
       idempotency_key: useIdempotencyKey(),
       amount: trimAmount(quote.proposed_amount),
@@ -78,7 +82,7 @@ export function RefundSheet({ order, quote, onClose }: RefundSheetProps) {
             currency={currency}
             hint={t(balance ? 'sales.refund.unusedShare' : 'sales.refund.limit', {
               share: formatMoney(quote.proposed_amount, currency),
-              limit: formatMoney(quote.max_amount, currency),
+              limit,
             })}
           />
           <SelectField
