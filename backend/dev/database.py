@@ -43,6 +43,11 @@ def prepare_database(database_url: str, *, should_reset: bool, revision: str = "
     command.upgrade(create_alembic_config(database_url), revision)
 
 
+def disable_synchronous_commit(database_url: str) -> None:
+    """Let commits return before they reach the disk. A PostgreSQL crash then loses them."""
+    _run_database_command("ALTER DATABASE {} SET synchronous_commit = off", database_url)
+
+
 def copy_database(source_url: str, target_url: str) -> None:
     _run_database_command("DROP DATABASE IF EXISTS {} (FORCE)", target_url)
     _run_database_command(

@@ -1,14 +1,15 @@
 """Every test gets its own organization in one migrated database, so no test cleans up."""
 
+import gc
 from dataclasses import replace
 
 import pytest
 from hypothesis import settings
 
-from app.factory import create_app
+from app.factory import ALLOCATIONS_PER_COLLECTION, create_app
 from dev.adapters import DevAdapters
 from dev.clock import DevClock
-from dev.database import build_sibling_url, prepare_database
+from dev.database import build_sibling_url, disable_synchronous_commit, prepare_database
 from dev.settings import create_dev_settings
 from tests.support.appointments import build_booking_body
 from tests.support.catalog import create_service
@@ -20,11 +21,15 @@ from tests.support.visitors import Visitor
 settings.register_profile("seeded", derandomize=True, deadline=None)
 settings.load_profile("seeded")
 
+# The app sets this in its lifespan, which most tests do not run.
+gc.set_threshold(ALLOCATIONS_PER_COLLECTION)
+
 
 @pytest.fixture(scope="session")
 def database_url(worker_id):
     url = build_sibling_url(f"test_{worker_id}")
     prepare_database(url, should_reset=True)
+    disable_synchronous_commit(url)
     return url
 
 

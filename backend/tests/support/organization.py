@@ -6,10 +6,18 @@ from uuid import uuid4
 
 from app.models.auth import User
 from app.models.base import generate_id
-from app.models.organization import Branch, Brand, Employee, Organization, Role, RoleAssignment
+from app.models.organization import (
+    Branch,
+    Brand,
+    BusinessHours,
+    Employee,
+    Organization,
+    Role,
+    RoleAssignment,
+)
 from app.rules.default_roles import COACH_ROLE
-from app.rules.hours import DayHours
-from app.services.organization.business_hours import store_weekly_hours
+from app.services.auth.sessions import create_session
+from app.services.inserts import insert_rows
 from tests.support.server import DEFAULT_TIMEZONE, ApiClient, Server, generate_email
 
 
@@ -58,18 +66,18 @@ class BranchFixture:
 
 async def create_organization(server, timezone=DEFAULT_TIMEZONE):
     """Return the head office of a new organization."""
-    user = await server.insert_row(User(email=generate_email(), created_at=server.now))
+    user = _build_user(server)
     organization = Organization(creator_user_id=user.id, created_at=server.now)
     brand = _build_brand(organization.id, default_merchant_id=generate_id())
     branch = Branch(brand_id=brand.id, name="Central", timezone=timezone, is_head_office=True)
-    owner = _build_employee(
+    employee = _build_employee(
         brand, branch, user, id=brand.default_merchant_id, name="Owner", is_bookable=False
     )
     async with server.begin_transaction() as session:
-        for row in (organization, brand, branch, owner):
-            session.add(row)
-            await session.flush()
-    return await _create_branch_fixture(server, brand, branch, owner, user.email)
+        await _insert_in_order(session, user, organization, brand, branch, employee)
+        await _insert_default_hours(session, branch)
+        owner = _create_actor(session, server, branch, employee, user.email)
+    return BranchFixture(server, brand, branch, owner)
 
 
 async def create_brand(sibling):
@@ -82,18 +90,16 @@ async def create_branch(sibling, brand=None, **values):
     """Return a new branch of the brand of `sibling`."""
     server, owner, brand = sibling.server, sibling.owner, brand or sibling.brand
     values = {"name": "Riverside", "timezone": DEFAULT_TIMEZONE} | values
-    branch = await server.insert_row(Branch(brand_id=brand.id, **values))
-    return await _create_branch_fixture(server, brand, branch, owner.employee, owner.email)
+    branch = Branch(brand_id=brand.id, **values)
+    async with server.begin_transaction() as session:
+        await _insert_in_order(session, branch)
+        await _insert_default_hours(session, branch)
+        branch_owner = _create_actor(session, server, branch, owner.employee, owner.email)
+    return BranchFixture(server, brand, branch, branch_owner)
 
 
 async def create_role(branch, permissions=COACH_ROLE.permissions, report_groups=(), name="Role"):
-    role = Role(
-        brand_id=branch.brand.id,
-        name=name,
-        permissions=list(permissions),
-        report_groups=list(report_groups),
-    )
-    return await branch.server.insert_row(role)
+    return await branch.server.insert_row(_build_role(branch, permissions, report_groups, name))
 
 
 async def assign_role(branch, actor, permissions=COACH_ROLE.permissions, report_groups=()):
@@ -104,15 +110,30 @@ async def assign_role(branch, actor, permissions=COACH_ROLE.permissions, report_
 
 async def create_employee(branch, permissions=COACH_ROLE.permissions, report_groups=(), **values):
     server = branch.server
-    user = await server.insert_row(User(email=generate_email(), created_at=server.now))
-    employee = await server.insert_row(_build_employee(branch.brand, branch.row, user, **values))
-    actor = await _create_actor(server, branch.row, employee, user.email)
-    await assign_role(branch, actor, permissions, report_groups)
-    return actor
+    user = _build_user(server)
+    employee = _build_employee(branch.brand, branch.row, user, **values)
+    role = _build_role(branch, permissions, report_groups, "Role")
+    assignment = RoleAssignment(employee_id=employee.id, branch_id=branch.id, role_id=role.id)
+    async with server.begin_transaction() as session:
+        await _insert_in_order(session, user, employee, role, assignment)
+        return _create_actor(session, server, branch.row, employee, user.email)
 
 
 async def disable_module(branch, module):
     await branch.server.update_row(branch.row, modules={module: False})
+
+
+def _build_user(server):
+    return User(email=generate_email(), created_at=server.now, first_signed_in_at=server.now)
+
+
+def _build_role(branch, permissions, report_groups, name):
+    return Role(
+        brand_id=branch.brand.id,
+        name=name,
+        permissions=list(permissions),
+        report_groups=list(report_groups),
+    )
 
 
 def _build_brand(organization_id, default_merchant_id):
@@ -136,14 +157,17 @@ def _build_employee(brand, branch, user, **values):
     )
 
 
-async def _create_actor(server, branch, employee, email):
-    token = await server.create_token(email)
+async def _insert_in_order(session, *rows):
+    for row in rows:
+        session.add(row)
+        await session.flush()
+
+
+async def _insert_default_hours(session, branch):
+    rows = [day | {"id": generate_id(), "branch_id": branch.id} for day in DEFAULT_WEEKLY_HOURS]
+    await insert_rows(session, BusinessHours, rows)
+
+
+def _create_actor(session, server, branch, employee, email):
+    token = create_session(session, server.runtime.settings, employee.user_id, server.now)
     return Actor(employee, email, token, server.create_client(token, f"/branches/{branch.id}"))
-
-
-async def _create_branch_fixture(server, brand, branch, owner, owner_email):
-    weekly_hours = [DayHours(**day) for day in DEFAULT_WEEKLY_HOURS]
-    async with server.begin_transaction() as session:
-        await store_weekly_hours(session, branch.id, weekly_hours)
-    owner_actor = await _create_actor(server, branch, owner, owner_email)
-    return BranchFixture(server, brand, branch, owner_actor)
