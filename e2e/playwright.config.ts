@@ -19,7 +19,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
-  workers: Math.min(4, availableParallelism()),
+  // Tests also wait for timers, so it takes an extra worker to keep the cores busy.
+  workers: Math.min(4, availableParallelism() + 1),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -46,6 +47,9 @@ export default defineConfig({
         '--disable-gpu',
         // The pages of a context share one renderer, which support/sharedContext.ts keeps alive.
         '--process-per-site',
+        // Streaming would parse the compiled bundle again, and no page lives long enough to repay
+        // the optimizing compilers.
+        '--js-flags=--no-script-streaming --max-opt=1',
       ],
     },
   },
@@ -58,7 +62,7 @@ export default defineConfig({
       timeout: 180_000,
     },
     {
-      command: `npx sirv frontend/dev/dist --single --quiet --port ${APP_PORT}`,
+      command: `npx sirv frontend/dev/dist --single --maxage 3600 --quiet --port ${APP_PORT}`,
       cwd: '..',
       env: { PORT: String(APP_PORT) },
       port: APP_PORT,
