@@ -25,7 +25,7 @@ module.exports = {
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       // Some of those packages also ship a build that Node can run.
-      '/node_modules/.+/lib/commonjs/',
+      '/node_modules/.+/lib/commonjs/.+\\.js$',
     ],
   })),
 };
