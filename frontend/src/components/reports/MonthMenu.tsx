@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useNow';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
 import { joinPhrases } from '../../utils/text';
-import { formatMonth, getMonth, shiftMonth } from '../../utils/time';
+import { formatDate, formatMonth, getMonth, shiftMonth } from '../../utils/time';
 import { AppText, Icon, SelectSheet, Touchable } from '../ui';
 
 const LISTED_MONTH_COUNT = 60;
+/** Leaves the header's title its room on a narrow phone. */
+const MAX_FONT_SCALE = 1.3;
 
 export function MonthMenu({ month, onChange }: { month: string; onChange(month: string): void }) {
   const { t } = useTranslation();
@@ -16,8 +18,7 @@ export function MonthMenu({ month, onChange }: { month: string; onChange(month: 
   const currentMonth = getMonth(useToday());
   const [isOpen, setIsOpen] = useState(false);
   const title = t('reports.chooseMonth');
-  const isThisYear = month.slice(0, 4) === currentMonth.slice(0, 4);
-  const monthName = formatMonth(month, isThisYear ? 'month' : 'monthYear');
+  const monthName = formatDate(`${month}-01`, 'monthTitle');
 
   function listOptions() {
     return Array.from({ length: LISTED_MONTH_COUNT }, (_, index) => {
@@ -36,7 +37,9 @@ export function MonthMenu({ month, onChange }: { month: string; onChange(month: 
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
-        <AppText weight="medium">{monthName}</AppText>
+        <AppText weight="medium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {monthName}
+        </AppText>
         <Icon name="chevron-down" size={16} />
       </Touchable>
       {isOpen && (
