@@ -26,6 +26,27 @@ test('a new hire signs the documents, adds a photo and prints their ID card', as
   await expect(phone.page.getByRole('tab', { name: 'Clock' })).toBeVisible();
 });
 
+test('a new hire changes the language before signing', async ({ phone, business: { owner } }) => {
+  await addTemplate(owner, 'onboarding', 'Employment agreement');
+  await phone.openApp(await addEmployee(owner, 'Nina Park', 'Coach'));
+
+  await phone.tapButton('Language');
+  await phone.selectOption('繁體中文');
+
+  await expect(phone.getButton(/^登出$/)).toBeVisible();
+});
+
+test('a new hire deletes their account before signing', async ({ phone, business: { owner } }) => {
+  await addTemplate(owner, 'onboarding', 'Employment agreement');
+  await phone.openApp(await addEmployee(owner, 'Nina Park', 'Coach'));
+  await phone.tapButton('Delete my account');
+  await expect(phone.getText('Delete your account?')).toBeVisible();
+
+  await phone.tapButton('Delete my account');
+
+  await expect(phone.getText('Account deleted')).toBeVisible();
+});
+
 test('reordering and archiving documents changes what a new hire signs', async ({
   phone,
   business: { owner },

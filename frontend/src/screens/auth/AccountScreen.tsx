@@ -1,14 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  listSignedInDevicesOptions,
-  updateLanguageMutation,
-} from '../../api/generated/@tanstack/react-query.gen';
+import { listSignedInDevicesOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { DeleteAccountButton } from '../../components/auth/DeleteAccountButton';
 import { DeviceRow } from '../../components/auth/DeviceRow';
-import { LanguageSheet } from '../../components/auth/LanguageSheet';
+import { LanguageRow } from '../../components/auth/LanguageRow';
 import { OwnNameSheet } from '../../components/auth/OwnNameSheet';
 import { PrivacyPolicyButton } from '../../components/auth/PrivacyPolicyButton';
 import { EmployeePhotoField } from '../../components/identity/EmployeePhotoField';
@@ -25,10 +22,7 @@ import {
 } from '../../components/ui';
 import { useAccount } from '../../contexts/AccountContext';
 import { useBranch } from '../../contexts/BranchContext';
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { useSignOut } from '../../hooks/auth/useSignOut';
-import { getLanguage } from '../../i18n';
-import { LANGUAGE_NAMES } from '../../i18n/languages';
 
 export function AccountScreen() {
   const { t } = useTranslation();
@@ -36,12 +30,7 @@ export function AccountScreen() {
   const { employee } = useBranch();
   const confirmSignOut = useSignOut();
   const devicesQuery = useQuery(listSignedInDevicesOptions());
-  const languageUpdate = useMutation({
-    ...updateLanguageMutation(),
-    onError: useFeedback().showError,
-  });
-  const [openSheet, setOpenSheet] = useState<'name' | 'language'>();
-  const closeSheet = () => setOpenSheet(undefined);
+  const [isEditingName, setIsEditingName] = useState(false);
 
   return (
     <Screen header={<ScreenHeader title={t('account.title')} />} query={devicesQuery}>
@@ -59,15 +48,9 @@ export function AccountScreen() {
           icon="person-outline"
           title={t('organization.employees.name')}
           detail={employee.name}
-          onPress={() => setOpenSheet('name')}
+          onPress={() => setIsEditingName(true)}
         />
-        <ListRow
-          icon="language-outline"
-          title={t('account.language')}
-          detail={LANGUAGE_NAMES[getLanguage()]}
-          isDisabled={languageUpdate.isPending}
-          onPress={() => setOpenSheet('language')}
-        />
+        <LanguageRow />
       </RowGroup>
       <Section title={t('account.devices.title')}>
         <QueryView query={devicesQuery} skeleton={<ListSkeleton rowCount={2} />}>
@@ -91,13 +74,7 @@ export function AccountScreen() {
       </RowGroup>
       <PrivacyPolicyButton />
       <DeleteAccountButton />
-      {openSheet === 'name' && <OwnNameSheet onClose={closeSheet} />}
-      {openSheet === 'language' && (
-        <LanguageSheet
-          onSelect={(language) => languageUpdate.mutate({ body: { language } })}
-          onClose={closeSheet}
-        />
-      )}
+      {isEditingName && <OwnNameSheet onClose={() => setIsEditingName(false)} />}
     </Screen>
   );
 }

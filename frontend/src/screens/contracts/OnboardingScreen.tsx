@@ -8,6 +8,9 @@ import {
   listOnboardingDocumentsOptions,
   signOnboardingDocumentMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
+import { DeleteAccountButton } from '../../components/auth/DeleteAccountButton';
+import { LanguageRow } from '../../components/auth/LanguageRow';
+import { PrivacyPolicyButton } from '../../components/auth/PrivacyPolicyButton';
 import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
 import { OnboardingHeader } from '../../components/contracts/OnboardingHeader';
 import { OnboardingSteps } from '../../components/contracts/OnboardingSteps';
@@ -43,7 +46,10 @@ export function OnboardingScreen() {
       </QueryView>
       <RowGroup>
         <SignedInUserRow />
+        <LanguageRow />
       </RowGroup>
+      <PrivacyPolicyButton />
+      <DeleteAccountButton />
       {nextDocument?.draft && nextDocument.template_id === openTemplateId && (
         <SigningSheet
           draft={nextDocument.draft}
