@@ -2,21 +2,28 @@ import { i18n } from '../i18n';
 
 const formatters = new Map<string, Intl.NumberFormat>();
 
-function getFormatter(currency: string, isWholeAmount: boolean): Intl.NumberFormat {
-  const key = `${i18n.language} ${currency} ${isWholeAmount}`;
+function getFormatter(currency: string, hasDecimals: boolean): Intl.NumberFormat {
+  const key = `${i18n.language} ${currency} ${hasDecimals}`;
   const formatter =
     formatters.get(key) ??
     new Intl.NumberFormat(i18n.language, {
       style: 'currency',
       currency,
-      minimumFractionDigits: isWholeAmount ? 0 : undefined,
+      minimumFractionDigits: hasDecimals ? undefined : 0,
     });
   formatters.set(key, formatter);
   return formatter;
 }
 
-/** Formats a decimal string for display. The number is not used for arithmetic. */
-export function formatMoney(amount: string, currency: string): string {
-  const value = Number(amount);
-  return getFormatter(currency, Number.isInteger(value)).format(value).replace('-', '−');
+export function hasFraction(amount: string): boolean {
+  return !Number.isInteger(Number(amount));
+}
+
+/**
+ * Formats a decimal string for display. The number is not used for arithmetic. `keepsDecimals`
+ * gives a whole amount its decimals, to line it up with others.
+ */
+export function formatMoney(amount: string, currency: string, keepsDecimals = false): string {
+  const formatter = getFormatter(currency, keepsDecimals || hasFraction(amount));
+  return formatter.format(Number(amount)).replace('-', '−');
 }

@@ -7,7 +7,6 @@ import { SettlementStatusPill } from './SettlementStatusPill';
 import type { PayCalculation, PayslipResponse } from '../../api/generated';
 import { useBranch } from '../../contexts/BranchContext';
 import { buildMonthStats } from '../../utils/attendance/text';
-import { formatMoney } from '../../utils/money';
 import { buildDeductionLine, buildSummaryLines } from '../../utils/payroll/payslipLines';
 import { formatDate, formatDuration } from '../../utils/time';
 import { LockedMonthBanner } from '../attendance/LockedMonthBanner';
@@ -41,12 +40,12 @@ export function PayslipDetails({ payslip, calculation }: PayslipProps) {
   return (
     <>
       <HeroCard
-        label={t('payroll.payslip.net')}
+        label={lines.net.title}
         badge={<SettlementStatusPill status={status} isOwn={isOwn} />}
         footer={<HeroStats stats={buildMonthStats(calculation)} />}
       >
         <AppText variant="display" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(calculation.net, calculation.currency)}
+          {lines.net.value}
         </AppText>
       </HeroCard>
       {!calculation.has_pay_terms && <MissingPayTermsNotice payslip={payslip} />}

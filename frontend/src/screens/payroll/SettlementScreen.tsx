@@ -26,7 +26,7 @@ import {
 import { useBranch } from '../../contexts/BranchContext';
 import { useToday } from '../../hooks/useNow';
 import { describeOpenItems } from '../../utils/attendance/text';
-import { formatMoney } from '../../utils/money';
+import { formatMoney, hasFraction } from '../../utils/money';
 import { formatMonth, getMonth, shiftMonth } from '../../utils/time';
 
 /** Without a parameter it shows last month, which is the one usually being settled. */
@@ -37,6 +37,7 @@ export function SettlementScreen({ route }: StaticScreenProps<{ month?: string }
   const [month, setMonth] = useState(route.params?.month ?? shiftMonth(currentMonth, -1));
   const query = useQuery(getBranchSettlementOptions({ path: { ...path, month } }));
   const settlement = query.data?.employees.length ? query.data : undefined;
+  const keepsDecimals = settlement?.employees.some(({ net }) => net !== null && hasFraction(net));
 
   const emptyState = (
     <EmptyState
@@ -85,7 +86,9 @@ export function SettlementScreen({ route }: StaticScreenProps<{ month?: string }
             : []
         }
         getKey={(employee) => employee.employee_id}
-        renderRow={(employee) => <SettlementRow employee={employee} month={month} />}
+        renderRow={(employee) => (
+          <SettlementRow employee={employee} month={month} keepsDecimals={keepsDecimals} />
+        )}
         emptyState={
           <QueryView query={query} skeleton={<BlockSkeleton heights={[192, 280]} />}>
             {() => emptyState}
@@ -142,7 +145,13 @@ function SettlementHero({ settlement }: { settlement: BranchSettlementResponse }
   );
 }
 
-function SettlementRow({ employee, month }: { employee: EmployeeSettlement; month: string }) {
+interface SettlementRowProps {
+  employee: EmployeeSettlement;
+  month: string;
+  keepsDecimals?: boolean;
+}
+
+function SettlementRow({ employee, month, keepsDecimals }: SettlementRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canUse } = useBranch();
@@ -155,7 +164,7 @@ function SettlementRow({ employee, month }: { employee: EmployeeSettlement; mont
   return (
     <EmployeeTotalsRow
       employee={employee}
-      value={net === null ? undefined : formatMoney(net, currency)}
+      value={net === null ? undefined : formatMoney(net, currency, keepsDecimals)}
       badge={<SettlementStatusPill status={status} isOwn={false} />}
       warning={employee.has_pay_terms ? undefined : t('payroll.terms.none')}
       onPress={net === null ? openAttendance : () => navigation.navigate('Payslip', params)}

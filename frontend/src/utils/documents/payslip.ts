@@ -3,7 +3,6 @@ import type { DocumentContent } from './layout';
 import type { PayCalculation, PayslipResponse } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { buildMonthStats } from '../attendance/text';
-import { formatMoney } from '../money';
 import { buildDeductionLine, buildSummaryLines, type PayslipLine } from '../payroll/payslipLines';
 import { joinDetails } from '../text';
 import { formatDate, formatDuration, formatMonth } from '../time';
@@ -44,7 +43,7 @@ export function buildPayslipDocument(
   calculation: PayCalculation,
 ): DocumentContent {
   const heading = i18n.t('payroll.payslip.documentTitle', { month: formatMonth(payslip.month) });
-  const { salary, overtime, gross, deductions } = buildSummaryLines(calculation);
+  const { salary, overtime, gross, deductions, net } = buildSummaryLines(calculation);
   const deductionLines = calculation.deduction_lines.map((line) =>
     buildDeductionLine(line, calculation),
   );
@@ -66,8 +65,8 @@ export function buildPayslipDocument(
     ${renderSection(i18n.t('payroll.payslip.earnings'), [salary, overtime], gross)}
     ${renderSection(i18n.t('payroll.payslip.deductions'), deductionLines, deductions)}
     <div class="net">
-      <p>${i18n.t('payroll.payslip.net')}</p>
-      <p class="amount">${formatMoney(calculation.net, calculation.currency)}</p>
+      <p>${net.title}</p>
+      <p class="amount">${net.value}</p>
     </div>
     <p class="status muted">${i18n.t(`payroll.payslip.statusNotes.${payslip.status}`)}</p>
     ${renderSection(i18n.t('payroll.payslip.overtime'), overtimeLines)}`;

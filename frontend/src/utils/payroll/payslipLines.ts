@@ -2,7 +2,7 @@
 import type { DeductionLine, PayCalculation } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { formatDateRange } from '../dateRange';
-import { formatMoney } from '../money';
+import { formatMoney, hasFraction } from '../money';
 import { formatDeduction } from '../sales/orders';
 import { joinDetails } from '../text';
 import { formatDuration } from '../time';
@@ -14,8 +14,15 @@ export interface PayslipLine {
   value: string;
 }
 
+/** If one line has decimals, all of them show theirs, so that the column reads as one sum. */
+function hasFractionalLine({ terms, overtime_pay, deduction_lines }: PayCalculation): boolean {
+  const deductions = deduction_lines.map((line) => line.amount);
+  return [terms.monthly_salary, overtime_pay, ...deductions].some(hasFraction);
+}
+
 export function buildSummaryLines(calculation: PayCalculation) {
   const { currency, terms } = calculation;
+  const keepsDecimals = hasFractionalLine(calculation);
   return {
     salary: {
       title: i18n.t('payroll.terms.salary'),
@@ -23,7 +30,7 @@ export function buildSummaryLines(calculation: PayCalculation) {
         days: calculation.working_day_count,
         duration: formatDuration(terms.minutes_per_day),
       }),
-      value: formatMoney(terms.monthly_salary, currency),
+      value: formatMoney(terms.monthly_salary, currency, keepsDecimals),
     },
     overtime: {
       title: i18n.t('payroll.payslip.overtime'),
@@ -32,15 +39,19 @@ export function buildSummaryLines(calculation: PayCalculation) {
         rate: formatMoney(terms.hourly_overtime_rate, currency),
         punched: formatDuration(calculation.punched_overtime_minutes),
       }),
-      value: formatMoney(calculation.overtime_pay, currency),
+      value: formatMoney(calculation.overtime_pay, currency, keepsDecimals),
     },
     gross: {
       title: i18n.t('payroll.payslip.gross'),
-      value: formatMoney(calculation.gross, currency),
+      value: formatMoney(calculation.gross, currency, keepsDecimals),
     },
     deductions: {
       title: i18n.t('payroll.payslip.totalDeductions'),
-      value: formatDeduction(calculation.deductions, currency),
+      value: formatDeduction(calculation.deductions, currency, keepsDecimals),
+    },
+    net: {
+      title: i18n.t('payroll.payslip.net'),
+      value: formatMoney(calculation.net, currency, keepsDecimals),
     },
   } satisfies Record<string, PayslipLine>;
 }
@@ -57,6 +68,6 @@ export function buildDeductionLine(line: DeductionLine, calculation: PayCalculat
       line.paid_percent > 0 &&
         i18n.t('attendance.leaveTypes.paidPercent', { percent: line.paid_percent }),
     ),
-    value: formatDeduction(line.amount, calculation.currency),
+    value: formatDeduction(line.amount, calculation.currency, hasFractionalLine(calculation)),
   };
 }

@@ -42,8 +42,8 @@ export function formatLineName({
   return quantity === 1 ? name : i18n.t('sales.lineWithQuantity', { name, quantity });
 }
 
-export function formatDeduction(amount: string, currency: string): string {
-  return formatMoney(Big(amount).eq(0) ? amount : `-${amount}`, currency);
+export function formatDeduction(amount: string, currency: string, keepsDecimals = false): string {
+  return formatMoney(Big(amount).eq(0) ? amount : `-${amount}`, currency, keepsDecimals);
 }
 
 /** A redemption takes no money, so it reads as the one use that it cost. */
