@@ -39,7 +39,7 @@ test('deleting a punch flags its day', async ({ phone, business }) => {
   await recordSlots(coach, FEBRUARY_DATE, ['09:00', '12:00']);
   await phone.openApp(business.owner, `/attendance/${coach.employeeId}/${FEBRUARY_DATE}`);
 
-  await phone.tapButton('Start break');
+  await phone.tapButton('Clock out');
   await phone.tapButton('Delete punch');
   await phone.fillField('Reason', 'Punched by mistake');
   await phone.tapButton('Delete punch');

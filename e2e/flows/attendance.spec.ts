@@ -14,6 +14,34 @@ test('clocking in shows on a colleague’s Home', async ({ phone, secondPhone, b
   await expect(secondPhone.page.getByLabel('Jonas Berg, clocked in since 08:00')).toBeVisible();
 });
 
+test('a day without a break still reads as clocked out after a restart', async ({
+  phone,
+  page,
+  business,
+}) => {
+  await recordSlots(business.owner, TODAY, ['08:00']);
+  await phone.openApp(business.owner, '/clock');
+  await phone.setTime(getInstant('14:00'));
+
+  await phone.tapButton(/^Clock out$/);
+  await expect(phone.getText('Clocked out')).toBeVisible();
+  await page.reload();
+
+  await expect(phone.getText('Clocked out')).toBeVisible();
+});
+
+test('the second punch of a past day without a break reads as the clock-out', async ({
+  phone,
+  business,
+}) => {
+  const coach = await addPaidCoach(business.owner);
+  await recordSlots(coach, FEBRUARY_DATE, ['09:00', '15:00']);
+
+  await phone.openApp(business.owner, `/attendance/${coach.employeeId}/${FEBRUARY_DATE}`);
+
+  await expect(phone.getButton(/^Clock out.*15:00/)).toBeVisible();
+});
+
 test('a punch on a new day outlasts an offline restart and a branch switch', async ({
   phone,
   page,
@@ -88,5 +116,7 @@ test('a coach requests the punch that a day lacks', async ({ phone, business }) 
   await phone.fillField('Reason', 'Battery died');
   await phone.tapButton('Send request');
 
-  await expect(phone.getButton(/Correction.*Start break 12:00.*Pending/)).toBeVisible();
+  await expect(
+    phone.getButton(/Correction.*Start break or clock out 12:00.*Pending/),
+  ).toBeVisible();
 });

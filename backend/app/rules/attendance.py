@@ -105,6 +105,7 @@ class LeaveUsage(NamedTuple):
 @dataclass(slots=True)
 class AttendanceDay:
     date: date
+    is_employed: bool
     is_working_day: bool
     worked_minutes: int
     punched_overtime_minutes: int
@@ -153,10 +154,12 @@ def list_leave_usages(records: MonthRecords) -> list[LeaveUsage]:
 
 
 def build_attendance_days(records: MonthRecords, now: datetime, today: date) -> list[AttendanceDay]:
-    working_dates = set(filter(records.is_employed_on, records.list_working_dates()))
+    month_dates = list_month_dates(records.month)
+    employment_dates = set(filter(records.is_employed_on, month_dates))
+    working_dates = employment_dates.intersection(records.list_working_dates())
     leave_shares = _sum_leave_by_date(records)
     days = []
-    for day in list_month_dates(records.month):
+    for day in month_dates:
         punches = records.punches_by_date.get(day, [])
         measurement = measure_day(punches) if punches else EMPTY_MEASUREMENT
         leave_share = leave_shares.get(day, 0)
@@ -169,6 +172,7 @@ def build_attendance_days(records: MonthRecords, now: datetime, today: date) -> 
         days.append(
             AttendanceDay(
                 date=day,
+                is_employed=day in employment_dates,
                 is_working_day=day in working_dates,
                 worked_minutes=measurement.worked_minutes,
                 punched_overtime_minutes=measurement.overtime_minutes,

@@ -1,4 +1,6 @@
-import { addPaidCoach } from '../../support/attendance';
+import { expect } from '@playwright/test';
+
+import { addPaidCoach, recordSlots } from '../../support/attendance';
 import { DEMO_DATE } from '../fixtures';
 import {
   chainSteps,
@@ -21,7 +23,17 @@ export const attendanceScreens = {
     requestPath: '/clock',
     needsPermission: true,
     extras: [
-      { 'early-clock-out': tapButtons('Clock out') },
+      {
+        'clocked-out': chainSteps(
+          openNewBusiness(async (owner) => {
+            await recordSlots(owner, DEMO_DATE, ['06:00']);
+            return '/clock';
+          }),
+          tapButtons(/^Clock out$/),
+          ({ phone }) => expect(phone.getButton('Clock in again')).toBeEnabled(),
+        ),
+        overtime: chainSteps(tapButtons('Start overtime'), expectText('On overtime')),
+      },
       {
         'queued-punch': chainSteps(
           disconnectNetwork,

@@ -27,9 +27,10 @@ export function DayRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { punches, requests } = getDayRecords(attendance, day.date);
-  const emptyText = t(
-    day.is_working_day ? 'attendance.month.noPunches' : 'attendance.month.dayOff',
+  const dayOffText = t(
+    day.is_employed ? 'attendance.month.dayOff' : 'attendance.month.notEmployed',
   );
+  const emptyText = day.is_working_day ? t('attendance.month.noPunches') : dayOffText;
 
   return (
     <Touchable

@@ -8,7 +8,7 @@ import { useBranch } from '../../contexts/BranchContext';
 import { type PunchFormOptions, usePunchForm } from '../../hooks/attendance/usePunchForm';
 import { useToday } from '../../hooks/useNow';
 import { OVERTIME_KINDS, SLOT_KINDS } from '../../utils/attendance/punchRules';
-import { getPunchLabel } from '../../utils/attendance/text';
+import { getSlotLabel } from '../../utils/attendance/text';
 import { DateField, FormSheet, SelectField, SwitchField, TextField, TimeField } from '../form';
 import { Grid, RowGroup } from '../ui';
 
@@ -60,7 +60,7 @@ export function PunchSheet({ clockMode, onClose, ...formOptions }: PunchSheetPro
         control={control}
         name="kind"
         label={t('attendance.punch.kind')}
-        options={kinds.map((kind) => ({ value: kind, label: getPunchLabel(kind, clockMode) }))}
+        options={kinds.map((kind) => ({ value: kind, label: getSlotLabel(kind, clockMode) }))}
       />
       <Grid columnCount={2}>
         <DateField

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
+import { useClockOutTime } from './useClockOutTime';
 import { describeFailure } from '../../api/errors';
 import type { PunchKind } from '../../api/generated';
 import { buildClockOptions, enqueuePunch, punchQueueOptions } from '../../api/punchQueue';
@@ -11,6 +12,11 @@ import { useBranch } from '../../contexts/BranchContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { mergePendingPunches } from '../../utils/attendance/clockState';
 import { evaluatePunch } from '../../utils/attendance/punchRules';
+
+export interface PunchOptions {
+  /** The punch ends the day, although its slot is the start of a break. */
+  isEarlyClockOut?: boolean;
+}
 
 /** The user's clock. Online or not, a punch is first written to the queue and sent from there. */
 export function useClock() {
@@ -22,12 +28,16 @@ export function useClock() {
   const { showToast, dismissToast } = useFeedback();
   const query = useQuery(buildClockOptions(employee.id, branch.id));
   const { data: queue = [] } = useQuery(punchQueueOptions);
+  const { clockOutTime, saveClockOutTime } = useClockOutTime(employee.id);
 
   const ownPunches = queue.filter((punch) => punch.employeeId === employee.id);
   const pendingPunches = ownPunches.filter((punch) => !punch.refusal);
   const clock = query.data && mergePendingPunches(query.data, pendingPunches);
 
-  async function recordPunch(kind: PunchKind): Promise<void> {
+  async function recordPunch(
+    kind: PunchKind,
+    { isEarlyClockOut }: PunchOptions = {},
+  ): Promise<void> {
     if (!clock || !userId) {
       return;
     }
@@ -37,13 +47,20 @@ export function useClock() {
       showToast({ title: describeFailure({ code: evaluation.code, params: {} }), isError: true });
     } else if (evaluation.status === 'accepted') {
       dismissToast();
-      await enqueuePunch(queryClient, {
-        ...punch,
-        idempotency_key: randomUUID(),
-        userId,
-        employeeId: employee.id,
-        branchId: branch.id,
-      }).catch(() => showToast({ title: t('attendance.clock.storageFailed'), isError: true }));
+      try {
+        if (isEarlyClockOut) {
+          await saveClockOutTime(punch.punched_at);
+        }
+        await enqueuePunch(queryClient, {
+          ...punch,
+          idempotency_key: randomUUID(),
+          userId,
+          employeeId: employee.id,
+          branchId: branch.id,
+        });
+      } catch {
+        showToast({ title: t('attendance.clock.storageFailed'), isError: true });
+      }
     }
   }
 
@@ -51,6 +68,7 @@ export function useClock() {
     query: { ...query, data: clock },
     pendingCount: pendingPunches.length,
     refusedPunches: ownPunches.filter((punch) => punch.refusal),
+    clockOutTime,
     recordPunch,
   };
 }

@@ -21,9 +21,12 @@ import {
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useAttendanceMonth } from '../../hooks/attendance/useAttendanceMonth';
+import { useClockOutTime } from '../../hooks/attendance/useClockOutTime';
 import { useItemEditor } from '../../hooks/useItemEditor';
+import { useNow } from '../../hooks/useNow';
+import { findEarlyClockOut } from '../../utils/attendance/clockState';
 import { buildMissingPunch, getDayRecords, isShiftInProgress } from '../../utils/attendance/days';
-import { formatDayCount, getPunchLabel } from '../../utils/attendance/text';
+import { formatDayCount, getClockOutLabel, getPunchLabel } from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatDateTime, formatDuration, formatTime, getMonth } from '../../utils/time';
 
@@ -35,6 +38,8 @@ export function AttendanceDayScreen({
   const { branch, employee, hasPermission } = useBranch();
   const query = useAttendanceMonth(employeeId, getMonth(date));
   const editor = useItemEditor<PunchResponse>();
+  const now = useNow();
+  const { clockOutTime } = useClockOutTime(employeeId);
   const title = formatDate(date, 'long');
   const attendance = query.data;
   const day = attendance?.days.find((candidate) => candidate.date === date);
@@ -50,6 +55,7 @@ export function AttendanceDayScreen({
   }
   const { timezone, clock_mode } = attendance;
   const { punches, requests } = getDayRecords(attendance, date);
+  const earlyClockOut = findEarlyClockOut(punches, clock_mode, now, clockOutTime);
   // A colleague's month loads only at their home branch, but one's own loads at any branch.
   const isAtHomeBranch = employeeId !== employee.id || employee.home_branch_id === branch.id;
   const canEdit = isAtHomeBranch && hasPermission('punches_edit');
@@ -58,7 +64,7 @@ export function AttendanceDayScreen({
   const renderPunch = (punch: PunchResponse) => (
     <ListRow
       key={punch.id}
-      title={getPunchLabel(punch.kind, clock_mode)}
+      title={punch === earlyClockOut ? getClockOutLabel() : getPunchLabel(punch.kind, clock_mode)}
       subtitle={joinDetails(
         punch.branch_name,
         punch.is_late &&

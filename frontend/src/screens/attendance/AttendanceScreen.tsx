@@ -22,7 +22,7 @@ import {
 import { useBranch } from '../../contexts/BranchContext';
 import { useAttendanceMonth } from '../../hooks/attendance/useAttendanceMonth';
 import { useToday } from '../../hooks/useNow';
-import { getDayRecords } from '../../utils/attendance/days';
+import { listVisibleDays } from '../../utils/attendance/days';
 import { buildMonthStats, describeOpenItems } from '../../utils/attendance/text';
 import { getMonth } from '../../utils/time';
 
@@ -41,12 +41,16 @@ export function AttendanceScreen({
 
   function renderMonth(attendance: AttendanceMonthResponse) {
     const openItems = describeOpenItems(attendance.totals);
-    const listedDays = attendance.days
-      .filter(({ date }) => {
-        const { punches, requests } = getDayRecords(attendance, date);
-        return date <= today || punches.length + requests.length > 0;
-      })
-      .reverse();
+    const listedDays = listVisibleDays(attendance, today);
+    if (listedDays.length === 0 && attendance.days.every((day) => !day.is_employed)) {
+      return (
+        <EmptyState
+          illustration="calendar"
+          title={t('attendance.month.notEmployedTitle')}
+          message={t('payroll.payslip.emptyMessage')}
+        />
+      );
+    }
     return (
       <>
         <HeroCard

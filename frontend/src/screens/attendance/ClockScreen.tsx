@@ -16,10 +16,10 @@ export function ClockScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-  const { query, pendingCount, refusedPunches, recordPunch } = useClock();
+  const { query, pendingCount, refusedPunches, clockOutTime, recordPunch } = useClock();
 
   function renderClock(clock: MergedClock) {
-    const state = buildClockState(clock, now);
+    const state = buildClockState(clock, now, clockOutTime);
     const viewProps = { state, clockMode: clock.clock_mode, onPunch: recordPunch };
     return (
       <>

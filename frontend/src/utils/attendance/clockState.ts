@@ -1,8 +1,12 @@
 /** What the Clock screen shows, from the server's punches and those still on the phone. */
+import { isEqual } from 'date-fns/isEqual';
+
 import {
   closingKinds,
   evaluatePunch,
+  exceedsBreakDuration,
   findContinuedPunches,
+  findLastSlot,
   getNextSlotIndex,
   getWholeMinutesSince,
   measureDay,
@@ -30,6 +34,9 @@ export interface ClockState {
   /** Includes the interval that is still open. */
   workedMinutes: number;
   nextKind: PunchKind | undefined;
+  /** True on a shift whose next slot starts a break. */
+  canClockOutEarly: boolean;
+  earlyClockOut: DisplayedPunch | undefined;
 }
 
 /** Adds the pending punches that the server is expected to accept. */
@@ -54,9 +61,28 @@ function getSlotStatus(lastSlot: ClockPunch | undefined, clockMode: number): Shi
   return getNextSlotIndex(lastSlot) < clockMode ? 'onBreak' : 'finished';
 }
 
+/**
+ * Returns the punch in a break's slot that ended the day. Slots cannot be skipped, so it is stored
+ * like a break: it is told apart by `clockOutTime`, the last tap on Clock out, or by its age.
+ */
+export function findEarlyClockOut<Punch extends ClockPunch>(
+  dayPunches: Punch[],
+  clockMode: number,
+  now: Date,
+  clockOutTime: string | null,
+): Punch | undefined {
+  const lastSlot = findLastSlot(dayPunches);
+  if (!lastSlot || getSlotStatus(lastSlot, clockMode) !== 'onBreak') {
+    return undefined;
+  }
+  const isMarked = clockOutTime !== null && isEqual(lastSlot.punched_at, clockOutTime);
+  return isMarked || exceedsBreakDuration(lastSlot, now) ? lastSlot : undefined;
+}
+
 export function buildClockState(
   { punches, timezone, clock_mode }: MergedClock,
   now: Date,
+  clockOutTime: string | null,
 ): ClockState {
   const { localDate, lastSlot, lastOvertime } = findContinuedPunches(punches, now, timezone);
   const workDate = lastSlot?.work_date ?? localDate;
@@ -64,17 +90,21 @@ export function buildClockState(
   const dayPunches = punches.filter(
     (punch) => punch.work_date === workDate || punch === openOvertime,
   );
-  const slotStatus = getSlotStatus(lastSlot, clock_mode);
+  const earlyClockOut = findEarlyClockOut(dayPunches, clock_mode, now, clockOutTime);
+  const slotStatus = earlyClockOut ? 'finished' : getSlotStatus(lastSlot, clock_mode);
+  const status = openOvertime ? 'onOvertime' : slotStatus;
   const openMinutes =
     lastSlot && slotStatus === 'onShift' ? getWholeMinutesSince(lastSlot, now) : 0;
-  const nextSlotKind = SLOT_KINDS.slice(0, clock_mode)[getNextSlotIndex(lastSlot)];
+  const remainingKinds = SLOT_KINDS.slice(getNextSlotIndex(lastSlot), clock_mode);
 
   return {
     workDate,
     isOvernight: workDate !== localDate,
-    status: openOvertime ? 'onOvertime' : slotStatus,
+    status,
     dayPunches,
     workedMinutes: measureDay(dayPunches).workedMinutes + openMinutes,
-    nextKind: openOvertime ? 'ot_end' : nextSlotKind,
+    nextKind: openOvertime ? 'ot_end' : remainingKinds[0],
+    canClockOutEarly: status === 'onShift' && remainingKinds.length > 1,
+    earlyClockOut,
   };
 }

@@ -1,4 +1,4 @@
-import { isShiftInProgress } from './days';
+import { isShiftInProgress, listVisibleDays } from './days';
 
 test.each([
   ['is in progress after clocking in', ['slot1'], [], true],
@@ -9,4 +9,24 @@ test.each([
   const punches = kinds.map((kind) => ({ kind }));
 
   expect(isShiftInProgress({ flags }, punches)).toBe(expected);
+});
+
+describe('the days of a month', () => {
+  const days = [
+    { date: '2027-03-01', is_employed: false },
+    { date: '2027-03-02', is_employed: true },
+    { date: '2027-03-03', is_employed: false },
+  ];
+
+  test('omit those outside the employment', () => {
+    const attendance = { days, punches: [], requests: [] };
+
+    expect(listVisibleDays(attendance, '2027-03-31')).toEqual([days[1]]);
+  });
+
+  test('include one outside the employment that has a punch', () => {
+    const attendance = { days, punches: [{ work_date: '2027-03-01' }], requests: [] };
+
+    expect(listVisibleDays(attendance, '2027-03-31')).toEqual([days[1], days[0]]);
+  });
 });

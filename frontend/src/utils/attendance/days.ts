@@ -1,4 +1,4 @@
-import { closingKinds, SLOT_KINDS } from './punchRules';
+import { closingKinds, findLastSlot, SLOT_KINDS } from './punchRules';
 import type { AttendanceDay, AttendanceMonthResponse, ClockPunch } from '../../api/generated';
 import { joinDetails } from '../text';
 import { formatTime, getInstant } from '../time';
@@ -12,9 +12,22 @@ export function getDayRecords({ punches, requests }: AttendanceMonthResponse, da
   };
 }
 
+/** Returns, newest first, the days of employment up to `today` and any other day with a record. */
+export function listVisibleDays(
+  attendance: AttendanceMonthResponse,
+  today: string,
+): AttendanceDay[] {
+  return attendance.days
+    .filter(({ date, is_employed }) => {
+      const { punches, requests } = getDayRecords(attendance, date);
+      return (is_employed && date <= today) || punches.length + requests.length > 0;
+    })
+    .reverse();
+}
+
 /** True while the last interval of `day` is still running, and so is not in its worked time. */
 export function isShiftInProgress(day: AttendanceDay, punches: ClockPunch[]): boolean {
-  const lastSlot = punches.filter(({ kind }) => SLOT_KINDS.includes(kind)).at(-1);
+  const lastSlot = findLastSlot(punches);
   return lastSlot !== undefined && lastSlot.kind in closingKinds && !day.flags.includes('unpaired');
 }
 

@@ -45,6 +45,10 @@ function splitPunches<Punch extends ClockPunch>(punches: Punch[]) {
   };
 }
 
+export function findLastSlot<Punch extends ClockPunch>(punches: Punch[]): Punch | undefined {
+  return splitPunches(punches).slots.at(-1);
+}
+
 /** Returns the last slot and overtime punch whose work date a punch at `instant` would share. */
 export function findContinuedPunches<Punch extends ClockPunch>(
   punches: Punch[],
@@ -63,6 +67,11 @@ export function findContinuedPunches<Punch extends ClockPunch>(
     lastSlot: slots.slice(-1).find(canContinueFrom),
     lastOvertime: overtime.slice(-1).find(canContinueFrom),
   };
+}
+
+/** True once the time since `punch` is too long for a break. */
+export function exceedsBreakDuration(punch: NewPunch, instant: Instant): boolean {
+  return getElapsedMs(punch, instant) > MAX_BREAK_DURATION_MS;
 }
 
 export function getNextSlotIndex(lastSlot: ClockPunch | undefined): number {

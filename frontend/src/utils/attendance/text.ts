@@ -8,6 +8,17 @@ export function getPunchLabel(kind: PunchKind, clockMode: number): string {
   return i18n.t(`attendance.punchKinds.${kind === 'slot4' && clockMode === 4 ? 'slot6' : kind}`);
 }
 
+export function getClockOutLabel(): string {
+  return i18n.t('attendance.punchKinds.slot6');
+}
+
+/** For a punch shown without its day, where the start of a break can also be the day's end. */
+export function getSlotLabel(kind: PunchKind, clockMode: number): string {
+  const label = getPunchLabel(kind, clockMode);
+  const startsBreak = kind === 'slot2' || (kind === 'slot4' && clockMode === 6);
+  return startsBreak ? i18n.t('attendance.punch.orClockOut', { label }) : label;
+}
+
 /** A short form for a large total, to a tenth of an hour. */
 export function formatHours(minutes: number): string {
   return i18n.t('common.duration.hours', { hours: Math.round(minutes / 6) / 10 });
@@ -73,7 +84,7 @@ export function getRequestTitle(request: AttendanceRequestSummary): string {
 export function describeRequestTime(request: AttendanceRequestSummary): string | undefined {
   const { minutes, start_at, end_at, punch_kind, punched_at, timezone } = request;
   if (punch_kind && punched_at) {
-    return `${getPunchLabel(punch_kind, request.clock_mode)} ${formatTime(punched_at, timezone)}`;
+    return `${getSlotLabel(punch_kind, request.clock_mode)} ${formatTime(punched_at, timezone)}`;
   }
   if (minutes === null) {
     return undefined;

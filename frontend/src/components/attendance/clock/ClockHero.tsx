@@ -2,11 +2,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PunchKind } from '../../../api/generated';
+import type { PunchOptions } from '../../../hooks/attendance/useClock';
 import type { Tone } from '../../../theme';
 import type { ClockState, ShiftStatus } from '../../../utils/attendance/clockState';
-import { getPunchLabel } from '../../../utils/attendance/text';
+import { getClockOutLabel, getPunchLabel } from '../../../utils/attendance/text';
 import { formatDate, formatDuration } from '../../../utils/time';
-import { AppText, Button, HeroCard, StatusPill } from '../../ui';
+import { AppText, Button, HeroCard, Row, StatusPill } from '../../ui';
 
 /** The button changes to the next punch at once, which a double tap would otherwise record. */
 const DOUBLE_TAP_GUARD_MS = 2000;
@@ -22,13 +23,13 @@ const statusTones: Record<ShiftStatus, Tone> = {
 export interface ClockViewProps {
   state: ClockState;
   clockMode: number;
-  onPunch(kind: PunchKind): void;
+  onPunch(kind: PunchKind, options?: PunchOptions): void;
 }
 
 export function ClockHero({ state, clockMode, onPunch }: ClockViewProps) {
   const { t } = useTranslation();
   const [isGuardActive, setIsGuardActive] = useState(false);
-  const { status, nextKind } = state;
+  const { status, nextKind, canClockOutEarly } = state;
 
   useEffect(() => {
     if (isGuardActive) {
@@ -37,9 +38,9 @@ export function ClockHero({ state, clockMode, onPunch }: ClockViewProps) {
     }
   }, [isGuardActive]);
 
-  function handlePunch(kind: PunchKind): void {
+  function handlePunch(kind: PunchKind, options?: PunchOptions): void {
     setIsGuardActive(true);
-    onPunch(kind);
+    onPunch(kind, options);
   }
 
   return (
@@ -57,12 +58,28 @@ export function ClockHero({ state, clockMode, onPunch }: ClockViewProps) {
         {formatDuration(state.workedMinutes)}
       </AppText>
       {nextKind && (
-        <Button
-          variant="onHero"
-          label={getPunchLabel(nextKind, clockMode)}
-          isDisabled={isGuardActive}
-          onPress={() => handlePunch(nextKind)}
-        />
+        <Row gap="sm" align="stretch">
+          <Button
+            variant="onHero"
+            isFlexible
+            label={
+              status === 'finished'
+                ? t('attendance.clock.clockInAgain')
+                : getPunchLabel(nextKind, clockMode)
+            }
+            isDisabled={isGuardActive}
+            onPress={() => handlePunch(nextKind)}
+          />
+          {canClockOutEarly && (
+            <Button
+              variant="onHero"
+              isFlexible
+              label={getClockOutLabel()}
+              isDisabled={isGuardActive}
+              onPress={() => handlePunch(nextKind, { isEarlyClockOut: true })}
+            />
+          )}
+        </Row>
       )}
       {(status === 'onBreak' || status === 'finished') && (
         <AppText variant="small" color="onHeroVariant">

@@ -8,11 +8,10 @@ test.each([
   [6, 'slot4'],
 ])('in %s-punch mode, clocking out before %s records that slot', async (clockMode, nextKind) => {
   const onPunch = jest.fn();
-  const state = { status: 'onShift', dayPunches: [], nextKind };
+  const state = { status: 'onShift', dayPunches: [], nextKind, canClockOutEarly: true };
   await renderScreen(<ClockSlots state={state} clockMode={clockMode} onPunch={onPunch} />);
 
   await userEvent.press(screen.getByRole('button', { name: 'Clock out, not punched yet' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Clock out now' }));
 
-  expect(onPunch.mock.calls).toEqual([[nextKind]]);
+  expect(onPunch.mock.calls).toEqual([[nextKind, { isEarlyClockOut: true }]]);
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { ClockViewProps } from './ClockHero';
 import type { PunchKind } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
-import { useFeedback } from '../../../contexts/FeedbackContext';
 import type { DisplayedPunch } from '../../../utils/attendance/clockState';
 import { OVERTIME_KINDS, SLOT_KINDS } from '../../../utils/attendance/punchRules';
 import { getPunchLabel } from '../../../utils/attendance/text';
@@ -13,44 +12,54 @@ import { Button, Icon, ListRow, Row, RowGroup, StatusPill } from '../../ui';
 /** The day's slots and overtime punches, and the overtime buttons. */
 export function ClockSlots({ state, clockMode, onPunch }: ClockViewProps) {
   const { t } = useTranslation();
-  const { confirmAction } = useFeedback();
+  const { dayPunches, nextKind, canClockOutEarly, earlyClockOut } = state;
   const isOnOvertime = state.status === 'onOvertime';
-  const overtimePunches = state.dayPunches.filter(({ kind }) => OVERTIME_KINDS.includes(kind));
+  const overtimePunches = dayPunches.filter(({ kind }) => OVERTIME_KINDS.includes(kind));
   const slotKinds = SLOT_KINDS.slice(0, clockMode);
+  const lastKind = slotKinds.at(-1);
 
-  /** Slots cannot be skipped, so an early clock-out is recorded as the start of the next break. */
-  async function handleSlotPress(kind: PunchKind): Promise<void> {
-    const { status, nextKind = kind } = state;
-    const isEarlyClockOut = status === 'onShift' && kind === slotKinds.at(-1) && kind !== nextKind;
-    if (!isEarlyClockOut) {
+  function handleSlotPress(kind: PunchKind): void {
+    if (kind === lastKind && canClockOutEarly && nextKind) {
+      onPunch(nextKind, { isEarlyClockOut: true });
+    } else {
       onPunch(kind);
-    } else if (await confirmAction(t('attendance.clock.earlyClockOut', { returnObjects: true }))) {
-      onPunch(nextKind);
     }
+  }
+
+  /** An early clock-out is shown in the last row, whichever slot stores it. */
+  function renderSlot(kind: PunchKind) {
+    const label = getPunchLabel(kind, clockMode);
+    const punch = dayPunches.find(
+      (candidate) => (candidate === earlyClockOut ? lastKind : candidate.kind) === kind,
+    );
+    if (punch) {
+      return <RecordedPunchRow key={kind} label={label} punch={punch} />;
+    }
+    return earlyClockOut ? (
+      <ListRow
+        key={kind}
+        leading={<Icon name="remove-circle-outline" color="outline" />}
+        title={label}
+        titleColor="onSurfaceVariant"
+        detail={t('attendance.clock.skipped')}
+      />
+    ) : (
+      <ListRow
+        key={kind}
+        aria-label={t('attendance.clock.emptySlot', { label })}
+        leading={<Icon name="ellipse-outline" color="outline" />}
+        title={label}
+        titleColor="onSurfaceVariant"
+        hasChevron={false}
+        onPress={() => handleSlotPress(kind)}
+      />
+    );
   }
 
   return (
     <>
       <RowGroup>
-        {slotKinds.map((kind) => {
-          const label = getPunchLabel(kind, clockMode);
-          const punch = state.dayPunches.find((candidate) => candidate.kind === kind);
-
-          return punch ? (
-            <RecordedPunchRow key={kind} label={label} punch={punch} />
-          ) : (
-            <ListRow
-              key={kind}
-              aria-label={t('attendance.clock.emptySlot', { label })}
-              leading={<Icon name="ellipse-outline" color="outline" />}
-              title={label}
-              titleColor="onSurfaceVariant"
-
-              hasChevron={false}
-              onPress={() => handleSlotPress(kind)}
-            />
-          );
-        })}
+        {slotKinds.map(renderSlot)}
         {overtimePunches.map((punch) => (
           <RecordedPunchRow
             key={`${punch.kind} ${punch.punched_at}`}

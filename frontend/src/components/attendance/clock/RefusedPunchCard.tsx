@@ -7,7 +7,7 @@ import type { ClockResponse } from '../../../api/generated';
 import { type QueuedPunch, removeQueuedPunch, setPunchRefusal } from '../../../api/punchQueue';
 import { useBranch } from '../../../contexts/BranchContext';
 import { useFeedback } from '../../../contexts/FeedbackContext';
-import { getPunchLabel } from '../../../utils/attendance/text';
+import { getSlotLabel } from '../../../utils/attendance/text';
 import { formatDateTime, getLocalTime } from '../../../utils/time';
 import { Banner, Button, Card, Row, TextButton } from '../../ui';
 import { PunchSheet } from '../PunchSheet';
@@ -38,7 +38,7 @@ export function RefusedPunchCard({ punch, clock }: { punch: QueuedPunch; clock: 
       <Banner
         tone="error"
         title={t('attendance.clock.refused', {
-          label: getPunchLabel(punch.kind, clock.clock_mode),
+          label: getSlotLabel(punch.kind, clock.clock_mode),
           time: formatDateTime(punch.punched_at, timezone),
         })}
         message={punch.refusal && describeFailure(punch.refusal)}
