@@ -29,4 +29,5 @@ class HomeResponse(ResponseModel):
     is_cash_reconciliation_due: bool = False
     attendance: HomeAttendance | None = None
     unconfirmed_payslip_month: str | None = None
+    unsettled_month: str | None = None
     appointments: TodayAppointments | None = None

@@ -17,6 +17,7 @@ from app.services.attendance.presence import list_clocked_in
 from app.services.attendance.request_reads import count_approvals
 from app.services.context import BranchAccess
 from app.services.organization.setup_checklist import find_setup_checklist
+from app.services.payroll.due_month import find_unsettled_month
 from app.services.payroll.payslips import find_unconfirmed_month
 from app.services.sales.cash_reconciliations import is_reconciliation_due
 from app.services.sales.visits import summarize_unpaid_visits
@@ -35,6 +36,8 @@ async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
         )
     if access.can_use(Permission.PAYSLIPS_OWN, Module.PAYROLL):
         home.unconfirmed_payslip_month = await find_unconfirmed_month(session, access.employee_id)
+    if access.can_use(Permission.SETTLEMENTS_LOCK, Module.PAYROLL):
+        home.unsettled_month = await find_unsettled_month(session, access)
     if access.can_use(Permission.APPOINTMENTS_OWN, Module.APPOINTMENTS):
         home.appointments = await _summarize_today(session, access)
         if access.can_use(Permission.ORDERS_CHECKOUT, Module.CHECKOUT):

@@ -52,6 +52,24 @@ async def test_home_names_the_month_to_confirm(employee, sent_payslip):
     assert get_body(await employee.client.get("/home"))["unconfirmed_payslip_month"] == MARCH
 
 
+async def test_home_names_last_month_as_unsettled(client, employee):
+    assert get_body(await client.get("/home"))["unsettled_month"] == MARCH
+
+
+async def test_locked_month_is_not_unsettled(client, employee):
+    await lock_month(client)
+
+    assert get_body(await client.get("/home"))["unsettled_month"] is None
+
+
+async def test_month_without_pay_terms_is_not_unsettled(client):
+    assert get_body(await client.get("/home"))["unsettled_month"] is None
+
+
+async def test_unsettled_month_needs_the_permission_to_lock(employee):
+    assert get_body(await employee.client.get("/home"))["unsettled_month"] is None
+
+
 async def test_changed_figures_clear_the_confirmation(client, employee, sent_payslip):
     get_body(await confirm_payslip(employee, sent_payslip))
 
