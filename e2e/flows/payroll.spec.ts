@@ -1,4 +1,5 @@
 import { addPaidCoach, FEBRUARY_DATE } from '../support/attendance';
+import { addEmployee } from '../support/business';
 import { expect, test } from '../support/fixtures';
 
 test('an employee confirms their payslip and opens the request behind a line', async ({
@@ -47,6 +48,28 @@ test('the hire date and pay terms of the employee screen reach the payslip', asy
   await expect(phone.getText('Gross')).toBeVisible();
   await expect(phone.getText('NT$31,000')).toBeVisible();
   await expect(phone.getText('Deductions')).toBeHidden();
+});
+
+test('an employee’s page asks for pay terms until they are set', async ({ phone, business }) => {
+  const coach = await addEmployee(business.owner, 'Jonas Berg', 'Coach');
+  await phone.openApp(business.owner, `/settings/employees/${coach.employeeId}`);
+
+  await phone.tapButton('No pay terms');
+  await phone.fillField('Monthly salary', '31000');
+  await phone.fillField('Overtime rate per hour', '200');
+  await phone.tapButton('Save from March 2027');
+
+  await expect(phone.getButton(/From March 2027.*NT\$31,000/)).toBeVisible();
+  await expect(phone.getButton('No pay terms')).toBeHidden();
+});
+
+test('Home leads an owner to last month’s settlement', async ({ phone, business }) => {
+  await addPaidCoach(business.owner);
+  await phone.openApp(business.owner);
+
+  await phone.tapButton('Settle February’s pay');
+
+  await expect(phone.getButton('Review and lock February')).toBeVisible();
 });
 
 test('an owner unlocks a month with a reason', async ({ phone, business }) => {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { AttendanceDay, AttendanceMonthResponse, DayFlag } from '../../api/generated';
 import { spacing, type Tone } from '../../theme';
 import { describePunchTimes, getDayRecords, isShiftInProgress } from '../../utils/attendance/days';
-import { getRequestTitle } from '../../utils/attendance/text';
+import { describeDayWithoutPunches, getRequestTitle } from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatDuration } from '../../utils/time';
 import { AppText, Icon, Row, Stack, StatusPill, Touchable } from '../ui';
@@ -27,10 +27,6 @@ export function DayRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { punches, requests } = getDayRecords(attendance, day.date);
-  const dayOffText = t(
-    day.is_employed ? 'attendance.month.dayOff' : 'attendance.month.notEmployed',
-  );
-  const emptyText = day.is_working_day ? t('attendance.month.noPunches') : dayOffText;
 
   return (
     <Touchable
@@ -58,7 +54,7 @@ export function DayRow({
             </AppText>
           </>
         ) : (
-          <AppText color="onSurfaceVariant">{emptyText}</AppText>
+          <AppText color="onSurfaceVariant">{describeDayWithoutPunches(day)}</AppText>
         )}
         {requests.length + day.flags.length > 0 && (
           <Row gap="xs" style={styles.pills}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { EmployeeAttendance } from '../../api/generated';
@@ -30,9 +31,13 @@ export function EmployeeTotalsRow({
   warning,
   onPress,
 }: EmployeeTotalsRowProps) {
+  const { t } = useTranslation();
   const { totals } = employee;
   const openItems = joinDetails(warning, describeOpenItems(totals));
-  const summary = joinDetails(formatHours(totals.worked_minutes), describeOvertimeAndLeave(totals));
+  const summary = joinDetails(
+    t('attendance.team.worked', { hours: formatHours(totals.worked_minutes) }),
+    describeOvertimeAndLeave(totals),
+  );
 
   const content = (
     <Row gap="md" style={styles.row}>

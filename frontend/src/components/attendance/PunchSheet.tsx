@@ -71,7 +71,6 @@ export function PunchSheet({ clockMode, onClose, ...formOptions }: PunchSheetPro
         />
         <TimeField control={control} name="minute" label={t('attendance.punch.time')} />
       </Grid>
-      <TextField control={control} name="reason" label={t('attendance.reason')} />
       <RowGroup>
         <SwitchField
           control={control}
@@ -80,6 +79,7 @@ export function PunchSheet({ clockMode, onClose, ...formOptions }: PunchSheetPro
           subtitle={t('attendance.punch.afterMidnightHint')}
         />
       </RowGroup>
+      <TextField control={control} name="reason" label={t('attendance.reason')} />
     </FormSheet>
   );
 }

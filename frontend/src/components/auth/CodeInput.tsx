@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
 
-import { radius, useColors } from '../../theme';
+import { radius, typography, useColors } from '../../theme';
 import { AppText, Row } from '../ui';
 
 export const CODE_LENGTH = 6;
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   // iOS delivers no touches to a view whose opacity is below 0.01.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: { ...typography.input, opacity: 0.02, color: 'transparent' },
 });

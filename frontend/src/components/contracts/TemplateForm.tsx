@@ -78,7 +78,7 @@ export function TemplateForm({ group: { kind, placeholders }, template }: Templa
         control={control}
         name="body"
         kind="multiline"
-        minHeight={300}
+        minHeight={400}
         label={t('contracts.editor.body')}
         hint={t('contracts.editor.bodyHint')}
         onSelectionChange={(event) => setBodySelection(event.nativeEvent.selection)}

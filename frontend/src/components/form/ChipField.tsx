@@ -9,6 +9,7 @@ interface ChipFieldProps<Values extends FieldValues, Value> extends FieldBinding
   NoInfer<Value> | null
 > {
   label: string;
+  hint?: string;
   options: SelectOption<Value>[];
 }
 
@@ -17,6 +18,7 @@ export function ChipField<Values extends FieldValues, Value>({
   control,
   name,
   label,
+  hint,
   options,
 }: ChipFieldProps<Values, Value>) {
   const { field, fieldState } = useController({ control, name });
@@ -27,7 +29,7 @@ export function ChipField<Values extends FieldValues, Value>({
   }
 
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <Grid columnCount={2}>
         {options.map((option) => (
           <Chip

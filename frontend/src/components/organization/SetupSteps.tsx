@@ -9,7 +9,7 @@ import { useImagePicker } from '../../hooks/useImagePicker';
 import { buildTimezoneOptions } from '../../utils/organization/timezones';
 import { DurationField } from '../catalog/DurationField';
 import { MoneyField, SelectField, TextField } from '../form';
-import { BrandLogo, Grid, Icon, ListRow, RowGroup } from '../ui';
+import { AppText, BrandLogo, Grid, Icon, ListRow, RowGroup, Stack } from '../ui';
 
 interface SetupStepProps {
   kind: SetupKind;
@@ -46,6 +46,30 @@ export function BrandStep({ kind, form: { control, setValue }, options }: SetupS
         kind="name"
         label={t('organization.setup.brandName')}
       />
+      <Stack gap="xs">
+        <Grid columnCount={2}>
+          <SelectField
+            control={control}
+            name="brand.phone_region"
+            label={t('organization.setup.country')}
+            options={options.regions.map(({ code, name }) => ({ value: code, label: name }))}
+            onSelect={suggestRegionalValues}
+          />
+          <SelectField
+            control={control}
+            name="brand.currency"
+            label={t('organization.setup.currency')}
+            options={options.currencies.map(({ code, name }) => ({
+              value: code,
+              label: code,
+              description: name,
+            }))}
+          />
+        </Grid>
+        <AppText variant="small" color="onSurfaceVariant">
+          {t('organization.setup.regionHint')}
+        </AppText>
+      </Stack>
       <RowGroup>
         <ListRow
           leading={
@@ -61,25 +85,6 @@ export function BrandStep({ kind, form: { control, setValue }, options }: SetupS
         />
       </RowGroup>
       <BrandColorField control={control} name="brand.primary_color" />
-      <Grid columnCount={2}>
-        <SelectField
-          control={control}
-          name="brand.phone_region"
-          label={t('organization.setup.country')}
-          options={options.regions.map(({ code, name }) => ({ value: code, label: name }))}
-          onSelect={suggestRegionalValues}
-        />
-        <SelectField
-          control={control}
-          name="brand.currency"
-          label={t('organization.setup.currency')}
-          options={options.currencies.map(({ code, name }) => ({
-            value: code,
-            label: code,
-            description: name,
-          }))}
-        />
-      </Grid>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { type SetupKind, useSetupForm } from '../../hooks/organization/useSetupF
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { BrandTheme } from '../app/BrandTheme';
 import { FormScreen } from '../form';
-import { AppText, ProgressBar, ScreenHeader } from '../ui';
+import { AppText, ProgressBar, ScreenHeader, Stack } from '../ui';
 import { BranchStep, BrandStep, HoursStep, ServiceStep } from './SetupSteps';
 
 /** Each step is named after the form value that it edits. */
@@ -71,9 +71,12 @@ export function SetupWizard({
         submitLabel={t(nextStep ? 'common.actions.continue' : `organization.setup.finish.${kind}`)}
       >
         <ProgressBar progress={(stepIndex + 1) / steps.length} />
-        <AppText role="heading" variant="title">
-          {t(`organization.setup.titles.${step}`)}
-        </AppText>
+        <Stack gap="xs">
+          <AppText role="heading" variant="title">
+            {t(`organization.setup.titles.${step}`)}
+          </AppText>
+          <AppText color="onSurfaceVariant">{t(`organization.setup.hints.${step}`)}</AppText>
+        </Stack>
         <StepFields kind={kind} form={form} options={options} />
       </FormScreen>
     </BrandTheme>

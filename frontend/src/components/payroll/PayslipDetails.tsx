@@ -54,9 +54,10 @@ export function PayslipDetails({ payslip, calculation }: PayslipProps) {
       )}
       <Section title={t('payroll.payslip.earnings')}>
         <RowGroup>
-          <ListRow {...lines.salary} onPress={openDays} />
+          <ListRow {...lines.salary} hasChevron={false} onPress={openDays} />
           <ListRow
             {...lines.overtime}
+            hasChevron={false}
             onPress={overtime_lines.length > 0 ? () => setIsOvertimeOpen(true) : openDays}
           />
           <ListRow {...lines.gross} />
@@ -69,6 +70,7 @@ export function PayslipDetails({ payslip, calculation }: PayslipProps) {
               <ListRow
                 key={line.request_id ?? line.kind}
                 {...buildDeductionLine(line, calculation)}
+                hasChevron={false}
                 onPress={buildSourceLink(line.request_id)}
               />
             ))}

@@ -34,6 +34,7 @@ export function SettlementActions({
   const path = { ...branchPath, month };
   const monthName = formatMonth(month, 'month');
   const unlockLabel = t('payroll.settlement.unlock', { month: monthName });
+  const hasUnsentPayslips = employees.some(({ status }) => status === 'estimate');
   const closeSheet = () => setOpenSheet(undefined);
 
   const unlockAction = hasPermission('settlements_unlock') ? (
@@ -51,9 +52,8 @@ export function SettlementActions({
 
   return (
     <>
-      {employees.some(({ status }) => status === 'estimate') && (
+      {hasUnsentPayslips && (
         <Button
-          variant="secondary"
           label={t('payroll.settlement.send')}
           isLoading={sending.isPending}
           onPress={() => sending.mutate({ path })}
@@ -62,6 +62,7 @@ export function SettlementActions({
       {employees.some(({ is_locked }) => is_locked) && unlockAction}
       {employees.some(({ is_locked }) => !is_locked) && (
         <Button
+          variant={hasUnsentPayslips ? 'secondary' : 'primary'}
           icon="lock-closed-outline"
           label={t('payroll.settlement.review', { month: monthName })}
           onPress={() => setOpenSheet('lock')}

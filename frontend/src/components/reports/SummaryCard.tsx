@@ -1,7 +1,7 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -88,10 +88,15 @@ function ChangeText({ change_percent: percent, previous_period }: Comparison) {
   }
   return (
     <AppText variant="small" color="onSurfaceVariant">
-      <AppText variant="small" weight="semiBold" color={percent < 0 ? 'error' : 'success'}>
-        {`${percent < 0 ? '−' : '+'}${formatPercent(Math.abs(percent))} `}
-      </AppText>
-      {t('reports.comparedWith', { period })}
+      <Trans
+        i18nKey="reports.comparedWith"
+        values={{ period, change: `${percent < 0 ? '−' : '+'}${formatPercent(Math.abs(percent))}` }}
+        components={{
+          change: (
+            <AppText variant="small" weight="semiBold" color={percent < 0 ? 'error' : 'success'} />
+          ),
+        }}
+      />
     </AppText>
   );
 }

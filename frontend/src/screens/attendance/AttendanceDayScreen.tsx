@@ -18,6 +18,7 @@ import {
   Screen,
   ScreenHeader,
   Section,
+  StatusPill,
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useAttendanceMonth } from '../../hooks/attendance/useAttendanceMonth';
@@ -25,7 +26,12 @@ import { useClockOutTime } from '../../hooks/attendance/useClockOutTime';
 import { useItemEditor } from '../../hooks/useItemEditor';
 import { useNow } from '../../hooks/useNow';
 import { findEarlyClockOut } from '../../utils/attendance/clockState';
-import { buildMissingPunch, getDayRecords, isShiftInProgress } from '../../utils/attendance/days';
+import {
+  buildMissingPunch,
+  getDayRecords,
+  getWorkedMinutes,
+  isShiftInProgress,
+} from '../../utils/attendance/days';
 import { formatDayCount, getClockOutLabel, getPunchLabel } from '../../utils/attendance/text';
 import { joinDetails } from '../../utils/text';
 import { formatDate, formatDateTime, formatDuration, formatTime, getMonth } from '../../utils/time';
@@ -89,9 +95,16 @@ export function AttendanceDayScreen({
         )
       }
     >
-      <HeroCard label={attendance.employee_name}>
+      <HeroCard
+        label={attendance.employee_name}
+        badge={
+          isShiftInProgress(day, punches) && (
+            <StatusPill tone="success" label={t('attendance.clock.status.onShift')} />
+          )
+        }
+      >
         <AppText variant="display" color="onHero">
-          {formatDuration(day.worked_minutes)}
+          {formatDuration(getWorkedMinutes(day, punches, now))}
         </AppText>
         <AppText color="onHeroVariant">
           {joinDetails(
@@ -106,14 +119,6 @@ export function AttendanceDayScreen({
         </AppText>
       </HeroCard>
       {attendance.is_locked && <LockedMonthBanner />}
-      {isShiftInProgress(day, punches) && (
-        <Banner
-          tone="primary"
-          icon="time-outline"
-          title={t('attendance.clock.status.onShift')}
-          message={t('attendance.day.inProgressHint')}
-        />
-      )}
       {day.flags.map((flag) => (
         <Banner
           key={flag}

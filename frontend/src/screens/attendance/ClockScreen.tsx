@@ -49,7 +49,7 @@ export function ClockScreen() {
   // Offline, the banner about queued punches replaces the one about the age of the data.
   return (
     <Screen header={<BranchHeader />} query={query} hasStaleDataBanner={isOnline}>
-      <QueryView query={query} skeleton={<BlockSkeleton heights={[170, 208, 52]} />}>
+      <QueryView query={query} skeleton={<BlockSkeleton heights={[180, 211, 44]} />}>
         {renderClock}
       </QueryView>
       <OwnAttendanceLinks />

@@ -14,6 +14,7 @@ import {
 } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 import { useItemEditor } from '../../hooks/useItemEditor';
+import { describePaidShare } from '../../utils/attendance/text';
 
 export function LeaveTypesScreen() {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function LeaveTypesScreen() {
           <ListRow
             key={leaveType.id}
             title={leaveType.name}
-            detail={t('attendance.leaveTypes.paidPercent', { percent: leaveType.paid_percent })}
+            detail={describePaidShare(leaveType.paid_percent)}
             onPress={() => editor.open(leaveType)}
           />
         ))}

@@ -30,15 +30,20 @@ export function BranchPickerScreen() {
       );
     }
     return can_set_up_business ? (
-      <EmptyState
-        illustration="storefront"
-        title={t('auth.branches.welcomeTitle')}
-        message={t('auth.branches.welcomeMessage')}
-        action={{
-          label: t('auth.branches.setUp'),
-          onPress: () => navigation.navigate('BusinessSetup'),
-        }}
-      />
+      <>
+        <EmptyState
+          illustration="storefront"
+          title={t('auth.branches.welcomeTitle')}
+          message={t('auth.branches.welcomeMessage')}
+          action={{
+            label: t('auth.branches.setUp'),
+            onPress: () => navigation.navigate('BusinessSetup'),
+          }}
+        />
+        <AppText variant="small" color="onSurfaceVariant" align="center">
+          {t('auth.branches.joinHint', { email })}
+        </AppText>
+      </>
     ) : (
       <EmptyState
         illustration="mail"

@@ -15,7 +15,7 @@ import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
 import { OnboardingHeader } from '../../components/contracts/OnboardingHeader';
 import { OnboardingSteps } from '../../components/contracts/OnboardingSteps';
 import { SigningSheet } from '../../components/contracts/SigningSheet';
-import { BlockSkeleton, Button, QueryView, RowGroup, Screen } from '../../components/ui';
+import { BlockSkeleton, Button, QueryView, RowGroup, Screen, Section } from '../../components/ui';
 import { useBranch } from '../../contexts/BranchContext';
 
 /** It stays open after the last signature has made the employee active, for the photo. */
@@ -44,10 +44,12 @@ export function OnboardingScreen() {
       <QueryView query={query} skeleton={<BlockSkeleton heights={[140, 120, 96]} />}>
         {(documents) => <OnboardingSteps documents={documents} onOpenNext={openNextDocument} />}
       </QueryView>
-      <RowGroup>
-        <SignedInUserRow />
-        <LanguageRow />
-      </RowGroup>
+      <Section title={t('account.title')}>
+        <RowGroup>
+          <SignedInUserRow />
+          <LanguageRow />
+        </RowGroup>
+      </Section>
       <PrivacyPolicyButton />
       <DeleteAccountButton />
       {nextDocument?.draft && nextDocument.template_id === openTemplateId && (

@@ -12,6 +12,7 @@ import { EmployeeStatusPill } from '../../components/organization/employee/Emplo
 import { EmploymentSection } from '../../components/organization/employee/EmploymentSection';
 import { ProfileSection } from '../../components/organization/employee/ProfileSection';
 import { UncoveredBookingRows } from '../../components/organization/employee/UncoveredBookingRows';
+import { PayTermsPrompt } from '../../components/payroll/PayTermsPrompt';
 import { PayTermsSection } from '../../components/payroll/PayTermsSection';
 import {
   AppText,
@@ -29,7 +30,8 @@ import { useBranch } from '../../contexts/BranchContext';
 
 export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string }>) {
   const { t } = useTranslation();
-  const { path, branch } = useBranch();
+  const { path, branch, canUse } = useBranch();
+  const canManagePay = canUse('salaries_manage', 'payroll');
   const query = useQuery(
     getEmployeeOptions({ path: { ...path, employee_id: route.params.employeeId } }),
   );
@@ -59,6 +61,11 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
               <Banner tone="neutral" icon="lock-closed-outline" title={t('employment.readOnly')} />
             )}
             <UncoveredBookingRows employee={employee} />
+            {canManagePay &&
+              employee.home_branch_id === branch.id &&
+              employee.status !== 'left' && (
+                <PayTermsPrompt employeeId={employee.id} hireDate={employee.hire_date} />
+              )}
             <RowGroup>
               <IdCardRow employeeId={employee.id} />
             </RowGroup>
@@ -67,7 +74,7 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
             <EmploymentSection employee={employee} />
             {employee.home_branch_id === branch.id ? (
               <>
-                <HomeBranchSections employeeId={employee.id} />
+                <HomeBranchSections employeeId={employee.id} canManagePay={canManagePay} />
                 <DepartureActions employee={employee} />
               </>
             ) : (
@@ -80,11 +87,15 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
   );
 }
 
-function HomeBranchSections({ employeeId }: { employeeId: string }) {
+interface HomeBranchSectionsProps {
+  employeeId: string;
+  canManagePay: boolean;
+}
+
+function HomeBranchSections({ employeeId, canManagePay }: HomeBranchSectionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canUse } = useBranch();
-  const canManagePay = canUse('salaries_manage', 'payroll');
 
   return (
     <>

@@ -86,7 +86,7 @@ function ShareButton({ payslip, calculation }: PayslipProps) {
   return (
     <IconButton
       icon="share-outline"
-      label={t('payroll.payslip.share')}
+      label={t('documents.sharePdf')}
       isDisabled={isSharing}
       onPress={sharePdf}
     />

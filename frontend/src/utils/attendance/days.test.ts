@@ -1,4 +1,4 @@
-import { isShiftInProgress, listVisibleDays } from './days';
+import { getWorkedMinutes, isShiftInProgress, listVisibleDays } from './days';
 
 test.each([
   ['is in progress after clocking in', ['slot1'], [], true],
@@ -9,6 +9,16 @@ test.each([
   const punches = kinds.map((kind) => ({ kind }));
 
   expect(isShiftInProgress({ flags }, punches)).toBe(expected);
+});
+
+test.each([
+  ['includes a running interval', [], 240],
+  ['omits an interval whose last punch is missing', ['unpaired'], 180],
+])('the worked time %s', (_, flags, expectedMinutes) => {
+  const punches = [{ kind: 'slot3', punched_at: '2027-03-02T05:00:00Z' }];
+  const now = new Date('2027-03-02T06:00:00Z');
+
+  expect(getWorkedMinutes({ worked_minutes: 180, flags }, punches, now)).toBe(expectedMinutes);
 });
 
 describe('the days of a month', () => {

@@ -1,4 +1,4 @@
-import { closingKinds, findLastSlot, SLOT_KINDS } from './punchRules';
+import { closingKinds, findLastSlot, getWholeMinutesSince, SLOT_KINDS } from './punchRules';
 import type { AttendanceDay, AttendanceMonthResponse, ClockPunch } from '../../api/generated';
 import { joinDetails } from '../text';
 import { formatTime, getInstant } from '../time';
@@ -29,6 +29,12 @@ export function listVisibleDays(
 export function isShiftInProgress(day: AttendanceDay, punches: ClockPunch[]): boolean {
   const lastSlot = findLastSlot(punches);
   return lastSlot !== undefined && lastSlot.kind in closingKinds && !day.flags.includes('unpaired');
+}
+
+/** Includes the interval that is still running, as the Clock screen does. */
+export function getWorkedMinutes(day: AttendanceDay, punches: ClockPunch[], now: Date): number {
+  const openSlot = isShiftInProgress(day, punches) && findLastSlot(punches);
+  return day.worked_minutes + (openSlot ? getWholeMinutesSince(openSlot, now) : 0);
 }
 
 /** Returns text such as "09:00–12:00 · 13:00", in which an unpaired punch stands alone. */

@@ -1,6 +1,11 @@
-import type { AttendanceRequestSummary, AttendanceTotals, PunchKind } from '../../api/generated';
+import type {
+  AttendanceDay,
+  AttendanceRequestSummary,
+  AttendanceTotals,
+  PunchKind,
+} from '../../api/generated';
 import { i18n } from '../../i18n';
-import { joinDetails } from '../text';
+import { joinDetails, preventWrapping } from '../text';
 import { formatDuration, formatTime } from '../time';
 
 /** Slot 4 ends the day in 4-punch mode, and starts the second break in 6-punch mode. */
@@ -54,9 +59,11 @@ export function describeOvertimeAndLeave({
 }: AttendanceTotals): string {
   return joinDetails(
     approved_overtime_minutes > 0 &&
-      i18n.t('attendance.team.overtime', { hours: formatHours(approved_overtime_minutes) }),
+      preventWrapping(
+        i18n.t('attendance.team.overtime', { hours: formatHours(approved_overtime_minutes) }),
+      ),
     leave_day_count > 0 &&
-      i18n.t('attendance.team.leave', { days: formatDayCount(leave_day_count) }),
+      preventWrapping(i18n.t('attendance.team.leave', { days: formatDayCount(leave_day_count) })),
   );
 }
 
@@ -71,9 +78,31 @@ export function describeOpenItems(totals: AttendanceTotals): string {
   return joinDetails(
     ...fields.map(
       (field) =>
-        totals[field] > 0 && i18n.t(`attendance.openItems.${field}`, { count: totals[field] }),
+        totals[field] > 0 &&
+        preventWrapping(i18n.t(`attendance.openItems.${field}`, { count: totals[field] })),
     ),
   );
+}
+
+export function describeDayWithoutPunches(day: AttendanceDay): string {
+  if (!day.is_employed) {
+    return i18n.t('attendance.month.notEmployed');
+  }
+  if (!day.is_working_day) {
+    return i18n.t('attendance.month.dayOff');
+  }
+  return i18n.t(
+    day.leave_day_count < 1 ? 'attendance.month.noPunches' : 'attendance.month.onLeave',
+  );
+}
+
+export function describePaidShare(percent: number): string {
+  if (percent === 0) {
+    return i18n.t('attendance.leaveTypes.unpaid');
+  }
+  return percent === 100
+    ? i18n.t('attendance.leaveTypes.fullyPaid')
+    : i18n.t('attendance.leaveTypes.paidPercent', { percent });
 }
 
 export function getRequestTitle(request: AttendanceRequestSummary): string {

@@ -12,7 +12,7 @@ const STYLES = `
   h2 { margin-top: 28px; padding-bottom: 6px; border-bottom: 2px solid var(--text); font-size: 12px; letter-spacing: 1px; text-transform: uppercase; }
   .line, .net { display: flex; justify-content: space-between; align-items: center; gap: 24px; break-inside: avoid; }
   .line { padding: 10px 0; border-bottom: 1px solid var(--line); }
-  .line small { display: block; }
+  .line small { display: block; white-space: pre-line; }
   .amount { flex: none; }
   .total { font-weight: 700; }
   .stats { display: flex; gap: 12px; margin-top: 20px; }

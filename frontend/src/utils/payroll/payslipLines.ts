@@ -1,6 +1,7 @@
 /** The lines of a payslip, for the screen and the PDF alike. */
 import type { DeductionLine, PayCalculation } from '../../api/generated';
 import { i18n } from '../../i18n';
+import { describePaidShare } from '../attendance/text';
 import { formatDateRange } from '../dateRange';
 import { formatMoney, hasFraction } from '../money';
 import { formatDeduction } from '../sales/orders';
@@ -20,6 +21,18 @@ function hasFractionalLine({ terms, overtime_pay, deduction_lines }: PayCalculat
   return [terms.monthly_salary, overtime_pay, ...deductions].some(hasFraction);
 }
 
+function describeOvertime(calculation: PayCalculation): string | undefined {
+  const { approved_overtime_minutes, punched_overtime_minutes, terms, currency } = calculation;
+  if (approved_overtime_minutes === 0 && punched_overtime_minutes === 0) {
+    return undefined;
+  }
+  return i18n.t('payroll.payslip.overtimeBasis', {
+    approved: formatDuration(approved_overtime_minutes),
+    rate: formatMoney(terms.hourly_overtime_rate, currency),
+    punched: formatDuration(punched_overtime_minutes),
+  });
+}
+
 export function buildSummaryLines(calculation: PayCalculation) {
   const { currency, terms } = calculation;
   const keepsDecimals = hasFractionalLine(calculation);
@@ -34,11 +47,7 @@ export function buildSummaryLines(calculation: PayCalculation) {
     },
     overtime: {
       title: i18n.t('payroll.payslip.overtime'),
-      subtitle: i18n.t('payroll.payslip.overtimeBasis', {
-        approved: formatDuration(calculation.approved_overtime_minutes),
-        rate: formatMoney(terms.hourly_overtime_rate, currency),
-        punched: formatDuration(calculation.punched_overtime_minutes),
-      }),
+      subtitle: describeOvertime(calculation),
       value: formatMoney(calculation.overtime_pay, currency, keepsDecimals),
     },
     gross: {
@@ -57,17 +66,17 @@ export function buildSummaryLines(calculation: PayCalculation) {
 }
 
 export function buildDeductionLine(line: DeductionLine, calculation: PayCalculation): PayslipLine {
+  const period = joinDetails(
+    formatDateRange(line),
+    line.paid_percent > 0 && describePaidShare(line.paid_percent),
+  );
+  const basis = i18n.t('payroll.payslip.deductionBasis', {
+    days: line.day_count,
+    total: calculation.working_day_count,
+  });
   return {
     title: line.leave_type_name ?? i18n.t(`payroll.payslip.deductionKinds.${line.kind}`),
-    subtitle: joinDetails(
-      formatDateRange(line),
-      i18n.t('payroll.payslip.deductionBasis', {
-        days: line.day_count,
-        total: calculation.working_day_count,
-      }),
-      line.paid_percent > 0 &&
-        i18n.t('attendance.leaveTypes.paidPercent', { percent: line.paid_percent }),
-    ),
+    subtitle: `${period}\n${basis}`,
     value: formatDeduction(line.amount, calculation.currency, hasFractionalLine(calculation)),
   };
 }

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { PunchKind } from '../../../api/generated';
 import type { PunchOptions } from '../../../hooks/attendance/useClock';
-import type { Tone } from '../../../theme';
+import { spacing, type Tone } from '../../../theme';
 import type { ClockState, ShiftStatus } from '../../../utils/attendance/clockState';
 import { getClockOutLabel, getPunchLabel } from '../../../utils/attendance/text';
 import { formatDate, formatDuration } from '../../../utils/time';
@@ -58,7 +59,7 @@ export function ClockHero({ state, clockMode, onPunch }: ClockViewProps) {
         {formatDuration(state.workedMinutes)}
       </AppText>
       {nextKind && (
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" align="stretch" style={styles.buttons}>
           <Button
             variant="onHero"
             isFlexible
@@ -89,3 +90,5 @@ export function ClockHero({ state, clockMode, onPunch }: ClockViewProps) {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: spacing.xs } });

@@ -15,3 +15,12 @@ test.each([
 
   expect(onPunch.mock.calls).toEqual([[nextKind, { isEarlyClockOut: true }]]);
 });
+
+test('punched overtime says that it needs a request', async () => {
+  const dayPunches = [{ kind: 'ot_start', punched_at: '2027-03-02T10:00:00Z' }];
+  const state = { status: 'onOvertime', dayPunches };
+
+  await renderScreen(<ClockSlots state={state} clockMode={4} onPunch={jest.fn()} />);
+
+  expect(screen.getByText(/paid once you request it/)).toBeOnTheScreen();
+});

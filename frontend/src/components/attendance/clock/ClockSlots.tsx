@@ -7,7 +7,7 @@ import type { DisplayedPunch } from '../../../utils/attendance/clockState';
 import { OVERTIME_KINDS, SLOT_KINDS } from '../../../utils/attendance/punchRules';
 import { getPunchLabel } from '../../../utils/attendance/text';
 import { formatTime } from '../../../utils/time';
-import { Button, Icon, ListRow, Row, RowGroup, StatusPill } from '../../ui';
+import { AppText, Button, Icon, ListRow, Row, RowGroup, StatusPill } from '../../ui';
 
 /** The day's slots and overtime punches, and the overtime buttons. */
 export function ClockSlots({ state, clockMode, onPunch }: ClockViewProps) {
@@ -90,6 +90,11 @@ export function ClockSlots({ state, clockMode, onPunch }: ClockViewProps) {
           onPress={() => onPunch('ot_end')}
         />
       </Row>
+      {overtimePunches.length > 0 && (
+        <AppText variant="small" color="onSurfaceVariant">
+          {t('attendance.clock.overtimeHint')}
+        </AppText>
+      )}
     </>
   );
 }

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { LeaveTypeResponse } from '../../../api/generated';
 import type { LeavePeriodValues } from '../../../utils/attendance/leavePeriod';
+import { describePaidShare } from '../../../utils/attendance/text';
 import { ChipField, DateRangeField, SwitchField, TimeField } from '../../form';
-import { AppText, Grid, RowGroup } from '../../ui';
+import { Grid, RowGroup } from '../../ui';
 
 export function LeaveTypeField({ types }: { types: LeaveTypeResponse[] }) {
   const { t } = useTranslation();
@@ -13,19 +14,13 @@ export function LeaveTypeField({ types }: { types: LeaveTypeResponse[] }) {
   const leaveTypeId = useWatch({ control, name: 'leave_type_id' });
   const leaveType = types.find(({ id }) => id === leaveTypeId);
   return (
-    <>
-      <ChipField
-        control={control}
-        name="leave_type_id"
-        label={t('attendance.requests.leaveType')}
-        options={types.map(({ id, name }) => ({ value: id, label: name }))}
-      />
-      {leaveType && (
-        <AppText variant="small" color="onSurfaceVariant">
-          {t('attendance.requests.paidHint', { percent: leaveType.paid_percent })}
-        </AppText>
-      )}
-    </>
+    <ChipField
+      control={control}
+      name="leave_type_id"
+      label={t('attendance.requests.leaveType')}
+      options={types.map(({ id, name }) => ({ value: id, label: name }))}
+      hint={leaveType && describePaidShare(leaveType.paid_percent)}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AttendanceRequestDetail } from '../../../api/generated';
 import { useBranch } from '../../../contexts/BranchContext';
+import { describePaidShare } from '../../../utils/attendance/text';
 import { formatDateTime, formatTime } from '../../../utils/time';
 import { ListRow, RowGroup, ValueRow } from '../../ui';
 
@@ -31,10 +32,7 @@ export function RequestFacts({ request }: { request: AttendanceRequestDetail }) 
     <RowGroup>
       {request.reason !== '' && <ValueRow label={t('attendance.reason')} value={request.reason} />}
       {paid_percent !== null && (
-        <ValueRow
-          label={t('attendance.leaveTypes.paidShare')}
-          value={t('attendance.leaveTypes.percent', { percent: paid_percent })}
-        />
+        <ValueRow label={t('attendance.requests.pay')} value={describePaidShare(paid_percent)} />
       )}
       {replaced_punched_at !== null && (
         <ValueRow

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { RolesField } from '../roles/RolesField';
 
 export function InvitationSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { path, branch } = useBranch();
   const { showToast } = useFeedback();
   const creation = useMutation(addEmployeeMutation());
@@ -19,12 +21,13 @@ export function InvitationSheet({ onClose }: { onClose(): void }) {
     schema: zEmployeeCreateRequest,
     defaultValues: { name: '', email: '', is_bookable: true, role_ids: [] },
     async onSubmit(body) {
-      const { name, email } = await creation.mutateAsync({ path, body });
+      const { id, name, email } = await creation.mutateAsync({ path, body });
       showToast({
         title: t('organization.employees.added', { name }),
         message: t('employment.invitation.sent', { email }),
       });
       onClose();
+      navigation.navigate('Employee', { employeeId: id });
     },
   });
 
