@@ -39,7 +39,7 @@ test('a new resource appears with its capacity', async ({ phone, business }) => 
   await phone.tapButton('Increase Bookings at once');
   await phone.tapButton('Add resource');
 
-  await expect(phone.getButton('Studio A 2 bookings at a time')).toBeVisible();
+  await expect(phone.getButton('Studio A 2 bookings at once')).toBeVisible();
 });
 
 test('a break that ends before it starts is refused at its day', async ({ phone, business }) => {

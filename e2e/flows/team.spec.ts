@@ -62,7 +62,7 @@ test('a dismissed coach’s booking goes to a colleague, and the coach can be re
   await phone.openApp(business.owner, `/settings/employees/${jonas.employeeId}`);
 
   await phone.tapButton('End employment');
-  await phone.toggleSwitch('Sign them out now');
+  await phone.toggleSwitch('End their access now');
   await expect(phone.getButton(/Hana Sato.*Alex/s)).toBeVisible();
   await phone.tapButton('End employment on 2 Mar');
   await phone.tapButton(/^End employment$/);
@@ -139,7 +139,7 @@ test('a cancelled departure leaves the customers with their new coach', async ({
   const customer = await jonas.api.post('/customers', { name: 'Hana Sato', phone: '' });
   await phone.openApp(owner, `/settings/employees/${jonas.employeeId}`);
   await phone.tapButton('End employment');
-  await phone.tapButton('1 customer goes to');
+  await phone.tapButton('Coach for 1 customer');
   await phone.selectOption('Alex Chen');
   await phone.tapButton('End employment on 2 Mar');
   await phone.tapButton(/^End employment$/);

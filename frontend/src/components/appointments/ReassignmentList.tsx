@@ -60,7 +60,12 @@ export function ReassignmentList({
     const choice = choices.getChoice(booking);
     const colleague = staff.find(({ id }) => id === choice);
     if (colleague) {
-      return <StatusPill tone="primary" label={getFirstName(colleague.name)} />;
+      return (
+        <StatusPill
+          tone="primary"
+          label={t('reassignment.toColleague', { name: getFirstName(colleague.name) })}
+        />
+      );
     }
     if (choice === CANCEL_CHOICE) {
       return <StatusPill tone="error" label={t('common.actions.cancel')} />;

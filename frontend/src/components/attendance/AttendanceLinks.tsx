@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useBranch } from '../../contexts/BranchContext';
+import { MenuSection } from '../organization/MenuSection';
 import { ListRow, RowGroup } from '../ui';
 
 export function OwnAttendanceLinks() {
@@ -43,7 +44,7 @@ export function AttendanceMenu() {
   return (
     <>
       {!canUse('punches_own', 'attendance') && <OwnAttendanceLinks />}
-      <RowGroup>
+      <MenuSection title={t('organization.settings.team')}>
         {canUse('requests_approve', 'attendance') && (
           <ListRow
             icon="checkmark-done-outline"
@@ -73,7 +74,7 @@ export function AttendanceMenu() {
             onPress={() => navigation.navigate('Settlement')}
           />
         )}
-      </RowGroup>
+      </MenuSection>
     </>
   );
 }

@@ -33,10 +33,11 @@ interface ServiceSheetProps {
   /** Undefined to add a service. */
   service?: ServiceResponse;
   categories: CategoryResponse[];
+  hasResources: boolean;
   onClose(): void;
 }
 
-export function ServiceSheet({ service, categories, onClose }: ServiceSheetProps) {
+export function ServiceSheet({ service, categories, hasResources, onClose }: ServiceSheetProps) {
   const { t } = useTranslation();
   const { path, currency } = useBranch();
   const creation = useMutation(createServiceMutation());
@@ -97,7 +98,9 @@ export function ServiceSheet({ service, categories, onClose }: ServiceSheetProps
           control={control}
           name="is_resource_required"
           title={t('catalog.services.needsResource')}
-          subtitle={t('catalog.services.needsResourceHint')}
+          subtitle={t(
+            hasResources ? 'catalog.services.needsResourceHint' : 'catalog.services.noResourceHint',
+          )}
         />
       </RowGroup>
       <ClassCapacityFields

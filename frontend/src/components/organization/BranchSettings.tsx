@@ -47,20 +47,6 @@ export function BranchSettings() {
           title={t('availability.closures.title')}
           onPress={() => navigation.navigate('Closures')}
         />
-        {hasModule('attendance') && (
-          <ListRow
-            icon="sunny-outline"
-            title={t('attendance.leaveTypes.title')}
-            onPress={() => navigation.navigate('LeaveTypes')}
-          />
-        )}
-        {hasModule('contracts') && (
-          <ListRow
-            icon="document-text-outline"
-            title={t('contracts.templates.title')}
-            onPress={() => navigation.navigate('Templates')}
-          />
-        )}
         {hasModule('visitor_booking') && <BookingCodeRow />}
         {hasModule('messaging') && (
           <ListRow

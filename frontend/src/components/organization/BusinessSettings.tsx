@@ -12,8 +12,14 @@ import { BrandLogo, ListRow, RowGroup, Section } from '../ui';
 export function BusinessSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { brand, branch, default_merchant_name, is_default_merchant, is_organization_creator } =
-    useBranch();
+  const {
+    brand,
+    branch,
+    default_merchant_name,
+    is_default_merchant,
+    is_organization_creator,
+    hasModule,
+  } = useBranch();
   const [openSheet, setOpenSheet] = useState<'copy' | 'defaultMerchant'>();
   const closeSheet = () => setOpenSheet(undefined);
   const copyTargets = (useAccount().account?.memberships ?? []).filter(
@@ -32,6 +38,20 @@ export function BusinessSettings() {
           trailing={<BrandLogo brand={brand} size={28} />}
           onPress={() => navigation.navigate('Brand')}
         />
+        {hasModule('attendance') && (
+          <ListRow
+            icon="sunny-outline"
+            title={t('attendance.leaveTypes.title')}
+            onPress={() => navigation.navigate('LeaveTypes')}
+          />
+        )}
+        {hasModule('contracts') && (
+          <ListRow
+            icon="document-text-outline"
+            title={t('contracts.templates.title')}
+            onPress={() => navigation.navigate('Templates')}
+          />
+        )}
         <ListRow
           icon="shield-checkmark-outline"
           title={t('business.defaultMerchant.title')}

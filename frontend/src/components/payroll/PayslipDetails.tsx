@@ -49,7 +49,7 @@ export function PayslipDetails({ payslip, calculation }: PayslipProps) {
         </AppText>
       </HeroCard>
       {!calculation.has_pay_terms && <MissingPayTermsNotice payslip={payslip} />}
-      {status === 'estimate' && (
+      {calculation.has_pay_terms && status === 'estimate' && (
         <Banner tone="neutral" title={t('payroll.payslip.statusNotes.estimate')} />
       )}
       <Section title={t('payroll.payslip.earnings')}>
@@ -63,7 +63,7 @@ export function PayslipDetails({ payslip, calculation }: PayslipProps) {
           <ListRow {...lines.gross} />
         </RowGroup>
       </Section>
-      {deduction_lines.length > 0 && (
+      {calculation.has_pay_terms && deduction_lines.length > 0 && (
         <Section title={t('payroll.payslip.deductions')}>
           <RowGroup>
             {deduction_lines.map((line) => (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AccountResponse } from '../../api/generated';
 import { getAccountOptions } from '../../api/generated/@tanstack/react-query.gen';
@@ -22,7 +22,7 @@ export function BranchPickerScreen() {
     if (memberships.length > 0) {
       return (
         <>
-          <AppText role="heading" variant="display" style={!isSwitching && styles.topTitle}>
+          <AppText role="heading" variant="display">
             {t('auth.branches.title')}
           </AppText>
           <BranchList memberships={memberships} />
@@ -59,7 +59,11 @@ export function BranchPickerScreen() {
   }
 
   return (
-    <Screen header={isSwitching && <ScreenHeader />} footer={<SignedInUserRow />} query={query}>
+    <Screen
+      header={isSwitching ? <ScreenHeader /> : <View style={styles.topSpacer} />}
+      footer={<SignedInUserRow />}
+      query={query}
+    >
       <QueryView query={query}>{renderAccount}</QueryView>
       {query.data?.memberships.length === 0 && <DeleteAccountButton />}
     </Screen>
@@ -67,5 +71,5 @@ export function BranchPickerScreen() {
 }
 
 const styles = StyleSheet.create({
-  topTitle: { marginTop: spacing.xl },
+  topSpacer: { height: spacing.xl },
 });

@@ -91,6 +91,7 @@ export function ServicesScreen() {
         <ServiceSheet
           service={serviceEditor.item}
           categories={query.data?.categories ?? []}
+          hasResources={Boolean(query.data?.activeResources.length)}
           onClose={serviceEditor.close}
         />
       )}

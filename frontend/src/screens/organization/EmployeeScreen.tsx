@@ -47,7 +47,7 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ employeeId: string
               ) : (
                 <EmployeeAvatar employeeId={employee.id} name={employee.name} size={64} />
               )}
-              <Stack isFlexible align="flex-start">
+              <Stack isFlexible gap="xs" align="flex-start">
                 <AppText role="heading" variant="title">
                   {employee.name}
                 </AppText>

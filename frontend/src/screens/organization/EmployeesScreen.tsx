@@ -66,7 +66,10 @@ export function EmployeesScreen() {
       <ListRow
         leading={<EmployeeAvatar employeeId={employee.id} name={employee.name} />}
         title={employee.name}
-        subtitle={joinDetails(formatList(employee.role_names), employee.employee_number)}
+        subtitle={joinDetails(
+          formatList(employee.role_names),
+          t('employment.list.number', { number: employee.employee_number }),
+        )}
         trailing={<EmployeeStatusPill employee={employee} />}
         onPress={() => navigation.navigate('Employee', { employeeId: employee.id })}
       />

@@ -7,7 +7,8 @@ import { AttendanceMenu } from '../../components/attendance/AttendanceLinks';
 import { SignedInUserRow } from '../../components/auth/SignedInUserRow';
 import { IdCardRow } from '../../components/identity/IdCardRow';
 import { MessageLogRow } from '../../components/messaging/MessageLogRow';
-import { AppText, ListRow, RowGroup, Screen } from '../../components/ui';
+import { MenuSection } from '../../components/organization/MenuSection';
+import { AppText, ListRow, Row, Screen, TextButton } from '../../components/ui';
 import { BookingCodeRow } from '../../components/visitors/BookingCodeRow';
 import { useBranch } from '../../contexts/BranchContext';
 import { listReportGroups } from '../../utils/reports/access';
@@ -20,10 +21,19 @@ export function MoreScreen() {
 
   return (
     <Screen header={<BranchHeader />}>
-      <AppText role="heading" variant="title">
-        {t('common.tabs.more')}
-      </AppText>
-      <RowGroup>
+      <Row justify="space-between">
+        <AppText role="heading" variant="title">
+          {t('common.tabs.more')}
+        </AppText>
+        {SETTINGS_PERMISSIONS.some(hasPermission) && (
+          <TextButton
+            icon="settings-outline"
+            label={t('organization.settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
+      </Row>
+      <MenuSection title={t('organization.more.sales')}>
         {canUse('orders_checkout', 'checkout') && (
           <ListRow
             icon="receipt-outline"
@@ -45,9 +55,9 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('Reports')}
           />
         )}
-      </RowGroup>
+      </MenuSection>
       <AttendanceMenu />
-      <RowGroup>
+      <MenuSection title={t('customers.title')}>
         {hasPermission('customers_merge') && (
           <ListRow
             icon="git-merge-outline"
@@ -57,23 +67,8 @@ export function MoreScreen() {
         )}
         {canUse('messages_send', 'messaging') && <MessageLogRow />}
         {hasModule('visitor_booking') && <BookingCodeRow />}
-      </RowGroup>
-      <RowGroup>
-        {SETTINGS_PERMISSIONS.some(hasPermission) && (
-          <ListRow
-            icon="settings-outline"
-            title={t('organization.settings.title')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-        )}
-        <ListRow
-          icon="swap-horizontal-outline"
-          title={t('auth.branches.switch')}
-          detail={branch.name}
-          onPress={() => navigation.navigate('SwitchBranch')}
-        />
-      </RowGroup>
-      <RowGroup>
+      </MenuSection>
+      <MenuSection title={t('organization.more.personal')}>
         <SignedInUserRow />
         <IdCardRow />
         <ListRow
@@ -81,7 +76,13 @@ export function MoreScreen() {
           title={t('account.title')}
           onPress={() => navigation.navigate('Account')}
         />
-      </RowGroup>
+        <ListRow
+          icon="swap-horizontal-outline"
+          title={t('auth.branches.switch')}
+          detail={branch.name}
+          onPress={() => navigation.navigate('SwitchBranch')}
+        />
+      </MenuSection>
     </Screen>
   );
 }

@@ -23,7 +23,6 @@ export function RolesScreen() {
   const { path, brand } = useBranch();
   const query = useQuery(listRolesOptions({ path }));
   const addAction = { label: t('roles.add'), onPress: () => navigation.navigate('Role') };
-  const description = t('roles.description', { brand: brand.name });
 
   function renderRoles(roles: RoleResponse[]) {
     if (roles.length === 0) {
@@ -31,7 +30,7 @@ export function RolesScreen() {
         <EmptyState
           illustration="key"
           title={t('roles.emptyTitle')}
-          message={description}
+          message={t('roles.emptyMessage')}
           action={addAction}
         />
       );
@@ -52,7 +51,7 @@ export function RolesScreen() {
           ))}
         </RowGroup>
         <AppText variant="small" color="onSurfaceVariant">
-          {description}
+          {t('roles.description', { brand: brand.name })}
         </AppText>
       </>
     );

@@ -30,7 +30,7 @@ export function CustomerHandoverField({
           icon="people-outline"
           title={t('employment.departure.customers', { count: customer_count })}
           subtitle={brand_name}
-          detail={coaches.find(({ id }) => id === coachId)?.name ?? t('customers.form.noCoach')}
+          detail={coaches.find(({ id }) => id === coachId)?.name ?? t('common.none')}
           onPress={coaches.length > 0 ? () => setIsChoosing(true) : undefined}
         />
       </RowGroup>
