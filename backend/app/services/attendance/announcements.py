@@ -28,6 +28,10 @@ DECISION_NOTIFICATION_KINDS = {
 }
 
 
+def build_request_link(request_id: UUID) -> NotificationLink:
+    return NotificationLink(target=LinkTarget.ATTENDANCE_REQUEST, record_id=request_id)
+
+
 async def notify_at_home_branch(
     session: AsyncSession, access: BranchAccess, home_branch_id: UUID, draft: NotificationDraft
 ) -> None:
@@ -49,7 +53,7 @@ async def announce_request(
             employee_ids=[employment.id],
         )
 
-    link = NotificationLink(target=LinkTarget.ATTENDANCE_REQUEST, record_id=request.id)
+    link = build_request_link(request.id)
     params: NotificationParams = {
         "employee_name": employment.name,
         "date": request.first_date.isoformat(),

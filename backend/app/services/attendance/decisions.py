@@ -15,7 +15,7 @@ from app.rules.permissions import Permission
 from app.schemas.attendance_requests import AttendanceRequestDetail, RequestDecision
 from app.schemas.events import EventType
 from app.schemas.punches import ManualPunchRequest
-from app.services.attendance.announcements import announce_request
+from app.services.attendance.announcements import announce_request, build_request_link
 from app.services.attendance.employments import Employment, load_employment
 from app.services.attendance.punch_edits import find_replaced_punch, write_punch
 from app.services.attendance.request_reads import can_decide_for, get_request
@@ -23,6 +23,7 @@ from app.services.audit import record_audit_entry
 from app.services.auth.access import load_access_by_branch
 from app.services.context import BranchAccess
 from app.services.events import publish_event
+from app.services.notifications.inbox import mark_linked_read
 from app.services.payroll.month_lock import edit_period
 from app.services.queries import load_entity
 
@@ -45,6 +46,7 @@ async def decide_request(
         await _apply_correction(session, access, employment, request)
     if request.kind == RequestKind.LEAVE and decision.status != RequestStatus.REJECTED:
         await _publish_availability_change(session, access, employment.id)
+    await mark_linked_read(session, access, build_request_link(request_id))
     record_audit_entry(
         session,
         access,

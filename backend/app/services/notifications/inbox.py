@@ -11,9 +11,9 @@ from app.models.notifications import Notification
 from app.models.organization import Branch, Employee
 from app.schemas.common import Instant, Page, PageQuery
 from app.schemas.events import EventType
-from app.schemas.notifications import NotificationResponse, UnreadSummary
+from app.schemas.notifications import NotificationLink, NotificationResponse, UnreadSummary
 from app.services.auth.access import GRANTS_QUERY
-from app.services.context import UserAccess
+from app.services.context import BranchAccess, UserAccess
 from app.services.events import publish_event
 from app.services.pagination import SortKey, fetch_page
 from app.services.queries import fetch_rows, get_response_columns
@@ -79,6 +79,30 @@ async def mark_one_read(session: AsyncSession, user: UserAccess, notification_id
 
 async def mark_all_read(session: AsyncSession, user: UserAccess) -> None:
     await _mark_read(session, user, IS_UNREAD)
+
+
+async def mark_linked_read(
+    session: AsyncSession, access: BranchAccess, link: NotificationLink
+) -> None:
+    """Mark the caller's notifications that open `link`, once they have done what those ask."""
+    statement = (
+        update(Notification)
+        .where(
+            col(Notification.user_id) == access.user_id,
+            col(Notification.employee_id) == access.employee_id,
+            col(Notification.link) == link.model_dump(mode="json"),
+            IS_UNREAD,
+        )
+        .values(is_read=True)
+        .returning(col(Notification.id))
+    )
+    if await fetch_rows(session, statement):
+        await publish_event(
+            session,
+            EventType.NOTIFICATION_READ,
+            access.branch_id,
+            employee_ids=[access.employee_id],
+        )
 
 
 async def _mark_read(

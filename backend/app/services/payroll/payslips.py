@@ -16,7 +16,12 @@ from app.services.attendance.employments import load_employment, require_read_pe
 from app.services.attendance.months import EmployeeMonth, load_employee_months
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
-from app.services.payroll.storage import load_settlements, publish_settlement_change
+from app.services.notifications.inbox import mark_linked_read
+from app.services.payroll.storage import (
+    build_payslip_link,
+    load_settlements,
+    publish_settlement_change,
+)
 from app.services.queries import ResultRow, fetch_rows
 
 UNCONFIRMED_MONTH_QUERY = select(func.max(col(Settlement.month))).where(
@@ -81,6 +86,7 @@ async def confirm_payslip(
         record_audit_entry(
             session, access, AuditAction.SETTLEMENT_CONFIRMED, settlement.id, month=month
         )
+        await mark_linked_read(session, access, build_payslip_link(month))
         await publish_settlement_change(session, employment.home_branch_id)
 
 

@@ -46,6 +46,10 @@ def build_settlement_filter(employments: list[Employment], month: str) -> Column
     return (col(Settlement.employee_id) == any_(employee_ids)) & (col(Settlement.month) == month)
 
 
+def build_payslip_link(month: str) -> NotificationLink:
+    return NotificationLink(target=LinkTarget.PAYSLIP, date=list_month_dates(month)[0])
+
+
 async def load_settlements(
     session: AsyncSession, employments: list[Employment], month: str
 ) -> dict[UUID, Settlement]:
@@ -82,7 +86,7 @@ async def store_settlements(
     draft = NotificationDraft(
         kind=NotificationKind.SETTLEMENT_READY,
         params={"month": month},
-        link=NotificationLink(target=LinkTarget.PAYSLIP, date=list_month_dates(month)[0]),
+        link=build_payslip_link(month),
         employee_ids=changed_ids,
     )
     await notify_at_home_branch(session, access, home_branch_id, draft)

@@ -107,6 +107,17 @@ async def test_decision_notifies_the_employee(server, client, coach, pending_lea
     assert await list_notification_kinds(server, coach) == ["request_rejected"]
 
 
+async def test_decision_marks_only_its_own_notification_as_read(
+    server, branch, coach, pending_leave
+):
+    get_body(await request_overtime(coach.client))
+
+    await decide_request(branch.owner.client, pending_leave)
+
+    notifications = await list_notifications(server, branch.owner)
+    assert [item["kind"] for item in notifications if item["is_read"]] == ["leave_requested"]
+
+
 async def test_home_counts_only_requests_that_the_caller_may_decide(manager, pending_leave):
     get_body(await request_overtime(manager.client))
 

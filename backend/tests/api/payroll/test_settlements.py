@@ -70,6 +70,13 @@ async def test_unsettled_month_needs_the_permission_to_lock(employee):
     assert get_body(await employee.client.get("/home"))["unsettled_month"] is None
 
 
+async def test_confirming_marks_the_notification_as_read(server, employee, sent_payslip):
+    get_body(await confirm_payslip(employee, sent_payslip))
+
+    [notification] = await list_notifications(server, employee)
+    assert notification["is_read"]
+
+
 async def test_changed_figures_clear_the_confirmation(client, employee, sent_payslip):
     get_body(await confirm_payslip(employee, sent_payslip))
 
