@@ -34,10 +34,7 @@ export function EmployeeTotalsRow({
   const { t } = useTranslation();
   const { totals } = employee;
   const openItems = joinDetails(warning, describeOpenItems(totals));
-  const summary = joinDetails(
-    t('attendance.team.worked', { hours: formatHours(totals.worked_minutes) }),
-    describeOvertimeAndLeave(totals),
-  );
+  const overtimeAndLeave = describeOvertimeAndLeave(totals);
 
   const content = (
     <Row gap="md" style={styles.row}>
@@ -52,7 +49,8 @@ export function EmployeeTotalsRow({
           {value ? <AppText weight="semiBold">{value}</AppText> : null}
         </Row>
         <AppText variant="small" color="onSurfaceVariant">
-          {summary}
+          {t('attendance.team.worked', { hours: formatHours(totals.worked_minutes) })}
+          {overtimeAndLeave ? `\n${overtimeAndLeave}` : null}
         </AppText>
         {openItems ? (
           <AppText variant="small" weight="medium" color="warning">

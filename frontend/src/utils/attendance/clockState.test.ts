@@ -18,6 +18,12 @@ test('a second punch made with Clock out ends the day at once', () => {
   expect(buildState(['09:00', '15:00'], '15:00', { clockOutTime }).status).toBe('finished');
 });
 
+test('a double tap on Clock out, whose second punch is ignored, ends the day', () => {
+  const clockOutTime = '2027-03-02T07:00:00.080Z';
+
+  expect(buildState(['09:00', '15:00'], '15:01', { clockOutTime }).status).toBe('finished');
+});
+
 test('the clock-out of an earlier day does not end a break', () => {
   const clockOutTime = '2027-03-01T04:00:00.000Z';
 

@@ -1,6 +1,4 @@
 /** What the Clock screen shows, from the server's punches and those still on the phone. */
-import { isEqual } from 'date-fns/isEqual';
-
 import {
   closingKinds,
   evaluatePunch,
@@ -75,7 +73,8 @@ export function findEarlyClockOut<Punch extends ClockPunch>(
   if (!lastSlot || getSlotStatus(lastSlot, clockMode) !== 'onBreak') {
     return undefined;
   }
-  const isMarked = clockOutTime !== null && isEqual(lastSlot.punched_at, clockOutTime);
+  const isMarked =
+    clockOutTime !== null && Date.parse(clockOutTime) >= Date.parse(lastSlot.punched_at);
   return isMarked || exceedsBreakDuration(lastSlot, now) ? lastSlot : undefined;
 }
 

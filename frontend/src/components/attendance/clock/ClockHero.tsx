@@ -8,7 +8,7 @@ import { spacing, type Tone } from '../../../theme';
 import type { ClockState, ShiftStatus } from '../../../utils/attendance/clockState';
 import { getClockOutLabel, getPunchLabel } from '../../../utils/attendance/text';
 import { formatDate, formatDuration } from '../../../utils/time';
-import { AppText, Button, HeroCard, Row, StatusPill } from '../../ui';
+import { AppText, Button, HeroCard, Row, StatusPill, TextButton } from '../../ui';
 
 /** The button changes to the next punch at once, which a double tap would otherwise record. */
 const DOUBLE_TAP_GUARD_MS = 2000;
@@ -58,14 +58,14 @@ export function ClockHero({ state, clockMode, onPunch }: ClockViewProps) {
       <AppText variant="display" color="onHero">
         {formatDuration(state.workedMinutes)}
       </AppText>
-      {nextKind && (
+      {nextKind && status !== 'finished' && (
         <Row gap="sm" align="stretch" style={styles.buttons}>
           <Button
             variant="onHero"
             isFlexible
             label={
-              status === 'finished'
-                ? t('attendance.clock.clockInAgain')
+              canClockOutEarly
+                ? t('attendance.punchKinds.slot2')
                 : getPunchLabel(nextKind, clockMode)
             }
             isDisabled={isGuardActive}
@@ -86,6 +86,17 @@ export function ClockHero({ state, clockMode, onPunch }: ClockViewProps) {
         <AppText variant="small" color="onHeroVariant">
           {t(`attendance.clock.hints.${status}`)}
         </AppText>
+      )}
+      {nextKind && status === 'finished' && (
+        <Row>
+          <TextButton
+            icon="log-in-outline"
+            color="onHero"
+            label={t('attendance.clock.clockInAgain')}
+            isDisabled={isGuardActive}
+            onPress={() => handlePunch(nextKind)}
+          />
+        </Row>
       )}
     </HeroCard>
   );
