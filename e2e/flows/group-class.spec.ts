@@ -200,3 +200,14 @@ test('an ended class is finished from Home in one step', async ({
   const { seats } = await business.owner.api.get(`/class-sessions/${id}`);
   expect(seats.map((seat) => seat.status)).toEqual(['completed', 'no_show']);
 });
+
+test('a class without check-ins is ticked in one tap', async ({ phone, business, clock }) => {
+  const { id } = await scheduleClass(business, ['Ann Wu', 'Ben Adler']);
+  clock.now = getInstant('10:05');
+  await phone.openApp(business.owner, `/classes/${id}`);
+  await phone.tapButton('Finish class');
+
+  await phone.tapButton('Tick everyone');
+
+  await expect(phone.getButton('Finish: everyone came')).toBeVisible();
+});

@@ -50,6 +50,20 @@ test('a refund above the payment names the limit', async ({ phone, page, busines
   await expect(page.getByRole('alert').last()).toHaveText('You can refund up to NT$1,200.');
 });
 
+test('a refund can be retried after its response was lost', async ({ phone, page, business }) => {
+  await phone.openApp(business.owner, `/orders/${(await createPaidVisit(business)).id}`);
+  await phone.tapButton('Refund');
+  await phone.fillField('Amount', '1000');
+  await phone.fillField('Reason', 'Injury');
+  await page.route('**/refunds', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.tapButton('Refund NT$1,000');
+  await expect(phone.getText('Partly refunded')).toBeVisible();
+
+  await phone.tapButton('Try again');
+
+  await expect(phone.getText('Refund recorded')).toBeVisible();
+});
+
 test('a voided invoice is replaced by one with the next number', async ({ phone, business }) => {
   const order = await createPaidVisit(business);
   await phone.openApp(business.owner, `/orders/${order.id}`);

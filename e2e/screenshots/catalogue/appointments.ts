@@ -199,7 +199,7 @@ export const appointmentScreens = {
       },
       {
         ended: chainSteps(setSmallViewport, reloadAt('14:35'), expectText('Ended')),
-        completion: chainSteps(tapButtons('Finish class'), tapFirst('checkbox', 'Ben')),
+        completion: tapButtons('Finish class'),
       },
     ],
   },

@@ -315,7 +315,7 @@ main,
   width: min(100% - 56px, 400px);
   margin: auto;
   padding: 24px;
-  border: 0;
+  border: 1px solid var(--line);
   border-radius: 24px;
   color: inherit;
 }

@@ -11,7 +11,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { formatAttendeeName } from '../../utils/appointments/checkIn';
 import { isOpenStatus } from '../../utils/appointments/status';
 import { ChecklistField, FormSheet } from '../form';
-import { AppText, Avatar } from '../ui';
+import { AppText, Avatar, TextButton } from '../ui';
 
 interface ClassCompletionSheetProps {
   classSession: ClassSessionDetail;
@@ -23,7 +23,7 @@ export function ClassCompletionSheet({ classSession, onClose }: ClassCompletionS
   const { path } = useBranch();
   const { showToast } = useFeedback();
   const completion = useMutation(completeClassSessionMutation());
-  const { control, submission } = useAppForm({
+  const { form, control, submission } = useAppForm({
     schema: zClassCompletionRequest,
     defaultValues: { attended_seat_ids: [] },
     async onSubmit(body) {
@@ -37,6 +37,11 @@ export function ClassCompletionSheet({ classSession, onClose }: ClassCompletionS
   const bookedSeats = openSeats.filter(({ status }) => status === 'booked');
   const noShowCount = bookedSeats.filter(({ id }) => !attendedIds.includes(id)).length;
 
+  function selectAllSeats(): void {
+    const seatIds = bookedSeats.map(({ id }) => id);
+    form.setValue('attended_seat_ids', seatIds, { shouldDirty: true });
+  }
+
   return (
     <FormSheet
       title={t('classes.completion.action')}
@@ -48,6 +53,14 @@ export function ClassCompletionSheet({ classSession, onClose }: ClassCompletionS
       onClose={onClose}
     >
       <AppText color="onSurfaceVariant">{t('classes.completion.message')}</AppText>
+      {bookedSeats.length > 1 && (
+        <TextButton
+          icon="checkmark-done-outline"
+          label={t('classes.completion.selectAll')}
+          isDisabled={noShowCount === 0}
+          onPress={selectAllSeats}
+        />
+      )}
       {bookedSeats.length > 0 && (
         <ChecklistField
           control={control}

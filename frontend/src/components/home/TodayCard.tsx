@@ -62,7 +62,12 @@ function NextAppointment({ appointment }: { appointment: AppointmentSummary }) {
   if (classSessionId !== null) {
     const openRoster = () => navigation.navigate('ClassRoster', { classSessionId });
     return (
-      <HeroPerson name={appointment.service_name} description={description} onPress={openRoster}>
+      <HeroPerson
+        icon="people-outline"
+        name={appointment.service_name}
+        description={description}
+        onPress={openRoster}
+      >
         <Button variant="onHero" isCompact label={t('home.openRoster')} onPress={openRoster} />
       </HeroPerson>
     );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
@@ -66,15 +66,31 @@ export function HeroStats({ stats }: { stats: { label: string; value: string | n
 interface HeroPersonProps extends PropsWithChildren {
   name: string;
   description: string;
+  /** Replaces the avatar, for a group of people. */
+  icon?: IconName;
   hasChevron?: boolean;
   onPress?(): void;
 }
 
 /** A person in a `HeroCard`. `children` are actions at the end of the row. */
-export function HeroPerson({ name, description, hasChevron, onPress, children }: HeroPersonProps) {
+export function HeroPerson({
+  name,
+  description,
+  icon,
+  hasChevron,
+  onPress,
+  children,
+}: HeroPersonProps) {
+  const colors = useColors();
   const identity = (
     <Row gap="md">
-      <Avatar name={name} />
+      {icon ? (
+        <View style={[styles.iconCircle, { backgroundColor: colors.heroOutline }]}>
+          <Icon name={icon} color="onHero" />
+        </View>
+      ) : (
+        <Avatar name={name} />
+      )}
       <Stack isFlexible>
         <AppText weight="medium" color="onHero" numberOfLines={2}>
           {name}
@@ -104,6 +120,13 @@ export function HeroPerson({ name, description, hasChevron, onPress, children }:
 
 const styles = StyleSheet.create({
   person: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  iconCircle: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   card: { padding: spacing.page, gap: spacing.sm, borderRadius: radius.hero },
   label: { flexShrink: 1 },
   // In the dark scheme, a pill is as dark as the card.
