@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OUTPUT_DIRECTORY = 'frontend/dist';
-const MAX_BUNDLE_BYTES = 8_300_000;
+const MAX_BUNDLE_BYTES = 7_700_000;
 // Five weights of Outfit, and Ionicons.
 const MAX_FONT_COUNT = 6;
 
