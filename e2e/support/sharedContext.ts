@@ -20,8 +20,8 @@ async function resetContext(storagePage: Page): Promise<void> {
   await context.clearCookies();
   await storagePage.evaluate(() => localStorage.clear());
 
-  const dateSource = await storagePage.evaluate(() => String(Date));
-  expect(dateSource, 'page.clock requires needsOwnContext=true').toContain('[native code]');
+  const clockSource = await storagePage.evaluate(() => String(Date.now));
+  expect(clockSource, 'page.clock requires needsOwnContext=true').toContain('[native code]');
 }
 
 /**
