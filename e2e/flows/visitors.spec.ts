@@ -164,21 +164,25 @@ test('the private web page asks within view before it cancels', async ({
   await expect(phone.getButton('Yes, cancel it')).toBeInViewport({ ratio: 1 });
 });
 
-test('an open confirmation shows the check-in without a reload', async ({
-  phone,
-  page,
-  api,
-  business,
-}) => {
-  const { url, check_in_code } = await bookAsVisitor(api, business, '09:00');
-  await page.clock.install();
-  await phone.openApp(undefined, new URL(url).pathname);
-  await expect(phone.getText('You’re booked')).toBeVisible();
+test.describe(() => {
+  test.use({ needsOwnContext: true });
 
-  await business.owner.api.post('/check-ins', { code: check_in_code });
-  await page.clock.fastForward('00:30');
+  test('an open confirmation shows the check-in without a reload', async ({
+    phone,
+    page,
+    api,
+    business,
+  }) => {
+    const { url, check_in_code } = await bookAsVisitor(api, business, '09:00');
+    await page.clock.install();
+    await phone.openApp(undefined, new URL(url).pathname);
+    await expect(phone.getText('You’re booked')).toBeVisible();
 
-  await expect(phone.getText('You’re checked in')).toBeVisible();
+    await business.owner.api.post('/check-ins', { code: check_in_code });
+    await page.clock.fastForward('00:30');
+
+    await expect(phone.getText('You’re checked in')).toBeVisible();
+  });
 });
 
 test.describe('a cancelled booking', () => {
