@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, true
-from sqlalchemy.orm import aliased
+from sqlalchemy import CompoundSelect, Subquery, func, or_, select, true, union_all
+from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +19,8 @@ MAX_CANDIDATE_COUNT = 10
 MAX_SUGGESTION_COUNT = 100
 # Only the newest customers are compared with all the others, which bounds the cost of the list.
 SCANNED_CUSTOMER_COUNT = 1000
+
+OLDER_CUSTOMERS = class_mapper(Customer).local_table.alias()
 
 
 async def list_merge_candidates(
@@ -44,15 +46,17 @@ async def list_merge_suggestions(
 ) -> list[CustomerMergeSuggestion]:
     """Pair each recent customer with the oldest one that they probably duplicate."""
     scope = build_active_customer_scope(access)
-    newest_query = (
-        select(Customer)
+    recent = (
+        CUSTOMERS_QUERY.add_columns(
+            col(Customer.brand_id), col(Customer.search_name), col(Customer.email)
+        )
         .where(scope)
         .order_by(col(Customer.id).desc())
         .limit(SCANNED_CUSTOMER_COUNT)
+        .subquery()
     )
-    recent = aliased(Customer, newest_query.subquery())
     original = (
-        CUSTOMERS_QUERY.where(scope, col(Customer.id) < recent.id, _build_duplicate_filter(recent))
+        CUSTOMERS_QUERY.where(scope, col(Customer.id).in_(_build_older_matches_query(recent)))
         .order_by(col(Customer.created_at), col(Customer.id))
         .limit(1)
         .lateral()
@@ -60,12 +64,12 @@ async def list_merge_suggestions(
     statement: RowQuery = (
         select(
             original,
-            col(recent.id).label("duplicate_id"),
-            col(recent.name).label("duplicate_name"),
-            col(recent.phone).label("duplicate_phone"),
+            recent.c.id.label("duplicate_id"),
+            recent.c.name.label("duplicate_name"),
+            recent.c.phone.label("duplicate_phone"),
         )
         .join_from(recent, original, true())
-        .order_by(col(recent.id).desc())
+        .order_by(recent.c.id.desc())
         .limit(MAX_SUGGESTION_COUNT)
     )
     return [
@@ -79,14 +83,24 @@ async def list_merge_suggestions(
     ]
 
 
-def _build_duplicate_filter(other: type[Customer]) -> ColumnElement[bool]:
+def _build_older_matches_query(recent: Subquery) -> CompoundSelect[UUID]:
     """Families share a phone number and strangers share a name, so neither is enough alone."""
-    name, other_name = col(Customer.search_name), col(other.search_name)
+    older, newer = OLDER_CUSTOMERS.c, recent.c
+    has_same_name = older.search_name == newer.search_name
     # Null when either has no phone number.
-    has_same_phone = col(Customer.phone) == other.phone
-    has_same_email = col(Customer.email) == other.email
-    is_part_of_name = (func.strpos(name, other_name) > 0) | (func.strpos(other_name, name) > 0)
-    return or_(
-        and_(name == other_name, has_same_phone.is_not(False) | has_same_email),
-        and_(has_same_phone, is_part_of_name),
+    has_same_phone = older.phone == newer.phone
+    is_part_of_name = or_(
+        func.strpos(older.search_name, newer.search_name) > 0,
+        func.strpos(newer.search_name, older.search_name) > 0,
+    )
+    older_ids = (
+        select(older.id)
+        .where(older.brand_id == newer.brand_id, older.id < newer.id)
+        .correlate(recent)
+    )
+    # Apart, the first case needs only an index. Joined by OR, they read the row of each namesake.
+    return union_all(
+        older_ids.where(has_same_name, has_same_phone.is_not(False)),
+        older_ids.where(has_same_name, newer.email.is_not(None), older.email == newer.email),
+        older_ids.where(has_same_phone, is_part_of_name),
     )
