@@ -8,6 +8,8 @@ from pydantic import BaseModel
 from app.rules.local_time import get_month, list_month_dates
 from app.rules.permissions import Module, ReportGroup
 
+PERCENT_PRECISION = Decimal("0.1")
+
 # Besides the reports module, a report needs the module of the records that it counts.
 REPORT_MODULES = {
     ReportGroup.REVENUE: Module.CHECKOUT,
@@ -59,7 +61,7 @@ def calculate_percent(part: Decimal | int, whole: Decimal | int) -> float | None
     """Round half up to one decimal place. Return None unless `whole` is positive."""
     if whole <= 0:
         return None
-    return float((Decimal(100) * part / whole).quantize(Decimal("0.1"), ROUND_HALF_UP))
+    return float((Decimal(100) * part / whole).quantize(PERCENT_PRECISION, ROUND_HALF_UP))
 
 
 def calculate_change_percent(value: Decimal | int, previous_value: Decimal | int) -> float | None:

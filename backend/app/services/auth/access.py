@@ -21,6 +21,9 @@ from app.services.auth.sessions import load_user_access
 from app.services.context import BranchAccess, UserAccess
 from app.services.queries import ResultRow, RowQuery, fetch_rows
 
+ALL_PERMISSIONS = frozenset(Permission)
+ALL_REPORT_GROUPS = frozenset(ReportGroup)
+
 IS_DEFAULT_MERCHANT = col(Brand.default_merchant_id) == Employee.id
 
 # One row per employee, branch and role. A default merchant has a row even without a role.
@@ -124,7 +127,7 @@ def build_branch_access(grants: list[ResultRow], now: datetime) -> BranchAccess:
     """Merge the `GRANTS_QUERY` rows of one employee at one branch."""
     first_grant = grants[0]
     if first_grant.is_default_merchant:
-        permissions, report_groups = frozenset(Permission), frozenset(ReportGroup)
+        permissions, report_groups = ALL_PERMISSIONS, ALL_REPORT_GROUPS
     else:
         permissions = get_effective_permissions(
             permission for grant in grants for permission in grant.permissions

@@ -76,9 +76,10 @@ def _count_not_cancelled(sums: Sums) -> int:
 
 def _build_figures(sums: Sums) -> dict[str, Any]:
     """Return the fields of `AppointmentCounts`."""
-    outcome_count = _count_not_cancelled(sums) - sums[AppointmentStatus.BOOKED]
+    appointment_count = _count_not_cancelled(sums)
+    outcome_count = appointment_count - sums[AppointmentStatus.BOOKED]
     return {
-        "appointment_count": _count_not_cancelled(sums),
+        "appointment_count": appointment_count,
         "no_show_percent": calculate_percent(sums[AppointmentStatus.NO_SHOW], outcome_count),
     }
 

@@ -29,7 +29,7 @@ async def get_attendance_report(session: AsyncSession, scope: ReportScope) -> At
     staff_rows_by_branch: dict[UUID, list[NamedAttendance]] = defaultdict(list)
     for summary in summaries:
         staff_rows_by_branch[summary.home_branch_id].append(
-            NamedAttendance(id=summary.id, name=summary.name, **summary.month.totals.model_dump())
+            NamedAttendance(id=summary.id, name=summary.name, **vars(summary.month.totals))
         )
     branch_rows = [
         NamedAttendance(id=branch_id, name=name, **_sum_totals(staff_rows_by_branch[branch_id]))

@@ -8,10 +8,13 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import (
+    JSON,
     ColumnElement,
     Date,
     Executable,
+    Text,
     Uuid,
     bindparam,
     case,
@@ -159,17 +162,22 @@ async def load_names(
     session: AsyncSession, model: type[Branch | Employee], ids: Collection[UUID]
 ) -> list[tuple[UUID, str]]:
     """Return the id and the name of each row, in the order of the names."""
-    rows = await fetch_rows(session, _build_names_query(model), {"ids": list(ids)})
-    return [(row_id, name) for row_id, name in rows]
+    id_list = list(ids)
+    rows = await fetch_rows(session, _build_names_query(model), {"ids": to_json(id_list).decode()})
+    return [(id_list[position - 1], name) for position, name in rows]
 
 
 @cache
 def _build_names_query(model: type[Branch | Employee]) -> RowQuery:
-    """A subquery is hashed, whereas `= ANY` compares each row with each of hundreds of ids."""
-    ids = select(func.unnest(bindparam("ids", type_=ARRAY(Uuid))))
+    """The ids arrive as JSON and return as positions, since the driver converts UUIDs slowly."""
+    ids = (
+        func.json_array_elements_text(bindparam("ids", type_=Text).cast(JSON))
+        .table_valued("id", with_ordinality="position")
+        .render_derived()
+    )
     return (
-        select(col(model.id), col(model.name))
-        .where(col(model.id).in_(ids))
+        select(ids.c.position, col(model.name))
+        .join_from(ids, model, col(model.id) == ids.c.id.cast(Uuid))
         .order_by(col(model.name), col(model.id))
     )
 
