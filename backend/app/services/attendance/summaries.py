@@ -10,7 +10,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Text, and_, bindparam, cast, exists, select, true
+from sqlalchemy import Text, and_, bindparam, cast, or_, select, true, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -29,10 +29,18 @@ IS_CURRENT = and_(
     col(EmployeeTotals.computed_at) <= bindparam("now"),
     col(EmployeeTotals.expires_at).is_(None) | (col(EmployeeTotals.expires_at) > bindparam("now")),
 )
-IS_INVALIDATED = exists().where(
-    col(EmployeeInvalidation.employee_id) == EmployeeTotals.employee_id,
-    col(EmployeeInvalidation.month).is_(None)
-    | (col(EmployeeInvalidation.month) == EmployeeTotals.month),
+# IN hashes the invalidations once. EXISTS may scan them again for each employee.
+IS_INVALIDATED = or_(
+    col(EmployeeTotals.employee_id).in_(
+        select(col(EmployeeInvalidation.employee_id)).where(
+            col(EmployeeInvalidation.month).is_(None)
+        )
+    ),
+    tuple_(col(EmployeeTotals.employee_id), col(EmployeeTotals.month)).in_(
+        select(col(EmployeeInvalidation.employee_id), col(EmployeeInvalidation.month)).where(
+            col(EmployeeInvalidation.month).is_not(None)
+        )
+    ),
 )
 VALID_TOTALS = build_lookup(
     select(true().label("is_stored"), cast(col(EmployeeTotals.summary), Text).label("summary_json"))
