@@ -1,7 +1,6 @@
 """Appointments by their local start date."""
 
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import Integer, cast, select
 from sqlmodel import col
@@ -20,8 +19,9 @@ from app.schemas.reports import (
     StatusAppointments,
 )
 from app.services.appointments.scope import build_appointment_scope
-from app.services.reports.breakdowns import Sums, fetch_breakdowns, load_names
+from app.services.reports.breakdowns import Sums, fetch_breakdowns
 from app.services.reports.facts import Dimension, FactSource
+from app.services.reports.names import load_names
 from app.services.reports.scope import ReportScope
 
 APPOINTMENT_FACTS = FactSource(
@@ -35,7 +35,7 @@ APPOINTMENT_FACTS = FactSource(
         for status in AppointmentStatus
     },
     extra_dimensions={
-        "staff": Dimension(col(Appointment.staff_id), UUID),
+        "staff": Dimension(col(Appointment.staff_id)),
         "source": Dimension(col(Appointment.source), AppointmentSource),
     },
     build_scope=build_appointment_scope,
@@ -85,7 +85,7 @@ def _build_figures(sums: Sums) -> dict[str, Any]:
 
 
 async def _list_named_rows(
-    session: AsyncSession, model: type[Branch | Employee], sums_by_id: dict[UUID, Sums]
+    session: AsyncSession, model: type[Branch | Employee], sums_by_id: dict[str, Sums]
 ) -> list[NamedAppointments]:
     rows = [
         NamedAppointments(id=row_id, name=name, **_build_figures(sums_by_id[row_id]))

@@ -15,7 +15,7 @@ from app.rules.attendance import AttendanceTotals
 from app.rules.reports import ReportPeriod, calculate_change_percent
 from app.schemas.reports import AttendanceReport, DayAttendance, NamedAttendance
 from app.services.attendance.summaries import EmployeeSummary, list_employee_summaries
-from app.services.reports.breakdowns import load_names
+from app.services.reports.names import load_names
 from app.services.reports.scope import ReportScope
 
 
@@ -31,9 +31,12 @@ async def get_attendance_report(session: AsyncSession, scope: ReportScope) -> At
         staff_rows_by_branch[summary.home_branch_id].append(
             NamedAttendance(id=summary.id, name=summary.name, **vars(summary.month.totals))
         )
+    totals_by_branch = {
+        str(branch_id): _sum_totals(rows) for branch_id, rows in staff_rows_by_branch.items()
+    }
     branch_rows = [
-        NamedAttendance(id=branch_id, name=name, **_sum_totals(staff_rows_by_branch[branch_id]))
-        for branch_id, name in await load_names(session, Branch, staff_rows_by_branch)
+        NamedAttendance(id=branch_id, name=name, **totals_by_branch[branch_id])
+        for branch_id, name in await load_names(session, Branch, totals_by_branch)
     ]
     minutes_by_date = _sum_minutes_by_date(summaries, scope.period)
     previous_minutes_by_date = _sum_minutes_by_date(previous_summaries, scope.previous_period)

@@ -5,7 +5,8 @@ from functools import cache
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, true
+from sqlalchemy import Date, bindparam, delete, func, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,12 +17,16 @@ from app.services.advisory_locks import try_advisory_lock
 from app.services.queries import RowQuery, build_local_date, fetch_rows
 from app.services.reports.appointments import APPOINTMENT_FACTS
 from app.services.reports.breakdowns import INVALIDATED_DATE, build_stored_entries_query
-from app.services.reports.facts import REQUESTED_DATES, FactSource, build_entries_query, sum_entries
+from app.services.reports.facts import FactSource, build_entries_query, sum_entries
 from app.services.reports.performance import PERFORMANCE_FACTS
 from app.services.reports.revenue import PAYMENT_FACTS
 
 FACT_SOURCES = [PAYMENT_FACTS, APPOINTMENT_FACTS, PERFORMANCE_FACTS]
 
+# One row for each date of the parameter `dates`.
+REQUESTED_DATES = (
+    func.unnest(bindparam("dates", type_=ARRAY(Date))).table_valued("local_date").render_derived()
+)
 BRANCH_DAYS = (
     select(col(Branch.id).label("branch_id"), col(Branch.timezone), REQUESTED_DATES.c.local_date)
     .join_from(Branch, REQUESTED_DATES, true())

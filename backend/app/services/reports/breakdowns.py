@@ -8,14 +8,10 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import (
-    JSON,
     ColumnElement,
     Date,
     Executable,
-    Text,
-    Uuid,
     bindparam,
     case,
     cast,
@@ -28,10 +24,10 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONPATH
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.organization import Branch, Employee
+from app.models.organization import Branch
 from app.models.stored_totals import BranchInvalidation, BranchTotals, TotalsEntry
 from app.services.queries import RowQuery, bind_any_id, build_local_date, fetch_rows
-from app.services.reports.facts import REQUESTED_DATES, FactSource, build_entries_query, sum_entries
+from app.services.reports.facts import FactSource, build_entries_query, sum_entries
 from app.services.reports.scope import ReportScope
 
 # The sum of each measure, by its name. A measure without rows is 0.
@@ -74,15 +70,12 @@ BRANCH_PERIODS = (
     .where(col(Branch.id) == bind_any_id("branch_ids"))
     .cte("branch_periods")
 )
-LIVE_DAYS = (
-    select(BRANCH_PERIODS, REQUESTED_DATES.c.local_date)
-    .where(
-        REQUESTED_DATES.c.local_date.between(
-            BRANCH_PERIODS.c.first_live_date, BRANCH_PERIODS.c.last_date
-        )
-    )
-    .subquery()
+LIVE_DAY_OFFSET = func.generate_series(
+    0, BRANCH_PERIODS.c.last_date - BRANCH_PERIODS.c.first_live_date
 )
+LIVE_DAYS = select(
+    BRANCH_PERIODS, (BRANCH_PERIODS.c.first_live_date + LIVE_DAY_OFFSET).label("local_date")
+).subquery()
 # The previous period needs only its totals, and so only the entries of one dimension.
 BRANCH_ENTRIES_PATH = cast('strict $[*] ? (@[0] == "branch")', JSONPATH)
 
@@ -120,7 +113,6 @@ async def fetch_breakdowns(
         "first_date": scope.period.first_date,
         "first_dates": [period.first_date for period in periods],
         "last_dates": [period.last_date for period in periods],
-        "dates": [day for period in periods for day in period.list_dates()],
     }
     entries_by_first_date: dict[date, list[TotalsEntry]] = defaultdict(list)
     for first_date, entries in await fetch_rows(session, statement, parameters):
@@ -155,30 +147,6 @@ def build_stored_entries_query(
         )
         .order_by(local_date.desc())
         .limit(1)
-    )
-
-
-async def load_names(
-    session: AsyncSession, model: type[Branch | Employee], ids: Collection[UUID]
-) -> list[tuple[UUID, str]]:
-    """Return the id and the name of each row, in the order of the names."""
-    id_list = list(ids)
-    rows = await fetch_rows(session, _build_names_query(model), {"ids": to_json(id_list).decode()})
-    return [(id_list[position - 1], name) for position, name in rows]
-
-
-@cache
-def _build_names_query(model: type[Branch | Employee]) -> RowQuery:
-    """The ids arrive as JSON and return as positions, since the driver converts UUIDs slowly."""
-    ids = (
-        func.json_array_elements_text(bindparam("ids", type_=Text).cast(JSON))
-        .table_valued("id", with_ordinality="position")
-        .render_derived()
-    )
-    return (
-        select(ids.c.position, col(model.name))
-        .join_from(ids, model, col(model.id) == ids.c.id.cast(Uuid))
-        .order_by(col(model.name), col(model.id))
     )
 
 

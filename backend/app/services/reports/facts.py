@@ -10,12 +10,10 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Date,
     DateTime,
     FromClause,
     SQLColumnExpression,
     Text,
-    bindparam,
     case,
     cast,
     func,
@@ -35,17 +33,15 @@ NamedColumns = Mapping[str, SQLColumnExpression[Any]]
 # Where the end of summer time repeats midnight, PostgreSQL picks the second one.
 REPEATED_MIDNIGHT_MARGIN = timedelta(hours=1)
 
-# One row for each date of the parameter `dates`.
-REQUESTED_DATES = (
-    func.unnest(bindparam("dates", type_=ARRAY(Date))).table_valued("local_date").render_derived()
-)
-
 
 class Dimension(NamedTuple):
-    """`parse_value` converts a value of `column` back from its text form."""
+    """`parse_value` converts a value of `column` back from its text form.
+
+    Ids stay text, because parsing and hashing hundreds of UUIDs would take longer than the sums.
+    """
 
     column: SQLColumnExpression[Any]
-    parse_value: Callable[[str], Any]
+    parse_value: Callable[[str], Any] = str
 
 
 @dataclass(frozen=True, kw_only=True, eq=False)
@@ -67,7 +63,7 @@ class FactSource:
     def build_dimensions(self, days: FromClause) -> dict[str, Dimension]:
         return {
             "day": Dimension(days.c.local_date, date.fromisoformat),
-            "branch": Dimension(days.c.branch_id, UUID),
+            "branch": Dimension(days.c.branch_id),
             **self.extra_dimensions,
         }
 

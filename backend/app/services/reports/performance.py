@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import case, select, true
 from sqlmodel import col
@@ -19,7 +18,8 @@ from app.rules.reports import calculate_change_percent
 from app.schemas.reports import DayPerformance, NamedPerformance, PerformanceReport
 from app.services.queries import build_lookup
 from app.services.reports.appointments import APPOINTMENT_FACTS
-from app.services.reports.breakdowns import Sums, fetch_breakdowns, load_names
+from app.services.reports.breakdowns import Sums, fetch_breakdowns
+from app.services.reports.names import load_names
 from app.services.reports.scope import ReportScope
 
 ORDER = build_lookup(
@@ -78,7 +78,7 @@ def _build_figures(sums: Sums, currency: str) -> dict[str, Any]:
 async def _list_named_rows(
     session: AsyncSession,
     model: type[Branch | Employee],
-    sums_by_id: dict[UUID, Sums],
+    sums_by_id: dict[str, Sums],
     currency: str,
 ) -> list[NamedPerformance]:
     rows = [

@@ -3,10 +3,8 @@
 from collections.abc import Sequence
 from decimal import Decimal
 from itertools import groupby
-from uuid import UUID
 
-from sqlalchemy import Integer, Uuid, any_, bindparam, case, cast, func, literal, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Integer, Text, bindparam, case, cast, func, literal, select, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -35,8 +33,9 @@ from app.services.queries import (
     build_lookup,
     fetch_rows,
 )
-from app.services.reports.breakdowns import Breakdowns, Sums, fetch_breakdowns, load_names
+from app.services.reports.breakdowns import Breakdowns, Sums, fetch_breakdowns
 from app.services.reports.facts import Dimension, FactSource, NamedColumns
+from app.services.reports.names import REQUESTED_IDS, fetch_rows_by_id, load_names
 from app.services.reports.scope import ReportScope
 from app.services.sales.order_scope import build_order_scope
 
@@ -59,8 +58,8 @@ PAYMENT_FACTS = FactSource(
     measures={"taken": LINE.c.net_amount, "payment_count": cast(IS_FIRST_LINE, Integer)},
     extra_dimensions={
         "tender": Dimension(col(Order.tender), Tender),
-        "item": Dimension(ITEM_ID, UUID),
-        "staff": Dimension(col(Order.staff_id), UUID),
+        "item": Dimension(ITEM_ID),
+        "staff": Dimension(col(Order.staff_id)),
     },
     build_scope=build_order_scope,
     full_access_permission=Permission.CUSTOMERS_ALL,
@@ -81,10 +80,10 @@ REFUND_ROWS: RowQuery = (
 )
 REFUND_DIMENSIONS: NamedColumns = {
     "day": REFUND_DATE,
-    "branch": col(Refund.branch_id),
+    "branch": cast(col(Refund.branch_id), Text),
     "tender": col(Refund.tender),
-    "item": ITEM_ID,
-    "staff": col(Order.staff_id),
+    "item": cast(ITEM_ID, Text),
+    "staff": cast(col(Order.staff_id), Text),
 }
 REFUND_TOTAL_QUERY = REFUND_ROWS.add_columns(func.sum(col(Refund.amount)))
 REFUND_LINES_QUERY = (
@@ -94,16 +93,18 @@ REFUND_LINES_QUERY = (
     .order_by(col(Refund.id), LINE.c.position)
 )
 
-ITEM_IDS = bindparam("item_ids", type_=ARRAY(Uuid))
 SERVICES_QUERY: RowQuery = select(
     literal(RevenueItemKind.SERVICE.value),
-    col(ServiceItem.id),
+    cast(col(ServiceItem.id), Text).label("id"),
     col(ServiceItem.name),
-    col(ServiceItem.service_key),
-).where(col(ServiceItem.id) == any_(ITEM_IDS))
+    cast(col(ServiceItem.service_key), Text).label("key"),
+).where(col(ServiceItem.id).in_(REQUESTED_IDS))
 PRODUCTS_QUERY: RowQuery = select(
-    col(Product.kind), col(Product.id), col(Product.name), col(Product.id).label("key")
-).where(col(Product.id) == any_(ITEM_IDS))
+    col(Product.kind),
+    cast(col(Product.id), Text).label("id"),
+    col(Product.name),
+    cast(col(Product.id), Text).label("key"),
+).where(col(Product.id).in_(REQUESTED_IDS))
 ITEMS_QUERY = SERVICES_QUERY.union_all(PRODUCTS_QUERY).order_by("name", "id")
 
 
@@ -183,7 +184,7 @@ async def _add_refunds(
 async def _list_named_rows(
     session: AsyncSession,
     model: type[Branch | Employee],
-    sums_by_id: dict[UUID, Sums],
+    sums_by_id: dict[str, Sums],
     currency: str,
 ) -> list[NamedRevenue]:
     rows = [
@@ -194,12 +195,12 @@ async def _list_named_rows(
 
 
 async def _list_item_rows(
-    session: AsyncSession, sums_by_id: dict[UUID | None, Sums], currency: str
+    session: AsyncSession, sums_by_id: dict[str | None, Sums], currency: str
 ) -> list[ItemRevenue]:
     """The copies of one service at several branches share a row."""
     item_ids = [item_id for item_id in sums_by_id if item_id]
-    rows_by_key: dict[UUID | None, ItemRevenue] = {}
-    for kind, item_id, name, key in await fetch_rows(session, ITEMS_QUERY, {"item_ids": item_ids}):
+    rows_by_key: dict[str | None, ItemRevenue] = {}
+    for kind, item_id, name, key in await fetch_rows_by_id(session, ITEMS_QUERY, item_ids):
         if key not in rows_by_key:
             rows_by_key[key] = ItemRevenue(kind=kind, id=item_id, name=name, revenue=Decimal(0))
         rows_by_key[key].revenue += _calculate_revenue(sums_by_id[item_id], currency)
