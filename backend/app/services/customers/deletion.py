@@ -62,7 +62,7 @@ async def preview_deletion(
 async def delete_customer(
     session: AsyncSession, settings: Settings, access: BranchAccess, customer_id: UUID
 ) -> None:
-    [customer] = await lock_customer_records(session, access, [customer_id])
+    [customer] = await lock_customer_records(session, access, customer_id)
     # Announced first, while the coach and the appointments still define the audience.
     await publish_customer_change(session, access.branch_id, customer)
 

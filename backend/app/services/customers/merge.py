@@ -96,8 +96,8 @@ async def merge_customers(
     _require_distinct_customers(request)
     if (await claim_request(session, access.branch_id, request, access.now)).is_repeat:
         return
-    customer, duplicate = await lock_customer_records(
-        session, access, [request.customer_id, request.duplicate_id]
+    duplicate, customer = await lock_customer_records(
+        session, access, request.duplicate_id, kept_ids=[request.customer_id]
     )
     await _require_no_shared_class(session, access, [customer.id, duplicate.id])
     # Announced first, while the duplicate's coach and appointments still define the audience.
