@@ -13,11 +13,11 @@ import {
 import { formatDate, formatDateAndMinute, shiftDate } from '../../utils/time';
 import { ResourceRow } from '../appointments/editor/ResourceRow';
 import { ServiceRow } from '../appointments/editor/ServiceRow';
-import { SlotSubmitButton } from '../appointments/editor/SlotSubmitButton';
+import { SlotFormSheet } from '../appointments/editor/SlotFormSheet';
 import { StaffRow } from '../appointments/editor/StaffRow';
 import { StartTimeFields } from '../appointments/editor/StartTimeFields';
 import { StepperField, SwitchField } from '../form';
-import { Banner, RowGroup, Sheet } from '../ui';
+import { Banner, RowGroup } from '../ui';
 
 export function ClassEditorSheet(formOptions: ClassFormOptions) {
   const { classSession, onClose } = formOptions;
@@ -43,18 +43,12 @@ export function ClassEditorSheet(formOptions: ClassFormOptions) {
   }
 
   return (
-    <Sheet
+    <SlotFormSheet
       title={t(classSession ? 'classes.editor.editTitle' : 'classes.editor.newTitle')}
-      hasUnsavedChanges={submission.hasUnsavedChanges}
-      footer={
-        <FormProvider {...form}>
-          <SlotSubmitButton
-            editedRecord={editedRecord}
-            submission={submission}
-            submitLabel={getSubmitLabel()}
-          />
-        </FormProvider>
-      }
+      form={form}
+      editedRecord={editedRecord}
+      submission={submission}
+      submitLabel={getSubmitLabel()}
       onClose={onClose}
     >
       <FormProvider {...form}>
@@ -82,7 +76,7 @@ export function ClassEditorSheet(formOptions: ClassFormOptions) {
         )}
         <StartTimeFields editedRecord={editedRecord} />
       </FormProvider>
-    </Sheet>
+    </SlotFormSheet>
   );
 }
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CustomerRow } from './CustomerRow';
 import { ResourceRow } from './ResourceRow';
 import { ServiceRow } from './ServiceRow';
-import { SlotSubmitButton } from './SlotSubmitButton';
+import { SlotFormSheet } from './SlotFormSheet';
 import { StaffRow } from './StaffRow';
 import { StartTimeFields } from './StartTimeFields';
 import {
@@ -17,7 +17,7 @@ import { isOpenStatus } from '../../../utils/appointments/status';
 import { formatDateAndMinute } from '../../../utils/time';
 import { ClassEditorSheet } from '../../classes/ClassEditorSheet';
 import { TextField } from '../../form';
-import { RowGroup, Sheet, TextButton } from '../../ui';
+import { RowGroup, TextButton } from '../../ui';
 import { BlockedTimeSheet } from '../availability/BlockedTimeSheet';
 
 /** `move` shows only the staff member, the resource and the time. */
@@ -84,18 +84,12 @@ export function AppointmentEditorSheet({
     return <ClassEditorSheet draft={{ staff_id, resource_id, date, minute }} onClose={onClose} />;
   }
   return (
-    <Sheet
+    <SlotFormSheet
       title={t(`appointments.editor.${mode}Title`)}
-      hasUnsavedChanges={submission.hasUnsavedChanges}
-      footer={
-        <FormProvider {...form}>
-          <SlotSubmitButton
-            editedRecord={editedRecord}
-            submission={submission}
-            submitLabel={getSubmitLabel()}
-          />
-        </FormProvider>
-      }
+      form={form}
+      editedRecord={editedRecord}
+      submission={submission}
+      submitLabel={getSubmitLabel()}
       onClose={onClose}
     >
       {canScheduleClass && (
@@ -120,6 +114,6 @@ export function AppointmentEditorSheet({
         </FormProvider>
       )}
       {mode !== 'move' && notesControl}
-    </Sheet>
+    </SlotFormSheet>
   );
 }

@@ -10,7 +10,7 @@ import {
 import { useSlotConflict } from '../../../hooks/appointments/useSlotConflict';
 import { SubmitButton, type SubmitProps } from '../../form/SubmitButton';
 
-interface SlotSubmitButtonProps extends SubmitProps {
+export interface SlotSubmitButtonProps extends SubmitProps {
   editedRecord?: EditedRecord;
 }
 
