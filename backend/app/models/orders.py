@@ -15,15 +15,25 @@ class Order(Entity, table=True):
     __tablename__ = "orders"
     __table_args__ = (
         Index(None, "branch_id", "effective_at", "id"),
-        Index(None, "branch_id", "status", "effective_at"),
-        Index(None, "branch_id", "kind", "effective_at"),
+        # Most orders are paid visits, which the first index finds as fast.
+        Index(
+            None, "branch_id", "status", "effective_at", postgresql_where=text("status <> 'paid'")
+        ),
+        Index(
+            None,
+            "branch_id",
+            "kind",
+            "effective_at",
+            postgresql_where=text("kind <> 'appointment'"),
+        ),
         Index(None, "customer_id", "effective_at"),
         Index(None, "staff_id", "branch_id", "effective_at"),
+        # Nulls are distinct, so void orders may repeat. A partial index would serve fewer lookups.
         Index(
             "uq_orders_appointment_id_not_void",
             "appointment_id",
+            text("nullif(status = 'void', true)"),
             unique=True,
-            postgresql_where=text("status <> 'void'"),
         ),
         CheckConstraint("discount BETWEEN 0 AND subtotal", name="discount_within_subtotal"),
         CheckConstraint("total = subtotal - discount", name="total_matches"),
@@ -34,7 +44,7 @@ class Order(Entity, table=True):
     customer_id: UUID = Field(foreign_key="customers.id")
     kind: OrderKind = Field(sa_type=create_enum_type(OrderKind))
     status: OrderStatus = Field(default=OrderStatus.OPEN, sa_type=create_enum_type(OrderStatus))
-    appointment_id: UUID | None = Field(default=None, foreign_key="appointments.id", index=True)
+    appointment_id: UUID | None = Field(default=None, foreign_key="appointments.id")
     product_id: UUID | None = Field(default=None, foreign_key="products.id", index=True)
     # `ProductTerms` as ordered, so that an edit of the product leaves an open order alone.
     product_terms: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))

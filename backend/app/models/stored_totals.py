@@ -7,7 +7,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger
+from sqlalchemy import JSON, BigInteger, Index, column
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -34,9 +34,10 @@ class BranchTotals(SQLModel, table=True):
 
 class BranchInvalidation(SQLModel, table=True):
     __tablename__ = "branch_invalidations"
+    __table_args__ = (Index(None, "branch_id", column("instant").nulls_first()),)
 
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
-    branch_id: UUID = Field(index=True)
+    branch_id: UUID
     # The totals are stale from this instant's local date to the end of its month. Null means all.
     instant: datetime | None = None
 
@@ -54,7 +55,7 @@ class EmployeeTotals(SQLModel, table=True):
     computed_at: datetime
     # Null once the passing of time can no longer change the month.
     expires_at: datetime | None = Field(default=None, index=True)
-    # A `MonthSummary`, or null for a month outside the employment. It is only read whole, as text.
+    # A `MonthSummary`, or null outside the employment. Most reads take it whole, as text.
     summary: dict[str, Any] | None = Field(default=None, sa_type=JSON(none_as_null=True))
 
 

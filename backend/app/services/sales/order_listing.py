@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, literal, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -78,11 +78,12 @@ async def prepare_order_filters(
     session: AsyncSession, access: BranchAccess, query: OrderFilter
 ) -> list[ColumnElement[bool]]:
     conditions = []
+    # The planner cannot match the partial indexes on `kind` and `status` against a parameter.
     if query.kind:
         access.require_module(ORDER_KIND_MODULES[query.kind])
-        conditions.append(col(Order.kind) == query.kind)
+        conditions.append(col(Order.kind) == literal(query.kind.value, literal_execute=True))
     if query.status:
-        conditions.append(col(Order.status) == query.status)
+        conditions.append(col(Order.status) == literal(query.status.value, literal_execute=True))
     if query.tender:
         conditions.append(col(Order.tender) == query.tender)
     if query.customer_id:

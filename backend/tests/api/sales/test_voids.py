@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 import pytest
+from sqlalchemy.exc import IntegrityError
 
 from app.rules.audit import AuditAction
 from tests.support.customers import create_customer
@@ -8,6 +9,7 @@ from tests.support.sales import (
     CASH_WITH_INVOICE,
     build_prepaid_payment,
     check_out_visit,
+    create_paid_order,
     get_revenue,
     get_uses_left,
     list_audit_details,
@@ -100,3 +102,18 @@ async def test_void_is_audited_with_its_reason(branch, client, paid_order):
 
     [details] = await list_audit_details(branch, AuditAction.ORDER_VOIDED)
     assert (details["total"], details["reason"]) == ("1200.00", "Mistake")
+
+
+async def test_visit_is_paid_again_after_two_voids(client, visit):
+    for _ in range(2):
+        order = get_body(await check_out_visit(client, visit))
+        get_body(await void_order(client, order["id"]))
+
+    assert get_body(await check_out_visit(client, visit))["status"] == "paid"
+
+
+async def test_database_refuses_a_second_order_of_a_paid_visit(server, branch, visit, paid_order):
+    other_order = await create_paid_order(branch)
+
+    with pytest.raises(IntegrityError, match="uq_orders_appointment_id_not_void"):
+        await server.update_row(other_order, appointment_id=visit.id, status="open")
