@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Mapping
 from enum import StrEnum, auto
+from functools import cache
 
 
 class Permission(StrEnum):
@@ -100,7 +101,12 @@ def get_effective_permissions(granted_permissions: Iterable[str]) -> frozenset[P
 
 def get_enabled_modules(module_switches: Mapping[str, bool]) -> frozenset[Module]:
     """A module without an entry in `module_switches` is switched on."""
-    enabled_modules = {module for module in Module if module_switches.get(module, True)}
+    return _exclude_modules(frozenset(name for name, is_on in module_switches.items() if not is_on))
+
+
+@cache
+def _exclude_modules(disabled_names: frozenset[str]) -> frozenset[Module]:
+    enabled_modules = {module for module in Module if module not in disabled_names}
     unusable = {
         module for module, required in REQUIRED_MODULES.items() if required not in enabled_modules
     }

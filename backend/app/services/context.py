@@ -57,6 +57,7 @@ class BranchContext:
 class BranchAccess(BranchContext):
     """A signed-in employee at one of their branches."""
 
+    branch_name: str
     user_id: UUID
     employee_id: UUID
     employee_status: EmployeeStatus

@@ -10,7 +10,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Text, and_, bindparam, cast, or_, select, true, tuple_
+from sqlalchemy import Text, and_, bindparam, cast, func, or_, select, true, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -20,7 +20,7 @@ from app.rules.attendance import AttendanceTotals
 from app.rules.payroll import calculate_pay
 from app.services.attendance.employments import IS_HOME_BRANCH, list_employments
 from app.services.attendance.months import EmployeeMonth, load_employee_months
-from app.services.queries import bind_any_id, build_lookup, fetch_rows
+from app.services.queries import RowQuery, bind_any_id, build_lookup, fetch_rows
 
 IS_HOME_BRAND = col(Brand.id) == Branch.brand_id
 IS_CURRENT = and_(
@@ -43,7 +43,7 @@ IS_INVALIDATED = or_(
     ),
 )
 VALID_TOTALS = build_lookup(
-    select(true().label("is_stored"), cast(col(EmployeeTotals.summary), Text).label("summary_json"))
+    select(true().label("is_stored"), col(EmployeeTotals.summary))
     .where(
         col(EmployeeTotals.employee_id) == Employee.id,
         col(EmployeeTotals.month) == bindparam("month"),
@@ -53,12 +53,24 @@ VALID_TOTALS = build_lookup(
     .correlate(Employee, Branch, Brand)
 )
 # One row for each employee, whether or not valid totals are stored.
-STORED_SUMMARIES_QUERY = (
-    select(col(Employee.id), col(Employee.name), col(Employee.home_branch_id), VALID_TOTALS)
+EMPLOYEE_ROWS: RowQuery = (
+    select()
     .join_from(Employee, Branch, IS_HOME_BRANCH)
     .join(Brand, IS_HOME_BRAND)
     .outerjoin(VALID_TOTALS, true())
     .where(col(Employee.home_branch_id) == bind_any_id("branch_ids"))
+)
+SUMMARY = VALID_TOTALS.c.summary
+STORED_SUMMARIES_QUERY = EMPLOYEE_ROWS.add_columns(
+    col(Employee.id),
+    col(Employee.name),
+    col(Employee.home_branch_id),
+    VALID_TOTALS.c.is_stored,
+    cast(SUMMARY, Text),
+)
+STORED_MINUTES_QUERY = EMPLOYEE_ROWS.add_columns(
+    func.json_agg(SUMMARY["worked_minutes_by_day"]).filter(SUMMARY.is_not(None)),
+    func.array_agg(col(Employee.id)).filter(VALID_TOTALS.c.is_stored.is_(None)),
 )
 
 
@@ -95,6 +107,16 @@ async def list_employee_summaries(
     if stale_ids:
         summaries += await _compute_summaries(session, stale_ids, month, now)
     return sorted(summaries, key=lambda summary: (summary.name.casefold(), summary.id))
+
+
+async def list_worked_minutes(
+    session: AsyncSession, branch_ids: list[UUID], month: str, now: datetime
+) -> list[list[int]]:
+    """Return only `worked_minutes_by_day` of each summary of `list_employee_summaries`."""
+    parameters = {"branch_ids": branch_ids, "month": month, "now": now}
+    [(stored_minutes, stale_ids)] = await fetch_rows(session, STORED_MINUTES_QUERY, parameters)
+    computed = await _compute_summaries(session, stale_ids, month, now) if stale_ids else []
+    return [*(stored_minutes or []), *(summary.month.worked_minutes_by_day for summary in computed)]
 
 
 def build_month_summary(employee_month: EmployeeMonth) -> MonthSummary:

@@ -35,6 +35,7 @@ GRANTS_QUERY: RowQuery = (
         col(Employee.status).label("employee_status"),
         col(Branch.brand_id),
         col(Branch.id).label("branch_id"),
+        col(Branch.name).label("branch_name"),
         col(Branch.timezone),
         col(Branch.modules),
         col(Branch.is_head_office),
@@ -137,6 +138,7 @@ def build_branch_access(grants: list[ResultRow], now: datetime) -> BranchAccess:
         )
     return BranchAccess(
         **vars(build_branch_context(first_grant, now)),
+        branch_name=first_grant.branch_name,
         user_id=first_grant.user_id,
         employee_id=first_grant.employee_id,
         employee_status=first_grant.employee_status,

@@ -29,7 +29,6 @@ MEMBERSHIPS_QUERY = GRANTS_QUERY.add_columns(
     col(Brand.logo_file_id),
     col(Brand.primary_color),
     DEFAULT_MERCHANT_NAME_QUERY.label("default_merchant_name"),
-    col(Branch.name).label("branch_name"),
     col(Branch.address),
     col(Employee.name).label("employee_name"),
     col(Employee.home_branch_id),

@@ -38,7 +38,9 @@ KEY_SHARE_QUERY = (
 )
 
 
-def build_own_customer_ids_query(employee_id: UUID) -> CompoundSelect[UUID]:
+def build_own_customer_ids_query(
+    employee_id: UUID | SQLColumnExpression[UUID],
+) -> CompoundSelect[UUID]:
     """Select, with repeats, the customers who are assigned to the employee or booked with them."""
     # With OR in place of the union, a list would test every customer of the brand.
     return union_all(

@@ -1,5 +1,7 @@
 """One employee's pay for a month, and their confirmation of it."""
 
+from datetime import datetime
+from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -22,14 +24,19 @@ from app.services.payroll.storage import (
     load_settlements,
     publish_settlement_change,
 )
-from app.services.queries import ResultRow, fetch_rows
+from app.services.queries import fetch_rows
 
 UNCONFIRMED_MONTH_QUERY = select(func.max(col(Settlement.month))).where(
     col(Settlement.employee_id) == bindparam("employee_id"), col(Settlement.confirmed_at).is_(None)
 )
 
 
-def get_settlement_status(settlement: Settlement | ResultRow | None) -> SettlementStatus:
+class ConfirmableSettlement(Protocol):
+    @property
+    def confirmed_at(self) -> datetime | None: ...
+
+
+def get_settlement_status(settlement: ConfirmableSettlement | None) -> SettlementStatus:
     if settlement is None:
         return SettlementStatus.ESTIMATE
     return SettlementStatus.CONFIRMED if settlement.confirmed_at else SettlementStatus.UNCONFIRMED

@@ -1,6 +1,9 @@
 """Settling a month for all employees whose home branch is the current one."""
 
+from datetime import datetime
 from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
 
 from sqlalchemy import Numeric, bindparam, cast, select, update
 from sqlmodel import col
@@ -39,6 +42,17 @@ STORED_PAY_QUERY: RowQuery = select(
 )
 
 
+class StoredPay(NamedTuple):
+    """A row of `STORED_PAY_QUERY`, whose attributes are several times faster to read this way."""
+
+    employee_id: UUID
+    confirmed_at: datetime | None
+    is_locked: bool
+    has_pay_terms: bool
+    currency: str
+    net: Decimal
+
+
 async def get_branch_settlement(
     session: AsyncSession, access: BranchAccess, month: str
 ) -> BranchSettlementResponse:
@@ -46,7 +60,7 @@ async def get_branch_settlement(
     summaries = await list_employee_summaries(session, [access.branch_id], month, access.now)
     parameters = {"branch_id": access.branch_id, "month": month}
     stored_rows = await fetch_rows(session, STORED_PAY_QUERY, parameters)
-    settlements = {row.employee_id: row for row in stored_rows}
+    settlements = {row.employee_id: row for row in map(StoredPay._make, stored_rows)}
 
     rows = []
     total_net = Decimal()

@@ -7,7 +7,6 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
-from app.models.organization import Branch, Employee
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus
 from app.rules.permissions import Permission, ReportGroup
 from app.rules.reports import calculate_change_percent, calculate_percent
@@ -18,10 +17,9 @@ from app.schemas.reports import (
     SourceAppointments,
     StatusAppointments,
 )
-from app.services.appointments.scope import build_appointment_scope
 from app.services.reports.breakdowns import Sums, fetch_breakdowns
-from app.services.reports.facts import Dimension, FactSource
-from app.services.reports.names import load_names
+from app.services.reports.facts import CALLER_ID, Dimension, FactSource
+from app.services.reports.names import Names, list_branch_names, load_staff_names
 from app.services.reports.scope import ReportScope
 
 APPOINTMENT_FACTS = FactSource(
@@ -38,7 +36,7 @@ APPOINTMENT_FACTS = FactSource(
         "staff": Dimension(col(Appointment.staff_id)),
         "source": Dimension(col(Appointment.source), AppointmentSource),
     },
-    build_scope=build_appointment_scope,
+    own_rows_filter=col(Appointment.staff_id) == CALLER_ID,
     full_access_permission=Permission.APPOINTMENTS_ALL,
 )
 
@@ -46,6 +44,8 @@ APPOINTMENT_FACTS = FactSource(
 async def get_appointments_report(session: AsyncSession, scope: ReportScope) -> AppointmentsReport:
     breakdowns = await fetch_breakdowns(session, scope, APPOINTMENT_FACTS)
     totals, sums_by = breakdowns.totals, breakdowns.by_dimension
+    staff_names = await load_staff_names(session, sums_by["staff"])
+    branch_names = list_branch_names(scope, sums_by["branch"])
     return AppointmentsReport(
         period=scope.period,
         previous_period=scope.previous_period,
@@ -65,8 +65,8 @@ async def get_appointments_report(session: AsyncSession, scope: ReportScope) -> 
             SourceAppointments(source=value, **_build_figures(sums_by["source"][value]))
             for value in AppointmentSource
         ],
-        by_staff=await _list_named_rows(session, Employee, sums_by["staff"]),
-        by_branch=await _list_named_rows(session, Branch, sums_by["branch"]),
+        by_staff=_list_named_rows(staff_names, sums_by["staff"]),
+        by_branch=_list_named_rows(branch_names, sums_by["branch"]),
     )
 
 
@@ -84,11 +84,9 @@ def _build_figures(sums: Sums) -> dict[str, Any]:
     }
 
 
-async def _list_named_rows(
-    session: AsyncSession, model: type[Branch | Employee], sums_by_id: dict[str, Sums]
-) -> list[NamedAppointments]:
+def _list_named_rows(names: Names, sums_by_id: dict[str, Sums]) -> list[NamedAppointments]:
     rows = [
         NamedAppointments(id=row_id, name=name, **_build_figures(sums_by_id[row_id]))
-        for row_id, name in await load_names(session, model, sums_by_id)
+        for row_id, name in names
     ]
     return sorted(rows, key=lambda row: row.appointment_count, reverse=True)

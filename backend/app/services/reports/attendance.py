@@ -10,22 +10,20 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.organization import Branch
 from app.rules.attendance import AttendanceTotals
 from app.rules.reports import ReportPeriod, calculate_change_percent
 from app.schemas.reports import AttendanceReport, DayAttendance, NamedAttendance
-from app.services.attendance.summaries import EmployeeSummary, list_employee_summaries
-from app.services.reports.names import load_names
+from app.services.attendance.summaries import list_employee_summaries, list_worked_minutes
+from app.services.reports.names import list_branch_names
 from app.services.reports.scope import ReportScope
 
 
 async def get_attendance_report(session: AsyncSession, scope: ReportScope) -> AttendanceReport:
-    summaries, previous_summaries = [
-        await list_employee_summaries(
-            session, scope.branch_ids, period.month, scope.branches[0].now
-        )
-        for period in (scope.period, scope.previous_period)
-    ]
+    branch_ids, now = scope.branch_ids, scope.branches[0].now
+    summaries = await list_employee_summaries(session, branch_ids, scope.period.month, now)
+    previous_minutes = await list_worked_minutes(
+        session, branch_ids, scope.previous_period.month, now
+    )
     staff_rows_by_branch: dict[UUID, list[NamedAttendance]] = defaultdict(list)
     for summary in summaries:
         staff_rows_by_branch[summary.home_branch_id].append(
@@ -36,10 +34,11 @@ async def get_attendance_report(session: AsyncSession, scope: ReportScope) -> At
     }
     branch_rows = [
         NamedAttendance(id=branch_id, name=name, **totals_by_branch[branch_id])
-        for branch_id, name in await load_names(session, Branch, totals_by_branch)
+        for branch_id, name in list_branch_names(scope, totals_by_branch)
     ]
-    minutes_by_date = _sum_minutes_by_date(summaries, scope.period)
-    previous_minutes_by_date = _sum_minutes_by_date(previous_summaries, scope.previous_period)
+    minutes = [summary.month.worked_minutes_by_day for summary in summaries]
+    minutes_by_date = _sum_minutes_by_date(minutes, scope.period)
+    previous_minutes_by_date = _sum_minutes_by_date(previous_minutes, scope.previous_period)
     return AttendanceReport(
         period=scope.period,
         previous_period=scope.previous_period,
@@ -56,9 +55,11 @@ async def get_attendance_report(session: AsyncSession, scope: ReportScope) -> At
     )
 
 
-def _sum_minutes_by_date(summaries: list[EmployeeSummary], period: ReportPeriod) -> dict[date, int]:
-    """Return the worked minutes of each date of `period`, or no dates if `summaries` is empty."""
-    day_columns = zip(*(summary.month.worked_minutes_by_day for summary in summaries), strict=True)
+def _sum_minutes_by_date(
+    employee_minutes: list[list[int]], period: ReportPeriod
+) -> dict[date, int]:
+    """Return the minutes of each date of `period`, or no dates if `employee_minutes` is empty."""
+    day_columns = zip(*employee_minutes, strict=True)
     return dict(zip(period.list_dates(), map(sum, day_columns), strict=False))
 
 

@@ -94,7 +94,7 @@ async def _refresh_rest_of_month(
     for local_date, day_entries in await fetch_rows(session, _build_days_query(source), parameters):
         entries = [
             (dimension, value, [str(amount) for amount in amounts])
-            for (dimension, value), amounts in sum_entries(entries + day_entries).items()
+            for dimension, value, amounts in sum_entries(entries + day_entries)
         ]
         session.add(
             BranchTotals(

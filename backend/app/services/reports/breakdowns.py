@@ -16,27 +16,36 @@ from sqlalchemy import (
     case,
     cast,
     func,
+    literal_column,
     select,
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, JSONPATH
+from sqlalchemy.dialects.postgresql import JSONPATH, array
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch
 from app.models.stored_totals import BranchInvalidation, BranchTotals, TotalsEntry
 from app.services.queries import RowQuery, bind_any_id, build_local_date, fetch_rows
-from app.services.reports.facts import FactSource, build_entries_query, sum_entries
+from app.services.reports.facts import (
+    ANY_FULL_ACCESS_BRANCH_ID,
+    FactSource,
+    build_entries_query,
+    sum_entries,
+)
 from app.services.reports.scope import ReportScope
 
 # The sum of each measure, by its name. A measure without rows is 0.
 Sums = defaultdict[str, Decimal]
 
-# The report's period and the previous one.
+FIRST_DATE = bindparam("first_date", type_=Date)
+# The report's period and the previous one. An array parameter would hide the number of rows from
+# the planner, which would then plan each execution anew.
 PERIODS = (
     func.unnest(
-        bindparam("first_dates", type_=ARRAY(Date)), bindparam("last_dates", type_=ARRAY(Date))
+        array([FIRST_DATE, bindparam("previous_first_date", type_=Date)]),
+        array([bindparam("last_date", type_=Date), bindparam("previous_last_date", type_=Date)]),
     )
     .table_valued("first_date", "last_date")
     .render_derived()
@@ -46,16 +55,18 @@ PERIODS = (
 INVALIDATED_DATE = build_local_date(col(BranchInvalidation.instant), col(Branch.timezone))
 STALE_DATE = func.coalesce(INVALIDATED_DATE, PERIODS.c.first_date)
 FIRST_STALE_DATE = (
-    select(func.min(STALE_DATE))
+    select(STALE_DATE)
     .where(col(BranchInvalidation.branch_id) == Branch.id, PERIODS.c.first_date <= STALE_DATE)
+    .order_by(col(BranchInvalidation.instant).nulls_first())
+    .limit(literal_column("1"))
     .correlate_except(BranchInvalidation)
     .scalar_subquery()
 )
 # Stored totals count every row, so they do not serve a caller who sees only some.
-IS_RESTRICTED = col(Branch.id) == bind_any_id("restricted_branch_ids")
+HAS_FULL_ACCESS = col(Branch.id) == ANY_FULL_ACCESS_BRANCH_ID
 FIRST_LIVE_DATE = case(
-    (IS_RESTRICTED, PERIODS.c.first_date),
-    else_=func.least(FIRST_STALE_DATE, PERIODS.c.last_date + 1),
+    (HAS_FULL_ACCESS, func.least(FIRST_STALE_DATE, PERIODS.c.last_date + 1)),
+    else_=PERIODS.c.first_date,
 )
 # Each period of each branch. Its days from `first_live_date` are summed from the source rows.
 BRANCH_PERIODS = (
@@ -102,30 +113,26 @@ async def fetch_breakdowns(
     session: AsyncSession, scope: ReportScope, source: FactSource
 ) -> Breakdowns:
     """One statement reads the invalidations, the totals and the rows, so they share a snapshot."""
-    if conditions := source.build_visibility_filters(scope.branches):
-        statement = _build_period_entries_query(source, *conditions)
-    else:
-        statement = _build_unrestricted_query(source)
-    periods = [scope.period, scope.previous_period]
-    parameters = {
-        "branch_ids": scope.branch_ids,
-        "restricted_branch_ids": source.list_restricted_branch_ids(scope.branches),
+    parameters = source.get_scope_parameters(scope.branches) | {
         "first_date": scope.period.first_date,
-        "first_dates": [period.first_date for period in periods],
-        "last_dates": [period.last_date for period in periods],
+        "last_date": scope.period.last_date,
+        "previous_first_date": scope.previous_period.first_date,
+        "previous_last_date": scope.previous_period.last_date,
     }
     entries_by_first_date: dict[date, list[TotalsEntry]] = defaultdict(list)
-    for first_date, entries in await fetch_rows(session, statement, parameters):
+    for first_date, entries in await fetch_rows(session, _build_periods_query(source), parameters):
         entries_by_first_date[first_date] += entries
-    entries, previous_entries = (entries_by_first_date[period.first_date] for period in periods)
 
     dimensions = source.build_dimensions(LIVE_DAYS)
     breakdowns = Breakdowns(dimensions)
-    breakdowns.totals = _sum_measures(source, entries)
-    breakdowns.previous_totals = _sum_measures(source, previous_entries)
-    for (name, text), amounts in sum_entries(entries).items():
+    for name, text, amounts in sum_entries(entries_by_first_date[scope.period.first_date]):
         value = dimensions[name].parse_value(text) if text else None
-        breakdowns.by_dimension[name][value].update(zip(source.measures, amounts, strict=True))
+        sums = defaultdict(Decimal, zip(source.measures, amounts, strict=True))
+        breakdowns.by_dimension[name][value] = sums
+    breakdowns.totals, breakdowns.previous_totals = (
+        _sum_measures(source, entries_by_first_date[period.first_date])
+        for period in (scope.period, scope.previous_period)
+    )
     return breakdowns
 
 
@@ -161,21 +168,17 @@ def _sum_measures(source: FactSource, entries: list[TotalsEntry]) -> Sums:
 
 
 @cache
-def _build_unrestricted_query(source: FactSource) -> Executable:
-    return _build_period_entries_query(source)
-
-
-def _build_period_entries_query(source: FactSource, *conditions: ColumnElement[bool]) -> Executable:
-    """Select lists of entries, each with its period's first date. `conditions` filter live rows."""
+def _build_periods_query(source: FactSource) -> Executable:
+    """Select lists of entries, each with its period's first date."""
     periods = BRANCH_PERIODS.c
     stored_totals = build_stored_entries_query(
         source, periods.branch_id, periods.first_date, periods.first_live_date
     ).lateral()
     entries = case(
-        (periods.first_date == bindparam("first_date"), stored_totals.c.entries),
+        (periods.first_date == FIRST_DATE, stored_totals.c.entries),
         else_=func.jsonb_path_query_array(stored_totals.c.entries, BRANCH_ENTRIES_PATH),
     )
     return union_all(
         select(periods.first_date, entries).join_from(BRANCH_PERIODS, stored_totals, true()),
-        build_entries_query(source, LIVE_DAYS, "first_date", *conditions),
+        build_entries_query(source, LIVE_DAYS, "first_date", source.build_visibility_filter()),
     )

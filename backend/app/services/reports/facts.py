@@ -1,10 +1,10 @@
 """What a report sums, and the one query that sums it from the source rows."""
 
-from collections.abc import Callable, Iterable, Mapping
+from collections import defaultdict
+from collections.abc import Callable, Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
-from operator import add
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -14,10 +14,11 @@ from sqlalchemy import (
     FromClause,
     SQLColumnExpression,
     Text,
+    Uuid,
+    bindparam,
     case,
     cast,
     func,
-    or_,
     select,
     true,
 )
@@ -26,12 +27,15 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, array
 from app.models.stored_totals import TotalsEntry
 from app.rules.permissions import Permission, ReportGroup
 from app.services.context import BranchAccess
-from app.services.queries import RowQuery, build_local_date, build_lookup
+from app.services.queries import RowQuery, bind_any_id, build_local_date, build_lookup
 
 NamedColumns = Mapping[str, SQLColumnExpression[Any]]
 
 # Where the end of summer time repeats midnight, PostgreSQL picks the second one.
 REPEATED_MIDNIGHT_MARGIN = timedelta(hours=1)
+
+CALLER_ID = bindparam("caller_id", type_=Uuid)
+ANY_FULL_ACCESS_BRANCH_ID = bind_any_id("full_access_branch_ids")
 
 
 class Dimension(NamedTuple):
@@ -48,7 +52,7 @@ class Dimension(NamedTuple):
 class FactSource:
     """The rows that a report counts. `rows` needs a FROM and a WHERE but no columns.
 
-    `build_scope` matches a branch's visible rows, which are all with `full_access_permission`.
+    Without `full_access_permission`, a caller sees only the rows that match `own_rows_filter`.
     """
 
     report_group: ReportGroup
@@ -57,7 +61,7 @@ class FactSource:
     instant: SQLColumnExpression[datetime]
     measures: NamedColumns
     extra_dimensions: Mapping[str, Dimension]
-    build_scope: Callable[[BranchAccess], ColumnElement[bool]]
+    own_rows_filter: ColumnElement[bool]
     full_access_permission: Permission
 
     def build_dimensions(self, days: FromClause) -> dict[str, Dimension]:
@@ -67,17 +71,19 @@ class FactSource:
             **self.extra_dimensions,
         }
 
-    def list_restricted_branch_ids(self, branches: list[BranchAccess]) -> list[UUID]:
-        """Return the branches where the caller sees only some of the rows."""
-        permission = self.full_access_permission
-        return [access.branch_id for access in branches if permission not in access.permissions]
+    def build_visibility_filter(self) -> ColumnElement[bool]:
+        """Match the rows that the caller sees. Bind `get_scope_parameters`."""
+        return (self.branch_id == ANY_FULL_ACCESS_BRANCH_ID) | self.own_rows_filter
 
-    def build_visibility_filters(self, branches: list[BranchAccess]) -> list[ColumnElement[bool]]:
-        """For rows of `branches`. The list is empty if the caller sees all of them."""
-        if not self.list_restricted_branch_ids(branches):
-            return []
-        # IS TRUE makes a subquery of the scope run once, instead of as a join for each day.
-        return [or_(*map(self.build_scope, branches)).is_(True)]
+    def get_scope_parameters(self, branches: list[BranchAccess]) -> dict[str, object]:
+        permission = self.full_access_permission
+        return {
+            "caller_id": branches[0].employee_id,
+            "branch_ids": [access.branch_id for access in branches],
+            "full_access_branch_ids": [
+                access.branch_id for access in branches if permission in access.permissions
+            ],
+        }
 
 
 def build_entries_query(
@@ -112,15 +118,20 @@ def build_entries_query(
     return select(key, func.jsonb_agg(entries.c.entry, type_=JSONB)).group_by(key)
 
 
-def sum_entries(entries: Iterable[TotalsEntry]) -> dict[tuple[str, str], list[Decimal]]:
-    """Return the sums of the measures for each dimension and value."""
-    sums_by_key: dict[tuple[str, str], list[Decimal]] = {}
+def sum_entries(entries: Iterable[TotalsEntry]) -> Iterator[tuple[str, str, Iterable[Decimal]]]:
+    """Yield each dimension and value once, with the sums of its measures."""
+    groups: dict[str, dict[str, list[list[str]]]] = defaultdict(lambda: defaultdict(list))
     for dimension, value, amount_texts in entries:
-        amounts = list(map(Decimal, amount_texts))
-        if earlier_amounts := sums_by_key.get((dimension, value)):
-            amounts = list(map(add, earlier_amounts, amounts))
-        sums_by_key[dimension, value] = amounts
-    return sums_by_key
+        groups[dimension][value].append(amount_texts)
+    for dimension, rows_by_value in groups.items():
+        for value, rows in rows_by_value.items():
+            yield dimension, value, _sum_columns(rows)
+
+
+def _sum_columns(rows: list[list[str]]) -> Iterable[Decimal]:
+    if len(rows) == 1:
+        return map(Decimal, rows[0])
+    return [sum(map(Decimal, column), Decimal()) for column in zip(*rows, strict=True)]
 
 
 def _build_day_filters(source: FactSource, days: FromClause) -> list[ColumnElement[bool]]:

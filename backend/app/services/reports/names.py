@@ -1,17 +1,25 @@
 """Looks up the records that a report's rows refer to, by ids in text form."""
 
-from collections.abc import Iterable, Sequence
-from functools import cache
+from collections.abc import Container, Iterable, Sequence
 
 from sqlalchemy import Executable, Text, Uuid, bindparam, cast, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.organization import Branch, Employee
-from app.services.queries import ResultRow, RowQuery, fetch_rows
+from app.models.organization import Employee
+from app.services.queries import ResultRow, fetch_rows
+from app.services.reports.scope import ReportScope
 
 # One comma-separated parameter, since the driver converts the items of a list one by one.
 REQUESTED_IDS = select(cast(func.string_to_table(bindparam("ids", type_=Text), ","), Uuid))
+STAFF_NAMES_QUERY = (
+    select(cast(col(Employee.id), Text).label("id_text"), col(Employee.name))
+    .where(col(Employee.id).in_(REQUESTED_IDS))
+    .order_by(col(Employee.name), col(Employee.id))
+)
+
+# Pairs of an id, as text, and a name, in the order of the names.
+Names = Iterable[Sequence[str]]
 
 
 async def fetch_rows_by_id(
@@ -21,17 +29,11 @@ async def fetch_rows_by_id(
     return await fetch_rows(session, statement, {"ids": ",".join(ids)})
 
 
-async def load_names(
-    session: AsyncSession, model: type[Branch | Employee], ids: Iterable[str]
-) -> Sequence[ResultRow]:
-    """Return the id, as text, and the name of each row, in the order of the names."""
-    return await fetch_rows_by_id(session, _build_names_query(model), ids)
+async def load_staff_names(session: AsyncSession, ids: Iterable[str]) -> Names:
+    return await fetch_rows_by_id(session, STAFF_NAMES_QUERY, ids)
 
 
-@cache
-def _build_names_query(model: type[Branch | Employee]) -> RowQuery:
-    return (
-        select(cast(col(model.id), Text).label("id_text"), col(model.name))
-        .where(col(model.id).in_(REQUESTED_IDS))
-        .order_by(col(model.name), col(model.id))
-    )
+def list_branch_names(scope: ReportScope, ids: Container[str]) -> Names:
+    branches = sorted(scope.branches, key=lambda access: access.branch_name)
+    names = [(str(access.branch_id), access.branch_name) for access in branches]
+    return [(branch_id, name) for branch_id, name in names if branch_id in ids]

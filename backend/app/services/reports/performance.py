@@ -9,7 +9,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
 from app.models.orders import Order
-from app.models.organization import Branch, Employee
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.money import round_money
 from app.rules.orders import MONEY_TENDERS, PREPAID_TENDER_KINDS, OrderStatus
@@ -19,7 +18,7 @@ from app.schemas.reports import DayPerformance, NamedPerformance, PerformanceRep
 from app.services.queries import build_lookup
 from app.services.reports.appointments import APPOINTMENT_FACTS
 from app.services.reports.breakdowns import Sums, fetch_breakdowns
-from app.services.reports.names import load_names
+from app.services.reports.names import Names, list_branch_names, load_staff_names
 from app.services.reports.scope import ReportScope
 
 ORDER = build_lookup(
@@ -49,6 +48,8 @@ async def get_performance_report(session: AsyncSession, scope: ReportScope) -> P
     sums_by = breakdowns.by_dimension
     figures = _build_figures(breakdowns.totals, currency)
     previous_figures = _build_figures(breakdowns.previous_totals, currency)
+    staff_names = await load_staff_names(session, sums_by["staff"])
+    branch_names = list_branch_names(scope, sums_by["branch"])
     return PerformanceReport(
         period=scope.period,
         previous_period=scope.previous_period,
@@ -59,8 +60,8 @@ async def get_performance_report(session: AsyncSession, scope: ReportScope) -> P
             DayPerformance(date=day, **_build_figures(sums_by["day"][day], currency))
             for day in scope.period.list_dates()
         ],
-        by_staff=await _list_named_rows(session, Employee, sums_by["staff"], currency),
-        by_branch=await _list_named_rows(session, Branch, sums_by["branch"], currency),
+        by_staff=_list_named_rows(staff_names, sums_by["staff"], currency),
+        by_branch=_list_named_rows(branch_names, sums_by["branch"], currency),
     )
 
 
@@ -75,14 +76,11 @@ def _build_figures(sums: Sums, currency: str) -> dict[str, Any]:
     }
 
 
-async def _list_named_rows(
-    session: AsyncSession,
-    model: type[Branch | Employee],
-    sums_by_id: dict[str, Sums],
-    currency: str,
+def _list_named_rows(
+    names: Names, sums_by_id: dict[str, Sums], currency: str
 ) -> list[NamedPerformance]:
     rows = [
         NamedPerformance(id=row_id, name=name, **_build_figures(sums_by_id[row_id], currency))
-        for row_id, name in await load_names(session, model, sums_by_id)
+        for row_id, name in names
     ]
     return sorted(rows, key=lambda row: (row.total, row.completed_count), reverse=True)

@@ -1,6 +1,8 @@
 """What the brand's customers have paid for and not used yet."""
 
+from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 
 from babel.numbers import get_currency_precision
 from sqlalchemy import ColumnElement, func, select
@@ -15,7 +17,6 @@ from app.rules.permissions import Module, ReportGroup
 from app.schemas.prepaid_report import PrepaidReport, ProductPrepaidTotals
 from app.services.context import BranchAccess
 from app.services.queries import RowQuery, fetch_models
-from app.services.reports.facts import NamedColumns
 from app.services.reports.scope import require_report_access
 from app.services.sales.balances import build_balance_scope, build_low_filter, build_states_filter
 
@@ -42,29 +43,33 @@ def build_outstanding_source(access: BranchAccess) -> RowQuery:
     return select().join_from(Balance, Customer).where(_build_outstanding_filter(access))
 
 
-def _build_product_totals_query(access: BranchAccess) -> RowQuery:
+@lru_cache(maxsize=16)
+def _build_groups_query(currency: str, today: date) -> RowQuery:
     """Numeric division dominates the cost, so it runs once for each group of equal balances."""
-    is_expiring = build_states_filter({BalanceState.EXPIRING}, access.today)
-    measures: NamedColumns = {
-        "outstanding_value": build_unused_value(access.currency) * func.count(),
-        "balance_count": func.count(),
-        "uses_left": func.sum(col(Balance.uses_left)),
-        "low_count": func.count().filter(build_low_filter(access.today)),
-        "expiring_count": func.count().filter(is_expiring),
-    }
-    groups = (
-        select(col(Balance.kind), col(Balance.name))
-        .add_columns(*(measure.label(name) for name, measure in measures.items()))
-        .where(_build_outstanding_filter(access))
+    is_expiring = build_states_filter({BalanceState.EXPIRING}, today)
+    return (
+        select(
+            col(Balance.kind),
+            col(Balance.name),
+            (build_unused_value(currency) * func.count()).label("outstanding_value"),
+            func.count().label("balance_count"),
+            (col(Balance.uses_left) * func.count()).label("uses_left"),
+            func.count().filter(build_low_filter(today)).label("low_count"),
+            func.count().filter(is_expiring).label("expiring_count"),
+        )
         .group_by(col(Balance.kind), col(Balance.name))
         .group_by(col(Balance.value), col(Balance.uses_left), col(Balance.uses_total))
-        .subquery()
     )
-    sums = {name: func.sum(groups.c[name]).label(name) for name in measures}
+
+
+def _build_product_totals_query(access: BranchAccess) -> RowQuery:
+    groups_query = _build_groups_query(access.currency, access.today)
+    kind, name, *measures = groups_query.where(_build_outstanding_filter(access)).subquery().c
+    sums = {measure.name: func.sum(measure).label(measure.name) for measure in measures}
     return (
-        select(groups.c.kind, groups.c.name, *sums.values())
-        .group_by(groups.c.kind, groups.c.name)
-        .order_by(sums["outstanding_value"].desc(), groups.c.name)
+        select(kind, name, *sums.values())
+        .group_by(kind, name)
+        .order_by(sums["outstanding_value"].desc(), name)
     )
 
 

@@ -1,5 +1,6 @@
 """Money taken less refunds. Each counts on its own date, and a redemption takes no money."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
 from itertools import groupby
@@ -11,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.balances import Product
 from app.models.catalog import ServiceItem
 from app.models.orders import Order, OrderLine, Refund
-from app.models.organization import Branch, Employee
+from app.models.organization import Branch
 from app.rules.money import round_money
 from app.rules.orders import MONEY_TENDERS, OrderStatus, Tender
 from app.rules.permissions import Permission, ReportGroup
@@ -25,6 +26,7 @@ from app.schemas.reports import (
     RevenueReport,
     TenderRevenue,
 )
+from app.services.customers.scope import build_own_customer_ids_query
 from app.services.queries import (
     ResultRow,
     RowQuery,
@@ -34,10 +36,15 @@ from app.services.queries import (
     fetch_rows,
 )
 from app.services.reports.breakdowns import Breakdowns, Sums, fetch_breakdowns
-from app.services.reports.facts import Dimension, FactSource, NamedColumns
-from app.services.reports.names import REQUESTED_IDS, fetch_rows_by_id, load_names
+from app.services.reports.facts import CALLER_ID, Dimension, FactSource, NamedColumns
+from app.services.reports.names import (
+    REQUESTED_IDS,
+    Names,
+    fetch_rows_by_id,
+    list_branch_names,
+    load_staff_names,
+)
 from app.services.reports.scope import ReportScope
-from app.services.sales.order_scope import build_order_scope
 
 LINE = build_lookup(
     select(col(OrderLine.position), col(OrderLine.service_id), col(OrderLine.net_amount))
@@ -61,7 +68,7 @@ PAYMENT_FACTS = FactSource(
         "item": Dimension(ITEM_ID),
         "staff": Dimension(col(Order.staff_id)),
     },
-    build_scope=build_order_scope,
+    own_rows_filter=col(Order.customer_id).in_(build_own_customer_ids_query(CALLER_ID)),
     full_access_permission=Permission.CUSTOMERS_ALL,
 )
 
@@ -76,6 +83,7 @@ REFUND_ROWS: RowQuery = (
         col(Refund.branch_id) == bind_any_id("branch_ids"),
         col(Refund.created_at).between(bindparam("start_at"), bindparam("end_at")),
         REFUND_DATE.between(bindparam("first_date"), bindparam("last_date")),
+        PAYMENT_FACTS.build_visibility_filter(),
     )
 )
 REFUND_DIMENSIONS: NamedColumns = {
@@ -115,6 +123,8 @@ async def get_revenue_report(session: AsyncSession, scope: ReportScope) -> Reven
     totals, sums_by = breakdowns.totals, breakdowns.by_dimension
     revenue = _calculate_revenue(totals, currency)
     previous_refunds = await _sum_refunds(session, scope, scope.previous_period)
+    staff_names = await load_staff_names(session, sums_by["staff"])
+    branch_names = list_branch_names(scope, sums_by["branch"])
     return RevenueReport(
         period=scope.period,
         previous_period=scope.previous_period,
@@ -137,8 +147,8 @@ async def get_revenue_report(session: AsyncSession, scope: ReportScope) -> Reven
             for tender in MONEY_TENDERS
         ],
         by_item=await _list_item_rows(session, sums_by["item"], currency),
-        by_staff=await _list_named_rows(session, Employee, sums_by["staff"], currency),
-        by_branch=await _list_named_rows(session, Branch, sums_by["branch"], currency),
+        by_staff=_list_named_rows(staff_names, sums_by["staff"], currency),
+        by_branch=_list_named_rows(branch_names, sums_by["branch"], currency),
     )
 
 
@@ -149,11 +159,8 @@ def _calculate_revenue(sums: Sums, currency: str) -> Decimal:
 async def _fetch_refunds(
     session: AsyncSession, statement: RowQuery, scope: ReportScope, period: ReportPeriod
 ) -> Sequence[ResultRow]:
-    if conditions := PAYMENT_FACTS.build_visibility_filters(scope.branches):
-        statement = statement.where(*conditions)
     interval = scope.get_covering_interval(period)
-    parameters = {
-        "branch_ids": scope.branch_ids,
+    parameters = PAYMENT_FACTS.get_scope_parameters(scope.branches) | {
         "start_at": interval.start,
         "end_at": interval.end,
         "first_date": period.first_date,
@@ -181,15 +188,12 @@ async def _add_refunds(
             breakdowns.add_amount(row._asdict(), "refunded", share)
 
 
-async def _list_named_rows(
-    session: AsyncSession,
-    model: type[Branch | Employee],
-    sums_by_id: dict[str, Sums],
-    currency: str,
+def _list_named_rows(
+    names: Names, sums_by_id: dict[str, Sums], currency: str
 ) -> list[NamedRevenue]:
     rows = [
         NamedRevenue(id=row_id, name=name, revenue=_calculate_revenue(sums_by_id[row_id], currency))
-        for row_id, name in await load_names(session, model, sums_by_id)
+        for row_id, name in names
     ]
     return sorted(rows, key=lambda row: row.revenue, reverse=True)
 
@@ -199,14 +203,17 @@ async def _list_item_rows(
 ) -> list[ItemRevenue]:
     """The copies of one service at several branches share a row."""
     item_ids = [item_id for item_id in sums_by_id if item_id]
-    rows_by_key: dict[str | None, ItemRevenue] = {}
-    for kind, item_id, name, key in await fetch_rows_by_id(session, ITEMS_QUERY, item_ids):
-        if key not in rows_by_key:
-            rows_by_key[key] = ItemRevenue(kind=kind, id=item_id, name=name, revenue=Decimal(0))
-        rows_by_key[key].revenue += _calculate_revenue(sums_by_id[item_id], currency)
+    item_rows = await fetch_rows_by_id(session, ITEMS_QUERY, item_ids)
+    revenue_by_key: dict[str, Decimal] = defaultdict(Decimal)
+    for _, item_id, _, key in item_rows:
+        revenue_by_key[key] += _calculate_revenue(sums_by_id[item_id], currency)
+    # The first copy by name stands for its key.
+    rows = [
+        ItemRevenue(kind=kind, id=item_id, name=name, revenue=revenue_by_key.pop(key))
+        for kind, item_id, name, key in item_rows
+        if key in revenue_by_key
+    ]
     if None in sums_by_id:
         revenue = _calculate_revenue(sums_by_id[None], currency)
-        rows_by_key[None] = ItemRevenue(
-            kind=RevenueItemKind.OTHER, id=None, name=None, revenue=revenue
-        )
-    return sorted(rows_by_key.values(), key=lambda row: row.revenue, reverse=True)
+        rows.append(ItemRevenue(kind=RevenueItemKind.OTHER, id=None, name=None, revenue=revenue))
+    return sorted(rows, key=lambda row: row.revenue, reverse=True)

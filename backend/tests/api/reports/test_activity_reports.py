@@ -3,7 +3,7 @@ import pytest
 from tests.support.appointments import create_appointment
 from tests.support.attendance import create_punch
 from tests.support.notifications import remove_roles
-from tests.support.reports import get_report, index_rows
+from tests.support.reports import get_report, index_rows, refresh_totals
 from tests.support.server import get_body
 
 STATUSES = ["completed", "completed", "checked_in", "no_show", "cancelled"]
@@ -78,6 +78,15 @@ async def test_attendance_sums_the_worked_minutes_of_each_employee(
         "Coach B": 60,
     }
     assert report["worked_minutes"] == 240
+
+
+async def test_previous_attendance_adds_stored_and_stale_totals(branch, client, coach, other_coach):
+    await create_shift(branch, coach, "2027-02-01", "10:00")
+    await refresh_totals(branch)
+    await create_shift(branch, other_coach, "2027-02-01", "10:00")
+    await create_shift(branch, coach, "2027-03-01", "12:00")
+
+    assert (await get_report(client, "attendance"))["change_percent"] == 50
 
 
 async def test_attendance_is_compared_with_the_same_days_of_the_previous_month(

@@ -13,8 +13,8 @@ from tests.support.organization import (
     disable_module,
 )
 from tests.support.reports import get_report, index_rows, request_report
-from tests.support.sales import create_paid_order, create_program
-from tests.support.server import get_error_code, get_instant
+from tests.support.sales import create_paid_order, create_program, refund_order
+from tests.support.server import get_body, get_error_code, get_instant
 
 
 @pytest.fixture
@@ -101,3 +101,22 @@ async def test_coach_counts_only_the_revenue_of_their_own_customers(branch, repo
     await create_paid_order(branch)
 
     assert (await get_report(reporting_coach.client, "revenue"))["revenue"] == "3000.00"
+
+
+async def test_each_branch_applies_the_callers_access_there(branch, reporting_coach):
+    managed_branch = await create_branch(branch)
+    await assign_role(managed_branch, reporting_coach, MANAGER_ROLE.permissions, ReportGroup)
+    branches = [branch, managed_branch]
+    for appointment_branch in branches:
+        await create_appointment(appointment_branch)
+
+    report = await get_report(reporting_coach.client, "appointments", branches=branches)
+
+    assert index_rows(report["by_branch"], "id", "appointment_count") == {str(managed_branch.id): 1}
+
+
+async def test_coach_does_not_count_the_refund_of_another_customer(branch, client, reporting_coach):
+    order = await create_paid_order(branch)
+    get_body(await refund_order(client, order.id, "500"))
+
+    assert (await get_report(reporting_coach.client, "revenue"))["refunded"] == "0.00"
