@@ -68,7 +68,7 @@ class Balance(Entity, table=True):
     name: str
     service_keys: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
     uses_total: int
-    # The sum of the balance's ledger. Only `change_balance` writes it.
+    # The sum of the balance's ledger. Only `services/sales/ledger.py` writes it.
     uses_left: int = 0
     # What was paid for `uses_total` uses.
     value: Decimal

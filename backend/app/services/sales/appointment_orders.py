@@ -45,8 +45,7 @@ async def lock_appointment_orders(
     return {order.appointment_id: order for order in orders if order.appointment_id}
 
 
-async def prepare_appointment_line(session: AsyncSession, appointment: Appointment) -> LineItem:
-    service = await session.get_one(ServiceItem, appointment.service_id)
+def build_appointment_line(appointment: Appointment, service: ServiceItem) -> LineItem:
     return LineItem(service.name, appointment.price, service_id=service.id)
 
 
@@ -92,7 +91,8 @@ async def apply_appointment_edit(
             ErrorCode.PAID_APPOINTMENT_NOT_EDITABLE,
             f"customer_id and service_id are fixed by order_id={order.id}, status={order.status}",
         )
-    lines = [await prepare_appointment_line(session, appointment), *extra_lines]
+    service = await session.get_one(ServiceItem, appointment.service_id)
+    lines = [build_appointment_line(appointment, service), *extra_lines]
     order.customer_id = appointment.customer_id
     order_lines = price_order(order, lines, get_discount(order), context.currency)
     await store_order(session, order, order_lines)

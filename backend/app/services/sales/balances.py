@@ -5,7 +5,7 @@ from datetime import date
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, literal, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, case, literal, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -87,6 +87,15 @@ async def list_balance_summaries(
     """Return the matches in order of expiry. `conditions` must hold the caller's scope."""
     statement = _build_summary_query(context.today).where(*conditions).order_by(*EXPIRY_COLUMNS)
     return await fetch_models(session, BalanceSummary, statement)
+
+
+async def load_balance_summary(
+    session: AsyncSession, context: BranchContext, balance_id: UUID
+) -> BalanceSummary:
+    """Applies no scope, so the caller must have loaded or created the balance."""
+    statement = _build_single_summary_query(context.today)
+    [summary] = await fetch_models(session, BalanceSummary, statement, {"balance_id": balance_id})
+    return summary
 
 
 async def get_balance(
@@ -178,7 +187,7 @@ def _build_state_filters(today: date) -> dict[BalanceState, ColumnElement[bool]]
     has_available_uses = has_uses & is_suspended.is_not(True)
     return {
         BalanceState.ACTIVE: has_available_uses & (expires_on > last_warning_date),
-        BalanceState.EXPIRING: has_available_uses & expires_on.between(today, last_warning_date),
+        BalanceState.EXPIRING: expires_on.between(today, last_warning_date) & has_available_uses,
         BalanceState.SUSPENDED: has_uses & is_suspended,
         BalanceState.EXPIRED: has_uses & (expires_on < today),
         BalanceState.USED_UP: ~has_uses,
@@ -194,3 +203,8 @@ def _build_summary_query(today: date) -> RowQuery:
         build_service_names_column(col(Balance.service_keys)),
         case(*((conditions[state], state.value) for state in BalanceState)).label("state"),
     ).join_from(Balance, Customer)
+
+
+@lru_cache(maxsize=4)
+def _build_single_summary_query(today: date) -> RowQuery:
+    return _build_summary_query(today).where(col(Balance.id) == bindparam("balance_id"))

@@ -7,6 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
+from app.models.balances import Product
+from app.models.catalog import ServiceItem
 from app.models.orders import Order
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.balances import ProductTerms
@@ -15,9 +17,10 @@ from app.rules.permissions import Module, Permission
 from app.rules.pricing import LineItem
 from app.schemas.checkout import CheckoutTarget
 from app.services.appointments.scope import lock_appointment
+from app.services.catalog.service_items import load_service
 from app.services.context import BranchAccess
 from app.services.customers.scope import load_customer
-from app.services.sales.appointment_orders import lock_appointment_order, prepare_appointment_line
+from app.services.sales.appointment_orders import build_appointment_line, lock_appointment_order
 from app.services.sales.order_lines import list_lines
 from app.services.sales.order_scope import lock_order_with_appointment
 from app.services.sales.products import load_product
@@ -25,11 +28,16 @@ from app.services.sales.products import load_product
 
 @dataclass
 class Cart:
-    """`order` is open, and either locked or not stored yet. `appointment` is locked."""
+    """`order` is open, and either locked or not stored yet. `appointment` is locked.
+
+    A visit has `appointment` and its `service`, and any other order has `product`.
+    """
 
     order: Order
     lines: list[LineItem]
     appointment: Appointment | None = None
+    service: ServiceItem | None = None
+    product: Product | None = None
 
     @property
     def stored_order_id(self) -> UUID | None:
@@ -50,7 +58,12 @@ async def _load_stored_cart(
     session: AsyncSession, order: Order, appointment: Appointment | None
 ) -> Cart:
     require_order_status(order.id, order.status, [OrderStatus.OPEN])
-    return Cart(order, await list_lines(session, order.id), appointment)
+    lines = await list_lines(session, order.id)
+    if appointment is None:
+        return Cart(order, lines, product=await session.get_one(Product, order.product_id))
+    return Cart(
+        order, lines, appointment, await session.get_one(ServiceItem, appointment.service_id)
+    )
 
 
 async def _load_appointment_cart(
@@ -75,7 +88,8 @@ async def _load_appointment_cart(
         created_at=access.now,
         effective_at=access.now,
     )
-    return Cart(order, [await prepare_appointment_line(session, appointment)], appointment)
+    service = await load_service(session, access, appointment.service_id)
+    return Cart(order, [build_appointment_line(appointment, service)], appointment, service)
 
 
 async def _load_product_cart(
@@ -98,4 +112,4 @@ async def _load_product_cart(
         created_at=access.now,
         effective_at=access.now,
     )
-    return Cart(order, [LineItem(product.name, product.price)])
+    return Cart(order, [LineItem(product.name, product.price)], product=product)

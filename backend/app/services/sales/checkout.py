@@ -20,7 +20,7 @@ from app.rules.pricing import NO_DISCOUNT, Discount, LineItem, validate_cash_rec
 from app.rules.program_suspensions import build_suspended_error, is_suspended_on
 from app.schemas.checkout import CheckoutRequest, ExtraLineRequest, PaymentRequest
 from app.schemas.contracts import NamedSignature
-from app.schemas.orders import OrderDetail
+from app.schemas.orders import InvoiceResponse, OrderDetail
 from app.services.audit import record_audit_entry
 from app.services.context import BranchAccess
 from app.services.contracts.signing import sign_contract
@@ -36,7 +36,7 @@ from app.services.sales.ledger import (
     lock_balance,
     open_balance,
 )
-from app.services.sales.order_detail import describe_order, get_order
+from app.services.sales.order_detail import OrderRecords, get_order, prepare_order_detail
 from app.services.sales.order_lines import get_discount, price_order, store_order
 from app.services.sales.sale_contracts import find_sale_contract
 from app.services.sales.visits import store_payment_status
@@ -63,13 +63,21 @@ async def check_out_order(
     await store_order(session, order, order_lines)
     if payment or request.signature:
         await _sign_required_contract(session, access, cart, request.signature)
+    balance = None
+    if payment:
+        balance = await _apply_payment(session, access, cart, order_lines[0], payment)
     action = AuditAction.ORDER_PAID if payment else AuditAction.ORDER_SAVED
     details = order.model_dump(include=AUDITED_FIELDS)
     record_audit_entry(session, access, action, order.id, **details)
+    invoices = []
+    if payment and payment.should_issue_invoice:
+        access.require_module(Module.INVOICES)
+        access.require_permission(Permission.INVOICES_ISSUE)
+        invoice = await store_invoice(session, access, order, cart.lines, payment.buyer_tax_id)
+        invoices.append(InvoiceResponse.model_validate(invoice))
     await publish_sales_change(session, access, is_brand_wide=involves_balance(order))
-    if payment:
-        await _apply_payment(session, access, cart, order_lines[0], payment)
-    return await describe_order(session, access, order)
+    records = OrderRecords(cart.lines, balance, invoices)
+    return await prepare_order_detail(session, access, order, records)
 
 
 def _require_expected_version(cart: Cart, request: CheckoutRequest) -> None:
@@ -138,7 +146,7 @@ async def _sign_required_contract(
     session: AsyncSession, access: BranchAccess, cart: Cart, signature: NamedSignature | None
 ) -> None:
     order = cart.order
-    if contract := await find_sale_contract(session, access, order, cart.lines[0]):
+    if contract := await find_sale_contract(session, access, cart):
         await sign_contract(
             session, access, contract, signature, customer_id=order.customer_id, order_id=order.id
         )
@@ -160,26 +168,25 @@ async def _apply_payment(
     cart: Cart,
     main_line: OrderLine,
     payment: PaymentRequest,
-) -> None:
+) -> Balance | None:
+    """Return the balance that the order granted, or was paid from."""
+    balance = None
     if payment.balance_id:
         kind = PREPAID_TENDER_KINDS[payment.tender]
-        await _redeem_balance(session, access, cart, payment.balance_id, kind)
+        balance = await _redeem_balance(session, access, cart, payment.balance_id, kind)
     if cart.appointment:
         await store_payment_status(session, access, cart.appointment, PaymentStatus.PAID)
     else:
         balance = build_sold_balance(access, cart.order, main_line)
         await open_balance(session, access, balance, LedgerReason.SALE)
-    if payment.should_issue_invoice:
-        access.require_module(Module.INVOICES)
-        access.require_permission(Permission.INVOICES_ISSUE)
-        await store_invoice(session, access, cart.order, cart.lines, payment.buyer_tax_id)
+    return balance
 
 
 async def _redeem_balance(
     session: AsyncSession, access: BranchAccess, cart: Cart, balance_id: UUID, kind: PrepaidKind
-) -> None:
-    order = cart.order
-    if cart.appointment is None or len(cart.lines) > 1 or order.discount > 0:
+) -> Balance:
+    order, service = cart.order, cart.service
+    if cart.appointment is None or service is None or len(cart.lines) > 1 or order.discount > 0:
         raise ConflictError(
             ErrorCode.PREPAID_TENDER_NOT_ALLOWED,
             f"tender={order.tender} requires an appointment order with one line and no discount",
@@ -195,7 +202,6 @@ async def _redeem_balance(
     visit_date = get_local_date(cart.appointment.start_at, access.timezone)
     if is_suspended_on(balance, access.today) or is_suspended_on(balance, visit_date):
         raise build_suspended_error(balance)
-    service = await session.get_one(ServiceItem, cart.appointment.service_id)
     if not covers_service(balance.service_keys, service.service_key):
         raise ConflictError(
             ErrorCode.SERVICE_NOT_COVERED,
@@ -204,3 +210,4 @@ async def _redeem_balance(
             name=service.name,
         )
     change_balance(session, access, balance, -1, LedgerReason.REDEMPTION, order_id=order.id)
+    return balance

@@ -27,13 +27,13 @@ async def get_checkout_draft(
     order, (main_line, *extra_lines) = cart.order, cart.lines
     customer = await session.get_one(Customer, order.customer_id)
     appointment, balances, preselected_balance_id = None, [], None
-    if cart.appointment:
+    if cart.appointment and cart.service:
         [appointment] = await load_summaries(session, [cart.appointment.id])
-        balances = await _list_covering_balances(session, access, cart.appointment)
+        balances = await _list_covering_balances(session, access, cart.appointment, cart.service)
         # A visitor who typed another name may not be the customer who owns the balances.
         if balances and appointment.visitor_name is None:
             preselected_balance_id = balances[0].id
-    contract = await find_sale_contract(session, access, order, main_line)
+    contract = await find_sale_contract(session, access, cart)
     return CheckoutDraft(
         kind=order.kind,
         order_id=cart.stored_order_id,
@@ -53,9 +53,8 @@ async def get_checkout_draft(
 
 
 async def _list_covering_balances(
-    session: AsyncSession, access: BranchAccess, appointment: Appointment
+    session: AsyncSession, access: BranchAccess, appointment: Appointment, service: ServiceItem
 ) -> list[BalanceSummary]:
-    service = await session.get_one(ServiceItem, appointment.service_id)
     visit_date = get_local_date(appointment.start_at, access.timezone)
     return [
         balance

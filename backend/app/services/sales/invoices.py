@@ -27,25 +27,26 @@ from app.services.sales.order_detail import describe_order
 from app.services.sales.order_lines import list_lines
 from app.services.sales.order_scope import lock_order
 
-SELLER_QUERY: RowQuery = (
-    select_columns(
-        col(Brand.name).label("brand_name"),
-        col(Branch.name).label("branch_name"),
-        col(Branch.address).label("branch_address"),
-        col(Branch.tax_id).label("seller_tax_id"),
-        col(Brand.currency),
-    )
-    .join_from(Branch, Brand)
-    .where(col(Branch.id) == bindparam("branch_id"))
-)
-
 # Holds the counter's row lock until the transaction ends.
-NEXT_NUMBER_STATEMENT = (
+NEXT_NUMBER = (
     insert(InvoiceCounter)
+    .values(branch_id=bindparam("seller_id"), prefix=bindparam("first_prefix"), last_number=1)
     .on_conflict_do_update(
         index_elements=["branch_id"], set_={"last_number": col(InvoiceCounter.last_number) + 1}
     )
-    .returning(col(InvoiceCounter.prefix), col(InvoiceCounter.last_number))
+    .returning(InvoiceCounter)
+    .cte()
+)
+NEXT_HEADER_STATEMENT: RowQuery = (
+    select_columns(
+        NEXT_NUMBER.c.prefix,
+        NEXT_NUMBER.c.last_number,
+        col(Brand.name).label("brand_name"),
+        col(Branch.address),
+        col(Branch.tax_id),
+    )
+    .join_from(NEXT_NUMBER, Branch, col(Branch.id) == NEXT_NUMBER.c.branch_id)
+    .join(Brand, col(Brand.id) == Branch.brand_id)
 )
 
 
@@ -98,31 +99,33 @@ async def store_invoice(
     order: Order,
     lines: Sequence[LineItem],
     buyer_tax_id: str,
-) -> None:
+) -> Invoice:
     """Call it last: the branch's other invoices wait from here until the commit."""
     if order.tender not in MONEY_TENDERS:
         raise ConflictError(
             ErrorCode.INVOICE_REQUIRES_MONEY, f"order_id={order.id} has tender={order.tender}"
         )
-    [seller] = await fetch_rows(session, SELLER_QUERY, {"branch_id": access.branch_id})
-    first_counter_values = {
-        "branch_id": access.branch_id,
-        "prefix": build_invoice_prefix(seller.branch_name),
-        "last_number": 1,
+    parameters = {
+        "seller_id": access.branch_id,
+        "first_prefix": build_invoice_prefix(access.branch_name),
     }
-    [counter] = await fetch_rows(session, NEXT_NUMBER_STATEMENT, first_counter_values)
+    [header] = await fetch_rows(session, NEXT_HEADER_STATEMENT, parameters)
     invoice = Invoice(
         branch_id=access.branch_id,
         order_id=order.id,
-        sequence_number=counter.last_number,
-        number=format_invoice_number(counter.prefix, counter.last_number),
+        sequence_number=header.last_number,
+        number=format_invoice_number(header.prefix, header.last_number),
+        brand_name=header.brand_name,
+        branch_name=access.branch_name,
+        branch_address=header.address,
+        seller_tax_id=header.tax_id,
+        currency=access.currency,
         buyer_tax_id=buyer_tax_id or None,
         lines=[LineResponse.model_validate(line).model_dump(mode="json") for line in lines],
         subtotal=order.subtotal,
         discount=order.discount,
         total=order.total,
         issued_at=access.now,
-        **seller._asdict(),
     )
     session.add(invoice)
     record_audit_entry(
@@ -133,6 +136,7 @@ async def store_invoice(
         number=invoice.number,
         total=invoice.total,
     )
+    return invoice
 
 
 def mark_invoice_void(

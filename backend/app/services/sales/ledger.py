@@ -1,6 +1,8 @@
-"""Changes to a balance. `change_balance` is the only writer of `uses_left` and of the ledger."""
+"""Changes to a balance. No other module writes `uses_left` or the ledger."""
 
+from collections.abc import Mapping
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam
@@ -59,23 +61,8 @@ def change_balance(
 ) -> None:
     """The caller locks `balance` and validates first."""
     balance.uses_left += use_change
-    session.add(
-        LedgerEntry(
-            balance_id=balance.id,
-            branch_id=access.branch_id,
-            actor_id=access.employee_id,
-            reason=reason,
-            use_change=use_change,
-            uses_left=balance.uses_left,
-            expires_on=balance.expires_on,
-            suspension_first_date=balance.suspension_first_date,
-            suspension_last_date=balance.suspension_last_date,
-            note=note,
-            order_id=order_id,
-            counterpart_balance_id=counterpart_balance_id,
-            created_at=access.now,
-        )
-    )
+    details = {"order_id": order_id, "counterpart_balance_id": counterpart_balance_id, "note": note}
+    session.add(_build_ledger_entry(access, balance, use_change, reason, details))
 
 
 async def open_balance(
@@ -88,18 +75,16 @@ async def open_balance(
 async def open_balances(
     session: AsyncSession, access: BranchAccess, balances: list[Balance], reason: LedgerReason
 ) -> None:
+    for balance in balances:
+        balance.uses_left = balance.uses_total
     session.add_all(balances)
     await session.flush()
     for balance in balances:
-        change_balance(
-            session,
-            access,
-            balance,
-            balance.uses_total,
-            reason,
-            order_id=balance.order_id,
-            counterpart_balance_id=balance.transferred_from_id,
-        )
+        details = {
+            "order_id": balance.order_id,
+            "counterpart_balance_id": balance.transferred_from_id,
+        }
+        session.add(_build_ledger_entry(access, balance, balance.uses_total, reason, details))
 
 
 def build_sold_balance(context: BranchContext, order: Order, product_line: OrderLine) -> Balance:
@@ -116,4 +101,27 @@ def build_sold_balance(context: BranchContext, order: Order, product_line: Order
         value=product_line.net_amount,
         expires_on=context.today + timedelta(days=terms.validity_days),
         created_at=context.now,
+    )
+
+
+def _build_ledger_entry(
+    access: BranchAccess,
+    balance: Balance,
+    use_change: int,
+    reason: LedgerReason,
+    details: Mapping[str, Any],
+) -> LedgerEntry:
+    """`balance` already includes `use_change`."""
+    return LedgerEntry(
+        balance_id=balance.id,
+        branch_id=access.branch_id,
+        actor_id=access.employee_id,
+        reason=reason,
+        use_change=use_change,
+        uses_left=balance.uses_left,
+        expires_on=balance.expires_on,
+        suspension_first_date=balance.suspension_first_date,
+        suspension_last_date=balance.suspension_last_date,
+        created_at=access.now,
+        **details,
     )

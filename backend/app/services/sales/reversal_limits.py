@@ -47,8 +47,8 @@ def find_void_refusal(
     return None
 
 
-async def quote_refund(
-    session: AsyncSession, context: BranchContext, order: Order, balance: Balance | None
+def quote_refund(
+    context: BranchContext, order: Order, balance: Balance | None, transferred_value: Decimal
 ) -> RefundQuote | None:
     """Return None if a refund would neither pay money back nor change `balance`."""
     if order.status not in (OrderStatus.PAID, OrderStatus.REFUNDED):
@@ -63,7 +63,7 @@ async def quote_refund(
             return None
         return RefundQuote(proposed_amount=remainder, max_amount=remainder)
 
-    max_amount = max(remainder - await _sum_transferred_value(session, balance), ZERO)
+    max_amount = max(remainder - transferred_value, ZERO)
     if max_amount == 0 and balance.uses_left == 0:
         return None
     unused_share = calculate_share(
@@ -72,6 +72,11 @@ async def quote_refund(
     return RefundQuote(proposed_amount=min(unused_share, max_amount), max_amount=max_amount)
 
 
-async def _sum_transferred_value(session: AsyncSession, balance: Balance) -> Decimal:
+async def sum_transferred_value(
+    session: AsyncSession, order: Order, balance: Balance | None
+) -> Decimal:
+    """Return the value that transfers have taken out of the balance that `order` granted."""
+    if balance is None or balance.order_id != order.id:
+        return ZERO
     rows = await fetch_rows(session, TRANSFERRED_VALUES_QUERY, {"balance_id": balance.id})
     return sum((row.value for row in rows), ZERO)

@@ -27,9 +27,13 @@ from app.services.sales.appointment_orders import mark_order_void
 from app.services.sales.events import publish_sales_change
 from app.services.sales.invoices import find_valid_invoice, mark_invoice_void
 from app.services.sales.ledger import change_balance, find_order_balance, lock_balance
-from app.services.sales.order_detail import describe_order, get_order
+from app.services.sales.order_detail import get_order, load_order_records, prepare_order_detail
 from app.services.sales.order_scope import lock_order_with_appointment
-from app.services.sales.reversal_limits import find_void_refusal, quote_refund
+from app.services.sales.reversal_limits import (
+    find_void_refusal,
+    quote_refund,
+    sum_transferred_value,
+)
 from app.services.sales.visits import store_payment_status
 
 
@@ -60,7 +64,8 @@ async def void_order(
         reason=reason,
     )
     await publish_sales_change(session, access, is_brand_wide=balance is not None)
-    return await describe_order(session, access, order)
+    records = await load_order_records(session, access, order, balance)
+    return await prepare_order_detail(session, access, order, records)
 
 
 async def refund_order(
@@ -74,7 +79,10 @@ async def refund_order(
     require_order_status(order.id, order.status, [OrderStatus.PAID, OrderStatus.REFUNDED])
     balance = await _lock_order_balance(session, access, order)
     amount = round_money(request.amount, access.currency)
-    _validate_refund_amount(amount, await quote_refund(session, access, order, balance), balance)
+    transferred_value = await sum_transferred_value(session, order, balance)
+    _validate_refund_amount(
+        amount, quote_refund(access, order, balance, transferred_value), balance
+    )
     _validate_refund_tender(request.tender, order)
 
     order.status = OrderStatus.REFUNDED
@@ -103,7 +111,8 @@ async def refund_order(
         **refund.model_dump(include={"amount", "tender", "reason"}),
     )
     await publish_sales_change(session, access, is_brand_wide=balance is not None)
-    return await describe_order(session, access, order)
+    records = await load_order_records(session, access, order, balance)
+    return await prepare_order_detail(session, access, order, records)
 
 
 async def _lock_order_balance(

@@ -28,7 +28,7 @@ async def test_number_of_a_rolled_back_payment_is_used_again(
 
     await server.insert_row(InvoiceCounter(branch_id=branch.id, prefix="CEN", last_number=41))
     with monkeypatch.context() as patch:
-        patch.setattr(checkout, "describe_order", fail_after_invoice)
+        patch.setattr(checkout, "prepare_order_detail", fail_after_invoice)
         assert (await check_out_visit(client, visit, CASH_WITH_INVOICE)).is_error
 
     assert (await create_invoice(branch)).number == "CEN-000042"
