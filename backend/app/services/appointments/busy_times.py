@@ -15,9 +15,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
-    literal,
     literal_column,
-    null,
     select,
     text,
     union_all,
@@ -51,7 +49,7 @@ TIMEZONE = bindparam("timezone", type_=Text)
 RANGE_START = text(":range_start")
 RANGE_END = text(":range_end")
 EARLIEST_START = text(":earliest_start")
-NO_ID = cast(null(), Uuid)
+NO_ID = literal_column("NULL::UUID", Uuid)
 NO_REASON = literal_column("''", Text)
 
 # No appointment is longer, so the index scan on start_at can begin this far before the range.
@@ -69,7 +67,7 @@ def _select_busy_times(
     reason: Expression = NO_REASON,
 ) -> RowQuery:
     return select(
-        literal(kind.value).label("kind"),
+        literal_column(f"'{kind}'", Text).label("kind"),
         start_at.label("start_at"),
         end_at.label("end_at"),
         staff_id.label("staff_id"),
@@ -156,7 +154,10 @@ OVERLAPPING_TIMES_QUERY = select(
 ).where(
     func.tstzrange(BUSY_TIMES.c.start_at, BUSY_TIMES.c.end_at).bool_op("&&")(
         bindparam("ranges", type_=TSTZMULTIRANGE)
-    )
+    ),
+    # The bookings of other staff matter only if they hold a resource.
+    (BUSY_TIMES.c.staff_id == any_(STAFF_IDS)).is_not(False)
+    | BUSY_TIMES.c.resource_id.is_not(None),
 )
 
 
@@ -174,7 +175,7 @@ async def fetch_busy_times(
 async def fetch_overlapping_times(
     session: AsyncSession, context: BranchContext, intervals: list[Interval], staff_ids: list[UUID]
 ) -> Sequence[ResultRow]:
-    """Return the rows of `BUSY_TIMES_QUERY` that overlap one of `intervals`."""
+    """Return the rows of `BUSY_TIMES_QUERY` that can conflict with one of `intervals`."""
     span = Interval(
         min(interval.start for interval in intervals), max(interval.end for interval in intervals)
     )

@@ -55,6 +55,7 @@ SUMMARY_QUERY = (
     .join(Employee, col(Employee.id) == Appointment.staff_id)
 )
 
+SUMMARY_BY_ID_QUERY = SUMMARY_QUERY.where(col(Appointment.id) == bindparam("id"))
 SUMMARIES_BY_ID_QUERY = SUMMARY_QUERY.where(col(Appointment.id) == bind_any_id("ids")).order_by(
     col(Appointment.start_at), col(Appointment.id)
 )
@@ -106,6 +107,9 @@ async def list_appointment_summaries(
 
 async def load_summaries(session: AsyncSession, ids: list[UUID]) -> list[AppointmentSummary]:
     """Applies no scope, so `ids` must be of appointments that the caller has loaded or created."""
+    if len(ids) == 1:
+        # PostgreSQL would plan the joins anew for each array of one id.
+        return await fetch_models(session, AppointmentSummary, SUMMARY_BY_ID_QUERY, {"id": ids[0]})
     return await fetch_models(session, AppointmentSummary, SUMMARIES_BY_ID_QUERY, {"ids": ids})
 
 

@@ -3,7 +3,6 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.catalog import ServiceItem
@@ -16,11 +15,6 @@ from app.services.appointments.staff_notifications import build_schedule_link, d
 from app.services.context import BranchContext
 from app.services.events import publish_event
 from app.services.notifications.sending import NotificationDraft, send_notifications
-from app.services.queries import bind_any_id, fetch_rows
-
-SERVICE_NAMES_QUERY = select(ServiceItem.id, ServiceItem.name).where(
-    col(ServiceItem.id) == bind_any_id("ids")
-)
 
 
 async def publish_class_change(
@@ -40,12 +34,11 @@ async def announce_to_coaches(
     context: BranchContext,
     kind: NotificationKind,
     class_sessions: Sequence[ClassSession],
+    services: Iterable[ServiceItem],
 ) -> None:
     """Publish the change, and send each session's current coach a notification of `kind`."""
     await publish_class_change(session, context, {record.staff_id for record in class_sessions})
-    service_ids = list({record.service_id for record in class_sessions})
-    service_rows = await fetch_rows(session, SERVICE_NAMES_QUERY, {"ids": service_ids})
-    service_names = {row.id: row.name for row in service_rows}
+    service_names = {service.id: service.name for service in services}
     drafts = [
         NotificationDraft(
             kind=kind,

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
 from app.models.appointments import Appointment
+from app.models.catalog import ServiceItem
 from app.models.classes import ClassSession, WaitlistEntry
 from app.rules.appointment_status import OPEN_STATUSES, AppointmentStatus, PaymentStatus
 from app.rules.local_time import get_local_date
@@ -24,6 +25,7 @@ from app.services.classes.seats import withdraw_entries
 from app.services.context import BranchAccess
 from app.services.messaging.appointment_messages import message_customers
 from app.services.messaging.waitlist_messages import message_cancelled_waitlists
+from app.services.queries import load_entities
 from app.services.sales.appointment_orders import cancel_order, lock_appointment_orders
 from app.services.versions import advance_version
 
@@ -63,7 +65,12 @@ async def cancel_rosters(
     session_ids = [class_session.id for class_session in class_sessions]
     await message_cancelled_waitlists(session, access, session_ids)
     await withdraw_entries(session, col(WaitlistEntry.class_session_id).in_(session_ids))
-    await announce_to_coaches(session, access, NotificationKind.CLASS_CANCELLED, class_sessions)
+    service_ids = {record.service_id for record in class_sessions}
+    is_at_branch = col(ServiceItem.branch_id) == access.branch_id
+    services = await load_entities(session, ServiceItem, service_ids, is_at_branch)
+    await announce_to_coaches(
+        session, access, NotificationKind.CLASS_CANCELLED, class_sessions, services.values()
+    )
     await message_customers(session, access, EventType.APPOINTMENT_STATUS_CHANGED, seats)
 
 

@@ -3,9 +3,14 @@
 from dataclasses import replace
 from uuid import UUID
 
+from sqlalchemy import bindparam
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ErrorCode
+from app.models.appointments import Appointment
+from app.models.catalog import ServiceItem
+from app.models.classes import ClassSession
 from app.rules.appointment_status import RELEASED_STATUSES, AppointmentStatus
 from app.rules.availability import Booking
 from app.rules.notifications import NotificationKind
@@ -25,9 +30,23 @@ from app.services.classes.waitlist import promote_waitlist
 from app.services.context import BranchAccess
 from app.services.messaging.appointment_messages import message_customers
 from app.services.sales.appointment_orders import lock_appointment_orders
-from app.services.versions import advance_version
+from app.services.versions import require_version
 
 POSITION_FIELDS = set(AppointmentPosition.model_fields)
+
+# RETURNING refreshes the seats that the session has loaded.
+MOVE_SEATS_STATEMENT = (
+    update(Appointment)
+    .where(col(Appointment.class_session_id) == bindparam("moved_id"))
+    .values(
+        staff_id=bindparam("new_staff_id"),
+        start_at=bindparam("new_start_at"),
+        end_at=bindparam("new_end_at"),
+        version=col(Appointment.version) + 1,
+    )
+    .returning(Appointment)
+    .execution_options(synchronize_session=False, populate_existing=True)
+)
 
 
 async def update_class_session(
@@ -39,18 +58,20 @@ async def update_class_session(
     [roster] = (await lock_rosters(session, access, [class_session_id])).values()
     class_session = roster.class_session
     require_not_cancelled(class_session)
-    advance_version(class_session, request.version)
+    require_version(class_session, request.version)
     _set_capacity(roster, request.capacity)
 
     requested_position = request.model_dump(include=POSITION_FIELDS)
     if requested_position == class_session.model_dump(include=POSITION_FIELDS):
         # No conflict check: the capacity can be edited even after the hours have changed.
+        class_session.version += 1
         await publish_class_change(session, access, [class_session.staff_id])
     else:
         service = await load_service(session, access, class_session.service_id)
         booking = build_rebooking(class_session, service, request)
         booking = await _reserve_position(session, access, roster, booking)
-        await _store_position(session, access, roster, booking)
+        class_session.version += 1
+        await _store_position(session, access, roster, service, booking)
     await promote_waitlist(session, access, class_session)
     return await get_class_session(session, access, class_session_id)
 
@@ -63,7 +84,8 @@ async def change_class_coach(
     booking = replace(build_staff_booking(class_session), staff_id=staff_id)
     await _reserve_position(session, access, roster, booking)
     booking = replace(booking, resource_id=class_session.resource_id)
-    await _store_position(session, access, roster, booking)
+    service = await load_service(session, access, class_session.service_id)
+    await _store_position(session, access, roster, service, booking)
 
 
 def require_open_class(roster: Roster) -> None:
@@ -98,14 +120,18 @@ async def _reserve_position(
 
 
 async def _store_position(
-    session: AsyncSession, access: BranchAccess, roster: Roster, booking: Booking
+    session: AsyncSession,
+    access: BranchAccess,
+    roster: Roster,
+    service: ServiceItem,
+    booking: Booking,
 ) -> None:
     class_session = roster.class_session
     has_new_coach = booking.staff_id != class_session.staff_id
     has_new_time = booking.interval.start != class_session.start_at
     if has_new_coach:
         await announce_to_coaches(
-            session, access, NotificationKind.CLASS_REASSIGNED, [class_session]
+            session, access, NotificationKind.CLASS_REASSIGNED, [class_session], [service]
         )
 
     class_session.staff_id = booking.staff_id
@@ -113,20 +139,24 @@ async def _store_position(
     class_session.start_at = booking.interval.start
     class_session.end_at = booking.interval.end
     kind = NotificationKind.CLASS_SCHEDULED if has_new_coach else NotificationKind.CLASS_MOVED
-    await announce_to_coaches(session, access, kind, [class_session])
+    await announce_to_coaches(session, access, kind, [class_session], [service])
+    if has_new_coach:
+        orders = await lock_appointment_orders(session, [seat.id for seat in roster.seats])
+        for order in orders.values():
+            order.staff_id = class_session.staff_id
     if has_new_coach or has_new_time:
-        await _update_seats(session, access, roster)
+        await _move_seats(session, access, class_session)
 
 
-async def _update_seats(session: AsyncSession, access: BranchAccess, roster: Roster) -> None:
+async def _move_seats(
+    session: AsyncSession, access: BranchAccess, class_session: ClassSession
+) -> None:
     """Cancelled seats follow too, so that a restored one matches its session."""
-    class_session = roster.class_session
-    for seat in roster.seats:
-        seat.staff_id = class_session.staff_id
-        seat.start_at = class_session.start_at
-        seat.end_at = class_session.end_at
-        seat.version += 1
-    orders = await lock_appointment_orders(session, [seat.id for seat in roster.seats])
-    for order in orders.values():
-        order.staff_id = class_session.staff_id
-    await message_customers(session, access, EventType.APPOINTMENT_MOVED, roster.seats)
+    parameters = {
+        "moved_id": class_session.id,
+        "new_staff_id": class_session.staff_id,
+        "new_start_at": class_session.start_at,
+        "new_end_at": class_session.end_at,
+    }
+    seats = (await session.exec(MOVE_SEATS_STATEMENT, params=parameters)).scalars().all()
+    await message_customers(session, access, EventType.APPOINTMENT_MOVED, seats)

@@ -125,11 +125,12 @@ async def get_class_session(
     rows = await fetch_rows(session, DETAIL_QUERY, parameters)
     if not rows:
         raise NotFoundError("ClassSession", class_session_id)
-    return ClassSessionDetail(
-        **rows[0]._asdict(),
-        seats=await fetch_models(session, RosterSeat, SEATS_QUERY, parameters),
-        waitlist=await fetch_models(session, WaitlistEntryResponse, WAITLIST_QUERY, parameters),
-    )
+    [row] = rows
+    seats = await fetch_models(session, RosterSeat, SEATS_QUERY, parameters)
+    waitlist = []
+    if row.waitlist_count > 0:
+        waitlist = await fetch_models(session, WaitlistEntryResponse, WAITLIST_QUERY, parameters)
+    return ClassSessionDetail(**row._asdict(), seats=seats, waitlist=waitlist)
 
 
 async def load_class_session(

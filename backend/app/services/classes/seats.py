@@ -29,6 +29,7 @@ INHERITED_FIELDS = {
 ATTENDEES_QUERY = select(Appointment.customer_id).where(
     Appointment.class_session_id == bindparam("class_session_id"), IS_SEAT_TAKEN
 )
+WITHDRAW_STATEMENT = update(WaitlistEntry).values(is_withdrawn=True)
 
 
 def require_not_cancelled(class_session: ClassSession) -> None:
@@ -75,7 +76,7 @@ async def reserve_seat(
 
 
 async def withdraw_entries(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
-    await session.exec(update(WaitlistEntry).where(*conditions).values(is_withdrawn=True))
+    await session.exec(WITHDRAW_STATEMENT.where(*conditions))
 
 
 def build_seat(

@@ -49,7 +49,7 @@ async def create_class_sessions(
             for start_at in [request.start_at, *later_start_times]
         ]
         bookings = await reserve_weekly_bookings(session, access, candidates)
-        await _store_series(session, access, claim.result_id, bookings, request.capacity)
+        await _store_series(session, access, claim.result_id, service, bookings, request.capacity)
 
     rows = await fetch_rows(session, SERIES_QUERY, {"series_id": claim.result_id})
     return ClassSeriesResponse(
@@ -75,6 +75,7 @@ async def _store_series(
     session: AsyncSession,
     access: BranchAccess,
     series_id: UUID,
+    service: ServiceItem,
     bookings: list[Booking],
     capacity: int,
 ) -> None:
@@ -96,4 +97,6 @@ async def _store_series(
     await insert_rows(session, ClassSession, rows)
     # The series sends one notification, for its first session.
     first_session = ClassSession(**rows[0])
-    await announce_to_coaches(session, access, NotificationKind.CLASS_SCHEDULED, [first_session])
+    await announce_to_coaches(
+        session, access, NotificationKind.CLASS_SCHEDULED, [first_session], [service]
+    )

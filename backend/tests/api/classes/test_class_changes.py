@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.catalog import create_resource
 from tests.support.classes import (
     build_class_body,
@@ -38,6 +40,21 @@ async def test_room_change_messages_nobody(branch, client, class_session, seats)
     get_body(await update_class(client, class_session, resource_id=room.id))
 
     assert await list_messages(client) == []
+
+
+async def test_new_coach_is_credited_with_the_order_of_a_seat(
+    client, class_session, seats, other_coach
+):
+    order = await check_out_seat(client, seats[0])
+
+    get_body(await update_class(client, class_session, staff_id=other_coach.id))
+
+    assert (await get_order(client, order["id"]))["staff_id"] == str(other_coach.id)
+
+
+@pytest.mark.parametrize("changes", [{"capacity": 9}, {"start_at": get_instant("14:00")}])
+async def test_change_advances_the_version_once(client, class_session, changes):
+    assert get_body(await update_class(client, class_session, **changes))["version"] == 2
 
 
 async def test_coach_change_notifies_both_coaches(

@@ -1,7 +1,9 @@
+from datetime import date
 from uuid import uuid4
 
 import pytest
 
+from app.models.availability import BranchClosure
 from tests.support.appointments import get_day_schedule
 from tests.support.catalog import create_resource
 from tests.support.classes import (
@@ -62,6 +64,30 @@ async def test_weekly_series_skips_only_the_conflicting_week(schedule_class, boo
 
     assert len(series["created_ids"]) == 3
     assert series["skipped_start_times"] == ["2027-03-16T02:00:00Z"]
+
+
+async def test_weekly_series_skips_a_week_in_which_a_colleague_holds_the_room(
+    branch, schedule_class, book_appointment, other_coach
+):
+    room = await create_resource(branch, capacity=1)
+    get_body(
+        await book_appointment("10:00", "2027-03-09", staff_id=other_coach.id, resource_id=room.id)
+    )
+
+    series = get_body(await schedule_class(resource_id=room.id, repeat_week_count=1))
+
+    assert series["skipped_start_times"] == ["2027-03-09T02:00:00Z"]
+
+
+async def test_weekly_series_skips_a_closure(server, branch, schedule_class):
+    closed_date = date(2027, 3, 9)
+    await server.insert_row(
+        BranchClosure(branch_id=branch.id, first_date=closed_date, last_date=closed_date, reason="")
+    )
+
+    series = get_body(await schedule_class(repeat_week_count=1))
+
+    assert series["skipped_start_times"] == ["2027-03-09T02:00:00Z"]
 
 
 async def test_later_week_is_assigned_a_required_room(branch, client, schedule_class):
