@@ -2,10 +2,9 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass, field
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, bindparam, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Uuid, bindparam, union_all
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,16 +24,16 @@ SEAT_LOCK_QUERY = (
     .with_for_update(key_share=True)
 )
 
+CUSTOMER_IDS = bindparam("customer_ids", type_=Uuid, expanding=True)
 CUSTOMER_SESSION_IDS_QUERY: CompoundSelect[UUID | None] = union_all(
     select(Appointment.class_session_id).where(
-        col(Appointment.customer_id) == bind_any_id("customer_ids"),
+        col(Appointment.customer_id).in_(CUSTOMER_IDS),
         col(Appointment.start_at) > bindparam("now"),
     ),
-    select(WaitlistEntry.class_session_id).where(
-        col(WaitlistEntry.customer_id) == bind_any_id("customer_ids")
-    ),
+    select(WaitlistEntry.class_session_id).where(col(WaitlistEntry.customer_id).in_(CUSTOMER_IDS)),
 )
-CUSTOMER_SESSIONS_LOCK_QUERY = SESSION_LOCK_QUERY.where(
+# The upcoming sessions, at every branch, where the customers have a seat or wait.
+CUSTOMER_SESSIONS_LOCK_QUERY = SESSION_LOCK_QUERY.with_only_columns(col(ClassSession.id)).where(
     col(ClassSession.id).in_(CUSTOMER_SESSION_IDS_QUERY),
     col(ClassSession.start_at) > bindparam("now"),
 )
@@ -72,11 +71,3 @@ async def lock_seat_session(
     )
     statement = SESSION_LOCK_QUERY.where(col(ClassSession.id).in_(session_ids))
     return (await session.exec(statement)).first()
-
-
-async def lock_customer_sessions(
-    session: AsyncSession, customer_ids: Collection[UUID], now: datetime
-) -> None:
-    """Lock the upcoming sessions, at every branch, where the customers have a seat or wait."""
-    parameters = {"customer_ids": list(customer_ids), "now": now}
-    await session.exec(CUSTOMER_SESSIONS_LOCK_QUERY, params=parameters)

@@ -14,6 +14,7 @@ from app.models.appointments import Appointment
 from app.models.balances import Balance
 from app.models.classes import ClassSession, WaitlistEntry
 from app.models.contracts import SignedContract
+from app.models.customers import Customer
 from app.models.messaging import Message
 from app.models.notifications import Notification
 from app.models.orders import Order
@@ -101,7 +102,11 @@ async def erase_copied_details(session: AsyncSession, customer_id: UUID) -> None
     await erase_customer_contracts(session, customer_id)
     await erase_sales_reasons(session, customer_id)
     await session.exec(delete(Message).where(col(Message.customer_id) == customer_id))
-    is_about_customer = col(Notification.customer_id) == customer_id
+    # A merge leaves the notifications with the duplicate.
+    duplicate_ids = await session.exec(
+        select(Customer.id).where(Customer.merged_into_id == customer_id)
+    )
+    is_about_customer = col(Notification.customer_id).in_([customer_id, *duplicate_ids])
     queued_notification_id = col(OutboxEntry.payload)["notification_id"].astext.cast(Uuid)
     await session.exec(
         delete(OutboxEntry).where(

@@ -1,7 +1,7 @@
 """Merging a duplicate into the customer that is kept.
 
 Ledger entries, refunds and invoices refer to a balance or an order, so they follow unchanged.
-Audit entries keep the duplicate's id, which resolves through `merged_into_id`.
+Audit entries and notifications keep the duplicate's id, which resolves through `merged_into_id`.
 """
 
 from functools import cache
@@ -19,7 +19,6 @@ from app.models.classes import WaitlistEntry
 from app.models.contracts import SignedContract
 from app.models.customers import Customer
 from app.models.messaging import Message
-from app.models.notifications import Notification
 from app.models.orders import Order
 from app.rules.audit import AuditAction
 from app.rules.balances import OUTSTANDING_STATES
@@ -36,10 +35,10 @@ from app.services.customers.profiles import get_customer, publish_customer_chang
 from app.services.customers.removal import anonymize_customer, lock_customer_records
 from app.services.customers.scope import load_unlocked_customer
 from app.services.idempotency import claim_request
-from app.services.queries import bind_any_id, execute_statement
+from app.services.queries import execute_statement, fetch_rows
 from app.services.sales.balances import build_states_filter, list_balance_summaries
 
-# Every column that holds a customer's id. A test compares this list with the schema.
+# Every other column that holds a customer's id. A test compares this list with the schema.
 CUSTOMER_REFERENCES: list[Any] = [
     Appointment.customer_id,
     WaitlistEntry.customer_id,
@@ -47,14 +46,13 @@ CUSTOMER_REFERENCES: list[Any] = [
     Balance.customer_id,
     SignedContract.customer_id,
     Message.customer_id,
-    Notification.customer_id,
     Customer.merged_into_id,
 ]
 
 SHARED_CLASS_QUERY = (
     select(Appointment.start_at)
     .where(
-        col(Appointment.customer_id) == bind_any_id("customer_ids"),
+        col(Appointment.customer_id).in_([bindparam("duplicate_id"), bindparam("target_id")]),
         col(Appointment.class_session_id).is_not(None),
         col(Appointment.start_at) > bindparam("now"),
         IS_SEAT_TAKEN,
@@ -99,23 +97,20 @@ async def merge_customers(
     duplicate, customer = await lock_customer_records(
         session, access, request.duplicate_id, kept_ids=[request.customer_id]
     )
-    await _require_no_shared_class(session, access, [customer.id, duplicate.id])
-    # Announced first, while the duplicate's coach and appointments still define the audience.
-    await publish_customer_change(session, access.branch_id, duplicate)
+    parameters = {"duplicate_id": duplicate.id, "target_id": customer.id}
+    await _require_no_shared_class(session, access, parameters)
 
+    previous_coach_id = duplicate.coach_id
     customer.sqlmodel_update(_combine_fields(customer, duplicate))
     customer.version += 1
     anonymize_customer(access, duplicate)
     duplicate.merged_into_id = customer.id
-    # The trigger on `signed_contracts` accepts a new customer only if it is `merged_into_id`.
-    await session.flush()
-    parameters = {"duplicate_id": duplicate.id, "target_id": customer.id}
-    await execute_statement(session, _build_move_statement(), parameters)
-
     record_audit_entry(
         session, access, AuditAction.CUSTOMERS_MERGED, duplicate.id, customer_id=customer.id
     )
-    await publish_customer_change(session, access.branch_id, customer)
+    # Flushes first, and the trigger on `signed_contracts` needs the stored `merged_into_id`.
+    await execute_statement(session, _build_move_statement(), parameters)
+    await publish_customer_change(session, access.branch_id, customer, previous_coach_id)
 
 
 def _require_distinct_customers(query: CustomerMergeQuery) -> None:
@@ -128,11 +123,11 @@ def _require_distinct_customers(query: CustomerMergeQuery) -> None:
 
 
 async def _require_no_shared_class(
-    session: AsyncSession, access: BranchAccess, customer_ids: list[UUID]
+    session: AsyncSession, access: BranchAccess, id_parameters: dict[str, UUID]
 ) -> None:
     """A customer holds one seat of a class, and either of the two seats may be paid for."""
-    parameters = {"customer_ids": customer_ids, "now": access.now}
-    if start_at := (await session.exec(SHARED_CLASS_QUERY, params=parameters)).first():
+    if rows := await fetch_rows(session, SHARED_CLASS_QUERY, {**id_parameters, "now": access.now}):
+        start_at = rows[0].start_at
         raise ConflictError(
             ErrorCode.MERGE_WITH_SHARED_CLASS,
             f"both customers hold a seat of the class session at start_at={start_at}",

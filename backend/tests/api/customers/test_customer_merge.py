@@ -2,17 +2,18 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy.exc import DBAPIError
-from sqlmodel import SQLModel
+from sqlmodel import SQLModel, select
 
+from app.models.notifications import Notification
 from app.services.customers.merge import CUSTOMER_REFERENCES
 from tests.support import classes, sales
-from tests.support.appointments import create_appointment, get_appointment
+from tests.support.appointments import build_booking_body, create_appointment, get_appointment
 from tests.support.contracts import create_contract, list_stored_contracts
 from tests.support.customers import create_customer, get_profile, list_customer_names
 from tests.support.messaging import connect_channel, list_messages, send_message
 from tests.support.organization import create_branch
 from tests.support.sales_operations import merge_customers
-from tests.support.server import get_body, get_error_code
+from tests.support.server import get_body, get_error_code, get_instant
 
 PHONE, OTHER_PHONE = "+886900123456", "+886900654321"
 
@@ -43,7 +44,8 @@ def test_merge_handles_every_column_that_refers_to_a_customer():
         if column.references(tables["customers"].c.id) or column.name.endswith("customer_id")
     }
 
-    assert {(column.table.name, column.name) for column in CUSTOMER_REFERENCES} == referring_columns
+    moved_columns = {(column.table.name, column.name) for column in CUSTOMER_REFERENCES}
+    assert moved_columns == referring_columns - {("notifications", "customer_id")}
 
 
 async def test_only_the_kept_customer_is_listed(client, customer, duplicate):
@@ -176,6 +178,21 @@ async def test_deleting_the_kept_customer_removes_the_duplicate(
     get_body(await client.delete(f"/customers/{customer.id}"))
 
     assert get_error_code(await client.get(f"/customers/{duplicate.id}")) == "not_found"
+
+
+async def test_anonymizing_the_kept_customer_erases_notifications_about_the_duplicate(
+    server, branch, client, customer, duplicate, service, coach
+):
+    statement = select(Notification.id).where(Notification.customer_id == duplicate.id)
+    booking_body = build_booking_body(duplicate, service, coach, get_instant("10:00"))
+    get_body(await client.post("/appointments", json=booking_body))
+    await sales.create_balance(branch, customer)
+    get_body(await merge_customers(client, customer, duplicate))
+    assert len(await server.fetch_all(statement)) == 1
+
+    get_body(await client.delete(f"/customers/{customer.id}"))
+
+    assert await server.fetch_all(statement) == []
 
 
 async def test_retry_succeeds(client, customer, duplicate):

@@ -1,7 +1,9 @@
 from uuid import uuid4
 
 from app.schemas.events import EventType
+from tests.support.customers import create_customer
 from tests.support.realtime import receive_message
+from tests.support.sales_operations import merge_customers
 from tests.support.server import get_body
 
 
@@ -27,3 +29,15 @@ async def test_coach_receives_no_change_of_another_customer(
     await commit_event(EventType.CATALOG_CHANGED, branch)
 
     assert (await receive_message(socket))["type"] == "catalog.changed"
+
+
+async def test_coach_of_the_duplicate_receives_a_merge(
+    branch, client, coach, other_coach, open_socket
+):
+    customer = await create_customer(branch, coach_id=other_coach.id)
+    duplicate = await create_customer(branch, coach_id=coach.id)
+    socket = await open_socket(coach)
+
+    get_body(await merge_customers(client, customer, duplicate))
+
+    assert (await receive_message(socket))["type"] == "customer.changed"
