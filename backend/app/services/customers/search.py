@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import ColumnElement, bindparam, func, select, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -29,10 +29,15 @@ from app.services.queries import ResultRow, RowQuery, fetch_models, fetch_rows, 
 MAX_DUPLICATE_COUNT = 5
 # With more matches than this, a scan in name order fills a page sooner than sorting them does.
 MAX_SORTED_MATCH_COUNT = 1000
+# Higher, because one coach's customers may cluster far into the name order, as by their script.
+MAX_SORTED_OWN_COUNT = 2500
 # This many digits match few enough phone numbers for their indexes to be the fastest start.
 MIN_SELECTIVE_DIGIT_COUNT = 4
 
 CUSTOMERS_QUERY = select(*get_response_columns(Customer, CustomerSummary))
+
+OWN_IDS = build_own_customer_ids_query(bindparam("employee_id")).subquery()
+OWN_COUNT_QUERY = select(func.count()).select_from(select(OWN_IDS).distinct().subquery())
 
 SORT_KEY = SortKey([col(Customer.search_name), col(Customer.id)], tuple[LongText, UUID])
 
@@ -53,7 +58,7 @@ async def list_customers(
     elif (can_see_all and not query.is_own) or await _has_many_own_customers(session, access):
         rows = await fetch_page_rows(session, _build_scan(access.brand_id, scope), SORT_KEY, query)
     else:
-        rows = await _fetch_matches(session, access.brand_id, scope, query)
+        rows = await _fetch_matches(session, access.brand_id, scope, query, MAX_SORTED_OWN_COUNT)
     items = [CustomerSummary.model_validate(row) for row in rows[: query.limit]]
     return Page(items=items, next_cursor=SORT_KEY.find_next_cursor(rows, query.limit))
 
@@ -77,8 +82,9 @@ async def list_customers_with_phone(
 
 
 async def _has_many_own_customers(session: AsyncSession, access: BranchAccess) -> bool:
-    ids_query = build_own_customer_ids_query(access.employee_id)
-    return bool(await fetch_rows(session, ids_query.offset(MAX_SORTED_MATCH_COUNT).limit(1)))
+    parameters = {"employee_id": access.employee_id}
+    [(own_count,)] = await fetch_rows(session, OWN_COUNT_QUERY, parameters)
+    return bool(own_count > MAX_SORTED_OWN_COUNT)
 
 
 async def _fetch_phone_matches(
@@ -92,7 +98,7 @@ async def _fetch_phone_matches(
         # Otherwise a coach's search may start from everyone who ever booked with them.
         scope = _build_unindexed_filter(access.brand_id, scope)
     condition = scope & build_phone_filter(digits, access.phone_region)
-    return await _fetch_matches(session, access.brand_id, condition, query)
+    return await _fetch_matches(session, access.brand_id, condition, query, MAX_SORTED_MATCH_COUNT)
 
 
 async def _fetch_name_matches(
@@ -106,33 +112,41 @@ async def _fetch_name_matches(
     condition = scope & build_name_filter(words)
     has_prefix = build_prefix_filter(col(Customer.search_name), words[0])
     if query.cursor and not SORT_KEY.decode_cursor(query.cursor)[0].startswith(words[0]):
-        return await _fetch_matches(session, brand_id, condition & ~has_prefix, query)
+        return await _fetch_matches(
+            session, brand_id, condition & ~has_prefix, query, MAX_SORTED_MATCH_COUNT
+        )
 
     prefix_scan = _build_scan(brand_id, condition).where(has_prefix)
     rows = await fetch_page_rows(session, prefix_scan, SORT_KEY, query)
     if len(rows) <= query.limit:
         first_page = PageQuery(limit=query.limit)
-        rows += await _fetch_matches(session, brand_id, condition & ~has_prefix, first_page)
+        rows += await _fetch_matches(
+            session, brand_id, condition & ~has_prefix, first_page, MAX_SORTED_MATCH_COUNT
+        )
     return rows
 
 
 async def _fetch_matches(
-    session: AsyncSession, brand_id: UUID, condition: ColumnElement[bool], query: PageQuery
+    session: AsyncSession,
+    brand_id: UUID,
+    condition: ColumnElement[bool],
+    query: PageQuery,
+    max_sorted_count: int,
 ) -> list[ResultRow]:
     """Scan the names in order for frequent matches, and use the indexes on `condition` otherwise.
 
     The planner's estimates are too coarse for this choice, and a wrong one reads most of the table.
     """
-    rows = await _sort_first_matches(session, condition, query)
-    if rows and rows[0].match_count > MAX_SORTED_MATCH_COUNT:
+    rows = await _sort_first_matches(session, condition, query, max_sorted_count)
+    if rows and rows[0].match_count > max_sorted_count:
         return await fetch_page_rows(session, _build_scan(brand_id, condition), SORT_KEY, query)
     return rows
 
 
 async def _sort_first_matches(
-    session: AsyncSession, condition: ColumnElement[bool], query: PageQuery
+    session: AsyncSession, condition: ColumnElement[bool], query: PageQuery, max_count: int
 ) -> list[ResultRow]:
-    """The rows are the page only if their `match_count` is at most `MAX_SORTED_MATCH_COUNT`."""
+    """The rows are the page only if their `match_count` is at most `max_count`."""
     # MATERIALIZED plans for all rows, which favours the indexes, and still stops at the limit.
     all_matches = (
         CUSTOMERS_QUERY.add_columns(col(Customer.search_name))
@@ -140,7 +154,7 @@ async def _sort_first_matches(
         .cte()
         .prefix_with("MATERIALIZED")
     )
-    matches = select(all_matches).limit(MAX_SORTED_MATCH_COUNT + 1).subquery()
+    matches = select(all_matches).limit(max_count + 1).subquery()
     sort_columns = [matches.c.search_name.label(None), matches.c.id.label(None)]
     statement: RowQuery = (
         select(matches, func.count().over().label("match_count"), *sort_columns)
