@@ -1,5 +1,6 @@
 """Open slots: start times within the open intervals that pass the conflict rule."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from typing import Protocol
@@ -46,14 +47,23 @@ def list_free_bookings(
     resource_id: UUID | None = None,
 ) -> list[Booking]:
     """Return one conflict-free booking for each staff member who is free at `start_at`."""
+    return list(iterate_free_bookings(calendar, service, start_at, resource_id))
+
+
+def iterate_free_bookings(
+    calendar: BranchCalendar,
+    service: BookableService,
+    start_at: datetime,
+    resource_id: UUID | None = None,
+) -> Iterator[Booking]:
+    """Like `list_free_bookings`, for a caller that may stop at the first."""
     interval = get_service_interval(service, start_at)
     if resource_id is None and service.is_resource_required:
         resource_id = find_free_resource_id(calendar, interval)
-    candidates = (
-        Booking(interval, service.id, staff_id, resource_id, service.is_resource_required)
-        for staff_id in calendar.staff
-    )
-    return [booking for booking in candidates if find_conflict(calendar, booking) is None]
+    for staff_id in calendar.staff:
+        booking = Booking(interval, service.id, staff_id, resource_id, service.is_resource_required)
+        if find_conflict(calendar, booking) is None:
+            yield booking
 
 
 def list_start_times(

@@ -6,7 +6,6 @@ from weakref import WeakKeyDictionary
 
 from pydantic import BaseModel
 from sqlalchemy import Text, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.event import listens_for
 from sqlalchemy.orm import Session, SessionTransaction
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -19,9 +18,9 @@ from app.services.context import BranchAccess
 # Keeps an envelope below NOTIFY's limit of 8,000 bytes.
 MAX_EMPLOYEES_PER_ENVELOPE = 150
 
-NOTIFY_ALL_STATEMENT = select(
-    func.pg_notify(Channel.EVENTS.value, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
-)
+# One line of JSON for each event, since the driver would escape the items of a list in Python.
+PAYLOAD_LINES = func.string_to_table(bindparam("payloads", type_=Text), "\n")
+NOTIFY_ALL_STATEMENT = select(func.pg_notify(Channel.EVENTS.value, PAYLOAD_LINES))
 
 # The entry of a transaction that is rolled back disappears with the transaction.
 queued_payloads: WeakKeyDictionary[SessionTransaction, list[str]] = WeakKeyDictionary()
@@ -68,7 +67,6 @@ async def publish_event(
         type=event_type, topic=EVENT_TOPICS[event_type], branch_id=branch_id, entity_id=entity_id
     )
     all_ids = list(employee_ids)
-    await session.flush()
     for offset in range(0, max(len(all_ids), 1), MAX_EMPLOYEES_PER_ENVELOPE):
         chunk_ids = set(all_ids[offset : offset + MAX_EMPLOYEES_PER_ENVELOPE])
         envelope = EventEnvelope(
@@ -93,4 +91,4 @@ def _send_queued_payloads(session: Session) -> None:
     if transaction is None or session.in_nested_transaction():
         return
     if payloads := queued_payloads.pop(transaction, None):
-        session.connection().execute(NOTIFY_ALL_STATEMENT, {"payloads": payloads})
+        session.connection().execute(NOTIFY_ALL_STATEMENT, {"payloads": "\n".join(payloads)})

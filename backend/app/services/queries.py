@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Mapping, Sequence
 from datetime import date, datetime
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -29,6 +30,7 @@ from sqlalchemy.orm import Session, class_mapper
 from sqlalchemy.sql.selectable import LateralFromClause
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from app.errors import NotFoundError
 from app.models.base import Entity
@@ -136,13 +138,9 @@ async def load_entity(
     for_update: bool = False,
 ) -> EntityT:
     """Load a row by id. `scope` confines the id to what the caller may access."""
-    statement = select(model).where(model.id == entity_id, scope)
-    if for_update:
-        # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
-        statement = statement.with_for_update(key_share=True).execution_options(
-            populate_existing=True
-        )
-    entity = (await session.exec(statement)).first()
+    statement = _build_entity_query(model, for_update).where(scope)
+    result = await session.exec(statement, params={"entity_id": entity_id})
+    entity: EntityT | None = result.first()
     if entity is None:
         raise NotFoundError(model.__name__, entity_id)
     return entity
@@ -157,18 +155,30 @@ async def load_entities(
     for_update: bool = False,
 ) -> dict[UUID, EntityT]:
     """Load rows by id in one statement. Every id must be within `scope`."""
-    statement = select(model).where(col(model.id).in_(entity_ids), scope)
-    if for_update:
-        statement = (
-            statement.order_by(col(model.id))
-            .with_for_update(key_share=True)
-            .execution_options(populate_existing=True)
-        )
-    entities = {entity.id: entity for entity in await session.exec(statement)}
+    statement = _build_entities_query(model, for_update).where(scope)
+    result = await session.exec(statement, params={"entity_ids": list(entity_ids)})
+    entities = {entity.id: entity for entity in result}
     for entity_id in entity_ids:
         if entity_id not in entities:
             raise NotFoundError(model.__name__, entity_id)
     return entities
+
+
+@cache
+def _build_entity_query(model: type[EntityT], for_update: bool) -> SelectOfScalar[EntityT]:
+    statement = select(model).where(col(model.id) == bindparam("entity_id"))
+    return _add_row_lock(statement) if for_update else statement
+
+
+@cache
+def _build_entities_query(model: type[EntityT], for_update: bool) -> SelectOfScalar[EntityT]:
+    statement = select(model).where(col(model.id).in_(bindparam("entity_ids")))
+    return _add_row_lock(statement.order_by(col(model.id))) if for_update else statement
+
+
+def _add_row_lock(statement: SelectOfScalar[EntityT]) -> SelectOfScalar[EntityT]:
+    # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 async def has_matching_row(session: AsyncSession, *conditions: ColumnElement[bool]) -> bool:

@@ -1,12 +1,16 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from pydantic import BaseModel
+from sqlalchemy import bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.catalog import Resource, ServiceCategory, ServiceItem
 from app.schemas.catalog import CatalogResponse, CategoryResponse, ResourceResponse, ServiceResponse
-from app.services.queries import ModelT, fetch_models, get_response_columns
+from app.services.queries import ModelT, RowQuery, fetch_models, get_response_columns
+
+CatalogModel = type[ServiceCategory | ServiceItem | Resource]
 
 
 async def get_catalog(session: AsyncSession, branch_id: UUID) -> CatalogResponse:
@@ -21,12 +25,17 @@ async def get_catalog(session: AsyncSession, branch_id: UUID) -> CatalogResponse
 async def _list_items(
     session: AsyncSession,
     branch_id: UUID,
-    table_model: type[ServiceCategory | ServiceItem | Resource],
+    table_model: CatalogModel,
     response_model: type[ModelT],
 ) -> list[ModelT]:
-    statement = (
+    statement = _build_items_query(table_model, response_model)
+    return await fetch_models(session, response_model, statement, {"branch_id": branch_id})
+
+
+@cache
+def _build_items_query(table_model: CatalogModel, response_model: type[BaseModel]) -> RowQuery:
+    return (
         select(*get_response_columns(table_model, response_model))
-        .where(col(table_model.branch_id) == branch_id)
+        .where(col(table_model.branch_id) == bindparam("branch_id"))
         .order_by(col(table_model.id))
     )
-    return await fetch_models(session, response_model, statement)

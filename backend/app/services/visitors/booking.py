@@ -81,7 +81,6 @@ async def create_visitor_booking(
 
     service = await load_active_service(session, access, request.service_id)
     customer_id = await _match_or_create_customer(session, access, request.name, request.phone)
-    await _require_count_below_limit(session, access, customer_id)
     await sign_required_contract(session, access, service, request, customer_id)
     token = generate_link_token()
 
@@ -135,7 +134,10 @@ async def _load_stored_token(session: AsyncSession, booking_id: UUID) -> str:
 async def _match_or_create_customer(
     session: AsyncSession, access: VisitorAccess, name: str, phone: str
 ) -> UUID:
-    """A typed number proves nothing, so a matched customer is never changed."""
+    """Return a customer who is below the booking limit.
+
+    A typed number proves nothing, so a matched customer is never changed.
+    """
     new_customer = build_customer(access, name, phone)
     # The customer row may not exist yet, so the number itself is locked. Simultaneous bookings
     # would otherwise create the customer twice, or pass the booking limit together.
@@ -148,6 +150,7 @@ async def _match_or_create_customer(
     }
     if matches := await fetch_rows(session, MATCHING_CUSTOMER_QUERY, parameters):
         matched_id: UUID = matches[0].id
+        await _require_count_below_limit(session, access, matched_id)
         return matched_id
     session.add(new_customer)
     await session.flush()

@@ -1,12 +1,14 @@
 """What the holder of a booking's private link can see and do."""
 
+from typing import Any
+
 from sqlalchemy import bindparam
 from sqlalchemy import select as select_columns
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.config import Settings
-from app.errors import ConflictError, ErrorCode
+from app.errors import ConflictError, ErrorCode, UnrecognizedCodeError
 from app.models.appointments import Appointment
 from app.models.catalog import ServiceItem
 from app.models.organization import Employee
@@ -41,12 +43,16 @@ BOOKING_QUERY = (
 async def get_visitor_booking(
     session: AsyncSession, settings: Settings, access: VisitorAccess, token: str
 ) -> VisitorBooking:
-    # The entry is read first, because a concurrent promotion replaces it with an appointment.
-    fields = await find_entry_fields(session, token)
+    fields = (
+        await _find_appointment_fields(session, access, token)
+        or await find_entry_fields(session, token)
+        # A promotion between the two reads has replaced the entry with an appointment.
+        or await _find_appointment_fields(session, access, token)
+    )
     if fields is None:
-        [row] = await fetch_rows(session, BOOKING_QUERY, {"token": token})
-        can_cancel = can_visitor_cancel(row.status, row.payment_status, row.start_at, access.now)
-        fields = {**row._asdict(), "can_cancel": can_cancel}
+        raise UnrecognizedCodeError(
+            ErrorCode.BOOKING_LINK_NOT_RECOGNIZED, "the customer of token has just been deleted"
+        )
     return VisitorBooking(
         **fields,
         token=token,
@@ -77,3 +83,14 @@ async def cancel_visitor_booking(session: AsyncSession, access: VisitorAccess, t
     await store_status(session, access, appointment, AppointmentStatus.CANCELLED)
     if class_session is not None:
         await promote_waitlist(session, access, class_session)
+
+
+async def _find_appointment_fields(
+    session: AsyncSession, access: VisitorAccess, token: str
+) -> dict[str, Any] | None:
+    rows = await fetch_rows(session, BOOKING_QUERY, {"token": token})
+    if not rows:
+        return None
+    [row] = rows
+    can_cancel = can_visitor_cancel(row.status, row.payment_status, row.start_at, access.now)
+    return {**row._asdict(), "can_cancel": can_cancel}

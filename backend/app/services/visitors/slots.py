@@ -10,7 +10,7 @@ from app.models.catalog import ServiceItem
 from app.rules.availability import Booking, BranchCalendar
 from app.rules.intervals import Interval
 from app.rules.local_time import get_date_range_interval, get_day_interval, get_local_date
-from app.rules.slots import list_free_bookings, list_start_times
+from app.rules.slots import iterate_free_bookings, list_free_bookings, list_start_times
 from app.rules.visitors import choose_least_booked
 from app.schemas.visitors import VisitorSlots, VisitorSlotsQuery
 from app.services.appointments.calendar import list_candidate_resources, load_calendar
@@ -93,7 +93,11 @@ def _list_open_start_times(
     access: VisitorAccess, calendar: BranchCalendar, service: ServiceItem, local_date: date
 ) -> list[datetime]:
     start_times = _list_offered_start_times(access, calendar, local_date)
-    return [start_at for start_at in start_times if list_free_bookings(calendar, service, start_at)]
+    return [
+        start_at
+        for start_at in start_times
+        if any(iterate_free_bookings(calendar, service, start_at))
+    ]
 
 
 def _list_offered_start_times(
