@@ -45,11 +45,12 @@ async def void_order(
     balance = await _lock_order_balance(session, access, order)
     if refusal := find_void_refusal(access, order, balance):
         raise refusal
+    invoice = await find_valid_invoice(session, order.id)
 
     mark_order_void(access, order, reason)
     if balance:
         _reverse_balance_change(session, access, order, balance)
-    if invoice := await find_valid_invoice(session, order.id):
+    if invoice:
         mark_invoice_void(session, access, invoice, reason)
     if appointment and order.paid_at:
         await store_payment_status(session, access, appointment, PaymentStatus.UNPAID)
