@@ -5,7 +5,7 @@ from datetime import date
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, case, literal, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, case, literal, or_, select, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -172,8 +172,11 @@ async def _list_ledger_entries(
 
 
 def _build_enabled_kinds_filter(context: BranchContext) -> ColumnElement[bool]:
-    kinds = [kind for kind, module in PREPAID_MODULES.items() if module in context.modules]
-    return col(Balance.kind).in_(kinds)
+    # With IN, a prepared statement would build an array for each row.
+    disabled_kinds = [
+        kind for kind, module in PREPAID_MODULES.items() if module not in context.modules
+    ]
+    return and_(true(), *(col(Balance.kind) != kind for kind in disabled_kinds))
 
 
 @lru_cache(maxsize=4)
