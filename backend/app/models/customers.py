@@ -21,7 +21,7 @@ class Customer(Entity, table=True):
             postgresql_include=["name", "phone", "is_anonymized"],
         ),
         Index(None, "brand_id", "phone"),
-        Index(None, "coach_id", "id"),
+        Index(None, "coach_id", "id", postgresql_include=["brand_id"]),
         Index("ix_customers_anonymized", "brand_id", "id", postgresql_where=text("is_anonymized")),
         Index(
             "ix_customers_phone_trigrams",

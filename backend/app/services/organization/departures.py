@@ -3,6 +3,7 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -29,9 +30,12 @@ from app.services.organization.employees import (
 from app.services.organization.employment import edit_employment_dates, load_unscoped_employment
 from app.services.organization.events import publish_employee_change
 from app.services.organization.guards import Editor, begin_access_change, load_editor
-from app.services.queries import build_local_date, has_matching_row, load_entity
+from app.services.queries import build_local_date, fetch_rows, has_matching_row, load_entity
 
 IS_CURRENT_EMPLOYEE = col(Employee.status) != EmployeeStatus.LEFT
+MERCHANT_BRANDS_QUERY = select(Brand.id).where(
+    Brand.default_merchant_id == bindparam("employee_id")
+)
 
 
 async def preview_departure(
@@ -110,7 +114,7 @@ async def _load_departing_employee(
         session, access, editor, employee_id, for_update=for_update
     )
     require_current_employee(employee)
-    if await has_matching_row(session, col(Brand.default_merchant_id) == employee_id):
+    if await fetch_rows(session, MERCHANT_BRANDS_QUERY, {"employee_id": employee_id}):
         raise ConflictError(
             ErrorCode.DEFAULT_MERCHANT_NOT_REMOVABLE,
             f"employee_id={employee_id} is a default merchant",
