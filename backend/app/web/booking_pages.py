@@ -18,12 +18,12 @@ from app.web.error_text import describe_error
 from app.web.rendering import PageRenderer
 from app.web.steps import ContactForm, FormState, Selection, render_step
 
-router = APIRouter(dependencies=[REQUEST_LIMIT])
+router = APIRouter()
 
 SelectionQuery = Annotated[Selection, Query()]
 
 
-@router.get("/{booking_code}")
+@router.get("/{booking_code}", dependencies=[REQUEST_LIMIT])
 async def show_step(
     request: Request, selection: SelectionQuery, session: DatabaseSession, access: BookingCodeAccess
 ) -> Response:

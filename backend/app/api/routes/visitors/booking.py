@@ -3,22 +3,20 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from app.api.dependencies import AcceptedLanguage, AppRuntime, DatabaseSession
+from app.api.dependencies import AppRuntime, DatabaseSession
 from app.api.visitor_dependencies import (
-    BOOKING_LIMIT,
     REQUEST_LIMIT,
     BookingCodeAccess,
     PrivateLinkAccess,
 )
 from app.schemas.visitors import (
     VisitorBooking,
-    VisitorBookingRequest,
     VisitorCatalog,
     VisitorContract,
     VisitorSlots,
     VisitorSlotsQuery,
 )
-from app.services.visitors import booking, catalog, contracts, private_link, slots
+from app.services.visitors import catalog, contracts, private_link, slots
 from app.services.visitors.calendar_file import build_calendar_file
 
 router = APIRouter(prefix="/public", dependencies=[REQUEST_LIMIT])
@@ -45,18 +43,6 @@ async def get_visitor_contract(
     service_id: UUID, session: DatabaseSession, access: BookingCodeAccess
 ) -> VisitorContract:
     return VisitorContract(draft=await contracts.find_visitor_draft(session, access, service_id))
-
-
-@router.post("/branches/{booking_code}/bookings", dependencies=[BOOKING_LIMIT])
-async def create_visitor_booking(
-    body: VisitorBookingRequest,
-    session: DatabaseSession,
-    runtime: AppRuntime,
-    access: BookingCodeAccess,
-    language: AcceptedLanguage,
-) -> VisitorBooking:
-    token = await booking.create_visitor_booking(session, access, body, language)
-    return await private_link.get_visitor_booking(session, runtime.settings, access, token)
 
 
 @router.get("/bookings/{token}")
