@@ -11,15 +11,12 @@ from sqlalchemy import JSON, BigInteger, Index, column
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
-from app.models.base import create_enum_type
-from app.rules.permissions import ReportGroup
-
 # A dimension, its value as text or "" for null, and the sums in the order of the measures.
 TotalsEntry = tuple[str, str, list[str]]
 
 
 class BranchTotals(SQLModel, table=True):
-    """A report's sums from the first of the month through `local_date`.
+    """The sums of a `FactSource` from the first of the month through `local_date`.
 
     A date without source rows has no row.
     """
@@ -27,7 +24,7 @@ class BranchTotals(SQLModel, table=True):
     __tablename__ = "branch_totals"
 
     branch_id: UUID = Field(primary_key=True)
-    report_group: ReportGroup = Field(primary_key=True, sa_type=create_enum_type(ReportGroup))
+    source_name: str = Field(primary_key=True, max_length=50)
     local_date: date = Field(primary_key=True)
     entries: list[TotalsEntry] = Field(sa_type=JSONB)
 

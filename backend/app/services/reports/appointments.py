@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.appointments import Appointment
 from app.rules.appointment_status import AppointmentSource, AppointmentStatus
-from app.rules.permissions import Permission, ReportGroup
+from app.rules.permissions import Permission
 from app.rules.reports import calculate_change_percent, calculate_percent
 from app.schemas.reports import (
     AppointmentsReport,
@@ -23,7 +23,7 @@ from app.services.reports.names import Names, list_branch_names, load_staff_name
 from app.services.reports.scope import ReportScope
 
 APPOINTMENT_FACTS = FactSource(
-    report_group=ReportGroup.APPOINTMENTS,
+    name="appointments",
     rows=select().select_from(Appointment),
     branch_id=col(Appointment.branch_id),
     instant=col(Appointment.start_at),

@@ -19,9 +19,9 @@ from app.services.reports.appointments import APPOINTMENT_FACTS
 from app.services.reports.breakdowns import INVALIDATED_DATE, build_stored_entries_query
 from app.services.reports.facts import FactSource, build_entries_query, sum_entries
 from app.services.reports.performance import PERFORMANCE_FACTS
-from app.services.reports.revenue import PAYMENT_FACTS
+from app.services.reports.revenue_facts import PAYMENT_FACTS, REFUND_FACTS
 
-FACT_SOURCES = [PAYMENT_FACTS, APPOINTMENT_FACTS, PERFORMANCE_FACTS]
+FACT_SOURCES = [PAYMENT_FACTS, REFUND_FACTS, APPOINTMENT_FACTS, PERFORMANCE_FACTS]
 
 # One row for each date of the parameter `dates`.
 REQUESTED_DATES = (
@@ -81,7 +81,7 @@ async def _refresh_rest_of_month(
     await session.exec(
         delete(BranchTotals).where(
             col(BranchTotals.branch_id) == branch_id,
-            col(BranchTotals.report_group) == source.report_group,
+            col(BranchTotals.source_name) == source.name,
             col(BranchTotals.local_date).between(first_date, dates[-1]),
         )
     )
@@ -99,7 +99,7 @@ async def _refresh_rest_of_month(
         session.add(
             BranchTotals(
                 branch_id=branch_id,
-                report_group=source.report_group,
+                source_name=source.name,
                 local_date=local_date,
                 entries=entries,
             )

@@ -1,7 +1,7 @@
 """A report's sums by each dimension, from the stored totals and the rows of stale days."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
 from functools import cache
@@ -101,13 +101,6 @@ class Breakdowns:
             name: defaultdict(lambda: defaultdict(Decimal)) for name in dimension_names
         }
 
-    def add_amount(
-        self, dimension_values: Mapping[str, Any], measure: str, amount: Decimal
-    ) -> None:
-        self.totals[measure] += amount
-        for name, sums_by_value in self.by_dimension.items():
-            sums_by_value[dimension_values[name]][measure] += amount
-
 
 async def fetch_breakdowns(
     session: AsyncSession, scope: ReportScope, source: FactSource
@@ -148,7 +141,7 @@ def build_stored_entries_query(
         select(col(BranchTotals.entries))
         .where(
             col(BranchTotals.branch_id) == branch_id,
-            col(BranchTotals.report_group) == source.report_group,
+            col(BranchTotals.source_name) == source.name,
             local_date >= month_start,
             local_date < end_date,
         )
@@ -178,7 +171,8 @@ def _build_periods_query(source: FactSource) -> Executable:
         (periods.first_date == FIRST_DATE, stored_totals.c.entries),
         else_=func.jsonb_path_query_array(stored_totals.c.entries, BRANCH_ENTRIES_PATH),
     )
+    is_visible = (source.branch_id == ANY_FULL_ACCESS_BRANCH_ID) | source.own_rows_filter
     return union_all(
         select(periods.first_date, entries).join_from(BRANCH_PERIODS, stored_totals, true()),
-        build_entries_query(source, LIVE_DAYS, "first_date", source.build_visibility_filter()),
+        build_entries_query(source, LIVE_DAYS, "first_date", is_visible),
     )

@@ -25,7 +25,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, array
 
 from app.models.stored_totals import TotalsEntry
-from app.rules.permissions import Permission, ReportGroup
+from app.rules.permissions import Permission
 from app.services.context import BranchAccess
 from app.services.queries import RowQuery, bind_any_id, build_local_date, build_lookup
 
@@ -52,10 +52,11 @@ class Dimension(NamedTuple):
 class FactSource:
     """The rows that a report counts. `rows` needs a FROM and a WHERE but no columns.
 
+    `name` is stored with the totals.
     Without `full_access_permission`, a caller sees only the rows that match `own_rows_filter`.
     """
 
-    report_group: ReportGroup
+    name: str
     rows: RowQuery
     branch_id: SQLColumnExpression[UUID]
     instant: SQLColumnExpression[datetime]
@@ -70,10 +71,6 @@ class FactSource:
             "branch": Dimension(days.c.branch_id),
             **self.extra_dimensions,
         }
-
-    def build_visibility_filter(self) -> ColumnElement[bool]:
-        """Match the rows that the caller sees. Bind `get_scope_parameters`."""
-        return (self.branch_id == ANY_FULL_ACCESS_BRANCH_ID) | self.own_rows_filter
 
     def get_scope_parameters(self, branches: list[BranchAccess]) -> dict[str, object]:
         permission = self.full_access_permission

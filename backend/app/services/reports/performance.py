@@ -12,7 +12,6 @@ from app.models.orders import Order
 from app.rules.appointment_status import AppointmentStatus
 from app.rules.money import round_money
 from app.rules.orders import MONEY_TENDERS, PREPAID_TENDER_KINDS, OrderStatus
-from app.rules.permissions import ReportGroup
 from app.rules.reports import calculate_change_percent
 from app.schemas.reports import DayPerformance, NamedPerformance, PerformanceReport
 from app.services.queries import build_lookup
@@ -31,7 +30,7 @@ IS_REDEEMED = ORDER.c.tender.in_(list(PREPAID_TENDER_KINDS)) & (ORDER.c.status =
 
 PERFORMANCE_FACTS = replace(
     APPOINTMENT_FACTS,
-    report_group=ReportGroup.PERFORMANCE,
+    name="performance",
     rows=APPOINTMENT_FACTS.rows.outerjoin(ORDER, true()),
     measures={
         "completed_count": APPOINTMENT_FACTS.measures[AppointmentStatus.COMPLETED],

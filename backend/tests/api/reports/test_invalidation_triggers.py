@@ -28,7 +28,7 @@ async def list_stale_instants(branch):
     return sorted(await branch.server.fetch_all(statement))
 
 
-@pytest.mark.parametrize("source", FACT_SOURCES, ids=lambda source: source.report_group)
+@pytest.mark.parametrize("source", FACT_SOURCES, ids=lambda source: source.name)
 async def test_triggers_cover_each_column_that_a_report_reads(server, source):
     sql = str(build_entries_query(source, BRANCH_DAYS, "local_date"))
     input_columns = set(re.findall(r"\b(?:appointments|orders)\.\w+", sql))

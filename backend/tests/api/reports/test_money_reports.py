@@ -111,6 +111,17 @@ async def test_refund_is_spread_over_the_items_of_its_order(client, pay_visit):
     }
 
 
+async def test_rounded_shares_of_a_refund_add_up(client, pay_visit):
+    order = await pay_visit(
+        "09:00", "2027-03-02", extra_lines=[build_extra_line("1200")], expected_total="2400"
+    )
+    get_body(await refund_order(client, order["id"], "0.01"))
+
+    report = await get_report(client, "revenue")
+
+    assert [row["revenue"] for row in report["by_item"]] == ["1200.00", "1199.99"]
+
+
 @pytest.mark.parametrize("group", ["revenue", "performance", "appointments"])
 async def test_month_in_progress_is_compared_with_the_same_days(client, pay_visit, group):
     for date in ("2027-02-02", "2027-02-03", "2027-03-01", "2027-03-02"):

@@ -15,8 +15,8 @@ from tests.support.appointments import create_appointment
 from tests.support.attendance import create_pay_terms, create_punch, grant_leave
 from tests.support.organization import create_branch, create_employee
 from tests.support.reports import get_report, index_rows, refresh_totals
-from tests.support.sales import create_paid_order
-from tests.support.server import get_instant
+from tests.support.sales import create_paid_order, refund_order
+from tests.support.server import get_body, get_instant
 
 
 async def get_counts_by_day(client, month="2027-03"):
@@ -119,6 +119,32 @@ async def test_coach_gets_none_of_the_branch_totals(branch, appointment, group):
     await refresh_totals(branch)
 
     assert (await get_report(coach.client, group))["by_staff"] == []
+
+
+async def test_refund_counts_in_a_month_after_that_of_its_order(server, branch, client):
+    server.set_time(get_instant("10:00", "2027-02-27"))
+    order = await create_paid_order(branch)
+    server.set_time(get_instant("10:00", "2027-03-02"))
+    await refresh_totals(branch)
+
+    get_body(await refund_order(client, order.id, "500"))
+
+    assert (await get_report(client, "revenue"))["revenue"] == "-500.00"
+
+
+async def test_later_refund_follows_the_new_staff_member_of_its_order(
+    server, branch, client, coach
+):
+    server.set_time(get_instant("10:00", "2027-02-27"))
+    order = await create_paid_order(branch)
+    server.set_time(get_instant("10:00", "2027-03-02"))
+    get_body(await refund_order(client, order.id, "500"))
+    await refresh_totals(branch)
+
+    await server.update_row(order, staff_id=coach.id)
+
+    report = await get_report(client, "revenue")
+    assert index_rows(report["by_staff"], "id", "revenue") == {str(coach.id): "-500.00"}
 
 
 async def test_corrected_punch_counts(server, branch, client, closing_punch):

@@ -1,6 +1,7 @@
 """Rows from before the stored totals existed are counted once the job has run."""
 
 import psycopg
+import pytest
 
 from app.jobs.stored_totals import refresh_stored_totals
 from app.services.runtime import create_runtime
@@ -45,21 +46,56 @@ INSERT_EARLIER_ROWS = f"""
 STORED_TOTALS_QUERY = """
     SELECT local_date::text, summary -> 'totals' -> 'worked_minutes'
     FROM branch_totals, employee_totals
-    WHERE report_group = 'appointments' AND month = '2027-03'
+    WHERE source_name = 'appointments' AND month = '2027-03'
+"""
+INSERT_EARLIER_REFUND = f"""
+    INSERT INTO orders (id, branch_id, customer_id, staff_id, kind, status, tender, subtotal,
+                        discount, total, refunded_total, version, created_at, effective_at)
+    VALUES ({ROW_ID}, {ROW_ID}, {ROW_ID}, {ROW_ID}, 'appointment', 'refunded', 'cash', 1200.00, 0,
+            1200.00, 500.00, 1, now(), '2027-01-05 10:00+08');
+    INSERT INTO order_lines (order_id, position, name, unit_price, quantity, net_amount)
+    VALUES ({ROW_ID}, 0, 'Training', 1200.00, 1, 1200.00);
+    INSERT INTO refunds (id, branch_id, order_id, actor_id, amount, tender, reason, created_at)
+    VALUES ({ROW_ID}, {ROW_ID}, {ROW_ID}, {ROW_ID}, 500.00, 'cash', '', '2027-02-10 10:00+08');
+    DELETE FROM branch_invalidations;
+"""
+STORED_REFUNDS_QUERY = """
+    SELECT jsonb_path_query(entries, 'strict $[*] ? (@[0] == "day")')
+    FROM branch_totals WHERE source_name = 'refunds'
 """
 
 
-async def test_job_stores_the_totals_of_rows_from_before_the_migration():
-    database_url = build_sibling_url("test_totals_migration")
+@pytest.fixture
+def earlier_database_url(worker_id):
+    database_url = build_sibling_url(f"test_totals_migration_{worker_id}")
     prepare_database(database_url, should_reset=True, revision=PREVIOUS_REVISION)
     with psycopg.connect(database_url) as connection:
         connection.execute(INSERT_EARLIER_ROWS)
+    return database_url
+
+
+async def fetch_after_upgrade(database_url, query):
+    """Migrate to the latest revision, run the job, and return the rows of `query`."""
     adapters = DevAdapters(clock=DevClock(get_instant("08:00")))
     runtime = create_runtime(create_dev_settings(database_url), adapters)
-
     prepare_database(database_url, should_reset=False)
     await refresh_stored_totals(runtime)
     await runtime.engine.dispose()
-
     with psycopg.connect(database_url) as connection:
-        assert connection.execute(STORED_TOTALS_QUERY).fetchall() == [("2027-03-01", 180)]
+        return connection.execute(query).fetchall()
+
+
+async def test_job_stores_the_totals_of_rows_from_before_the_migration(earlier_database_url):
+    rows = await fetch_after_upgrade(earlier_database_url, STORED_TOTALS_QUERY)
+
+    assert rows == [("2027-03-01", 180)]
+
+
+async def test_job_stores_the_totals_of_earlier_refunds(earlier_database_url):
+    prepare_database(earlier_database_url, should_reset=False, revision="0026_anonymized_by_brand")
+    with psycopg.connect(earlier_database_url) as connection:
+        connection.execute(INSERT_EARLIER_REFUND)
+
+    rows = await fetch_after_upgrade(earlier_database_url, STORED_REFUNDS_QUERY)
+
+    assert rows == [(["day", "2027-02-10", ["500.00"]],)]
