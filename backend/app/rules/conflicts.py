@@ -1,6 +1,5 @@
 """The scheduling conflict rule, shared by create, edit, move, copy, restore and slots."""
 
-from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, replace
 from datetime import date
 from uuid import UUID
@@ -43,23 +42,9 @@ def find_conflict(calendar: BranchCalendar, booking: Booking) -> Conflict | None
     local_date = get_local_date(booking.interval.start, calendar.timezone)
     return (
         _find_branch_conflict(calendar, booking.interval, local_date)
-        or _find_staff_conflict(calendar, booking, booking.staff_id, local_date)
+        or _find_staff_conflict(calendar, booking, local_date)
         or _find_resource_conflict(calendar, booking)
     )
-
-
-def filter_free_staff(
-    calendar: BranchCalendar, booking: Booking, staff_ids: Iterable[UUID]
-) -> Iterator[UUID]:
-    """Yield those of `staff_ids` who could take `booking` in place of its own staff member."""
-    local_date = get_local_date(booking.interval.start, calendar.timezone)
-    if _find_branch_conflict(calendar, booking.interval, local_date):
-        return
-    if _find_resource_conflict(calendar, booking):
-        return
-    for staff_id in staff_ids:
-        if _find_staff_conflict(calendar, booking, staff_id, local_date) is None:
-            yield staff_id
 
 
 def require_no_conflict(calendar: BranchCalendar, booking: Booking) -> None:
@@ -102,10 +87,10 @@ def _find_branch_conflict(
 
 
 def _find_staff_conflict(
-    calendar: BranchCalendar, booking: Booking, staff_id: UUID, local_date: date
+    calendar: BranchCalendar, booking: Booking, local_date: date
 ) -> Conflict | None:
     """`booking` lies within the branch's hours, so only the periods of `local_date` can overlap."""
-    staff = calendar.staff.get(staff_id)
+    staff = calendar.staff.get(booking.staff_id)
     if staff is None:
         return Conflict(ErrorCode.STAFF_NOT_BOOKABLE)
     if staff.service_ids is not None and booking.service_id not in staff.service_ids:

@@ -1,6 +1,7 @@
 """An employee's upcoming appointments and class sessions, with the colleagues free for each."""
 
 from collections import Counter
+from collections.abc import Iterable, Iterator
 from dataclasses import replace
 from uuid import UUID
 
@@ -11,7 +12,7 @@ from app.models.appointments import Appointment
 from app.models.organization import Employee
 from app.rules.appointment_status import PaymentStatus
 from app.rules.availability import BranchCalendar
-from app.rules.conflicts import filter_free_staff
+from app.rules.conflicts import find_conflict
 from app.rules.intervals import Interval
 from app.rules.local_time import get_day_interval
 from app.rules.permissions import Permission
@@ -64,9 +65,7 @@ async def list_free_colleagues(
     bookings = [
         ReassignableBooking(
             record=record,
-            free_staff_ids=list(
-                filter_free_staff(calendar, build_staff_booking(record), calendar.staff)
-            ),
+            free_staff_ids=list(_filter_free_staff(calendar, record, calendar.staff)),
             is_cancellable=record.id in cancellable_ids,
         )
         for record in records
@@ -77,13 +76,21 @@ async def list_free_colleagues(
     )
 
 
+def _filter_free_staff(
+    calendar: BranchCalendar, record: Record, staff_ids: Iterable[UUID]
+) -> Iterator[UUID]:
+    booking = build_staff_booking(record)
+    for staff_id in staff_ids:
+        if find_conflict(calendar, replace(booking, staff_id=staff_id)) is None:
+            yield staff_id
+
+
 def _suggest_staff(calendar: BranchCalendar, bookings: list[ReassignableBooking]) -> None:
     """Keep each customer and each class with one colleague if possible, and spread the rest."""
     suggestion_counts = Counter[UUID]()
     staff_ids_by_group: dict[UUID, UUID] = {}
     for booking in bookings:
         record = booking.record
-        staff_booking = build_staff_booking(record)
         group_id = (
             record.customer_id if isinstance(record, AppointmentSummary) else record.service_id
         )
@@ -93,13 +100,13 @@ def _suggest_staff(calendar: BranchCalendar, bookings: list[ReassignableBooking]
             key=lambda free_id: (free_id != group_staff_id, suggestion_counts[free_id]),
         )
         # An earlier suggestion may have taken a colleague's time.
-        staff_id = next(filter_free_staff(calendar, staff_booking, ranked_ids), None)
+        staff_id = next(_filter_free_staff(calendar, record, ranked_ids), None)
         if staff_id is None:
             continue
         booking.suggested_staff_id = staff_id
         staff_ids_by_group[group_id] = staff_id
         suggestion_counts[staff_id] += 1
-        calendar.add_booking(replace(staff_booking, staff_id=staff_id))
+        calendar.add_booking(replace(build_staff_booking(record), staff_id=staff_id))
 
 
 async def _list_cancellable_ids(
