@@ -38,7 +38,7 @@ from app.services.idempotency import claim_request
 from app.services.queries import execute_statement, fetch_rows
 from app.services.sales.balances import build_states_filter, list_balance_summaries
 
-# Every other column that holds a customer's id. A test compares this list with the schema.
+# The columns that a merge rewrites. A test compares this list with the schema.
 CUSTOMER_REFERENCES: list[Any] = [
     Appointment.customer_id,
     WaitlistEntry.customer_id,
@@ -108,7 +108,7 @@ async def merge_customers(
     record_audit_entry(
         session, access, AuditAction.CUSTOMERS_MERGED, duplicate.id, customer_id=customer.id
     )
-    # Flushes first, and the trigger on `signed_contracts` needs the stored `merged_into_id`.
+    # The trigger on `signed_contracts` reads `merged_into_id`, which this call flushes first.
     await execute_statement(session, _build_move_statement(), parameters)
     await publish_customer_change(session, access.branch_id, customer, previous_coach_id)
 

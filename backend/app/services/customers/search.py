@@ -29,7 +29,7 @@ from app.services.queries import ResultRow, RowQuery, fetch_models, fetch_rows, 
 MAX_DUPLICATE_COUNT = 5
 # With more matches than this, a scan in name order fills a page sooner than sorting them does.
 MAX_SORTED_MATCH_COUNT = 1000
-# Higher, because one coach's customers may cluster far into the name order, as by their script.
+# Higher, because one coach's customers may all sort late, as Chinese names do.
 MAX_SORTED_OWN_COUNT = 2500
 # This many digits match few enough phone numbers for their indexes to be the fastest start.
 MIN_SELECTIVE_DIGIT_COUNT = 4

@@ -115,7 +115,7 @@ def build_entries_query(
     return select(key, func.jsonb_agg(entries.c.entry, type_=JSONB)).group_by(key)
 
 
-def sum_entries(entries: Iterable[TotalsEntry]) -> Iterator[tuple[str, str, Iterable[Decimal]]]:
+def sum_entries(entries: Iterable[TotalsEntry]) -> Iterator[tuple[str, str, list[Decimal]]]:
     """Yield each dimension and value once, with the sums of its measures."""
     groups: dict[str, dict[str, list[list[str]]]] = defaultdict(lambda: defaultdict(list))
     for dimension, value, amount_texts in entries:
@@ -125,9 +125,9 @@ def sum_entries(entries: Iterable[TotalsEntry]) -> Iterator[tuple[str, str, Iter
             yield dimension, value, _sum_columns(rows)
 
 
-def _sum_columns(rows: list[list[str]]) -> Iterable[Decimal]:
+def _sum_columns(rows: list[list[str]]) -> list[Decimal]:
     if len(rows) == 1:
-        return map(Decimal, rows[0])
+        return list(map(Decimal, rows[0]))
     return [sum(map(Decimal, column), Decimal()) for column in zip(*rows, strict=True)]
 
 

@@ -51,7 +51,7 @@ async def get_visitor_booking(
     )
     if fields is None:
         raise UnrecognizedCodeError(
-            ErrorCode.BOOKING_LINK_NOT_RECOGNIZED, "the customer of token has just been deleted"
+            ErrorCode.BOOKING_LINK_NOT_RECOGNIZED, "token no longer matches a booking"
         )
     return VisitorBooking(
         **fields,
