@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from app.services.visitors import private_link
+from app.services.visitors.waitlist import find_entry_fields
 from tests.support.availability import create_closure
 from tests.support.classes import (
     cancel_class,
@@ -127,6 +129,18 @@ async def test_private_link_opens_the_seat_after_a_promotion(
     client, visitor, class_session, waitlisted_booking
 ):
     get_body(await update_class(client, class_session, capacity=3))
+
+    assert get_body(await visitor.get_booking(waitlisted_booking))["status"] == "booked"
+
+
+async def test_private_link_opens_the_seat_of_a_promotion_between_its_reads(
+    client, visitor, class_session, waitlisted_booking, monkeypatch
+):
+    async def promote_and_find_entry(session, token):
+        get_body(await update_class(client, class_session, capacity=3))
+        return await find_entry_fields(session, token)
+
+    monkeypatch.setattr(private_link, "find_entry_fields", promote_and_find_entry)
 
     assert get_body(await visitor.get_booking(waitlisted_booking))["status"] == "booked"
 
