@@ -11,8 +11,8 @@ from sqlalchemy import JSON, BigInteger, Index, column
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
-# A dimension, its value as text or "" for null, and the sums in the order of the measures.
-TotalsEntry = tuple[str, str, list[str]]
+# A dimension, its values as text with "" for null, and for each measure the sum of each value.
+TotalsEntry = tuple[str, list[str], list[list[str]]]
 
 
 class BranchTotals(SQLModel, table=True):

@@ -17,10 +17,11 @@ from app.schemas.reports import (
     SourceAppointments,
     StatusAppointments,
 )
-from app.services.reports.breakdowns import Sums, fetch_breakdowns
-from app.services.reports.facts import CALLER_ID, Dimension, FactSource
+from app.services.reports.breakdowns import fetch_breakdowns
+from app.services.reports.facts import CALLER_ID, FactSource
 from app.services.reports.names import Names, list_branch_names, load_staff_names
 from app.services.reports.scope import ReportScope
+from app.services.reports.sums import Breakdown, Sums
 
 APPOINTMENT_FACTS = FactSource(
     name="appointments",
@@ -32,29 +33,26 @@ APPOINTMENT_FACTS = FactSource(
         status.value: cast(col(Appointment.status) == status, Integer)
         for status in AppointmentStatus
     },
-    extra_dimensions={
-        "staff": Dimension(col(Appointment.staff_id)),
-        "source": Dimension(col(Appointment.source), AppointmentSource),
-    },
+    extra_dimensions={"staff": col(Appointment.staff_id), "source": col(Appointment.source)},
     own_rows_filter=col(Appointment.staff_id) == CALLER_ID,
     full_access_permission=Permission.APPOINTMENTS_ALL,
 )
 
 
 async def get_appointments_report(session: AsyncSession, scope: ReportScope) -> AppointmentsReport:
-    breakdowns = await fetch_breakdowns(session, scope, APPOINTMENT_FACTS)
-    totals, sums_by = breakdowns.totals, breakdowns.by_dimension
-    staff_names = await load_staff_names(session, sums_by["staff"])
-    branch_names = list_branch_names(scope, sums_by["branch"])
+    breakdown, previous = await fetch_breakdowns(session, scope, APPOINTMENT_FACTS)
+    totals = breakdown.calculate_totals()
+    staff_names = await load_staff_names(session, breakdown.get_values("staff"))
+    branch_names = list_branch_names(scope, breakdown.get_values("branch"))
     return AppointmentsReport(
         period=scope.period,
         previous_period=scope.previous_period,
         change_percent=calculate_change_percent(
-            _count_not_cancelled(totals), _count_not_cancelled(breakdowns.previous_totals)
+            _count_not_cancelled(totals), _count_not_cancelled(previous.calculate_totals())
         ),
         **_build_figures(totals),
         by_day=[
-            DayAppointments(date=day, **_build_figures(sums_by["day"][day]))
+            DayAppointments(date=day, **_build_figures(breakdown.get_sums("day", day.isoformat())))
             for day in scope.period.list_dates()
         ],
         by_status=[
@@ -62,11 +60,11 @@ async def get_appointments_report(session: AsyncSession, scope: ReportScope) -> 
             for status in AppointmentStatus
         ],
         by_source=[
-            SourceAppointments(source=value, **_build_figures(sums_by["source"][value]))
+            SourceAppointments(source=value, **_build_figures(breakdown.get_sums("source", value)))
             for value in AppointmentSource
         ],
-        by_staff=_list_named_rows(staff_names, sums_by["staff"]),
-        by_branch=_list_named_rows(branch_names, sums_by["branch"]),
+        by_staff=_list_named_rows(staff_names, breakdown, "staff"),
+        by_branch=_list_named_rows(branch_names, breakdown, "branch"),
     )
 
 
@@ -84,9 +82,11 @@ def _build_figures(sums: Sums) -> dict[str, Any]:
     }
 
 
-def _list_named_rows(names: Names, sums_by_id: dict[str, Sums]) -> list[NamedAppointments]:
+def _list_named_rows(names: Names, breakdown: Breakdown, dimension: str) -> list[NamedAppointments]:
     rows = [
-        NamedAppointments(id=row_id, name=name, **_build_figures(sums_by_id[row_id]))
+        NamedAppointments(
+            id=row_id, name=name, **_build_figures(breakdown.get_sums(dimension, row_id))
+        )
         for row_id, name in names
     ]
     return sorted(rows, key=lambda row: row.appointment_count, reverse=True)

@@ -11,15 +11,16 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch
-from app.models.stored_totals import BranchInvalidation, BranchTotals, TotalsEntry
+from app.models.stored_totals import BranchInvalidation, BranchTotals
 from app.rules.local_time import get_month, list_month_dates
 from app.services.advisory_locks import try_advisory_lock
 from app.services.queries import RowQuery, build_local_date, fetch_rows
 from app.services.reports.appointments import APPOINTMENT_FACTS
 from app.services.reports.breakdowns import INVALIDATED_DATE, build_stored_entries_query
-from app.services.reports.facts import FactSource, build_entries_query, sum_entries
+from app.services.reports.facts import FactSource, build_entries_query
 from app.services.reports.performance import PERFORMANCE_FACTS
 from app.services.reports.revenue_facts import PAYMENT_FACTS, REFUND_FACTS
+from app.services.reports.sums import Breakdown
 
 FACT_SOURCES = [PAYMENT_FACTS, REFUND_FACTS, APPOINTMENT_FACTS, PERFORMANCE_FACTS]
 
@@ -89,19 +90,18 @@ async def _refresh_rest_of_month(
         session,
         build_stored_entries_query(source, branch_id, first_date.replace(day=1), first_date),
     )
-    entries: list[TotalsEntry] = earlier_rows[0].entries if earlier_rows else []
+    month_to_date = Breakdown(source.measures)
+    if earlier_rows:
+        month_to_date.add_entries(earlier_rows[0].entries)
     parameters = {"branch_id": branch_id, "dates": dates}
     for local_date, day_entries in await fetch_rows(session, _build_days_query(source), parameters):
-        entries = [
-            (dimension, value, [str(amount) for amount in amounts])
-            for dimension, value, amounts in sum_entries(entries + day_entries)
-        ]
+        month_to_date.add_entries(day_entries)
         session.add(
             BranchTotals(
                 branch_id=branch_id,
                 source_name=source.name,
                 local_date=local_date,
-                entries=entries,
+                entries=month_to_date.build_entries(),
             )
         )
 

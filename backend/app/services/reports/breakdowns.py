@@ -1,11 +1,7 @@
 """A report's sums by each dimension, from the stored totals and the rows of stale days."""
 
-from collections import defaultdict
-from collections.abc import Collection
 from datetime import date
-from decimal import Decimal
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -26,18 +22,15 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.organization import Branch
-from app.models.stored_totals import BranchInvalidation, BranchTotals, TotalsEntry
+from app.models.stored_totals import BranchInvalidation, BranchTotals
 from app.services.queries import RowQuery, bind_any_id, build_local_date, fetch_rows
 from app.services.reports.facts import (
     ANY_FULL_ACCESS_BRANCH_ID,
     FactSource,
     build_entries_query,
-    sum_entries,
 )
 from app.services.reports.scope import ReportScope
-
-# The sum of each measure, by its name. A measure without rows is 0.
-Sums = defaultdict[str, Decimal]
+from app.services.reports.sums import Breakdown
 
 FIRST_DATE = bindparam("first_date", type_=Date)
 # The report's period and the previous one. An array parameter would hide the number of rows from
@@ -85,48 +78,31 @@ LIVE_DAY_OFFSET = func.generate_series(
     0, BRANCH_PERIODS.c.last_date - BRANCH_PERIODS.c.first_live_date
 )
 LIVE_DAYS = select(
-    BRANCH_PERIODS, (BRANCH_PERIODS.c.first_live_date + LIVE_DAY_OFFSET).label("local_date")
+    *BRANCH_PERIODS.c["branch_id", "timezone", "first_date"],
+    (BRANCH_PERIODS.c.first_live_date + LIVE_DAY_OFFSET).label("local_date"),
 ).subquery()
 # The previous period needs only its totals, and so only the entries of one dimension.
 BRANCH_ENTRIES_PATH = cast('strict $[*] ? (@[0] == "branch")', JSONPATH)
 
 
-class Breakdowns:
-    """The sums of the period, those for each value of each dimension, and the previous period's."""
-
-    def __init__(self, dimension_names: Collection[str]) -> None:
-        self.totals: Sums = defaultdict(Decimal)
-        self.previous_totals: Sums = defaultdict(Decimal)
-        self.by_dimension: dict[str, defaultdict[Any, Sums]] = {
-            name: defaultdict(lambda: defaultdict(Decimal)) for name in dimension_names
-        }
-
-
 async def fetch_breakdowns(
     session: AsyncSession, scope: ReportScope, source: FactSource
-) -> Breakdowns:
-    """One statement reads the invalidations, the totals and the rows, so they share a snapshot."""
+) -> tuple[Breakdown, Breakdown]:
+    """Return the breakdown of the period, and that of the previous one by branch only.
+
+    One statement reads the invalidations, the totals and the rows, so they share a snapshot.
+    """
     parameters = source.get_scope_parameters(scope.branches) | {
         "first_date": scope.period.first_date,
         "last_date": scope.period.last_date,
         "previous_first_date": scope.previous_period.first_date,
         "previous_last_date": scope.previous_period.last_date,
     }
-    entries_by_first_date: dict[date, list[TotalsEntry]] = defaultdict(list)
+    current, previous = Breakdown(source.measures), Breakdown(source.measures)
     for first_date, entries in await fetch_rows(session, _build_periods_query(source), parameters):
-        entries_by_first_date[first_date] += entries
-
-    dimensions = source.build_dimensions(LIVE_DAYS)
-    breakdowns = Breakdowns(dimensions)
-    for name, text, amounts in sum_entries(entries_by_first_date[scope.period.first_date]):
-        value = dimensions[name].parse_value(text) if text else None
-        sums = defaultdict(Decimal, zip(source.measures, amounts, strict=True))
-        breakdowns.by_dimension[name][value] = sums
-    breakdowns.totals, breakdowns.previous_totals = (
-        _sum_measures(source, entries_by_first_date[period.first_date])
-        for period in (scope.period, scope.previous_period)
-    )
-    return breakdowns
+        breakdown = current if first_date == scope.period.first_date else previous
+        breakdown.add_entries(entries)
+    return current, previous
 
 
 def build_stored_entries_query(
@@ -146,18 +122,8 @@ def build_stored_entries_query(
             local_date < end_date,
         )
         .order_by(local_date.desc())
-        .limit(1)
+        .limit(literal_column("1"))
     )
-
-
-def _sum_measures(source: FactSource, entries: list[TotalsEntry]) -> Sums:
-    """Each dimension covers every row once, so the entries of one add up to the totals."""
-    totals: Sums = defaultdict(Decimal)
-    for dimension, _, amount_texts in entries:
-        if dimension == "branch":
-            for measure, amount_text in zip(source.measures, amount_texts, strict=True):
-                totals[measure] += Decimal(amount_text)
-    return totals
 
 
 @cache

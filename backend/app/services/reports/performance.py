@@ -16,9 +16,10 @@ from app.rules.reports import calculate_change_percent
 from app.schemas.reports import DayPerformance, NamedPerformance, PerformanceReport
 from app.services.queries import build_lookup
 from app.services.reports.appointments import APPOINTMENT_FACTS
-from app.services.reports.breakdowns import Sums, fetch_breakdowns
+from app.services.reports.breakdowns import fetch_breakdowns
 from app.services.reports.names import Names, list_branch_names, load_staff_names
 from app.services.reports.scope import ReportScope
+from app.services.reports.sums import Breakdown, Sums
 
 ORDER = build_lookup(
     select(col(Order.status), col(Order.tender), col(Order.total), col(Order.refunded_total))
@@ -43,12 +44,11 @@ PERFORMANCE_FACTS = replace(
 
 async def get_performance_report(session: AsyncSession, scope: ReportScope) -> PerformanceReport:
     currency = scope.require_single_currency()
-    breakdowns = await fetch_breakdowns(session, scope, PERFORMANCE_FACTS)
-    sums_by = breakdowns.by_dimension
-    figures = _build_figures(breakdowns.totals, currency)
-    previous_figures = _build_figures(breakdowns.previous_totals, currency)
-    staff_names = await load_staff_names(session, sums_by["staff"])
-    branch_names = list_branch_names(scope, sums_by["branch"])
+    breakdown, previous = await fetch_breakdowns(session, scope, PERFORMANCE_FACTS)
+    figures = _build_figures(breakdown.calculate_totals(), currency)
+    previous_figures = _build_figures(previous.calculate_totals(), currency)
+    staff_names = await load_staff_names(session, breakdown.get_values("staff"))
+    branch_names = list_branch_names(scope, breakdown.get_values("branch"))
     return PerformanceReport(
         period=scope.period,
         previous_period=scope.previous_period,
@@ -56,11 +56,13 @@ async def get_performance_report(session: AsyncSession, scope: ReportScope) -> P
         currency=currency,
         **figures,
         by_day=[
-            DayPerformance(date=day, **_build_figures(sums_by["day"][day], currency))
+            DayPerformance(
+                date=day, **_build_figures(breakdown.get_sums("day", day.isoformat()), currency)
+            )
             for day in scope.period.list_dates()
         ],
-        by_staff=_list_named_rows(staff_names, sums_by["staff"], currency),
-        by_branch=_list_named_rows(branch_names, sums_by["branch"], currency),
+        by_staff=_list_named_rows(staff_names, breakdown, "staff", currency),
+        by_branch=_list_named_rows(branch_names, breakdown, "branch", currency),
     )
 
 
@@ -76,10 +78,12 @@ def _build_figures(sums: Sums, currency: str) -> dict[str, Any]:
 
 
 def _list_named_rows(
-    names: Names, sums_by_id: dict[str, Sums], currency: str
+    names: Names, breakdown: Breakdown, dimension: str, currency: str
 ) -> list[NamedPerformance]:
     rows = [
-        NamedPerformance(id=row_id, name=name, **_build_figures(sums_by_id[row_id], currency))
+        NamedPerformance(
+            id=row_id, name=name, **_build_figures(breakdown.get_sums(dimension, row_id), currency)
+        )
         for row_id, name in names
     ]
     return sorted(rows, key=lambda row: (row.total, row.completed_count), reverse=True)

@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Mapping
 from decimal import Decimal
-from typing import Any
 
 from sqlalchemy import Text, cast, literal, select
 from sqlmodel import col
@@ -22,10 +21,8 @@ from app.schemas.reports import (
     RevenueReport,
     TenderRevenue,
 )
-from app.services.queries import (
-    RowQuery,
-)
-from app.services.reports.breakdowns import Sums, fetch_breakdowns
+from app.services.queries import RowQuery
+from app.services.reports.breakdowns import fetch_breakdowns
 from app.services.reports.names import (
     REQUESTED_IDS,
     Names,
@@ -35,6 +32,10 @@ from app.services.reports.names import (
 )
 from app.services.reports.revenue_facts import PAYMENT_FACTS, REFUND_FACTS
 from app.services.reports.scope import ReportScope
+from app.services.reports.sums import Breakdown
+
+# The text form of null, which is the item of a line typed at checkout.
+NO_ITEM_ID = ""
 
 SERVICES_QUERY: RowQuery = select(
     literal(RevenueItemKind.SERVICE.value),
@@ -53,14 +54,16 @@ ITEMS_QUERY = SERVICES_QUERY.union_all(PRODUCTS_QUERY).order_by("name", "id")
 
 async def get_revenue_report(session: AsyncSession, scope: ReportScope) -> RevenueReport:
     currency = scope.require_single_currency()
-    payments = await fetch_breakdowns(session, scope, PAYMENT_FACTS)
-    refunds = await fetch_breakdowns(session, scope, REFUND_FACTS)
-    taken = round_money(payments.totals["taken"], currency)
-    refunded = round_money(refunds.totals["refunded"], currency)
-    previous_revenue = payments.previous_totals["taken"] - refunds.previous_totals["refunded"]
+    payments, previous_payments = await fetch_breakdowns(session, scope, PAYMENT_FACTS)
+    refunds, previous_refunds = await fetch_breakdowns(session, scope, REFUND_FACTS)
+    totals = payments.calculate_totals() | refunds.calculate_totals()
+    previous_totals = previous_payments.calculate_totals() | previous_refunds.calculate_totals()
+    taken = round_money(totals["taken"], currency)
+    refunded = round_money(totals["refunded"], currency)
+    previous_revenue = previous_totals["taken"] - previous_totals["refunded"]
     revenue_by = {
-        name: _subtract_refunds(sums_by_value, refunds.by_dimension[name], currency)
-        for name, sums_by_value in payments.by_dimension.items()
+        dimension: _subtract_refunds(payments, refunds, dimension, currency)
+        for dimension in ("day", "branch", *PAYMENT_FACTS.extra_dimensions)
     }
     staff_names = await load_staff_names(session, revenue_by["staff"])
     branch_names = list_branch_names(scope, revenue_by["branch"])
@@ -72,9 +75,9 @@ async def get_revenue_report(session: AsyncSession, scope: ReportScope) -> Reven
         revenue=taken - refunded,
         taken=taken,
         refunded=refunded,
-        payment_count=int(payments.totals["payment_count"]),
+        payment_count=int(totals["payment_count"]),
         by_day=[
-            DayRevenue(date=day, revenue=revenue_by["day"][day])
+            DayRevenue(date=day, revenue=revenue_by["day"][day.isoformat()])
             for day in scope.period.list_dates()
         ],
         by_tender=[
@@ -88,17 +91,16 @@ async def get_revenue_report(session: AsyncSession, scope: ReportScope) -> Reven
 
 
 def _subtract_refunds(
-    payments: Mapping[Any, Sums], refunds: Mapping[Any, Sums], currency: str
-) -> defaultdict[Any, Decimal]:
-    """Return the revenue for each value of one dimension. A value without rows gives 0."""
+    payments: Breakdown, refunds: Breakdown, dimension: str, currency: str
+) -> defaultdict[str, Decimal]:
+    """Return the revenue for each value of `dimension`. A value without rows gives 0."""
     zero = round_money(Decimal(0), currency)
-    revenue_by_value = {
-        value: round_money(sums["taken"], currency) for value, sums in payments.items()
-    }
-    for value, sums in refunds.items():
-        refunded = round_money(sums["refunded"], currency)
-        revenue_by_value[value] = revenue_by_value.get(value, zero) - refunded
-    return defaultdict(lambda: zero, revenue_by_value)
+    revenue_by_value: defaultdict[str, Decimal] = defaultdict(lambda: zero)
+    for value, taken in payments.get_sums_by_value(dimension, "taken").items():
+        revenue_by_value[value] = round_money(taken, currency)
+    for value, refunded in refunds.get_sums_by_value(dimension, "refunded").items():
+        revenue_by_value[value] -= round_money(refunded, currency)
+    return revenue_by_value
 
 
 def _list_named_rows(names: Names, revenue_by_id: Mapping[str, Decimal]) -> list[NamedRevenue]:
@@ -109,10 +111,10 @@ def _list_named_rows(names: Names, revenue_by_id: Mapping[str, Decimal]) -> list
 
 
 async def _list_item_rows(
-    session: AsyncSession, revenue_by_id: Mapping[str | None, Decimal]
+    session: AsyncSession, revenue_by_id: Mapping[str, Decimal]
 ) -> list[ItemRevenue]:
     """The copies of one service at several branches share a row."""
-    item_ids = [item_id for item_id in revenue_by_id if item_id]
+    item_ids = [item_id for item_id in revenue_by_id if item_id != NO_ITEM_ID]
     item_rows = await fetch_rows_by_id(session, ITEMS_QUERY, item_ids)
     revenue_by_key: dict[str, Decimal] = defaultdict(Decimal)
     for _, item_id, _, key in item_rows:
@@ -123,7 +125,7 @@ async def _list_item_rows(
         for kind, item_id, name, key in item_rows
         if key in revenue_by_key
     ]
-    if None in revenue_by_id:
-        revenue = revenue_by_id[None]
+    if NO_ITEM_ID in revenue_by_id:
+        revenue = revenue_by_id[NO_ITEM_ID]
         rows.append(ItemRevenue(kind=RevenueItemKind.OTHER, id=None, name=None, revenue=revenue))
     return sorted(rows, key=lambda row: row.revenue, reverse=True)

@@ -17,11 +17,11 @@ from sqlalchemy import (
 from sqlmodel import col
 
 from app.models.orders import Order, OrderLine, Refund
-from app.rules.orders import MONEY_TENDERS, OrderStatus, Tender
+from app.rules.orders import MONEY_TENDERS, OrderStatus
 from app.rules.permissions import Permission
 from app.services.customers.scope import build_own_customer_ids_query
 from app.services.queries import build_lookup
-from app.services.reports.facts import CALLER_ID, Dimension, FactSource
+from app.services.reports.facts import CALLER_ID, FactSource, NamedColumns
 
 LINES_QUERY = (
     select(col(OrderLine.position), col(OrderLine.service_id), col(OrderLine.net_amount))
@@ -35,13 +35,13 @@ REFUNDED_LINE = build_lookup(LINES_QUERY.add_columns(RUNNING_AMOUNT.label("runni
 IS_OWN_ORDER = col(Order.customer_id).in_(build_own_customer_ids_query(CALLER_ID))
 
 
-def _build_dimensions(line: FromClause, tender: SQLColumnExpression[Any]) -> dict[str, Dimension]:
+def _build_dimensions(line: FromClause, tender: SQLColumnExpression[Any]) -> NamedColumns:
     """An item is the id of a service or a product, or null for a line typed at checkout."""
     product_id = case((line.c.position == 0, col(Order.product_id)))
     return {
-        "tender": Dimension(tender, Tender),
-        "item": Dimension(func.coalesce(line.c.service_id, product_id)),
-        "staff": Dimension(col(Order.staff_id)),
+        "tender": tender,
+        "item": func.coalesce(line.c.service_id, product_id),
+        "staff": col(Order.staff_id),
     }
 
 

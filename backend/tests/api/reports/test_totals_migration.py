@@ -59,6 +59,10 @@ INSERT_EARLIER_REFUND = f"""
     VALUES ({ROW_ID}, {ROW_ID}, {ROW_ID}, {ROW_ID}, 500.00, 'cash', '', '2027-02-10 10:00+08');
     DELETE FROM branch_invalidations;
 """
+INSERT_EARLIER_TOTALS = f"""
+    INSERT INTO branch_totals (branch_id, source_name, local_date, entries)
+    VALUES ({ROW_ID}, 'refunds', '2027-02-10', '[["day", "2027-02-10", ["500.00"]]]');
+"""
 STORED_REFUNDS_QUERY = """
     SELECT jsonb_path_query(entries, 'strict $[*] ? (@[0] == "day")')
     FROM branch_totals WHERE source_name = 'refunds'
@@ -98,4 +102,15 @@ async def test_job_stores_the_totals_of_earlier_refunds(earlier_database_url):
 
     rows = await fetch_after_upgrade(earlier_database_url, STORED_REFUNDS_QUERY)
 
-    assert rows == [(["day", "2027-02-10", ["500.00"]],)]
+    assert rows == [(["day", ["2027-02-10"], [["500.00"]]],)]
+
+
+async def test_job_replaces_totals_that_have_one_entry_for_each_value(earlier_database_url):
+    prepare_database(earlier_database_url, should_reset=False, revision="0029_stored_refund_totals")
+    with psycopg.connect(earlier_database_url) as connection:
+        connection.execute(INSERT_EARLIER_REFUND)
+        connection.execute(INSERT_EARLIER_TOTALS)
+
+    rows = await fetch_after_upgrade(earlier_database_url, STORED_REFUNDS_QUERY)
+
+    assert rows == [(["day", ["2027-02-10"], [["500.00"]]],)]
