@@ -4,25 +4,36 @@ from collections import Counter
 from collections.abc import Iterable
 from uuid import UUID
 
+from sqlalchemy import bindparam
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.models.appointments import Appointment
 from app.rules.appointment_status import OPEN_STATUSES, AppointmentStatus
 from app.rules.local_time import get_day_interval
 from app.rules.permissions import Module, Permission
 from app.schemas.appointments import AppointmentSummary
 from app.schemas.attendance import HomeAttendance
 from app.schemas.home import HomeResponse, TodayAppointments
-from app.services.appointments.reads import build_start_filter, list_appointment_summaries
+from app.services.appointments.reads import START_COLUMNS, SUMMARY_QUERY
+from app.services.appointments.scope import build_bound_scope, get_scope_parameters
 from app.services.attendance.presence import list_clocked_in
 from app.services.attendance.request_reads import count_approvals
 from app.services.context import BranchAccess
 from app.services.organization.setup_checklist import find_setup_checklist
 from app.services.payroll.due_month import find_unsettled_month
 from app.services.payroll.payslips import find_unconfirmed_month
+from app.services.queries import ResultRow, build_models, fetch_rows
 from app.services.sales.cash_reconciliations import is_reconciliation_due
 from app.services.sales.visits import summarize_unpaid_visits
 
 MAX_ENTRY_COUNT = 6
+
+DAY_APPOINTMENTS_QUERY = SUMMARY_QUERY.where(
+    build_bound_scope(Appointment),
+    col(Appointment.start_at) >= bindparam("day_start"),
+    col(Appointment.start_at) < bindparam("day_end"),
+).order_by(*START_COLUMNS)
 
 
 async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
@@ -49,7 +60,8 @@ async def get_home(session: AsyncSession, access: BranchAccess) -> HomeResponse:
 
 async def _summarize_today(session: AsyncSession, access: BranchAccess) -> TodayAppointments:
     today = get_day_interval(access.today, access.timezone)
-    appointments = await list_appointment_summaries(session, access, build_start_filter(today))
+    parameters = get_scope_parameters(access) | {"day_start": today.start, "day_end": today.end}
+    appointments = await fetch_rows(session, DAY_APPOINTMENTS_QUERY, parameters)
     status_counts = Counter(appointment.status for appointment in appointments)
     upcoming = _index_by_entry(
         appointment
@@ -67,12 +79,12 @@ async def _summarize_today(session: AsyncSession, access: BranchAccess) -> Today
         checked_in_count=status_counts[AppointmentStatus.CHECKED_IN],
         completed_count=status_counts[AppointmentStatus.COMPLETED],
         no_show_count=status_counts[AppointmentStatus.NO_SHOW],
-        upcoming=list(upcoming.values())[:MAX_ENTRY_COUNT],
-        unfinished=unfinished[-MAX_ENTRY_COUNT:],
+        upcoming=build_models(AppointmentSummary, list(upcoming.values())[:MAX_ENTRY_COUNT]),
+        unfinished=build_models(AppointmentSummary, unfinished[-MAX_ENTRY_COUNT:]),
     )
 
 
-def _index_by_entry(appointments: Iterable[AppointmentSummary]) -> dict[UUID, AppointmentSummary]:
+def _index_by_entry(appointments: Iterable[ResultRow]) -> dict[UUID, ResultRow]:
     """Key a seat by its class session, so that each class appears once. The order is kept."""
     return {
         appointment.class_session_id or appointment.id: appointment for appointment in appointments
