@@ -33,7 +33,7 @@ from app.services.customers.scope import load_customer
 from app.services.idempotency import claim_request
 from app.services.inserts import insert_rows
 from app.services.sales.appointment_orders import apply_appointment_edit
-from app.services.versions import advance_version
+from app.services.versions import require_version
 
 
 async def create_appointment(
@@ -62,7 +62,7 @@ async def move_appointment(
     appointment_id: UUID,
     request: AppointmentMoveRequest,
 ) -> AppointmentDetail:
-    appointment = await _lock_next_version(session, access, appointment_id, request.version)
+    appointment = await _lock_expected_version(session, access, appointment_id, request.version)
     await _reschedule_appointment(session, access, appointment, appointment.service_id, request)
     await apply_appointment_edit(session, access, appointment)
     return await get_appointment(session, access, appointment.id)
@@ -74,7 +74,7 @@ async def update_appointment(
     appointment_id: UUID,
     request: AppointmentUpdateRequest,
 ) -> AppointmentDetail:
-    appointment = await _lock_next_version(session, access, appointment_id, request.version)
+    appointment = await _lock_expected_version(session, access, appointment_id, request.version)
     appointment.notes = request.notes
     if request.customer_id != appointment.customer_id:
         require_open_status(appointment)
@@ -85,6 +85,7 @@ async def update_appointment(
     requested_schedule = request.model_dump(include=schedule_fields)
     if requested_schedule == appointment.model_dump(include=schedule_fields):
         # No conflict check: a note can be edited even after the hours have changed.
+        appointment.version += 1
         await announce_change(session, access, EventType.APPOINTMENT_UPDATED, appointment)
     else:
         await _reschedule_appointment(session, access, appointment, request.service_id, request)
@@ -108,11 +109,11 @@ def build_rebooking(
     )
 
 
-async def _lock_next_version(
+async def _lock_expected_version(
     session: AsyncSession, access: BranchAccess, appointment_id: UUID, expected_version: int
 ) -> Appointment:
     appointment = await lock_appointment(session, access, appointment_id)
-    advance_version(appointment, expected_version)
+    require_version(appointment, expected_version)
     return appointment
 
 
@@ -164,6 +165,7 @@ async def _reschedule_appointment(
     appointment.resource_id = booking.resource_id
     appointment.start_at = booking.interval.start
     appointment.end_at = booking.interval.end
+    appointment.version += 1
     await announce_change(
         session,
         access,
