@@ -55,6 +55,14 @@ async def test_save_from_a_stale_version_is_refused(client, appointment):
     assert get_error_code(response) == "stale_version"
 
 
+async def test_edited_notes_make_the_previous_version_stale(client, appointment):
+    await update_appointment(client, appointment, notes="Late")
+
+    response = await update_appointment(client, appointment, notes="Early")
+
+    assert get_error_code(response) == "stale_version"
+
+
 async def test_longer_service_that_overlaps_the_next_booking_changes_nothing(
     branch, client, appointment, book_appointment
 ):
