@@ -96,6 +96,7 @@ def build_entries_query(
         .group_by(days.c[key_name], func.grouping_sets(*dimension_columns))
         .subquery("sums")
     )
+    # The aggregates of one group read its rows in the same order, so the lists stay aligned.
     amount_lists = array([func.array_agg(sums.c[name]) for name in source.measures])
     entry = func.jsonb_build_array(
         sums.c.dimension, func.array_agg(sums.c.value), cast(amount_lists, ARRAY(Text))

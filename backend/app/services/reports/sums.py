@@ -17,6 +17,7 @@ class Breakdown:
     """
 
     def __init__(self, measures: Collection[str]) -> None:
+        # Keyed by dimension, then measure, then value.
         self._sums: dict[str, dict[str, dict[str, Decimal]]] = defaultdict(
             lambda: {measure: {} for measure in measures}
         )
